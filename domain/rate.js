@@ -1,0 +1,26 @@
+import { continuousValue } from './movement.js';
+import { tidy } from './numbers.js';
+import { DAY, toMs } from './time.js';
+
+export const RATE_PERIOD = 30 * DAY;
+
+/** Two readings closer than this would turn noise into a huge monthly rate. */
+export const MIN_RATE_SPAN = DAY;
+
+/**
+ * The change per 30 days up to `reading`, against the one of `candidates` (approved readings, in any order) that is
+ * closest to 30 days before it. Null when none is at least a day older.
+ */
+export function rateAt(gauge, reading, candidates) {
+  let reference = null;
+  let span = Infinity;
+  for (const candidate of candidates) {
+    const age = toMs(reading.takenAt) - toMs(candidate.takenAt);
+    const closerBy = Math.abs(span - RATE_PERIOD) - Math.abs(age - RATE_PERIOD);
+    const winsTie = closerBy === 0 && (age > span || (age === span && candidate.id > reference.id));
+    if (age >= MIN_RATE_SPAN && (closerBy > 0 || winsTie)) [reference, span] = [candidate, age];
+  }
+  if (!reference) return null;
+  const change = continuousValue(gauge, reading) - continuousValue(gauge, reference);
+  return { per30Days: tidy((change * RATE_PERIOD) / span), change: tidy(change), spanDays: tidy(span / DAY) };
+}

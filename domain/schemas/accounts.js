@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { email, requiredText, text } from './fields.js';
+
+export const newPassword = text(256).min(8, 'At least 8 characters');
+export const mailedCode = requiredText(20).overwrite((code) => code.replace(/\s/g, ''));
+export const secretToken = requiredText(200);
+
+export const profileSchema = z.object({ displayName: requiredText(80) });
+export const signUpSchema = profileSchema.extend({ email, password: newPassword });
+export const signInSchema = z.object({ email, password: text(256).min(1, 'Required') });
+export const magicRequestSchema = z.object({ email });
+export const magicCodeSchema = z.object({ email, code: mailedCode });
+export const passwordChangeSchema = z.object({ currentPassword: text(256).optional(), password: newPassword });

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { EARLIEST_TIME } from '../time.js';
+
+// The building blocks of every schema, with messages that can stand beside a form field.
+
+const requiredOr = (message) => ({ error: ({ input }) => (input == null ? 'Required' : message) });
+
+export const id = z.guid(requiredOr('Must be a UUID')).toLowerCase();
+
+const ISO_MESSAGE = 'Must be an ISO 8601 time with a zone, such as 2027-01-06T09:30:00Z';
+export const time = z.iso
+  .datetime({ offset: true, ...requiredOr(ISO_MESSAGE) })
+  .refine((text) => Date.parse(text) >= EARLIEST_TIME, 'Must be after 1900');
+
+export const number = z.number(requiredOr('Enter a number, such as 1.5'));
+
+export function numberBetween(min, max, unit = '') {
+  const message = `Must be between ${min} and ${max} ${unit}`.trim();
+  return number.min(min, message).max(max, message);
+}
+
+/** PostgreSQL cannot store a NUL or half of a surrogate pair, so neither database is given one. */
+export const text = (maxLength) =>
+  z
+    .string(requiredOr('Must be text'))
+    .max(maxLength, `At most ${maxLength} characters`)
+    .refine((value) => !value.includes('\0') && !/\p{Surrogate}/u.test(value), 'Holds a character that is not text');
+
+export const requiredText = (maxLength) => text(maxLength).trim().min(1, 'Required');
+
+export const oneOf = (options) => z.enum(options, requiredOr(`Must be one of ${options.join(', ')}`));
+
+export const flag = z.boolean(requiredOr('Must be true or false'));
+
+export const email = text(254).trim().toLowerCase().regex(z.regexes.html5Email, 'Enter an e-mail address');
+
+export const latitude = numberBetween(-90, 90);
+export const longitude = numberBetween(-180, 180);
+export const temperature = numberBetween(-60, 100, '°C');
+export const humidity = numberBetween(0, 100, '%');
+
+/** The first message for each field of a failed parse. */
+export function fieldErrors(zodError) {
+  const errors = {};
+  for (const { path, message } of zodError.issues) errors[path[0] ?? 'form'] ??= message;
+  return errors;
+}
