@@ -83,7 +83,8 @@ export function valueError(gauge, value) {
   return value >= min && value <= max ? null : `Must be between ${min} and ${max} ${UNIT_SYMBOLS[unit]}`;
 }
 
-export const takenAtError = (takenAt, now) => (toMs(takenAt) > now + CLOCK_TOLERANCE ? 'Cannot be in the future' : null);
+export const takenAtError = (takenAt, now) =>
+  toMs(takenAt) > now + CLOCK_TOLERANCE ? 'Cannot be in the future' : null;
 
 // Checks that need more than the field itself. Each gives a message or nothing per field.
 const CONTEXT_CHECKS = {
