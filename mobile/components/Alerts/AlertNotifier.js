@@ -1,0 +1,3 @@
+export function AlertNotifier() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportAction() {
+  return null;
+}

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { RADIUS, SPACE, themed, TOUCH } from '../../styles/theme.js';
+import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+import { Field } from './Field.js';
+
+/** A few `options` (`{value, label}`), all in view. `bare` hides the label from all but screen readers. */
+export function ChoiceField({ label, options, value, onChange, error, hint, bare, columns, disabled }) {
+  const styles = useStyles();
+  const group = (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            disabled={disabled && !chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, columns && { flexBasis: `${80 / columns}%` }, chosen && styles.chosen]}
+          >
+            <Text variant={chosen ? 'label' : 'caption'} tone={chosen ? 'accent' : 'ink'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (bare) return group;
+  return (
+    <Field label={label} error={error} hint={hint}>
+      {group}
+    </Field>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  option: {
+    flexGrow: 1,
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.field,
+  },
+  chosen: { backgroundColor: colors.accentTint, borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+}));

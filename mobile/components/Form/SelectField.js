@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { FONT, RADIUS, SHADOW, SPACE, themed, TOUCH, useColors } from '../../styles/theme.js';
+import { matcher } from '../../utils/search.js';
+import { Icon } from '../ui/Icon.js';
+import { SearchBox } from '../ui/SearchBox.js';
+import { Text } from '../ui/Text.js';
+import { Field, useBoxStyles } from './Field.js';
+
+const SEARCH_FROM = 9;
+
+/** A dropdown of `options` (`{value, label, note?}`), searchable when they are many. */
+export function SelectField({ label, options, value, onChange, error, hint, placeholder = 'Choose…', disabled }) {
+  const styles = useStyles();
+  const box = useBoxStyles();
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <Dropdown
+        accessibilityLabel={label}
+        data={options}
+        labelField="label"
+        valueField="value"
+        value={options.find((option) => option.value === value) ?? null}
+        onChange={(option) => onChange(option.value)}
+        placeholder={placeholder}
+        disable={disabled}
+        autoScroll={false}
+        inverted={false}
+        search={options.length >= SEARCH_FROM}
+        searchQuery={(query, text) => matcher(query)(text)}
+        renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
+        renderRightIcon={() => <Icon name="chevron-down" tone="secondary" size={18} />}
+        renderItem={(option) => (
+          <View style={styles.option}>
+            <Text>{option.label}</Text>
+            {option.note ? <Text variant="caption">{option.note}</Text> : null}
+          </View>
+        )}
+        fontFamily={FONT.regular}
+        activeColor={useColors().accentTint}
+        style={[box.box, box.padded, styles.dropdown, error && box.invalid]}
+        selectedTextStyle={box.text}
+        placeholderStyle={[box.text, box.placeholder]}
+        containerStyle={styles.menu}
+      />
+    </Field>
+  );
+}
+
+function OptionSearch({ onSearch }) {
+  const [query, setQuery] = useState('');
+  function search(text) {
+    setQuery(text);
+    onSearch(text);
+  }
+  return (
+    <View style={useStyles().option}>
+      <SearchBox label="Search the choices" value={query} onChange={search} />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  dropdown: { height: TOUCH + 2, flexDirection: 'column', alignItems: 'stretch' },
+  menu: {
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderRadius: RADIUS.field,
+    boxShadow: SHADOW.floating,
+  },
+  option: { minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,9 @@
+export { ChoiceField } from './ChoiceField.js';
+export { DateField } from './DateField.js';
+export { DecimalField } from './DecimalField.js';
+export { Field } from './Field.js';
+export { FormFooter } from './FormFooter.js';
+export { FormScreen } from './FormScreen.js';
+export { SelectField } from './SelectField.js';
+export { SwitchField } from './SwitchField.js';
+export { TextField } from './TextField.js';

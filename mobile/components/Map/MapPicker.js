@@ -1,0 +1,3 @@
+export function MapPicker() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SitesMap({ fallback }) {
+  return fallback;
+}

@@ -1,0 +1,3 @@
+export function GaugeSharing() {
+  return null;
+}

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN, SPACE, WIDE_COLUMN } from '../../styles/theme.js';
+import { matcher } from '../../utils/search.js';
+import { EmptyState } from './EmptyState.js';
+import { FAB_CLEARANCE } from './Screen.js';
+import { SearchBox } from './SearchBox.js';
+import { Text } from './Text.js';
+
+/** A list this short is taken in at a glance. */
+const SEARCH_FROM = 6;
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+function withHeadings(items, sectionOf) {
+  return items.flatMap((item, index) => {
+    const sectionHeading = sectionOf(item);
+    const opensSection = sectionHeading && (index === 0 || sectionHeading !== sectionOf(items[index - 1]));
+    return opensSection ? [{ id: `before ${item.id}`, sectionHeading }, item] : item;
+  });
+}
+
+/**
+ * A virtual list of items that have an `id`, for a `Screen` that does not scroll. `search` is `{label, textOf(item)}`.
+ * `sectionOf(item)` names the heading over each run of items. Rows are recycled, so they should hold no state.
+ */
+export function List({ items, renderItem, search, sectionOf, header, footer, empty, wide, onEndReached }) {
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const textOf = search?.textOf;
+  const rows = useMemo(() => {
+    const matches = matcher(query);
+    const found = query && textOf ? items.filter((item) => matches(textOf(item))) : items;
+    return sectionOf ? withHeadings(found, sectionOf) : found;
+  }, [items, query, textOf, sectionOf]);
+
+  const cell = [styles.cell, wide ? WIDE_COLUMN : COLUMN];
+  const searchable = search && (items.length >= SEARCH_FROM || typed !== '');
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.id}
+      getItemType={(row) => (row.sectionHeading ? 'heading' : 'item')}
+      renderItem={({ item }) => (
+        <View style={cell}>
+          {item.sectionHeading ? (
+            <Text variant="label" tone="secondary" role="heading" aria-level={2} style={styles.heading}>
+              {item.sectionHeading}
+            </Text>
+          ) : (
+            renderItem(item)
+          )}
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={[cell, styles.header]}>
+          {header}
+          {searchable ? <SearchBox label={search.label} value={typed} onChange={setTyped} /> : null}
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={cell}>
+          {query ? <EmptyState icon="search" title="Nothing found" message="Try fewer or other words." /> : empty}
+        </View>
+      }
+      ListFooterComponent={<View style={[cell, styles.footer]}>{footer}</View>}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  header: { gap: SPACE.md, paddingTop: SPACE.md },
+  heading: { paddingTop: SPACE.sm },
+  footer: { gap: SPACE.md, paddingTop: SPACE.sm, paddingBottom: FAB_CLEARANCE },
+});

@@ -1,0 +1,18 @@
+export { Banner } from './Banner.js';
+export { Button } from './Button.js';
+export { Card } from './Card.js';
+export { Chip } from './Chip.js';
+export { EmptyState } from './EmptyState.js';
+export { Fab } from './Fab.js';
+export { Icon } from './Icon.js';
+export { IconButton } from './IconButton.js';
+export { Inline, Stack } from './layout.js';
+export { List } from './List.js';
+export { ListItem } from './ListItem.js';
+export { Loading } from './Loading.js';
+export { ProgressBar } from './ProgressBar.js';
+export { Row } from './Row.js';
+export { Screen } from './Screen.js';
+export { SearchBox } from './SearchBox.js';
+export { Text } from './Text.js';
+export { Touchable } from './Touchable.js';

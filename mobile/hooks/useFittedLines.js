@@ -1,0 +1,5 @@
+const NONE = [];
+
+export function useFittedLines() {
+  return NONE;
+}

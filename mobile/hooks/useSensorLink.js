@@ -1,0 +1,3 @@
+export function useSensorLink() {
+  return { check: async () => {}, link: async () => {} };
+}

@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { DARK } from '../../domain/palette.js';
+import { AlertNotifier } from '../components/Alerts/AlertNotifier.js';
+import { useSession } from '../hooks/useSession.js';
+import { SignInScreen } from '../screens/SignInScreen.js';
+import { FONT, useColors } from '../styles/theme.js';
+import { LINKING, SCREENS } from './routes.js';
+import { TabNavigator } from './TabNavigator.js';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerBackButtonDisplayMode: 'minimal',
+  headerTitleStyle: { fontFamily: FONT.bold, fontSize: 18 },
+};
+const DOCUMENT_TITLE = { formatter: (options, route) => `${options?.title ?? route?.name} · Hairline` };
+
+function navigationTheme(colors) {
+  const [regular, bold] = [FONT.regular, FONT.bold].map((fontFamily) => ({ fontFamily, fontWeight: 'normal' }));
+  return {
+    ...(colors === DARK ? DarkTheme : DefaultTheme),
+    fonts: { regular, medium: bold, bold, heavy: bold },
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.card,
+      text: colors.ink,
+      border: colors.divider,
+      notification: colors.dangerFill,
+    },
+  };
+}
+
+export function AppNavigator({ initialState }) {
+  const colors = useColors();
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
+  const hasAccount = useSession().status !== 'signedOut';
+  return (
+    <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE} initialState={initialState}>
+      {/* After signing in, go on to the address that was asked for. */}
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        {hasAccount ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Sites' }} />
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false, title: 'Sign in' }} />
+        )}
+        {SCREENS.filter(({ anyone }) => anyone || hasAccount).map(({ name, component, title, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
+        ))}
+      </Stack.Navigator>
+      {hasAccount && <AlertNotifier />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function SitesScreen() {
+  return null;
+}

@@ -1,0 +1,30 @@
+import { DAY, HOUR, MINUTE, toMs } from '../../domain/time.js';
+
+const DATE = { day: 'numeric', month: 'short', year: 'numeric' };
+const CLOCK = { hour: 'numeric', minute: '2-digit' };
+
+/** A function that writes a time in the device's locale and zone. */
+export function timeFormat(options) {
+  let format;
+  return (time) => (format ??= new Intl.DateTimeFormat(undefined, options)).format(toMs(time));
+}
+
+export const formatDate = timeFormat(DATE);
+export const formatClock = timeFormat(CLOCK);
+export const formatDateTime = timeFormat({ ...DATE, ...CLOCK });
+
+export const formatCount = (count) => count.toLocaleString();
+export const plural = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;
+
+export function formatAgo(time, now = Date.now()) {
+  const age = now - toMs(time);
+  if (age < MINUTE) return 'just now';
+  if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
+  if (age < DAY) return `${Math.floor(age / HOUR)} h ago`;
+  return age < 30 * DAY ? `${plural(Math.floor(age / DAY), 'day')} ago` : formatDate(time);
+}
+
+export function formatBytes(bytes) {
+  if (bytes < 1e6) return `${Math.ceil(bytes / 1e3)} kB`;
+  return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(2)} GB`;
+}
