@@ -1,0 +1,97 @@
+import { create, isCancel } from 'axios';
+import { MINUTE } from '../../domain/time.js';
+import { AppError, expiredError, offlineError } from './errors.js';
+import { normaliseServer } from './serverAddress.js';
+
+const TIMEOUT = MINUTE;
+
+const isJson = (type) => /^application\/json/.test(type ?? '');
+
+/**
+ * Calls one server, with one token if given. Neither can change afterwards, so a token never reaches another server.
+ * Whatever does not look like this server's reply, such as a captive portal's page, counts as no reply.
+ */
+export function createClient({ server, token, network, onExpired, onReach }) {
+  const http = create({
+    allowAbsoluteUrls: false,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    timeout: TIMEOUT,
+    validateStatus: null,
+    ...(network.adapter && { adapter: network.adapter }),
+  });
+  const lifetime = new AbortController();
+
+  // Checked at each call: the default address has not been through the sign-in form.
+  const target = (config) => ({ ...config, baseURL: normaliseServer(server) });
+
+  function noReply(cause) {
+    onReach?.(false);
+    return offlineError(cause);
+  }
+
+  async function failureOf(status, body) {
+    if (typeof body?.error?.message !== 'string') {
+      if (status === 413) return new AppError('too_large', 'This is too large for the server.', { status });
+      return noReply(new Error(`HTTP ${status}`));
+    }
+    onReach?.(true);
+    if (status === 401 && token) {
+      await onExpired();
+      return expiredError();
+    }
+    return new AppError(body.error.code, body.error.message, { status, fields: body.error.fields });
+  }
+
+  async function request({ signal = lifetime.signal, ...config }) {
+    const response = await http.request(target({ ...config, signal })).catch((cause) => {
+      throw isCancel(cause) ? new AppError('cancelled', 'Cancelled.') : noReply(cause);
+    });
+    const { status, data, headers } = response;
+    if (status >= 300) throw await failureOf(status, data);
+    if (data && !(isJson(headers['content-type']) && typeof data === 'object')) throw noReply();
+    onReach?.(true);
+    return data || null;
+  }
+
+  /** Resolves once the headers are in, with `read(onChunk)` for the body, which need not fit in memory. */
+  async function open(path, { params, accept = '*/*', signal = lifetime.signal } = {}) {
+    const lost = (cause) => Promise.reject(offlineError(cause));
+    const response = await network
+      .fetch(http.getUri(target({ url: path, params })), {
+        headers: { Authorization: `Bearer ${token}`, Accept: accept },
+        signal,
+      })
+      .catch(lost);
+    const type = response.headers.get('content-type') ?? '';
+    if (!response.ok) throw await failureOf(response.status, isJson(type) ? await response.json().catch(lost) : null);
+    if (type.startsWith('text/html')) throw noReply();
+
+    async function read(onChunk) {
+      const reader = response.body.getReader();
+      for (;;) {
+        const { done, value } = await reader.read().catch(lost);
+        if (done) return;
+        onChunk(value);
+      }
+    }
+    return { type, read };
+  }
+
+  return {
+    call: (method, url, data, { params, timeout, signal } = {}) =>
+      request({ method, url, data, params, timeout, signal }),
+
+    /** `file` is `{field, part, name}`, with a part from the file store. It goes last, as the server expects. */
+    upload(url, { fields = {}, file, onProgress, signal, timeout = 0 }) {
+      const data = new FormData();
+      for (const [name, value] of Object.entries(fields)) if (value != null) data.append(name, String(value));
+      data.append(file.field ?? 'file', file.part, file.name);
+      const onUploadProgress = onProgress && (({ progress }) => onProgress(progress ?? 0));
+      const headers = { 'Content-Type': 'multipart/form-data' };
+      return request({ method: 'POST', url, data, headers, onUploadProgress, signal, timeout });
+    },
+
+    open,
+    close: () => lifetime.abort(),
+  };
+}

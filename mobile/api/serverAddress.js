@@ -1,0 +1,30 @@
+import ipaddr from 'ipaddr.js';
+import { invalidError } from './errors.js';
+
+const LOCAL_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal'];
+const LOCAL_NAME = /^[^.]+$|\.(localhost|local|internal|home\.arpa)$/;
+
+function isLocal(hostname) {
+  const host = hostname.replace(/^\[|\]$/g, '');
+  return ipaddr.isValid(host) ? LOCAL_RANGES.includes(ipaddr.process(host).range()) : LOCAL_NAME.test(host);
+}
+
+const refuse = (server) => invalidError({ server });
+
+/** The one spelling of a typed server address. Plain HTTP is for a server on the local network only. */
+export function normaliseServer(address) {
+  const typed = address.trim();
+  const hasScheme = typed.includes('://');
+  const full = hasScheme ? typed : `https://${typed}`;
+  const url = URL.canParse(full) ? new URL(full) : null;
+  if (!url || !['http:', 'https:'].includes(url.protocol) || url.username) {
+    throw refuse('Enter an address, such as https://gauges.example.com');
+  }
+  const local = isLocal(url.hostname);
+  if (url.protocol === 'http:' && !local) {
+    throw refuse('Use https:// for a server on the internet. Plain http:// would expose your password.');
+  }
+  // People paste the address of the web app, which is served under /app/.
+  const path = url.pathname.replace(/\/app(\/.*)?$/, '').replace(/\/+$/, '');
+  return `${!hasScheme && local && url.port ? 'http:' : url.protocol}//${url.host}${path}`;
+}

@@ -1,0 +1,5 @@
+import { appEngine } from './appEngine.js';
+import { syncHeadless } from './store/sync/headless.js';
+
+/** For a background task: one sync, with or without the screens. */
+export const syncInBackground = () => syncHeadless(appEngine);

@@ -1,0 +1,66 @@
+import { queueStored } from '../slices/queue.js';
+import { supersededEntries } from './entries.js';
+
+const FIRST_MARK = { version: null, nextSeq: 1 };
+
+function applied(queue, { put, remove }) {
+  const bySeq = new Map([...queue, ...put].map((entry) => [entry.seq, entry]));
+  for (const { seq } of remove) bySeq.delete(seq);
+  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+}
+
+/**
+ * The only way to the stored queue. Storage is the truth: memory follows once a write is done, and is read again
+ * when the stored mark shows that another tab has written, or after a write that failed.
+ */
+export function openQueue({ db, dispatch, newId, broadcast }) {
+  let entries = [];
+  let seenVersion;
+
+  async function catchUp() {
+    const mark = (await db.meta.read('queue')) ?? FIRST_MARK;
+    if (mark.version !== seenVersion) {
+      entries = await db.queue.readAll();
+      seenVersion = mark.version;
+      dispatch(queueStored(entries));
+    }
+    return mark;
+  }
+
+  async function store({ add, put, remove }, nextSeq) {
+    const version = newId();
+    seenVersion = undefined;
+    await db.meta.write('queue', { version, nextSeq });
+    try {
+      // A few keys at most for one save, in order, so that a kill never leaves a photo without its reading.
+      for (const entry of add) await db.queue.put([entry]);
+      await db.queue.put(put);
+    } catch (error) {
+      // The user is told that nothing was saved, so no part of it may be sent.
+      await db.queue.remove(add);
+      throw error;
+    }
+    await db.queue.remove(remove);
+    seenVersion = version;
+  }
+
+  /** `decide(queue)` runs under the lock, and returns entries to `add`, to `put` in place of theirs, or to `remove`. */
+  function update(decide) {
+    return db.lock('queue', async () => {
+      let { nextSeq } = await catchUp();
+      const { add: fresh = [], put = [], remove: unwanted = [] } = (await decide(entries)) ?? {};
+      if (fresh.length + put.length + unwanted.length === 0) return entries;
+
+      const add = fresh.map((entry) => ({ ...entry, seq: nextSeq++ }));
+      const next = applied(entries, { put: [...put, ...add], remove: unwanted });
+      const superseded = supersededEntries(next);
+      await store({ add, put, remove: [...unwanted, ...superseded] }, nextSeq);
+      entries = applied(next, { put: [], remove: superseded });
+      dispatch(queueStored(entries));
+      broadcast({ queue: true });
+      return entries;
+    });
+  }
+
+  return { update, read: () => update(() => null) };
+}

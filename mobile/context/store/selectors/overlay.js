@@ -1,0 +1,70 @@
+import { RECORD_SCHEMAS } from '../../../../domain/schemas/records.js';
+import { toIso } from '../../../../domain/time.js';
+import { groupBy } from '../../../database/groupBy.js';
+import { creates, isRefused, isUnsent } from '../queue/entries.js';
+import { createMemo, NONE } from './memo.js';
+
+// What the user sees is the server's records with the queue laid over them. Neither is changed to get it.
+
+const BLANKS = {
+  site: { address: null },
+  gauge: {
+    ...{ zoneId: null, baseLengthMm: null, lat: null, lng: null, sensorId: null, verdict: null },
+    ...{ baseline: null, latest: null, rate: null, readingCount: 0, pendingCount: 0, denseCount: 0 },
+  },
+  reading: { tempC: null, tempOrigin: null, humidityPct: null, humidityOrigin: null, comment: null, confidence: null },
+};
+
+function newRecord({ entity, recordId, siteId, gaugeId, readingId, at }, userId) {
+  const base = {
+    ...BLANKS[entity],
+    ...RECORD_SCHEMAS[entity].defaults,
+    entity,
+    id: recordId,
+    createdAt: toIso(at),
+    isNew: true,
+  };
+  if (entity === 'site') return { ...base, ownerId: userId };
+  if (entity === 'gauge' || entity === 'zone') return { ...base, siteId };
+  return { ...base, siteId, gaugeId, readingId, authorId: userId, ...(entity === 'reading' && { takenAt: toIso(at) }) };
+}
+
+/** The fields that the server will set along with those written. */
+function implied(fields) {
+  const origin = (value) => (value === null ? null : 'typed');
+  return {
+    ...('tempC' in fields && { tempOrigin: origin(fields.tempC) }),
+    ...('humidityPct' in fields && { humidityOrigin: origin(fields.humidityPct) }),
+    ...('baseline' in fields && { baselineReadingId: null }),
+  };
+}
+
+function overlay(stored, entries, userId) {
+  let record = stored;
+  for (const entry of entries) {
+    if (entry.action === 'delete' && !isRefused(entry)) return undefined;
+    const base = creates(entry) ? !record && newRecord(entry, userId) : record;
+    if (base) record = { ...base, ...implied(entry.fields), ...entry.fields };
+  }
+  if (!record) return undefined;
+  const refused = entries.find(isRefused);
+  if (refused) return { ...record, syncState: 'refused', refusal: { changeId: refused.id, ...refused.error } };
+  return { ...record, syncState: entries.some(isUnsent) ? 'local' : 'synced' };
+}
+
+const rememberRecord = createMemo();
+
+/** Id → record as the user sees it, for these stored records and these entries of the queue. */
+export function overlaid(storedRecords, entries, userId) {
+  const entriesOf = groupBy(entries, ({ recordId }) => recordId);
+  const shown = new Map();
+  const show = (id, stored) => {
+    const own = entriesOf.get(id) ?? NONE;
+    const record = rememberRecord(stored ?? own[0], own, () => overlay(stored, own, userId));
+    entriesOf.delete(id);
+    if (record) shown.set(id, record);
+  };
+  for (const stored of storedRecords) show(stored.id, stored);
+  for (const id of entriesOf.keys()) show(id, undefined);
+  return shown;
+}

@@ -1,0 +1,62 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { toIso } from '../../../../domain/time.js';
+import { blockedEntries, isRefused, isUnsent, isUpload } from '../queue/entries.js';
+
+const NOUNS = { site: 'Site', zone: 'Zone', gauge: 'Gauge' };
+const NOUNS_ON_A_GAUGE = { reading: 'Reading', reply: 'Reply', photo: 'Photo', threshold: 'Threshold', alert: 'Alert' };
+
+const titleOf = ({ entity, label }) =>
+  NOUNS[entity] ? `${NOUNS[entity]} ${label}` : `${NOUNS_ON_A_GAUGE[entity]} on ${label}`;
+
+function itemOf(entry, blocked) {
+  const { id, entity, recordId, action, fields, at, siteId, gaugeId, unit, error } = entry;
+  return {
+    id,
+    entity,
+    recordId,
+    action,
+    fields,
+    at: toIso(at),
+    siteId,
+    gaugeId,
+    unit,
+    error,
+    blocked,
+    title: titleOf(entry),
+  };
+}
+
+function photoOf(entry) {
+  const { recordId: id, readingId, gaugeId, label: gaugeLabel, fields, error } = entry;
+  return {
+    id,
+    readingId,
+    gaugeId,
+    gaugeLabel,
+    takenAt: fields.takenAt,
+    error,
+    uploadState: isRefused(entry) ? 'failed' : 'queued',
+  };
+}
+
+const selectQueue = ({ queue }) => queue;
+
+export const selectUnsentCount = createSelector([selectQueue], (queue) => queue.filter(isUnsent).length);
+
+export const selectProblemCount = createSelector(
+  [selectQueue],
+  (queue) => queue.filter((entry) => isRefused(entry) || entry.state === 'unsure').length,
+);
+
+/** The queue as the Sync screen lists it. */
+export const selectQueueLists = createSelector([selectQueue], (queue) => {
+  const blocked = blockedEntries(queue);
+  const inState = (state, uploads) => queue.filter((entry) => entry.state === state && isUpload(entry) === uploads);
+  const items = (state) => inState(state, false).map((entry) => itemOf(entry, blocked.has(entry)));
+  return {
+    waiting: items('waiting'),
+    refused: items('refused'),
+    timesToConfirm: items('unsure'),
+    photos: { waiting: inState('waiting', true).map(photoOf), failed: inState('refused', true).map(photoOf) },
+  };
+});

@@ -1,0 +1,59 @@
+import { groupBy } from '../../../database/groupBy.js';
+import { createMemo, createSteadyLists, NONE } from './memo.js';
+import { overlaid } from './overlay.js';
+
+const rememberEntries = createMemo();
+const rememberRecords = createMemo();
+const rememberGroups = createMemo();
+const steady = createSteadyLists();
+const NO_RECORDS = {};
+
+/** The entries for one entity. The list stays identical while they do, so saving a reading recomputes no site. */
+function selectEntries({ queue }, entity) {
+  const byEntity = rememberEntries(queue, NONE, () => groupBy(queue, (entry) => entry.entity));
+  return steady(entity, byEntity.get(entity) ?? NONE);
+}
+
+// Keys under which an entity with nothing stored is remembered.
+const emptyKeys = {};
+
+/** Id → record for a site-level entity. Whatever lies on a site or gauge that is gone is left out. */
+export function selectRecords(state, entity) {
+  const stored = state.records.entities[entity] ?? NO_RECORDS;
+  const entries = selectEntries(state, entity);
+  const userId = state.session.user?.id;
+  const sites = entity === 'site' ? null : selectRecords(state, 'site');
+  // A sensor outlives its gauge.
+  const gauges = ['site', 'zone', 'member', 'gauge', 'sensor'].includes(entity) ? null : selectRecords(state, 'gauge');
+
+  const key = stored === NO_RECORDS ? (emptyKeys[entity] ??= {}) : stored;
+  return rememberRecords(key, [entries, userId, sites, gauges], () => {
+    const records = overlaid(Object.values(stored), entries, userId);
+    for (const { id, siteId, gaugeId } of records.values()) {
+      if ((sites && !sites.has(siteId)) || (gauges && gaugeId && !gauges.has(gaugeId))) records.delete(id);
+    }
+    return records;
+  });
+}
+
+export const selectRecord = (state, entity, id) => selectRecords(state, entity).get(id);
+
+/** The records of an entity whose `field` has this value, or all of them without a field. */
+export function selectGroup(state, entity, field, value) {
+  const records = selectRecords(state, entity);
+  const byField = rememberGroups(records, NONE, () => ({}));
+  byField[field] ??= groupBy(records.values(), (record) => record[field]);
+  return byField[field].get(value) ?? NONE;
+}
+
+export function selectActor(state, siteId) {
+  const userId = state.session.user?.id;
+  const site = selectRecord(state, 'site', siteId);
+  const role = site ? (site.ownerId === userId ? 'owner' : 'member') : null;
+  return { role, userId, isOwner: role === 'owner' };
+}
+
+export const isOpenAlert = ({ acknowledgedBy, withdrawnAt, deleted }) => !acknowledgedBy && !withdrawnAt && !deleted;
+
+export const selectOpenAlertCount = (state, field, id) =>
+  selectGroup(state, 'alert', field, id).filter(isOpenAlert).length;

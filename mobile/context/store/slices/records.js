@@ -1,0 +1,93 @@
+import { createAction } from '@reduxjs/toolkit';
+import { groupBy } from '../../../database/groupBy.js';
+import { isGaugeDetail, siteIdOf } from '../../../database/records.js';
+import { accountClosed } from './session.js';
+
+// What the server has said, without the queue. Written by hand, since Immer would walk and freeze thousands of records.
+
+export const recordsArrived = createAction('recordsArrived');
+export const sitesRemoved = createAction('sitesRemoved');
+export const gaugesLoaded = createAction('gaugesLoaded');
+export const densePageArrived = createAction('densePageArrived');
+
+const initialState = {
+  /** Entity → id → record. */
+  entities: {},
+  /** Gauge id → id → reading, reply or photo, for the gauges that have been opened. */
+  details: {},
+  /** Gauge id → `{readings, next}`: the pages fetched of readings that the feed does not carry. */
+  dense: {},
+  /** Site or gauge id → how many syncs have brought something for it. */
+  revisions: {},
+};
+
+function merged(byId, records) {
+  const next = { ...byId };
+  for (const record of records) {
+    if (!record.deleted) next[record.id] = record;
+    // A sensor that moved leaves a tombstone on its old site, which must not remove it from the new one.
+    else if (next[record.id]?.siteId === record.siteId) delete next[record.id];
+  }
+  return next;
+}
+
+const filtered = (byId, keep) => Object.fromEntries(Object.entries(byId).filter(([id, value]) => keep(value, id)));
+
+function withoutGauges(state, gone) {
+  if (gone.size === 0) return state;
+  const stays = (value, gaugeId) => !gone.has(gaugeId);
+  return { ...state, details: filtered(state.details, stays), dense: filtered(state.dense, stays) };
+}
+
+function arrive(state, records) {
+  const kinds = groupBy(records, ({ entity }) => (isGaugeDetail(entity) ? 'detail' : entity));
+  const next = { ...state, entities: { ...state.entities }, revisions: { ...state.revisions } };
+  for (const [kind, arrived] of kinds)
+    if (kind !== 'detail') next.entities[kind] = merged(state.entities[kind], arrived);
+
+  for (const [gaugeId, arrived] of groupBy(kinds.get('detail') ?? [], (record) => record.gaugeId)) {
+    if (state.details[gaugeId]) next.details = { ...next.details, [gaugeId]: merged(state.details[gaugeId], arrived) };
+    if (state.dense[gaugeId]) {
+      const inFeed = new Set(arrived.map(({ id }) => id));
+      const readings = state.dense[gaugeId].readings.filter(({ id }) => !inFeed.has(id));
+      next.dense = { ...next.dense, [gaugeId]: { ...state.dense[gaugeId], readings } };
+    }
+  }
+
+  for (const record of records) {
+    for (const id of [siteIdOf(record), record.entity === 'gauge' ? record.id : record.gaugeId]) {
+      if (id) next.revisions[id] = (state.revisions[id] ?? 0) + 1;
+    }
+  }
+  const deletedGauges = kinds.get('gauge')?.filter(({ deleted }) => deleted);
+  return withoutGauges(next, new Set(deletedGauges?.map(({ id }) => id)));
+}
+
+function removeSites(state, siteIds) {
+  const gone = new Set(siteIds);
+  const entities = Object.entries(state.entities).map(([entity, byId]) => [
+    entity,
+    filtered(byId, (record) => !gone.has(siteIdOf(record))),
+  ]);
+  const gauges = Object.values(state.entities.gauge ?? {}).filter(({ siteId }) => gone.has(siteId));
+  return withoutGauges({ ...state, entities: Object.fromEntries(entities) }, new Set(gauges.map(({ id }) => id)));
+}
+
+export function recordsReducer(state = initialState, { type, payload }) {
+  switch (type) {
+    case recordsArrived.type:
+      return arrive(state, payload);
+    case sitesRemoved.type:
+      return removeSites(state, payload);
+    case gaugesLoaded.type: {
+      const loaded = payload.map(([gaugeId, records]) => [gaugeId, merged({}, records)]);
+      return { ...state, details: { ...state.details, ...Object.fromEntries(loaded) } };
+    }
+    case densePageArrived.type:
+      return { ...state, dense: { ...state.dense, [payload.gaugeId]: payload.pages } };
+    case accountClosed.type:
+      return initialState;
+    default:
+      return state;
+  }
+}

@@ -1,0 +1,24 @@
+import { openObjectStore, startingWith } from './indexedDb.js';
+import { createLocks } from './locks.js';
+
+// IndexedDB, because localStorage stops at 5 MB.
+const { read, write } = openObjectStore('data');
+const tabs = new BroadcastChannel('hairline');
+
+export const storage = {
+  getMany: (keys) => read((store) => keys.map((key) => store.get(key))),
+  setMany: (entries) => write((store) => entries.forEach(([key, text]) => store.put(text, key))),
+  removeMany: (keys) => write((store) => keys.forEach((key) => store.delete(key))),
+  keys: async (prefix) => (await read((store) => [store.getAllKeys(startingWith(prefix))]))[0],
+
+  // Browsers offer Web Locks and persistence only on HTTPS and localhost.
+  exclusive: window.isSecureContext ? (name, work) => navigator.locks.request(name, work) : createLocks(),
+  requestPersistence: async () => window.isSecureContext && navigator.storage.persist(),
+
+  broadcast: (message) => tabs.postMessage(message),
+  onBroadcast(handler) {
+    const listener = ({ data }) => handler(data);
+    tabs.addEventListener('message', listener);
+    return () => tabs.removeEventListener('message', listener);
+  },
+};

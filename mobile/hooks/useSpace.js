@@ -1,0 +1,24 @@
+import { useCallback, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { freeSpace, measureSpace } from '../context/store/space.js';
+import { useOpenAccount } from './useEngine.js';
+import { useTask } from './useTask.js';
+
+export function useSpace() {
+  const account = useOpenAccount();
+  const synced = useSelector(({ sync }) => sync.synced);
+  const [measurements, setMeasurements] = useState(0);
+  const refresh = useCallback(() => setMeasurements((count) => count + 1), []);
+  const measure = useCallback(() => measureSpace(account), [account]);
+  const { data, error } = useTask(account && measure, `${measurements}:${synced}`);
+
+  const free = useCallback(async () => {
+    const before = await measure();
+    await freeSpace(account);
+    const after = await measure();
+    refresh();
+    return Math.max(0, before.total - after.total);
+  }, [account, measure, refresh]);
+
+  return { usage: data ?? null, error, free, refresh };
+}

@@ -1,0 +1,44 @@
+import { createEngine } from '../context/store/engine.js';
+import { sessionChanged } from '../context/store/slices/session.js';
+import { NOWHERE } from '../context/store/sync/place.js';
+import { openAccountDatabase } from '../database/account.js';
+import { openDevice } from '../database/device.js';
+import { memoryDevice } from './memoryDevice.js';
+
+export const TEST_USER = {
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'ada@example.com',
+  displayName: 'Ada',
+  emailConfirmed: true,
+  hasPassword: true,
+};
+
+const noNetwork = () => Promise.reject(new Error('This test has no network'));
+
+/**
+ * A started engine for component tests: offline, with `records` (in their wire shape) already synced. `user: null`
+ * gives one that is signed out. Other options go to `memoryDevice`.
+ */
+export async function signedInEngine({ records = [], user = TEST_USER, config, ...deviceOptions } = {}) {
+  const session = { server: 'https://hairline.test', user };
+  const platform = {
+    ...memoryDevice(deviceOptions),
+    network: { adapter: noNetwork, fetch: noNetwork },
+    clock: { wall: () => Date.now(), monotonic: () => performance.now() },
+    newId: () => crypto.randomUUID(),
+    report: console.warn,
+    defaultServer: session.server,
+  };
+  if (user) {
+    const device = openDevice(platform);
+    await device.writeSession(session);
+    await device.writeToken(session, 'test-token');
+    const db = openAccountDatabase(platform, session);
+    await (await db.records.plan(records)).write();
+    await db.meta.write('place', { ...NOWHERE, synced: true, epoch: null, anchor: null, lastSyncAt: null });
+  }
+  const engine = createEngine(platform);
+  await engine.start();
+  if (config) engine.store.dispatch(sessionChanged({ config: { ...config, known: true } }));
+  return engine;
+}
