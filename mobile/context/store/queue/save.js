@@ -60,7 +60,7 @@ export async function saveMany(account, writes) {
       const change = checkWrite(account, lookup, write);
       const corrected = change.action === 'edit' ? corrections(account, queue, change) : [];
       const last = queue.findLast(({ recordId }) => recordId === write.id);
-      const folded = last?.action === 'create' && isRefused(last);
+      const folded = last?.action === 'create' && isRefused(last) && !last.replayed;
       put.push(...corrected);
       if (Object.keys(change.fields).length > 0 && !folded) add.push(newEntry(account, change));
     }
