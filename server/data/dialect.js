@@ -1,0 +1,62 @@
+import { CompiledQuery, sql, SqliteAdapter } from 'kysely';
+import { RowBatch } from './sqlite.js';
+
+// The few things that SQLite and PostgreSQL spell differently. Each keeps its SQL text the same for any number of
+// values, so that statements are reused and no limit on parameters is met.
+
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+export function isAnyOf(db, column, values) {
+  return isSqlite(db)
+    ? sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+    : sql`${sql.ref(column)} = any(${values})`;
+}
+
+/** Objects as a table to select from. `types` maps each column to its PostgreSQL type. */
+export function tableOf(db, alias, types, rows) {
+  const columns = Object.entries(types);
+  const json = JSON.stringify(rows, Object.keys(types));
+  const list = (format) => sql.raw(columns.map(format).join(', '));
+  const select = isSqlite(db)
+    ? sql`(select ${list(([name]) => `value->>'${name}' as "${name}"`)} from json_each(${json}))`
+    : sql`(select * from json_to_recordset(${json}) as given(${list(([name, type]) => `"${name}" ${type}`)}))`;
+  return select.as(alias);
+}
+
+/** Holds the selected rows until the transaction ends. SQLite has one writer, which holds everything. */
+export function locking(db, query, { skipLocked = false } = {}) {
+  if (isSqlite(db)) return query;
+  return skipLocked ? query.forUpdate().skipLocked() : query.forNoKeyUpdate();
+}
+
+/**
+ * Inserts any number of rows, each an array in the order of `columns`. With `key`, a row that exists has its other
+ * columns replaced. Call it in a transaction.
+ */
+export async function writeRows(db, table, columns, rows, { key } = {}) {
+  if (rows.length === 0) return;
+  const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
+  const replaced = columns.filter((name) => !key?.includes(name)).map((name) => `"${name}" = excluded."${name}"`);
+  const insert = `insert into "${table}" (${quoted(columns)})`;
+  const conflict = key ? `on conflict (${quoted(key)}) do update set ${replaced.join(', ')}` : '';
+
+  if (isSqlite(db)) {
+    const text = `${insert} values (${columns.map(() => '?').join(', ')}) ${conflict}`;
+    await db.executeQuery(CompiledQuery.raw(text, [new RowBatch(rows)]));
+    return;
+  }
+  const objects = rows.map((values) => {
+    const object = {};
+    for (let index = 0; index < columns.length; index++) {
+      if (values[index] !== null) object[columns[index]] = values[index];
+    }
+    return object;
+  });
+  const text = `${insert} select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1) ${conflict}`;
+  await db.executeQuery(CompiledQuery.raw(text, [JSON.stringify(objects)]));
+}
+
+/** Whether the transaction lost a race with another, and would pass or be refused properly if run again. */
+export const isRace = (error) => ['23505', '40001', '40P01'].includes(error.code);
+
+export const isUniqueViolation = (error) => error.code === '23505' || error.code?.startsWith('SQLITE_CONSTRAINT_');

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { isAnyOf, locking, tableOf, writeRows } from './dialect.js';
+
+/** Locks the sites in id order, so that two writers never wait on each other, and returns each one's last place. */
+export function lockHeads(db, siteIds) {
+  const heads = db
+    .selectFrom('feed_heads')
+    .select(['id', 'head'])
+    .where(isAnyOf(db, 'id', siteIds));
+  return locking(db, heads.orderBy('id')).execute();
+}
+
+export const saveHeads = (db, heads) => writeRows(db, 'feed_heads', ['id', 'head'], heads, { key: ['id'] });
+
+/** All the rows of a table in these windows, each `{siteId, after, upTo}`. */
+export function rowsInWindows(db, table, windows) {
+  const given = tableOf(db, 'windows', { siteId: 'uuid', after: 'bigint', upTo: 'bigint' }, windows);
+  // A cross join tells SQLite to start from the windows.
+  const query = db
+    .selectFrom(given)
+    .crossJoin(table.name)
+    .selectAll(table.name)
+    .whereRef(`${table.name}.siteId`, '=', 'windows.siteId')
+    .whereRef('seq', '>', 'windows.after')
+    .whereRef('seq', '<=', 'windows.upTo');
+  return table.all(query);
+}
+
+/** The first rows of one window, in feed order, optionally of one gauge. */
+export function firstRowsInWindow(db, table, { siteId, after, upTo, gaugeId }, limit) {
+  const query = table.select(db).where('siteId', '=', siteId).where('seq', '>', after).where('seq', '<=', upTo);
+  // Compared as text, so that the feed's index is used and not the gauge's, which holds all its measurements.
+  const narrowed = gaugeId ? query.where(sql`cast("gaugeId" as text)`, '=', gaugeId) : query;
+  return table.all(narrowed.orderBy('seq').limit(limit));
+}
+
+/** Which of these ids exist in any of the tables, as `{id, siteId, entity}`. */
+export async function locate(db, tables, ids) {
+  // A measurement that is not in the feed names only its gauge.
+  const siteOfReading = sql`(select "siteId" from gauges where gauges.id = readings."gaugeId")`.as('siteId');
+  const queries = tables.map(({ name, entity }) =>
+    db
+      .selectFrom(name)
+      .select(['id', sql.lit(entity).as('entity'), entity === 'reading' ? siteOfReading : 'siteId'])
+      .where(isAnyOf(db, 'id', ids)),
+  );
+  return queries.reduce((all, query) => all.unionAll(query)).execute();
+}

@@ -1,0 +1,68 @@
+import { isAnyOf } from './dialect.js';
+import { defineFeedTable } from './table.js';
+
+export const gauges = defineFeedTable(
+  'gauge',
+  'gauges',
+  {
+    zoneId: 'plain',
+    type: 'plain',
+    kind: 'plain',
+    model: 'plain',
+    label: 'plain',
+    unit: 'plain',
+    baseLengthMm: 'plain',
+    alphaPerC: 'plain',
+    refTempC: 'plain',
+    indoor: 'flag',
+    lat: 'plain',
+    lng: 'plain',
+    status: 'plain',
+    sensorId: 'plain',
+    baseline: 'json',
+    baselineReadingId: 'plain',
+    replacements: 'json',
+    latest: 'json',
+    firstTakenAt: 'time',
+    rate: 'json',
+    readingCount: 'plain',
+    pendingCount: 'plain',
+    denseCount: 'plain',
+    stale: 'json',
+    verdict: 'plain',
+    createdAt: 'time',
+  },
+  { hidden: ['stale'] },
+);
+
+const liveGauges = (db) => gauges.select(db).where('deletedAt', 'is', null);
+
+export const gaugesOnSites = (db, siteIds) =>
+  gauges.all(
+    liveGauges(db)
+      .where(isAnyOf(db, 'siteId', siteIds))
+      .where('seq', 'is not', null),
+  );
+
+export function gaugesWithMeasurementsIn(db, zoneIds) {
+  return gauges.all(
+    liveGauges(db)
+      .where(isAnyOf(db, 'zoneId', zoneIds))
+      .where('zoneId', 'is not', null)
+      .where('denseCount', '>', 0),
+  );
+}
+
+export function gaugesAfter(db, id, limit) {
+  const page = liveGauges(db).orderBy('id').limit(limit);
+  return gauges.all(id ? page.where('id', '>', id) : page);
+}
+
+/** Changes nothing that a phone sees, so the gauge keeps its place in the feed. */
+export function setStale(db, id, stale) {
+  return db
+    .updateTable('gauges')
+    .set({ stale: stale && JSON.stringify(stale) })
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+import { isAnyOf, locking, tableOf } from './dialect.js';
+
+const ROWS_PER_INSERT = 500;
+
+/**
+ * Adds `{id, kind, payload, version, dueAt}` rows. One that already waits takes the new payload and keeps the earlier
+ * time; if it is running, its new version makes it run again.
+ */
+export async function addJobs(db, jobs, { keepExisting = false } = {}) {
+  const sooner = sql`excluded."dueAt" < jobs."dueAt" and jobs.failures = 0`;
+  const merge = (conflict) =>
+    conflict.column('id').doUpdateSet({
+      payload: sql`excluded.payload`,
+      version: sql`excluded.version`,
+      dueAt: sql`case when ${sooner} then excluded."dueAt" else jobs."dueAt" end`,
+    });
+  for (let start = 0; start < jobs.length; start += ROWS_PER_INSERT) {
+    const rows = jobs
+      .slice(start, start + ROWS_PER_INSERT)
+      .map((job) => ({ ...job, payload: JSON.stringify(job.payload), failures: 0 }));
+    await db
+      .insertInto('jobs')
+      .values(rows)
+      .onConflict((conflict) => (keepExisting ? conflict.doNothing() : merge(conflict)))
+      .execute();
+  }
+}
+
+const dueJobs = (db, now) =>
+  db
+    .selectFrom('jobs')
+    .select('id')
+    .where('dueAt', '<=', now)
+    .where((is) => is.or([is('heldUntil', 'is', null), is('heldUntil', '<=', now)]));
+
+export async function kindsWithDueJobs(db, kinds, now) {
+  const given = kinds.map((kind) => ({ kind }));
+  const rows = await db
+    .selectFrom(tableOf(db, 'given', { kind: 'text' }, given))
+    .select('kind')
+    .where((is) => is.exists(dueJobs(db, now).whereRef('jobs.kind', '=', 'given.kind')))
+    .execute();
+  return rows.map(({ kind }) => kind);
+}
+
+/** Takes the job of this kind that has waited longest. No other process gets it before `heldUntil`. */
+export async function claimJob(db, kind, now, heldUntil) {
+  const next = locking(db, dueJobs(db, now).where('kind', '=', kind).orderBy('dueAt').limit(1), { skipLocked: true });
+  const job = await db.updateTable('jobs').set({ heldUntil }).where('id', '=', next).returningAll().executeTakeFirst();
+  return job && { ...job, payload: JSON.parse(job.payload) };
+}
+
+export const holdJobs = (db, ids, heldUntil) =>
+  db
+    .updateTable('jobs')
+    .set({ heldUntil })
+    .where(isAnyOf(db, 'id', ids))
+    .where('heldUntil', 'is not', null)
+    .execute();
+
+export const releaseJob = (db, id, changes = {}) =>
+  db
+    .updateTable('jobs')
+    .set({ heldUntil: null, ...changes })
+    .where('id', '=', id)
+    .execute();
+
+/** Removes a job that has run, unless it was asked for again meanwhile. */
+export async function finishJob(db, { id, version }) {
+  const result = await db.deleteFrom('jobs').where('id', '=', id).where('version', '=', version).executeTakeFirst();
+  if (result.numDeletedRows === 0n) await releaseJob(db, id, { failures: 0 });
+}

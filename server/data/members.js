@@ -1,0 +1,35 @@
+import { isAnyOf } from './dialect.js';
+import { defineFeedTable } from './table.js';
+
+export const members = defineFeedTable('member', 'members', {
+  userId: 'plain',
+  role: 'plain',
+  paused: 'flag',
+  createdAt: 'time',
+});
+
+/** Memberships that grant access: neither ended nor paused by a restore. */
+const activeMembers = (db) =>
+  db
+    .selectFrom('members')
+    .where('members.deletedAt', 'is', null)
+    .where((is) => is.or([is('members.paused', 'is', null), is('members.paused', '=', 0)]));
+
+/** The user's role on each of these sites, or on all of theirs, with whether the site is deleted and its feed's head. */
+export function rolesOf(db, userId, siteIds) {
+  return activeMembers(db)
+    .innerJoin('sites', 'sites.id', 'members.siteId')
+    .innerJoin('feed_heads', 'feed_heads.id', 'members.siteId')
+    .select(['members.siteId', 'members.role', 'sites.deletedAt', 'feed_heads.head'])
+    .where('members.userId', '=', userId)
+    .$if(Boolean(siteIds), (query) => query.where(isAnyOf(db, 'members.siteId', siteIds)))
+    .execute();
+}
+
+export function usersOnSites(db, userIds, siteIds) {
+  return activeMembers(db)
+    .select(['userId', 'siteId'])
+    .where(isAnyOf(db, 'userId', userIds))
+    .where(isAnyOf(db, 'siteId', siteIds))
+    .execute();
+}

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { tableOf } from './dialect.js';
+import { defineFeedTable } from './table.js';
+
+export const readings = defineFeedTable('reading', 'readings', {
+  gaugeId: 'plain',
+  takenAt: 'time',
+  value: 'plain',
+  tempC: 'plain',
+  tempOrigin: 'plain',
+  humidityPct: 'plain',
+  humidityOrigin: 'plain',
+  source: 'plain',
+  approval: 'plain',
+  confidence: 'plain',
+  comment: 'plain',
+  authorId: 'plain',
+  guestName: 'plain',
+  edited: 'flag',
+  createdAt: 'time',
+});
+
+/** Narrows a query on readings to those that count: in charts, latest values, rates, alerts and exports. */
+export const counted = (query) => query.where('approval', '=', 'approved').where('deletedAt', 'is', null);
+
+function pageQuery(query, gaugeId, { from, to, after, limit, newestFirst = false }) {
+  const direction = newestFirst ? 'desc' : 'asc';
+  let page = query.where('gaugeId', '=', gaugeId).orderBy('takenAt', direction).orderBy('id', direction).limit(limit);
+  // Of two bounds on one side, SQLite would seek to either and scan from there, so only the nearer is given.
+  if (from != null && (!after || newestFirst)) page = page.where('takenAt', '>=', from);
+  if (to != null && (!after || !newestFirst)) page = page.where('takenAt', '<=', to);
+  if (after) page = page.where(sql`("takenAt", "id")`, newestFirst ? '<' : '>', sql`(${after.takenAt}, ${after.id})`);
+  return page;
+}
+
+/**
+ * A page of a gauge's readings in time order. `from` and `to` are inclusive, and `after` is the last reading of the
+ * page before. Pending and rejected readings come only with `anyApproval`, and deleted ones never.
+ */
+export function readingsPage(db, gaugeId, { anyApproval = false, ...page }) {
+  const query = anyApproval ? readings.select(db).where('deletedAt', 'is', null) : counted(readings.select(db));
+  return readings.all(pageQuery(query, gaugeId, page));
+}
+
+/** As `readingsPage`, with only what charts and rules need of each. */
+export function pointsPage(db, gaugeId, page) {
+  const query = db.selectFrom('readings').select(['id', 'takenAt', 'value', 'tempC', 'humidityPct']);
+  return pageQuery(counted(query), gaugeId, page).execute();
+}
+
+/** For each `{gaugeId, at}`, the gauge's approved readings just before and just after that time. */
+export function readingsAround(db, targets) {
+  const nearest = (comparison, direction) =>
+    db
+      .selectFrom(tableOf(db, 'target', { gaugeId: 'uuid', at: 'bigint' }, targets))
+      .select((query) =>
+        counted(query.selectFrom('readings').select('id'))
+          .whereRef('readings.gaugeId', '=', 'target.gaugeId')
+          .whereRef('takenAt', comparison, 'target.at')
+          .orderBy('takenAt', direction)
+          .orderBy('id', 'desc')
+          .limit(1)
+          .as('id'),
+      );
+  return db
+    .selectFrom('readings')
+    .select(['id', 'gaugeId', 'takenAt', 'value'])
+    .where('id', 'in', nearest('<=', 'desc').unionAll(nearest('>', 'asc')))
+    .execute();
+}

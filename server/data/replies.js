@@ -1,0 +1,9 @@
+import { defineFeedTable } from './table.js';
+
+export const replies = defineFeedTable('reply', 'replies', {
+  gaugeId: 'plain',
+  readingId: 'plain',
+  authorId: 'plain',
+  text: 'plain',
+  createdAt: 'time',
+});

@@ -1,0 +1,76 @@
+import { toIso } from '../../domain/time.js';
+import { isAnyOf, writeRows } from './dialect.js';
+
+/**
+ * The queries that every table with an `id` needs. `columns` maps each name to how it is kept: `plain`, `time`
+ * (epoch milliseconds), `flag` (0 or 1) or `json` (text). The `hidden` ones never go to a client.
+ */
+export function defineTable(name, columns, { hidden = [] } = {}) {
+  const names = Object.keys(columns);
+  const kinds = Object.values(columns);
+  const ofKind = (kind) => names.filter((column) => columns[column] === kind);
+  const [flags, documents] = [ofKind('flag'), ofKind('json')];
+  const shown = names.filter((column) => !hidden.includes(column));
+  const blank = Object.fromEntries(names.map((column) => [column, null]));
+
+  function encodeValue(value, kind) {
+    if (value == null) return null;
+    if (kind === 'json') return JSON.stringify(value);
+    return kind === 'flag' ? Number(value) : value;
+  }
+
+  function decode(row) {
+    for (const column of flags) row[column] = Boolean(row[column]);
+    for (const column of documents) if (row[column] != null) row[column] = JSON.parse(row[column]);
+    return row;
+  }
+
+  function write(db, rows, options) {
+    // Columns that no new row fills are left out, which halves the cost of a sensor's narrow readings.
+    const used = [...names.keys()].filter((index) => options || rows.some((row) => row[names[index]] != null));
+    const values = rows.map((row) => used.map((index) => encodeValue(row[names[index]], kinds[index])));
+    const columnsUsed = used.map((index) => names[index]);
+    return writeRows(db, name, columnsUsed, values, options);
+  }
+
+  const select = (db) => db.selectFrom(name).selectAll(name);
+  const all = async (query) => (await query.execute()).map(decode);
+  const first = async (query) => (await all(query.limit(1)))[0] ?? null;
+  const whereAny = (db, column, values) => (values.length ? all(select(db).where(isAnyOf(db, column, values))) : []);
+
+  return {
+    name,
+    select,
+    all,
+    first,
+    whereAny,
+    /** A whole row, with null for whatever is not given. */
+    build: (fields) => ({ ...blank, ...fields }),
+    byId: (db, id) => first(select(db).where('id', '=', id)),
+    byIds: (db, ids) => whereAny(db, 'id', ids),
+    insert: (db, rows) => write(db, rows),
+    upsert: (db, rows) => write(db, rows, { key: ['id'] }),
+    deleteWhere: (db, column, values) =>
+      db
+        .deleteFrom(name)
+        .where(isAnyOf(db, column, values))
+        .execute(),
+    toWire(row) {
+      const record = {};
+      for (const column of shown) record[column] = columns[column] === 'time' ? toIso(row[column]) : row[column];
+      return record;
+    },
+  };
+}
+
+const FEED_COLUMNS = { seq: 'plain', clocks: 'json', deletedAt: 'time', deletedBy: 'plain' };
+
+/** A table whose rows reach phones. `seq` is a row's place in its site's feed, and `clocks` is for merging edits. */
+export function defineFeedTable(entity, name, columns, { hidden = [] } = {}) {
+  const table = defineTable(
+    name,
+    { id: 'plain', siteId: 'plain', ...columns, ...FEED_COLUMNS },
+    { hidden: [...hidden, ...Object.keys(FEED_COLUMNS)] },
+  );
+  return { ...table, entity };
+}

@@ -1,0 +1,3 @@
+import { defineFeedTable } from './table.js';
+
+export const zones = defineFeedTable('zone', 'zones', { name: 'plain', createdAt: 'time' });

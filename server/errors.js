@@ -1,0 +1,37 @@
+/** A request that the server turns down, with a message for the user. */
+export class Refusal extends Error {
+  constructor(status, code, message, { fields, retryAfterSeconds } = {}) {
+    super(message);
+    Object.assign(this, { status, code, fields, retryAfterSeconds });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** A mistake of the operator's, shown on the command line without a stack. */
+export class OperatorError extends Error {}
+
+export const badInput = (message) => new Refusal(400, 'invalid', message);
+
+/** `fields` maps each field to the message that a form shows beside it. */
+export function invalidFields(fields) {
+  const message = Object.entries(fields)
+    .map(([name, problem]) => (name === 'form' || problem.includes(name) ? problem : `${name}: ${problem}`))
+    .join('; ');
+  return new Refusal(400, 'invalid', message, { fields });
+}
+
+export const unauthorized = (message = 'Sign in to continue') => new Refusal(401, 'unauthorized', message);
+export const forbidden = (message = "Only the site's owner can do this") => new Refusal(403, 'forbidden', message);
+export const notFound = (thing) =>
+  new Refusal(404, 'not_found', `This ${thing} does not exist, was deleted, or is on a site that you are not on`);
+export const conflict = (message) => new Refusal(409, 'conflict', message);
+export const gone = (message) => new Refusal(410, 'gone', message);
+export const tooLarge = (message) => new Refusal(413, 'too_large', message);
+
+export function tooOften(what, waitMs) {
+  const message = `Too many ${what}. Try again in ${Math.ceil(waitMs / 60_000)} min.`;
+  return new Refusal(429, 'too_often', message, { retryAfterSeconds: Math.ceil(waitMs / 1000) });
+}

@@ -1,0 +1,40 @@
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  HeadBucketCommand,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { OperatorError } from '../errors.js';
+
+export async function openS3Store({ bucket: Bucket, endpoint, region, credentials }) {
+  const client = new S3Client({
+    endpoint,
+    region,
+    credentials,
+    // Most S3-compatible servers have no host name per bucket, and many lack the newer checksums.
+    forcePathStyle: Boolean(endpoint),
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: { connectionTimeout: 10_000, socketTimeout: 60_000 },
+  });
+  try {
+    await client.send(new HeadBucketCommand({ Bucket }));
+  } catch (cause) {
+    throw new OperatorError(`Cannot reach S3_BUCKET ${Bucket}: ${cause.code ?? cause.name}`, { cause });
+  }
+
+  return {
+    put: (Key, Body) => client.send(new PutObjectCommand({ Bucket, Key, Body, ContentType: 'image/jpeg' })),
+    async get(Key) {
+      try {
+        const { Body } = await client.send(new GetObjectCommand({ Bucket, Key }));
+        return Buffer.from(await Body.transformToByteArray());
+      } catch (error) {
+        if (error.name === 'NoSuchKey') return null;
+        throw error;
+      }
+    },
+    remove: (Key) => client.send(new DeleteObjectCommand({ Bucket, Key })),
+  };
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { time } from '../../domain/schemas/fields.js';
+import { DAY } from '../../domain/time.js';
+
+// In a query string, an offset's unescaped + arrives as a space.
+const instant = z.string().overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'));
+
+function timeOrDate(offsetInDay) {
+  return instant
+    .pipe(z.union([time, z.iso.date()], 'Must be an ISO 8601 date, or a time with a zone'))
+    .transform((text) => Date.parse(text) + (text.includes('T') ? 0 : offsetInDay));
+}
+
+/** A time, as epoch milliseconds. */
+export const queryTime = timeOrDate(0);
+
+/** `from` and `to`, both inclusive. A date alone covers its whole day in UTC. */
+export const timeRange = z
+  .object({ from: queryTime.optional(), to: timeOrDate(DAY - 1).optional() })
+  .refine(({ from, to }) => !(from > to), { path: ['to'], error: 'Must not be before from' });
+
+export function queryCount(max, fallback) {
+  const message = `Must be a whole number from 1 to ${max}`;
+  return z.coerce.number(message).int(message).min(1, message).max(max, message).default(fallback);
+}

@@ -1,0 +1,1 @@
+export { continueRedoing as run, fillBlanksFromNewSource as onStart } from '../services/conditions/redo.js';

@@ -1,0 +1,1 @@
+export { removeUnusedFiles as run } from '../services/photos/files.js';

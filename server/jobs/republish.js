@@ -1,0 +1,1 @@
+export { continueRepublishing as run } from '../services/feed/republish.js';

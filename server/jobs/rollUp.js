@@ -1,0 +1,1 @@
+export { rollUp as run } from '../services/series/rollUp.js';

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { mailedCode, passwordChangeSchema, profileSchema, secretToken } from '../../domain/schemas/accounts.js';
+import { id } from '../../domain/schemas/fields.js';
+import { signedIn } from '../http/access.js';
+import { confirmAddress, requestConfirmation } from '../services/accounts/confirmation.js';
+import { changePassword } from '../services/accounts/passwords.js';
+import { readProfile, rename } from '../services/accounts/profile.js';
+import { endSession, listSessions } from '../services/accounts/sessions.js';
+
+const proof = z.union([z.object({ token: secretToken }), z.object({ code: mailedCode })], {
+  error: 'Give the token from the link, or the code',
+});
+
+export function register(http, app) {
+  const options = (summary, schema) => ({ config: signedIn, schema: { summary, ...schema } });
+
+  http.get('/account', options('The signed-in user'), ({ userId }) => readProfile(app, userId));
+  http.patch('/account', options('Change the display name', { body: profileSchema }), ({ userId, body }) =>
+    rename(app, userId, body),
+  );
+  http.put('/account/password', options('Set the password', { body: passwordChangeSchema }), ({ session, body, ip }) =>
+    changePassword(app, session, body, ip),
+  );
+  http.post('/account/confirmation', options('Mail the confirmation again'), ({ userId, ip }) =>
+    requestConfirmation(app, userId, ip),
+  );
+  http.post('/account/confirm', options('Confirm the e-mail address', { body: proof }), ({ userId, body }) =>
+    confirmAddress(app, userId, body),
+  );
+  http.get('/account/sessions', options('Where the user is signed in'), ({ session }) => listSessions(app, session));
+  http.delete('/account/sessions/:id', options('End a session', { params: z.object({ id }) }), async (request) => {
+    await endSession(app, request.userId, request.params.id);
+    return {};
+  });
+}

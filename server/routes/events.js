@@ -1,0 +1,27 @@
+import { PassThrough } from 'node:stream';
+import { signedIn } from '../http/access.js';
+
+// Often enough that proxies keep an idle stream open.
+const HEARTBEAT_MS = 25_000;
+
+export function register(http, app) {
+  const schema = { summary: 'Server-sent events, each {siteId}, meaning "sync now"' };
+  http.get('/events', { config: signedIn, schema, exposeHeadRoute: false }, (request, reply) => {
+    const stream = new PassThrough({ highWaterMark: 1024 * 1024 });
+    // A client that has stopped reading is dropped, and catches up when it reconnects.
+    const write = (text) => stream.writableEnded || stream.write(text) || stream.destroy();
+    const heartbeat = setInterval(() => write(':\n\n'), HEARTBEAT_MS);
+    const unsubscribe = app.events.subscribe(request.userId, {
+      send: (siteId) => write(`data: ${JSON.stringify({ siteId })}\n\n`),
+      end: () => stream.end(),
+    });
+    stream.once('close', () => {
+      clearInterval(heartbeat);
+      unsubscribe();
+    });
+    write(': connected\n\n');
+    return reply.type('text/event-stream').headers({ 'x-accel-buffering': 'no', connection: 'close' }).send(stream);
+  });
+
+  http.addHook('preClose', async () => app.events.endStreams());
+}

@@ -1,0 +1,11 @@
+import { anyone } from '../http/access.js';
+import { checkHealth, publicConfig } from '../services/status.js';
+
+export function register(http, app) {
+  http.get('/health', { config: anyone, schema: { summary: 'Answers 200 when the server is ready' } }, () =>
+    checkHealth(app),
+  );
+  http.get('/config', { config: anyone, schema: { summary: 'Which outside services are set' } }, async () =>
+    publicConfig(app),
+  );
+}

@@ -1,0 +1,41 @@
+import { FEED_TABLES, UNDER_A_GAUGE } from '../data/feedTables.js';
+import { gauges } from '../data/gauges.js';
+import { rolesOf } from '../data/members.js';
+import { readings } from '../data/readings.js';
+import { forbidden, notFound } from '../errors.js';
+
+// The one place that decides who may reach a site. What each role may write is in domain/permissions.js.
+
+/** The user's role on each of these sites that they are on, deleted ones included. */
+export async function rolesBySite(db, userId, siteIds) {
+  return new Map((await rolesOf(db, userId, siteIds)).map(({ siteId, role }) => [siteId, role]));
+}
+
+export async function visibleSites(db, userId, siteIds) {
+  return (await rolesOf(db, userId, siteIds)).filter(({ deletedAt }) => deletedAt === null);
+}
+
+/** Returns the user's role. A stranger learns nothing: for them, the `thing` asked for does not exist. */
+export async function requireRole(db, userId, siteId, needed = 'member', thing = 'site') {
+  const [site] = await visibleSites(db, userId, [siteId]);
+  if (!site) throw notFound(thing);
+  if (needed === 'owner' && site.role !== 'owner') throw forbidden();
+  return site.role;
+}
+
+const isLive = (row) => row?.deletedAt === null;
+
+/** Returns `{record, role}` for a record that the user may reach, and that is not deleted or under a deleted one. */
+export async function requireRecord(db, userId, entity, id, needed = 'member') {
+  const record = await FEED_TABLES[entity].byId(db, id);
+  if (!isLive(record)) throw notFound(entity);
+  if (UNDER_A_GAUGE.has(entity)) {
+    const gauge = await gauges.byId(db, record.gaugeId);
+    if (!isLive(gauge)) throw notFound(entity);
+    record.siteId = gauge.siteId;
+  }
+  if ((entity === 'reply' || entity === 'photo') && !isLive(await readings.byId(db, record.readingId))) {
+    throw notFound(entity);
+  }
+  return { record, role: await requireRole(db, userId, record.siteId, needed, entity) };
+}

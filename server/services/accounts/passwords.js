@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+import { HOUR, MINUTE } from '../../../domain/time.js';
+import { userByEmail, users } from '../../data/users.js';
+import { invalidFields, Refusal, unauthorized } from '../../errors.js';
+import { throttle } from '../throttle.js';
+import { transact } from '../work.js';
+import { holdUser, presentUser } from './profile.js';
+import { scheduleProof } from './proofs.js';
+import { endSessions, startSession } from './sessions.js';
+
+const SIGN_UPS = { what: 'sign-ups from this network', max: 60, windowMs: HOUR };
+const WRONG_PASSWORDS = { what: 'wrong passwords', max: 10, windowMs: 15 * MINUTE };
+const RESET_WINDOW = 30 * MINUTE;
+
+// The library's defaults are argon2id with 19 MiB and two passes.
+const hashPassword = (password) => hash(password.normalize('NFKC'));
+
+/** The try is counted before the check, so that guesses sent all at once are counted too. */
+async function passwordMatches(app, { email, passwordHash }, password, address) {
+  const takeBack = await throttle(app, WRONG_PASSWORDS, email, address);
+  if (!passwordHash) {
+    // Takes as long as a real check, so that timing does not tell which accounts exist.
+    await hashPassword(password);
+    return false;
+  }
+  const matches = await verify(passwordHash, password.normalize('NFKC'));
+  if (matches) await takeBack();
+  return matches;
+}
+
+export async function signUp(app, { email, password, displayName }, caller) {
+  await throttle(app, SIGN_UPS, caller.address);
+  const passwordHash = await hashPassword(password);
+  return transact(app, async (work) => {
+    if (await userByEmail(work.db, email)) {
+      const message = 'An account with this address exists. Sign in, or ask for a sign-in link.';
+      throw new Refusal(400, 'email_taken', message, { fields: { email: message } });
+    }
+    const user = users.build({ id: randomUUID(), email, displayName, passwordHash, createdAt: work.now });
+    await users.insert(work.db, [user]);
+    scheduleProof(work, 'confirm', email);
+    return startSession(work, user, caller);
+  });
+}
+
+export async function signIn(app, { email, password }, caller) {
+  const refusal = unauthorized('Wrong e-mail address or password');
+  const checked = (await userByEmail(app.db, email)) ?? { email };
+  if (!(await passwordMatches(app, checked, password, caller.address))) throw refusal;
+  return transact(app, async (work) => {
+    const user = await holdUser(work, checked.id);
+    if (user.passwordHash !== checked.passwordHash) throw refusal;
+    return startSession(work, user, caller);
+  });
+}
+
+/** Ends the user's other sessions. */
+export async function changePassword(app, session, { currentPassword, password }, address) {
+  const checked = await users.byId(app.db, session.userId);
+  const justProved = session.provedAt !== null && app.now() - session.provedAt < RESET_WINDOW;
+  if (checked.passwordHash && !justProved) {
+    if (!currentPassword) throw invalidFields({ currentPassword: 'Required' });
+    const matches = await passwordMatches(app, checked, currentPassword, address);
+    if (!matches) throw invalidFields({ currentPassword: 'Wrong password' });
+  }
+  const passwordHash = await hashPassword(password);
+  return transact(app, async (work) => {
+    const current = await holdUser(work, session.userId);
+    if (current.passwordHash !== checked.passwordHash) throw unauthorized();
+    const user = { ...current, passwordHash };
+    await users.upsert(work.db, [user]);
+    await endSessions(work, user.id, ({ id }) => id !== session.id);
+    return { user: presentUser(user) };
+  });
+}

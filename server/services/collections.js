@@ -1,0 +1,14 @@
+export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/** The values that the rows have in one field, each once, without null. */
+export const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]))].filter((value) => value != null);
+
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

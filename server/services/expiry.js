@@ -1,0 +1,10 @@
+import { DAY } from '../../domain/time.js';
+import { deleteOlderThan } from '../data/expiry.js';
+import { SESSION_IDLE_LIMIT } from './accounts/sessions.js';
+
+export async function forgetExpired({ db, now }) {
+  await deleteOlderThan(db, 'sessions', 'lastUsedAt', now() - SESSION_IDLE_LIMIT);
+  await deleteOlderThan(db, 'proofs', 'expiresAt', now());
+  await deleteOlderThan(db, 'throttles', 'resetAt', now());
+  await deleteOlderThan(db, 'weather', 'fetchedAt', now() - 14 * DAY);
+}

@@ -1,0 +1,67 @@
+import { compensate } from '../../../domain/compensation.js';
+import { movementOf } from '../../../domain/movement.js';
+import { toIso } from '../../../domain/time.js';
+import { UNDER_A_GAUGE } from '../../data/feedTables.js';
+import { gauges } from '../../data/gauges.js';
+import { users } from '../../data/users.js';
+import { distinct, indexById } from '../collections.js';
+
+export const presentReading = (gauge, reading) => ({
+  entity: 'reading',
+  id: reading.id,
+  siteId: gauge.siteId,
+  gaugeId: gauge.id,
+  value: reading.value,
+  compensatedValue: compensate(gauge, reading),
+  movement: movementOf(gauge, reading),
+  takenAt: toIso(reading.takenAt),
+  tempC: reading.tempC ?? null,
+  tempOrigin: reading.tempOrigin ?? null,
+  humidityPct: reading.humidityPct ?? null,
+  humidityOrigin: reading.humidityOrigin ?? null,
+  source: reading.source,
+  approval: reading.approval,
+  confidence: reading.confidence ?? null,
+  comment: reading.comment ?? null,
+  authorId: reading.authorId ?? null,
+  guestName: reading.guestName ?? null,
+  edited: Boolean(reading.edited),
+});
+
+const presentPlainly = (table, row) => ({ entity: table.entity, ...table.toWire(row) });
+
+const tombstone = ({ entity }, { id, siteId, gaugeId, readingId }) => ({
+  entity,
+  id,
+  deleted: true,
+  siteId,
+  gaugeId,
+  readingId,
+});
+
+// For entities whose record is more than their row: `(app, rows)` gives the function that presents one.
+const PRESENTERS = {
+  gauge: () => (gauge) => ({
+    ...presentPlainly(gauges, gauge),
+    latest: gauge.latest && presentReading(gauge, gauge.latest),
+  }),
+  async member({ db }, rows, table) {
+    const people = indexById(await users.byIds(db, distinct(rows, 'userId')));
+    return (member) => {
+      const { displayName = null, email = null } = people.get(member.userId) ?? {};
+      return { ...presentPlainly(table, member), displayName, email };
+    };
+  },
+};
+
+/** Rows of one feed table as the records that clients get. What is under a deleted gauge is left out. */
+export async function presentRows(app, table, rows) {
+  let shown = rows;
+  let present = (await PRESENTERS[table.entity]?.(app, rows, table)) ?? ((row) => presentPlainly(table, row));
+  if (UNDER_A_GAUGE.has(table.entity)) {
+    const parents = indexById(await gauges.byIds(app.db, distinct(rows, 'gaugeId')));
+    shown = rows.filter(({ gaugeId }) => parents.get(gaugeId)?.deletedAt === null);
+    if (table.entity === 'reading') present = (reading) => presentReading(parents.get(reading.gaugeId), reading);
+  }
+  return shown.map((row) => (row.deletedAt === null ? present(row) : tombstone(table, row)));
+}

@@ -1,0 +1,71 @@
+import { firstRowsInWindow, rowsInWindows } from '../../data/feed.js';
+import { LOG_TABLES, STRUCTURE_TABLES } from '../../data/feedTables.js';
+import { visibleSites } from '../access.js';
+import { writeCursor } from './cursor.js';
+import { presentRows } from './present.js';
+
+const PAGE_SIZE = 5000;
+const LANES = [STRUCTURE_TABLES, LOG_TABLES];
+
+function startingPlaces({ role, head }, known) {
+  // A place past the head belongs to a database that was put back by hand.
+  if (!known || known.lanes.some((place) => place > head)) return [0, 0];
+  // A new owner has not had the site's links.
+  return known.role === role ? known.lanes : [0, known.lanes[1]];
+}
+
+/** Reads these sites up to their heads with one query a table. Each place is one record at most, so they fit. */
+async function readWholeSites(db, lane, sites, rowsByTable) {
+  const windows = sites.map(({ siteId, lanes, head }) => ({ siteId, after: lanes[lane], upTo: head }));
+  for (const table of LANES[lane]) rowsByTable.get(table).push(await rowsInWindows(db, table, windows));
+  for (const site of sites) site.lanes[lane] = site.head;
+}
+
+/** Reads one site that may not fit, and stops where the fullest table stopped. */
+async function readPartOfSite(db, lane, site, room, rowsByTable) {
+  const window = { siteId: site.siteId, after: site.lanes[lane], upTo: site.head };
+  const found = [];
+  for (const table of LANES[lane]) {
+    const rows = await firstRowsInWindow(db, table, window, room);
+    if (rows.length === room) window.upTo = rows.at(-1).seq;
+    found.push([table, rows]);
+  }
+  for (const [table, rows] of found) rowsByTable.get(table).push(rows.filter(({ seq }) => seq <= window.upTo));
+  site.lanes[lane] = window.upTo;
+}
+
+async function readPage(db, sites) {
+  const rowsByTable = new Map(LANES.flat().map((table) => [table, []]));
+  const room = () => [...rowsByTable.values()].flat().reduce((left, rows) => left - rows.length, PAGE_SIZE);
+  for (const lane of LANES.keys()) {
+    const behind = sites.filter(({ lanes, head }) => lanes[lane] < head);
+    const backlog = ({ lanes, head }) => head - lanes[lane];
+    while (behind.length > 0 && room() > 0) {
+      let budget = PAGE_SIZE;
+      const overflowsAt = behind.findIndex((site) => (budget -= backlog(site)) < 0);
+      if (overflowsAt === 0) await readPartOfSite(db, lane, behind.shift(), room(), rowsByTable);
+      else await readWholeSites(db, lane, behind.splice(0, overflowsAt < 0 ? Infinity : overflowsAt), rowsByTable);
+    }
+  }
+  return rowsByTable;
+}
+
+/**
+ * The next page of records after `known`, the places of a cursor. Heads are read first: all up to a head is
+ * committed, and a record that changes meanwhile moves past the head and comes next time.
+ */
+export async function pullRecords(app, userId, known, deletedSiteIds = []) {
+  const visible = await visibleSites(app.db, userId);
+  const sites = visible.map((site) => ({ ...site, lanes: startingPlaces(site, known.get(site.siteId)) }));
+  const roles = new Map(sites.map(({ siteId, role }) => [siteId, role]));
+
+  const lost = [...new Set([...known.keys(), ...deletedSiteIds])].filter((siteId) => !roles.has(siteId));
+  const parts = [lost.map((id) => ({ entity: 'site', id, deleted: true }))];
+  for (const [table, batches] of await readPage(app.db, sites)) {
+    const rows = batches.flat().filter(({ siteId }) => table.entity !== 'link' || roles.get(siteId) === 'owner');
+    if (rows.length > 0) parts.push(await presentRows(app, table, rows));
+  }
+
+  const remaining = sites.reduce((sum, { head, lanes }) => sum + head - Math.min(...lanes), 0);
+  return { records: parts.flat(), cursor: writeCursor(sites, app.epoch), more: remaining > 0, remaining };
+}

@@ -1,0 +1,94 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { MINUTE } from '../../domain/time.js';
+import { addJobs, claimJob, finishJob, holdJobs, kindsWithDueJobs, releaseJob } from '../data/jobs.js';
+
+const POLL_MS = 500;
+// A process that dies loses its jobs to another after this long. A live one keeps extending its hold.
+const HOLD_MS = 30_000;
+
+const backOff = (failures) => Math.min(2000 * 2 ** failures, 30 * MINUTE);
+
+/**
+ * Runs due work. Each file in jobs/ is a kind, and exports `run(app, payload)`, which must be safe to repeat. It may
+ * also export `every` (it recurs), `retryDelays` (else it is retried for ever), `concurrency` and `onStart(app)`.
+ */
+export function createJobRunner(app, kinds) {
+  const { db, log } = app;
+  const lanes = new Map(Object.keys(kinds).map((kind) => [kind, new Set()]));
+  const held = new Set();
+  let timers = [];
+  let stopped = false;
+  let looking = null;
+  const onError = (error) => log.error({ err: error }, 'due work could not be read');
+
+  async function runJob(job) {
+    const { run, every, retryDelays } = kinds[job.kind];
+    try {
+      await run(app, job.payload);
+    } catch (error) {
+      const delay = retryDelays ? retryDelays[job.failures] : backOff(job.failures);
+      log.warn({ err: error, kind: job.kind, retryInMs: delay ?? null }, 'due work failed');
+      if (delay !== undefined) return releaseJob(db, job.id, { failures: job.failures + 1, dueAt: app.now() + delay });
+    }
+    return every ? releaseJob(db, job.id, { failures: 0, dueAt: app.now() + every }) : finishJob(db, job);
+  }
+
+  async function drain(kind) {
+    while (!stopped) {
+      const job = await claimJob(db, kind, app.now(), app.now() + HOLD_MS);
+      if (!job) return;
+      held.add(job.id);
+      await runJob(job).finally(() => held.delete(job.id));
+      await letRequestsIn();
+    }
+  }
+
+  // Each kind has lanes of its own, so that a slow weather source never delays an alert's mail.
+  async function startDue() {
+    const due = await kindsWithDueJobs(db, [...lanes.keys()], app.now());
+    for (const kind of due) {
+      const running = lanes.get(kind);
+      while (running.size < (kinds[kind].concurrency ?? 1)) {
+        const lane = drain(kind)
+          .catch(onError)
+          .finally(() => running.delete(lane));
+        running.add(lane);
+      }
+    }
+    return due.length > 0;
+  }
+
+  const idle = () => Promise.all([...lanes.values()].flatMap((running) => [...running]));
+
+  function wake() {
+    if (timers.length === 0) return;
+    looking ??= letRequestsIn()
+      .then(startDue)
+      .catch(onError)
+      .finally(() => (looking = null));
+  }
+
+  const extendHolds = () => held.size > 0 && holdJobs(db, [...held], app.now() + HOLD_MS).catch(onError);
+
+  return {
+    wake,
+    async start({ poll }) {
+      const recurring = Object.keys(kinds).filter((kind) => kinds[kind].every);
+      const jobs = recurring.map((kind) => ({ id: kind, kind, payload: {}, version: kind, dueAt: app.now() }));
+      await addJobs(db, jobs, { keepExisting: true });
+      for (const { onStart } of Object.values(kinds)) await onStart?.(app);
+      if (poll) timers = [setInterval(wake, POLL_MS), setInterval(extendHolds, HOLD_MS / 3)];
+    },
+    /** Runs all that is due, and all that this makes due. */
+    async runDue() {
+      do await idle();
+      while (await startDue());
+    },
+    async stop() {
+      stopped = true;
+      timers.splice(0).forEach(clearInterval);
+      await looking;
+      await idle();
+    },
+  };
+}

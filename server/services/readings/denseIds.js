@@ -1,0 +1,16 @@
+import { EARLIEST_TIME } from '../../../domain/time.js';
+
+// A sensor's or an imported reading has an id made of its source's id and its time. The same measurement always gets
+// the same id, and one source's ids lie together in the index. They are version 8 UUIDs, which no client may create.
+
+export const isDenseSource = (source) => source === 'sensor' || source === 'import';
+
+export const isDenseId = (id) => id[14] === '8';
+
+const prefixOf = (sourceId) => `${sourceId.slice(0, 14)}8${sourceId.slice(15, 24)}`;
+
+export const denseId = (sourceId, takenAt) =>
+  prefixOf(sourceId) + (takenAt - EARLIEST_TIME).toString(16).padStart(12, '0');
+
+/** The lowest and highest id that a source's readings can have. */
+export const denseIdRange = (sourceId) => ['0', 'f'].map((digit) => prefixOf(sourceId) + digit.repeat(12));

@@ -1,0 +1,73 @@
+import { isDeepStrictEqual } from 'node:util';
+import { gauges as gaugeTable } from '../../data/gauges.js';
+import { readings } from '../../data/readings.js';
+import { judgeReadings } from '../alerts/judge.js';
+import { groupBy, indexById } from '../collections.js';
+import { borrowFromSensors } from '../conditions/nearbySensors.js';
+import { scheduleWeather } from '../conditions/scheduleWeather.js';
+import { republish } from '../feed/republish.js';
+import { markAllStale, markStale } from '../series/stale.js';
+import { isDenseSource } from './denseIds.js';
+import { summarise } from './summary.js';
+
+const COMPENSATION_FIELDS = ['type', 'baseLengthMm', 'alphaPerC', 'refTempC'];
+const MOVEMENT_FIELDS = ['baseline', 'replacements'];
+
+const differ = (a, b, fields) => fields.some((field) => !isDeepStrictEqual(a[field], b[field]));
+
+async function writeReadings(work, gauges, changes, publish) {
+  const [added, edited, erased] = [[], [], []];
+  for (const { before, after } of changes) {
+    if (!after) {
+      erased.push(before.id);
+      continue;
+    }
+    const inFeed = publish || after.seq != null || !isDenseSource(after.source);
+    after.siteId = inFeed ? gauges.get(after.gaugeId).siteId : null;
+    if (inFeed) work.publish(after);
+    (before ? edited : added).push(after);
+  }
+  await readings.insert(work.db, added);
+  await readings.upsert(work.db, edited);
+  if (erased.length > 0) await readings.deleteWhere(work.db, 'id', erased);
+}
+
+/**
+ * The one way in which readings are written. It keeps their gauges' summaries and rollups right, looks up missing
+ * conditions and judges thresholds, all in the caller's transaction.
+ *
+ * `gauges` maps ids to rows read under the site's lock; those concerned are updated in place and saved. `changes` are
+ * `{before, after}` of whole rows: `before` is null for a new reading, and `after` is null to erase one that is not in
+ * the feed. Options: `gaugeChanges`, as `{before, after}`, are edits of gauges to save in the same step; `publish` puts
+ * sensor and imported readings in the feed; `latestOnly` has thresholds judge only each gauge's latest reading.
+ */
+export async function recordReadings(work, gauges, changes, { gaugeChanges = [], publish, latestOnly } = {}) {
+  const byGauge = groupBy(changes, ({ before, after }) => (after ?? before).gaugeId);
+  const edits = indexById(gaugeChanges.map(({ before, after }) => ({ id: after.id, before })));
+  const outcomes = [...new Set([...edits.keys(), ...byGauge.keys()])].map((id) => ({
+    gauge: gauges.get(id),
+    was: edits.has(id) ? edits.get(id).before : { ...gauges.get(id) },
+    changes: byGauge.get(id) ?? [],
+  }));
+  if (outcomes.length === 0) return;
+
+  await borrowFromSensors(work, gauges, changes);
+  await writeReadings(work, gauges, changes, publish);
+  await summarise(work.db, outcomes);
+
+  for (const outcome of outcomes) {
+    const { gauge, was } = outcome;
+    const hadReadings = was !== null && was.readingCount + was.pendingCount > 0;
+    outcome.recomputed = hadReadings && differ(was, gauge, [...COMPENSATION_FIELDS, ...MOVEMENT_FIELDS]);
+    if (hadReadings && differ(was, gauge, COMPENSATION_FIELDS)) markAllStale(work, gauge);
+    markStale(work, gauge, outcome.changes);
+    const written = outcome.changes.map(({ after }) => after);
+    scheduleWeather(work, gauge, written);
+    if (outcome.recomputed) await republish(work, gauge, 'reading');
+  }
+  const gaugesWhere = (isNew) => outcomes.filter(({ was }) => (was === null) === isNew).map(({ gauge }) => gauge);
+  await work.insert(gaugeTable, gaugesWhere(true));
+  await work.save(gaugeTable, gaugesWhere(false));
+
+  await judgeReadings(work, outcomes, { latestOnly });
+}

@@ -1,0 +1,53 @@
+import { anchorsAfter } from '../../../domain/movement.js';
+import { MIN_RATE_SPAN, RATE_PERIOD, rateAt } from '../../../domain/rate.js';
+import { byTakenAt } from '../../../domain/time.js';
+import { readingsAround, readingsPage } from '../../data/readings.js';
+import { groupBy } from '../collections.js';
+import { isDenseSource } from './denseIds.js';
+
+const isLive = (reading) => reading != null && reading.deletedAt == null;
+
+/** Whether a reading counts: in charts, latest values, rates, alerts and exports. */
+export const isCounted = (reading) => isLive(reading) && reading.approval === 'approved';
+
+function tally(gauge, reading, sign) {
+  if (!isLive(reading)) return;
+  if (reading.approval === 'approved') gauge.readingCount += sign;
+  if (reading.approval === 'pending') gauge.pendingCount += sign;
+  if (isDenseSource(reading.source)) gauge.denseCount += sign;
+}
+
+const NOT_KEPT = new Set(['siteId', 'gaugeId', 'seq', 'clocks', 'createdAt']);
+const copyForGauge = (reading) =>
+  Object.fromEntries(Object.entries(reading).filter(([name, value]) => value != null && !NOT_KEPT.has(name)));
+
+async function summariseGauge(db, { gauge, changes }) {
+  let { latest, firstTakenAt } = gauge;
+  let endMoved = false;
+  for (const { before, after } of changes) {
+    tally(gauge, before, -1);
+    tally(gauge, after, +1);
+    if (isCounted(before) && (before.id === gauge.latest?.id || before.takenAt === gauge.firstTakenAt)) endMoved = true;
+    if (!isCounted(after)) continue;
+    Object.assign(gauge, anchorsAfter(gauge, after));
+    if (!latest || byTakenAt(after, latest) > 0) latest = after;
+    if (firstTakenAt === null || after.takenAt < firstTakenAt) firstTakenAt = after.takenAt;
+  }
+  if (endMoved) {
+    [latest] = await readingsPage(db, gauge.id, { limit: 1, newestFirst: true });
+    firstTakenAt = (await readingsPage(db, gauge.id, { limit: 1 }))[0]?.takenAt ?? null;
+  }
+  Object.assign(gauge, { latest: latest ? copyForGauge(latest) : null, firstTakenAt });
+}
+
+/** Brings each gauge's counts, baseline, latest reading and rate up to date with changes that are already written. */
+export async function summarise(db, outcomes) {
+  for (const outcome of outcomes) await summariseGauge(db, outcome);
+
+  const gauges = outcomes.map(({ gauge }) => gauge);
+  const targets = gauges
+    .filter(({ latest, firstTakenAt }) => latest && latest.takenAt - firstTakenAt >= MIN_RATE_SPAN)
+    .map(({ id, latest }) => ({ gaugeId: id, at: latest.takenAt - RATE_PERIOD }));
+  const candidates = groupBy(targets.length > 0 ? await readingsAround(db, targets) : [], ({ gaugeId }) => gaugeId);
+  for (const gauge of gauges) gauge.rate = rateAt(gauge, gauge.latest, candidates.get(gauge.id) ?? []);
+}

@@ -1,0 +1,37 @@
+import { isDeepStrictEqual } from 'node:util';
+import { FEED_TABLES } from '../../data/feedTables.js';
+import { readingEdits } from '../../data/readingEdits.js';
+import { afterRulesChanged } from '../alerts/judge.js';
+import { indexById } from '../collections.js';
+import { redoConditions, redoConditionsOfSite } from '../conditions/redo.js';
+import { recordReadings } from '../readings/record.js';
+
+const PLAIN_ENTITIES = ['site', 'member', 'zone', 'reply', 'photo', 'threshold', 'alert'];
+
+const differs = ({ before, after }, ...fields) =>
+  before !== null && fields.some((field) => !isDeepStrictEqual(before[field], after[field]));
+
+/** Writes what a sync's changes did, and all that follows from it. */
+export async function commitDraft(work, draft) {
+  for (const { before, after } of draft.changed('site')) if (!before) work.startSite(after.id);
+
+  for (const entity of PLAIN_ENTITIES) {
+    const changes = draft.changed(entity);
+    const rowsWhere = (isNew) => changes.filter(({ before }) => (before === null) === isNew).map(({ after }) => after);
+    await work.insert(FEED_TABLES[entity], rowsWhere(true));
+    await work.save(FEED_TABLES[entity], rowsWhere(false));
+  }
+
+  const gaugeChanges = draft.changed('gauge');
+  const gauges = indexById(draft.all('gauge').map((gauge) => ({ ...gauge })));
+  await recordReadings(work, gauges, draft.changed('reading'), { gaugeChanges, publish: true });
+  await readingEdits.insert(work.db, draft.history);
+  await afterRulesChanged(work, gauges, draft.changed('threshold'));
+
+  for (const change of gaugeChanges) {
+    if (differs(change, 'indoor', 'lat', 'lng')) await redoConditions(work, change.after.id);
+  }
+  for (const change of draft.changed('site')) {
+    if (differs(change, 'lat', 'lng')) await redoConditionsOfSite(work, change.after.id);
+  }
+}

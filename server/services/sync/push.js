@@ -1,0 +1,67 @@
+import { clockShift } from '../../../domain/merge.js';
+import { fieldErrors } from '../../../domain/schemas/fields.js';
+import { changeSchema } from '../../../domain/schemas/sync.js';
+import { EARLIEST_TIME } from '../../../domain/time.js';
+import { appliedAmong, rememberApplied } from '../../data/appliedChanges.js';
+import { invalidFields, Refusal } from '../../errors.js';
+import { holdUser } from '../accounts/profile.js';
+import { hashSecret } from '../secrets.js';
+import { transact } from '../work.js';
+import { applyChange } from './applyChange.js';
+import { commitDraft } from './commitDraft.js';
+import { loadDraft } from './draft.js';
+
+/** Each change with its time on the server's clock and its writer, or the refusal of a malformed one. */
+function parseChanges(userId, { deviceId, sentAt, changes }, now) {
+  const shift = sentAt ? clockShift(Date.parse(sentAt), now) : 0;
+  // Names the device without naming the user, who may one day ask to be forgotten.
+  const writer = hashSecret(`${userId} ${deviceId}`).slice(0, 8);
+  return changes.map((given) => {
+    const { data: change, error } = changeSchema.safeParse(given);
+    if (error) return invalidFields(fieldErrors(error));
+    change.at = Math.max(EARLIEST_TIME, Math.min(now, Date.parse(change.at) + shift));
+    change.writer = writer;
+    return change;
+  });
+}
+
+function refusalOf(draft, change) {
+  try {
+    applyChange(draft, change);
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+/** Applies a device's changes in their order, in one transaction. They are merged in memory and written in bulk. */
+export async function pushChanges(app, userId, request) {
+  if (request.changes.length === 0) return { results: [] };
+  const parsed = parseChanges(userId, request, app.now());
+  const wellFormed = parsed.filter((change) => !(change instanceof Refusal));
+
+  return transact(app, async (work) => {
+    // One user's syncs take turns, so a change sent twenty times at once is seen as applied by nineteen.
+    await holdUser(work, userId);
+    const ids = wellFormed.map(({ id }) => id);
+    const appliedBefore = await appliedAmong(work.db, ids);
+    const fresh = wellFormed.filter(({ id }) => !appliedBefore.has(id));
+    const draft = await loadDraft(work, userId, fresh);
+
+    const applied = new Set();
+    const results = parsed.map((change, index) => {
+      const { id } = request.changes[index];
+      if (appliedBefore.has(change.id) || applied.has(change.id)) return { id, status: 'applied' };
+      const refusal = change instanceof Refusal ? change : refusalOf(draft, change);
+      if (refusal) return { id, status: 'refused', error: refusal.toJSON() };
+      applied.add(change.id);
+      return { id, status: 'applied' };
+    });
+
+    await commitDraft(work, draft);
+    await rememberApplied(work.db, [...applied]);
+    const deletedSites = draft.changed('site').filter(({ after }) => after.deletedAt !== null);
+    return { results, deletedSiteIds: deletedSites.map(({ after }) => after.id) };
+  });
+}

@@ -1,0 +1,56 @@
+import { forbidden } from '../../errors.js';
+import { CONDITIONS, borrowedConditionsCleared } from '../conditions/origins.js';
+import { differences, historyEntry } from '../readings/history.js';
+
+const takenAtOf = (draft, text) => Math.min(Date.parse(text), draft.now);
+
+/** A value is typed unless the client says where it looked it up. An indoor gauge takes no weather. */
+function settleOrigins(draft, reading, written, origins) {
+  const { indoor } = draft.get('gauge', reading.gaugeId);
+  for (const { value, origin } of CONDITIONS) {
+    if (!(value in written)) continue;
+    if (indoor && origins[origin] === 'weather') reading[value] = null;
+    reading[origin] = reading[value] === null ? null : (origins[origin] ?? 'typed');
+  }
+}
+
+function note(draft, change, reading, action, changes) {
+  draft.history.push(historyEntry(reading, { userId: draft.userId, action, changes, at: change.at, now: draft.now }));
+}
+
+export const readingRules = {
+  parent: 'gauge',
+  forbidden: 'You can change only your own readings',
+
+  create(draft, reading, change) {
+    reading.takenAt = reading.takenAt ? takenAtOf(draft, reading.takenAt) : change.at;
+    reading.authorId = draft.userId;
+    reading.approval = 'approved';
+    settleOrigins(draft, reading, reading, reading);
+  },
+
+  edit(draft, current, { tempOrigin, humidityOrigin, approval, source, ...values }, actor) {
+    if (values.takenAt) values.takenAt = takenAtOf(draft, values.takenAt);
+    if (source && (current.source === 'manual' || current.source === 'camera')) values.source = source;
+    if (approval && current.source === 'guest') {
+      if (actor.role !== 'owner') throw forbidden();
+      values.approval = approval;
+    }
+    function derive(reading, won) {
+      // Conditions that were looked up for the old time say nothing about the new one.
+      if (reading.takenAt !== current.takenAt) Object.assign(reading, borrowedConditionsCleared(current), won);
+      settleOrigins(draft, reading, won, { tempOrigin, humidityOrigin });
+      reading.edited = current.edited || Object.keys(differences(current, won)).some((name) => name !== 'approval');
+    }
+    return { values, derive };
+  },
+
+  recordEdit(draft, change, current, { won, lost }) {
+    for (const [action, values] of Object.entries({ edited: won, lost })) {
+      const changes = differences(current, values);
+      if (Object.keys(changes).length > 0) note(draft, change, current, action, changes);
+    }
+  },
+
+  remove: (draft, current, change) => note(draft, change, current, 'deleted', differences(current, { value: null })),
+};

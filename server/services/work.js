@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { isRace } from '../data/dialect.js';
+import { lockHeads, saveHeads } from '../data/feed.js';
+import { addJobs } from '../data/jobs.js';
+
+const ATTEMPTS = 4;
+
+/**
+ * One transaction, with what must happen along with it: places in the feed, due work, and live events afterwards.
+ * Inside it use `work.db` and never `app.db`, which on SQLite would wait for the transaction for ever.
+ */
+class Work {
+  #heads = new Map();
+  #changedSites = new Set();
+  #jobs = new Map();
+  #endedStreams = new Set();
+
+  constructor(app, db) {
+    this.app = app;
+    this.db = db;
+    this.now = app.now();
+  }
+
+  /** Name all the sites in one call, and read what you will change only after it. */
+  async lockSites(siteIds) {
+    for (const { id, head } of await lockHeads(this.db, siteIds)) if (!this.#heads.has(id)) this.#heads.set(id, head);
+  }
+
+  startSite(siteId) {
+    this.#heads.set(siteId, 0);
+  }
+
+  headOf(siteId) {
+    if (!this.#heads.has(siteId)) throw new Error('A site must be locked before it is written');
+    return this.#heads.get(siteId);
+  }
+
+  /** Gives a row the next place in its site's feed. Places follow commit order, because the site is locked. */
+  publish(row) {
+    row.seq = this.headOf(row.siteId) + 1;
+    this.#heads.set(row.siteId, row.seq);
+    this.#changedSites.add(row.siteId);
+    return row;
+  }
+
+  /** Writes new whole rows of a feed table, and sends them to phones. */
+  insert(table, rows) {
+    for (const row of rows) this.publish(row);
+    return table.insert(this.db, rows);
+  }
+
+  /** As `insert`, for whole rows that may exist. */
+  save(table, rows) {
+    for (const row of rows) this.publish(row);
+    return table.upsert(this.db, rows);
+  }
+
+  /** Due work for jobs/<kind>.js. Jobs with one `key` are one job, due at the earliest time asked for. */
+  schedule(kind, payload, { key = randomUUID(), delay = 0 } = {}) {
+    const id = `${kind}:${key}`;
+    const dueAt = Math.min(this.now + delay, this.#jobs.get(id)?.dueAt ?? Infinity);
+    this.#jobs.set(id, { id, kind, payload, dueAt });
+  }
+
+  /** Closes the user's event streams, after a last event for `siteId` if given. They reopen only with valid access. */
+  endStreams(userId, siteId) {
+    this.#endedStreams.add({ userId, siteId });
+  }
+
+  async beforeCommit() {
+    const heads = [...this.#changedSites].map((siteId) => [siteId, this.#heads.get(siteId)]);
+    await saveHeads(this.db, heads);
+    const version = randomUUID();
+    const jobs = [...this.#jobs.keys()].sort().map((id) => ({ ...this.#jobs.get(id), version }));
+    await addJobs(this.db, jobs);
+  }
+
+  afterCommit() {
+    this.app.events.announce([...this.#changedSites], [...this.#endedStreams]);
+    if ([...this.#jobs.values()].some(({ dueAt }) => dueAt <= this.now)) this.app.jobs.wake();
+  }
+}
+
+/** Runs `task(work)` in a transaction. It runs again if it loses a race, so it must change nothing outside `work`. */
+export async function transact(app, task) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      let work;
+      const result = await app.db.transaction().execute(async (db) => {
+        work = new Work(app, db);
+        const outcome = await task(work);
+        await work.beforeCommit();
+        return outcome;
+      });
+      work.afterCommit();
+      return result;
+    } catch (error) {
+      if (attempt === ATTEMPTS || !isRace(error)) throw error;
+    }
+  }
+}
+
+/** As `transact`, with these sites locked. */
+export const writeSites = (app, siteIds, task) =>
+  transact(app, async (work) => {
+    await work.lockSites(siteIds);
+    return task(work);
+  });
