@@ -12,7 +12,6 @@ const name = field.requiredText(300);
 export const inspectOptions = z.object({ sheet: optional(name) });
 
 export const importOptions = inspectOptions.extend({
-  id: optional(field.id),
   timeColumn: name,
   valueColumn: name,
   tempColumn: optional(name),

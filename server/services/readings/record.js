@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { gauges as gaugeTable } from '../../data/gauges.js';
 import { readings } from '../../data/readings.js';
 import { judgeReadings } from '../alerts/judge.js';
+import { scheduleVerdict } from '../analysis.js';
 import { groupBy, indexById } from '../collections.js';
 import { borrowFromSensors } from '../conditions/nearbySensors.js';
 import { scheduleWeather } from '../conditions/scheduleWeather.js';
@@ -39,9 +40,15 @@ async function writeReadings(work, gauges, changes, publish) {
  * `gauges` maps ids to rows read under the site's lock; those concerned are updated in place and saved. `changes` are
  * `{before, after}` of whole rows: `before` is null for a new reading, and `after` is null to erase one that is not in
  * the feed. Options: `gaugeChanges`, as `{before, after}`, are edits of gauges to save in the same step; `publish` puts
- * sensor and imported readings in the feed; `latestOnly` has thresholds judge only each gauge's latest reading.
+ * sensor and imported readings in the feed; `latestOnly` has thresholds judge only each gauge's latest reading, and
+ * `judge: false` leaves them for the last step of a bulk write.
  */
-export async function recordReadings(work, gauges, changes, { gaugeChanges = [], publish, latestOnly } = {}) {
+export async function recordReadings(
+  work,
+  gauges,
+  changes,
+  { gaugeChanges = [], publish, latestOnly, judge = true } = {},
+) {
   const byGauge = groupBy(changes, ({ before, after }) => (after ?? before).gaugeId);
   const edits = indexById(gaugeChanges.map(({ before, after }) => ({ id: after.id, before })));
   const outcomes = [...new Set([...edits.keys(), ...byGauge.keys()])].map((id) => ({
@@ -63,11 +70,12 @@ export async function recordReadings(work, gauges, changes, { gaugeChanges = [],
     markStale(work, gauge, outcome.changes);
     const written = outcome.changes.map(({ after }) => after);
     scheduleWeather(work, gauge, written);
+    scheduleVerdict(work, outcome);
     if (outcome.recomputed) await republish(work, gauge, 'reading');
   }
   const gaugesWhere = (isNew) => outcomes.filter(({ was }) => (was === null) === isNew).map(({ gauge }) => gauge);
   await work.insert(gaugeTable, gaugesWhere(true));
   await work.save(gaugeTable, gaugesWhere(false));
 
-  await judgeReadings(work, outcomes, { latestOnly });
+  if (judge) await judgeReadings(work, outcomes, { latestOnly });
 }

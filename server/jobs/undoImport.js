@@ -1,0 +1,1 @@
+export { continueUndoing as run } from '../services/imports/undo.js';

@@ -1,0 +1,1 @@
+export { storeVerdict as run } from '../services/analysis.js';

@@ -1,0 +1,56 @@
+import { analyse } from '../../domain/analysis/analyse.js';
+import { hasVerdict } from '../../domain/analysis/limits.js';
+import { DAY, HOUR, toMs } from '../../domain/time.js';
+import { gauges } from '../data/gauges.js';
+import { badInput } from '../errors.js';
+import { totalsIn } from './series/totals.js';
+import { writeSites } from './work.js';
+
+// Lets a sync or an import finish first. A sensor's next measurement barely moves a fit of daily means, so it can wait.
+const VERDICT_DELAY = 2000;
+const SENSOR_VERDICT_DELAY = HOUR;
+
+/** The gauge's history cut at each replacement, so that no daily mean mixes two gauges' scales. */
+function spansBetweenReplacements({ firstTakenAt, latest, replacements }) {
+  const cuts = (replacements ?? []).map(({ at }) => toMs(at)).filter((at) => at > firstTakenAt && at <= latest.takenAt);
+  const starts = [...new Set([firstTakenAt, ...cuts])].sort((a, b) => a - b);
+  return starts.map((from, index) => [from, (starts[index + 1] ?? latest.takenAt + 1) - 1]);
+}
+
+/** The verdict on a gauge's row, from its daily rollups. */
+export async function analyseGauge(db, gauge) {
+  if (!hasVerdict(gauge)) throw badInput('Only crack, extensometer and tilt gauges have a verdict');
+  const samples = [];
+  for (const span of gauge.latest ? spansBetweenReplacements(gauge) : []) {
+    for (const day of await totalsIn(db, gauge, span, { width: DAY, rollupWidth: DAY })) {
+      samples.push({
+        count: day.valueCount,
+        takenAt: Math.round(day.timeSum / day.valueCount),
+        value: day.valueSum / day.valueCount,
+        tempC: day.tempCCount > 0 ? day.tempCSum / day.tempCCount : null,
+      });
+    }
+  }
+  return analyse(gauge, samples);
+}
+
+/** Called in the transaction that changed a gauge or its readings. */
+export function scheduleVerdict(work, { gauge, changes, recomputed }) {
+  if (changes.length === 0 && !recomputed) return;
+  if (gauge.verdict === null && (!hasVerdict(gauge) || gauge.readingCount < 3)) return;
+  const onlySensor = !recomputed && changes.every(({ before, after }) => !before && after.source === 'sensor');
+  const delay = onlySensor && gauge.verdict !== null ? SENSOR_VERDICT_DELAY : VERDICT_DELAY;
+  work.schedule('verdict', { gaugeId: gauge.id }, { key: gauge.id, delay });
+}
+
+/** Keeps the verdict's word on the gauge, for lists. The fit runs outside the lock; a write meanwhile asks for another. */
+export async function storeVerdict(app, { gaugeId }) {
+  const gauge = await gauges.byId(app.db, gaugeId);
+  if (!gauge) return;
+  const verdict = hasVerdict(gauge) && gauge.latest ? (await analyseGauge(app.db, gauge)).verdict : null;
+  if (verdict === gauge.verdict) return;
+  await writeSites(app, [gauge.siteId], async (work) => {
+    const current = await gauges.byId(work.db, gaugeId);
+    if (current) await work.save(gauges, [{ ...current, verdict }]);
+  });
+}

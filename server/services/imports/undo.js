@@ -1,0 +1,64 @@
+import { anchorsAfter } from '../../../domain/movement.js';
+import { gauges } from '../../data/gauges.js';
+import { imports, liveReadingsBetweenIds } from '../../data/imports.js';
+import { readingEdits } from '../../data/readingEdits.js';
+import { readingsPage } from '../../data/readings.js';
+import { notFound } from '../../errors.js';
+import { indexById } from '../collections.js';
+import { denseIdRange } from '../readings/denseIds.js';
+import { differences, historyEntry } from '../readings/history.js';
+import { recordReadings } from '../readings/record.js';
+import { writeSites } from '../work.js';
+import { presentImport } from './list.js';
+
+const READINGS_PER_STEP = 2000;
+
+/** Removes what an import added: the first readings now, and any more as due work. */
+export function undoImport(app, userId, { id: gaugeId, siteId }, importId) {
+  return writeSites(app, [siteId], async (work) => {
+    const entry = await undoStep(work, { importId, gaugeId, siteId, userId });
+    if (!entry) throw notFound('import');
+    return { import: presentImport(app, entry) };
+  });
+}
+
+export const continueUndoing = (app, target) => writeSites(app, [target.siteId], (work) => undoStep(work, target));
+
+async function undoStep(work, target) {
+  const { db, now } = work;
+  const [entry, gauge] = [await imports.byId(db, target.importId), await gauges.byId(db, target.gaugeId)];
+  if (!gauge || entry?.gaugeId !== gauge.id) return null;
+  if (entry.status === 'undone') return entry;
+
+  const idRange = denseIdRange(entry.id);
+  const found = await liveReadingsBetweenIds(db, idRange, READINGS_PER_STEP + 1);
+  const isLast = found.length <= READINGS_PER_STEP;
+  // One that was edited or commented on has reached phones. It is deleted as a typed one is, and can be restored.
+  const changes = found.slice(0, READINGS_PER_STEP).map((before) => ({
+    before,
+    after: before.seq === null ? null : { ...before, deletedAt: now, deletedBy: target.userId },
+  }));
+  await recordReadings(work, indexById([gauge]), changes, { latestOnly: true, judge: isLast });
+  const deletion = ({ after }) =>
+    historyEntry(after, {
+      userId: target.userId,
+      action: 'deleted',
+      changes: differences(after, { value: null }),
+      now,
+    });
+  await readingEdits.insert(db, changes.filter(({ after }) => after).map(deletion));
+
+  if (!isLast) work.schedule('undoImport', target, { key: entry.id });
+  else if (gauge.baselineReadingId >= idRange[0] && gauge.baselineReadingId <= idRange[1]) await rebase(work, gauge);
+  const updated = { ...entry, status: isLast ? 'undone' : 'undoing', updatedAt: now };
+  await imports.upsert(db, [updated]);
+  return updated;
+}
+
+/** A baseline that came from the import goes with it, to the earliest reading that is left. */
+async function rebase(work, before) {
+  const [earliest] = await readingsPage(work.db, before.id, { limit: 1 });
+  const after = { ...before, baseline: null, baselineReadingId: null };
+  if (earliest) Object.assign(after, anchorsAfter(after, earliest));
+  await recordReadings(work, indexById([after]), [], { gaugeChanges: [{ before, after }] });
+}
