@@ -1,18 +1,20 @@
-import sharp from 'sharp';
-import { MAX_PHOTO_PIXELS } from '../../domain/limits.js';
-
 const LONGEST_SIDE = 3072;
 const SHORTEST_LEVEL = 100;
 
-/** Decodes a picture, upright and grey, into levels that each have half the size of the one before. */
-export async function loadPyramid(bytes) {
-  const { data, info } = await sharp(bytes, { limitInputPixels: MAX_PHOTO_PIXELS, autoOrient: true })
+/** Decodes an upright sharp image to what the reader takes: `{data, width, height}`, a byte a pixel. */
+export async function toGreyImage(source) {
+  const { data, info } = await source
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .removeAlpha()
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const levels = [{ data, width: info.width, height: info.height }];
+  return { data, width: info.width, height: info.height };
+}
+
+/** The image, then levels that each have half the size of the one before. */
+export function pyramidOf(image) {
+  const levels = [image];
   while (Math.min(levels.at(-1).width, levels.at(-1).height) >= 2 * SHORTEST_LEVEL) levels.push(halve(levels.at(-1)));
   return levels;
 }
@@ -21,7 +23,7 @@ function halve(image) {
   const { data: source, width: stride } = image;
   const width = image.width >> 1;
   const height = image.height >> 1;
-  const data = Buffer.alloc(width * height);
+  const data = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
     for (let x = 0, at = 2 * y * stride; x < width; x++, at += 2) {
       data[y * width + x] = (source[at] + source[at + 1] + source[at + stride] + source[at + stride + 1] + 2) >> 2;

@@ -1,8 +1,8 @@
 import { MIN_CAMERA_CONFIDENCE } from '../../domain/cameraRead.js';
 import { combLength } from './comb.js';
-import { isBlurred, whyUnreadable } from './diagnosis.js';
+import { isBlurred, whyNoScale, whyUnreadable } from './diagnosis.js';
 import { MAIN_SCALE, VERNIER } from './geometry.js';
-import { loadPyramid } from './greyImage.js';
+import { pyramidOf } from './greyImage.js';
 import { traceMainScale } from './mainScale.js';
 import { marksOf } from './marks.js';
 import { measure } from './measure.js';
@@ -14,11 +14,11 @@ const TRIES_PER_LEVEL = 5;
 const PITCHES_BETWEEN_TRIES = 7;
 
 /**
- * Reads a G1-family gauge in a picture: `{value, confidence, reason, width, height, marks}`.
- * A refusal has a null `value` and `marks`, and a `reason` from CAMERA_REFUSALS. Throws if the bytes are no picture.
+ * Reads a G1-family gauge in a grey image: `{value, confidence, reason, width, height, marks}`.
+ * A refusal has a null `value` and `marks`, and a `reason` from CAMERA_REFUSALS.
  */
-export async function readGauge(bytes) {
-  const levels = await loadPyramid(bytes);
+export function readGauge(image) {
+  const levels = pyramidOf(image);
   const attempts = [];
   // From the smallest level up, so that a near gauge never costs a search at full size.
   for (let level = levels.length - 1; level >= 0 && !attempts.some(isAccepted); level--) {
@@ -29,8 +29,8 @@ export async function readGauge(bytes) {
     value: value === null ? null : Math.round(value * 100) / 100,
     confidence: Math.floor(confidence * 100) / 100,
     reason,
-    width: levels[0].width,
-    height: levels[0].height,
+    width: image.width,
+    height: image.height,
     marks,
   };
 }
@@ -43,7 +43,7 @@ function conclude(attempts, levels) {
     const rival = others.find((other) => isAccepted(other) && Math.abs(other.value - best.value) > 0.1);
     return rival ? { reason: 'several-gauges' } : best;
   }
-  return { confidence: best?.confidence, reason: isBlurred(levels) ? 'blurred' : (best?.reason ?? 'no-gauge') };
+  return { confidence: best?.confidence, reason: isBlurred(levels) ? 'blurred' : (best?.reason ?? whyNoScale(levels)) };
 }
 
 function attemptsAt(levels, level) {

@@ -4,11 +4,13 @@ import { describe, it } from 'node:test';
 import sharp from 'sharp';
 import { MODELS } from '../../standins/frames/artwork.js';
 import { makeFrame } from '../../standins/frames/makeFrame.js';
+import { toGreyImage } from './greyImage.js';
 import { readGauge } from './readGauge.js';
 
 const DEGREE = Math.PI / 180;
 const ZERO = { x: 40, y: 18 };
 const fixture = (name) => readFile(new URL(`fixtures/${name}`, import.meta.url));
+const read = async (jpeg) => readGauge(await toGreyImage(sharp(jpeg, { autoOrient: true })));
 
 /** A small frame with the scale in its middle. */
 async function frame({ scene, art, ...options } = {}) {
@@ -26,14 +28,14 @@ async function frame({ scene, art, ...options } = {}) {
 }
 
 async function assertReads(jpeg, expected) {
-  const { value, confidence, reason } = await readGauge(jpeg);
+  const { value, confidence, reason } = await read(jpeg);
   assert.equal(reason, null);
   assert.ok(Math.abs(value - expected) <= 0.05, `read ${value} for ${expected}`);
   assert.ok(confidence >= 0.8 && confidence <= 1);
 }
 
 async function assertRefuses(jpeg, expectedReason) {
-  const { value, confidence, reason, marks } = await readGauge(jpeg);
+  const { value, confidence, reason, marks } = await read(jpeg);
   assert.deepEqual({ value, marks }, { value: null, marks: null });
   assert.ok(confidence < 0.8);
   assert.equal(reason, expectedReason);
@@ -69,7 +71,7 @@ describe('reading a gauge', () => {
 
   it('gives the same value and marks in every EXIF orientation', async () => {
     const upright = await frame();
-    const expected = await readGauge(upright);
+    const expected = await read(upright);
     // sharp mirrors before it rotates. Each entry undoes what a viewer does for that orientation.
     const stored = {
       2: [true, 0],
@@ -83,7 +85,7 @@ describe('reading a gauge', () => {
     for (const [orientation, [flop, angle]] of Object.entries(stored)) {
       const turned = sharp(upright).flop(flop).rotate(angle);
       const jpeg = await turned.withMetadata({ orientation: Number(orientation) }).toBuffer();
-      const { value, width, marks } = await readGauge(jpeg);
+      const { value, width, marks } = await read(jpeg);
       assert.ok(Math.abs(value - expected.value) <= 0.02, `orientation ${orientation} read ${value}`);
       assert.equal(width, 720);
       assert.ok(Math.abs(marks.pointer[0] - expected.marks.pointer[0]) < 0.005);
@@ -91,7 +93,7 @@ describe('reading a gauge', () => {
   });
 
   it('marks the lines where they are in the picture', async () => {
-    const { marks } = await readGauge(await frame({ scene: { roll: 0, tilt: 0 } }));
+    const { marks } = await read(await frame({ scene: { roll: 0, tilt: 0 } }));
     const millimetresAt = ([x]) => ((x - 0.5) * 720) / 9 + 15;
     assert.deepEqual([marks.scale.length, marks.vernier.length], [31, 11]);
     assert.ok(Math.abs(millimetresAt(marks.scale[30]) - 30) < 0.2);

@@ -10,7 +10,7 @@ const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'tiff', 'gif']);
 // Decoding takes far more memory than the file, so few photos are decoded at once.
 const inTurn = pLimit(2);
 
-async function toJpegs(app, bytes) {
+async function openPhoto(app, bytes) {
   // Loaded on first use, to keep an idle server small.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
@@ -18,11 +18,26 @@ async function toJpegs(app, bytes) {
   if (!FORMATS.has(format)) throw new Error(`${format} is not a photo format`);
   if (width * height > MAX_PHOTO_PIXELS) throw tooLarge(`The photo has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels`);
 
-  let source = sharp(bytes, { autoOrient: true, failOn: 'truncated' });
-  if (compression === 'hevc') {
-    const { data, ...size } = await app.workers.run(new URL('./decodeHeic.js', import.meta.url), 'decodeHeic', bytes);
-    source = sharp(data, { raw: { ...size, channels: 4 } });
+  if (compression !== 'hevc') return { sharp, source: sharp(bytes, { autoOrient: true, failOn: 'truncated' }) };
+  const { data, ...size } = await app.workers.run(new URL('./decodeHeic.js', import.meta.url), 'decodeHeic', bytes);
+  return { sharp, source: sharp(data, { raw: { ...size, channels: 4 } }) };
+}
+
+/** Checks an uploaded image, whose type is taken from its bytes, and hands it upright to `convert(source, sharp)`. */
+export async function decodePhoto(app, bytes, convert) {
+  try {
+    return await inTurn(async () => {
+      const { sharp, source } = await openPhoto(app, bytes);
+      return convert(source, sharp);
+    });
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    app.log.debug({ err: error }, 'a photo could not be decoded');
+    throw badInput('This file is not a photo, or is damaged or cut short. Send a JPEG, PNG, WebP or HEIC.');
   }
+}
+
+async function toJpegs(source, sharp) {
   const fitted = (image, side, quality) =>
     image.resize(side, side, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality, optimiseCoding: false });
   const { data: full, info } = await fitted(source.flatten({ background: 'white' }), LONGEST_SIDE, 88).toBuffer({
@@ -32,13 +47,5 @@ async function toJpegs(app, bytes) {
   return { full, thumb, width: info.width, height: info.height };
 }
 
-/** Turns an uploaded image into an upright JPEG and its thumbnail, with no metadata. Its type is taken from its bytes. */
-export async function normalisePhoto(app, bytes) {
-  try {
-    return await inTurn(() => toJpegs(app, bytes));
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    app.log.debug({ err: error }, 'a photo could not be decoded');
-    throw badInput('This file is not a photo, or is damaged or cut short. Send a JPEG, PNG, WebP or HEIC.');
-  }
-}
+/** Turns an uploaded image into an upright JPEG and its thumbnail, with no metadata. */
+export const normalisePhoto = (app, bytes) => decodePhoto(app, bytes, toJpegs);
