@@ -1,4 +1,4 @@
-import { createFeedTable, createIndex } from '../schemaKit.js';
+import { createFeedTable, createIndex, createTable } from '../schemaKit.js';
 
 export async function up(db) {
   await createFeedTable(db, 'thresholds', {
@@ -9,6 +9,8 @@ export async function up(db) {
     recipients: 'json!',
     enabled: 'flag!',
     resetMargin: 'real!',
+    optedOut: 'json',
+    openSince: 'json',
     createdAt: 'time!',
   });
   await createIndex(db, 'thresholds', ['gaugeId']);
@@ -18,8 +20,17 @@ export async function up(db) {
     thresholdId: 'id',
     kind: 'text!',
     value: 'real',
+    message: 'text!',
+    rule: 'json',
+    readingId: 'id',
+    takenAt: 'time',
+    run: 'json',
     acknowledgedBy: 'id',
     withdrawnAt: 'time',
     createdAt: 'time!',
   });
+  await createIndex(db, 'alerts', ['thresholdId'], { sparse: true });
+
+  await createTable(db, 'alert_recipients', { id: 'text!', siteId: 'id!', email: 'text!', optedOutAt: 'time' });
+  await createIndex(db, 'alert_recipients', ['siteId', 'email'], { unique: true });
 }

@@ -1,0 +1,3 @@
+export { sendAlertMail as run } from '../services/alerts/mail.js';
+
+export const concurrency = 2;

@@ -1,0 +1,41 @@
+import { toIso } from '../../../domain/time.js';
+
+// A backlog can hold thousands of runs. The mail says how many it leaves to the inbox.
+const MOST_LISTED = 50;
+
+const KIND_NAMES = {
+  threshold: 'Threshold crossed',
+  battery: 'Sensor battery low',
+  subscription: 'Sensor subscription',
+  offline: 'Sensor offline',
+};
+
+/** A user's text cannot start a line of its own, in a header or in the body. */
+const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
+const placeOf = ({ gauge, site }) => oneLine(`${gauge.label}, ${site.name}`);
+const utc = (time) => `${toIso(time).slice(0, 16).replace('T', ' ')} UTC`;
+
+function subjectOf(items) {
+  if (items.length === 1) return `${KIND_NAMES[items[0].alert.kind]}: ${placeOf(items[0])}`;
+  const siteNames = new Map(items.map(({ site }) => [site.id, site.name]));
+  const where = siteNames.size === 1 ? oneLine(items[0].site.name) : `${siteNames.size} sites`;
+  return `${items.length} alerts at ${where}`;
+}
+
+function paragraphOf(item) {
+  const { message, takenAt, createdAt, withdrawnAt } = item.alert;
+  const lines = [placeOf(item), oneLine(message), takenAt ? `Measured ${utc(takenAt)}` : `Noticed ${utc(createdAt)}`];
+  if (withdrawnAt) lines.push('Since withdrawn: the reading was corrected or deleted.');
+  return lines.join('\n');
+}
+
+/** The subject and text of one mail. Each item is `{alert, gauge, site, optOutUrl}`. */
+export function alertMailText(items, inboxUrl) {
+  const paragraphs = items.slice(0, MOST_LISTED).map(paragraphOf);
+  if (items.length > MOST_LISTED) paragraphs.push(`And ${items.length - MOST_LISTED} more, in the Alerts inbox.`);
+  paragraphs.push(`Members of the site can see and acknowledge alerts in Hairline:\n${inboxUrl}`);
+  for (const [url, site] of new Map(items.map(({ optOutUrl, site }) => [optOutUrl, site]))) {
+    paragraphs.push(`To stop alert mail about ${oneLine(site.name)}:\n${url}`);
+  }
+  return { subject: subjectOf(items), text: `${paragraphs.join('\n\n')}\n` };
+}

@@ -1,0 +1,48 @@
+import { alertRecipients, deleteRecipient } from '../../data/alertRecipients.js';
+import { sites } from '../../data/sites.js';
+import { thresholds, thresholdsOnSite } from '../../data/thresholds.js';
+import { users } from '../../data/users.js';
+import { distinct, indexById } from '../collections.js';
+import { newSecret } from '../secrets.js';
+
+async function ownerAddresses(db, siteIds) {
+  const rows = await sites.byIds(db, siteIds);
+  const owners = indexById(await users.byIds(db, distinct(rows, 'ownerId')));
+  return new Map(rows.map(({ id, ownerId }) => [id, owners.has(ownerId) ? [owners.get(ownerId).email] : []]));
+}
+
+/** For each `{siteId, emails}`, the rows of those addresses, made where missing. No address means the site's owner. */
+export async function recipientsOf(work, audiences) {
+  const ownersOnly = audiences.filter(({ emails }) => emails.length === 0);
+  const owners = await ownerAddresses(work.db, distinct(ownersOnly, 'siteId'));
+  const stored = await alertRecipients.whereAny(work.db, 'siteId', distinct(audiences, 'siteId'));
+  const known = new Map(stored.map((row) => [row.siteId + row.email, row]));
+  const added = [];
+
+  function rowOf(siteId, email) {
+    if (!known.has(siteId + email)) {
+      added.push(alertRecipients.build({ id: newSecret(), siteId, email }));
+      known.set(siteId + email, added.at(-1));
+    }
+    return known.get(siteId + email);
+  }
+
+  const found = audiences.map(({ siteId, emails }) =>
+    [...new Set(emails.length > 0 ? emails : owners.get(siteId))].map((email) => rowOf(siteId, email)),
+  );
+  await alertRecipients.insert(work.db, added);
+  return found;
+}
+
+/**
+ * Takes an address off a locked site's rules, deleted ones included, and forgets its opt-out. Mail that is waiting
+ * names its recipient only by the row that this deletes, so it is never sent.
+ */
+export async function dropRecipient(work, siteId, email) {
+  const without = (addresses) => (addresses ?? []).filter((address) => address !== email);
+  const changed = (await thresholdsOnSite(work.db, siteId))
+    .filter(({ recipients, optedOut }) => recipients.includes(email) || optedOut?.includes(email))
+    .map((rule) => ({ ...rule, recipients: without(rule.recipients), optedOut: without(rule.optedOut) }));
+  await work.save(thresholds, changed);
+  await deleteRecipient(work.db, siteId, email);
+}
