@@ -39,7 +39,8 @@ export function createClient({ server, token, network, onExpired, onReach }) {
       await onExpired();
       return expiredError();
     }
-    return new AppError(body.error.code, body.error.message, { status, fields: body.error.fields });
+    const { code, message, fields, choices } = body.error;
+    return new AppError(code, message, { status, fields, choices });
   }
 
   async function request({ signal = lifetime.signal, ...config }) {

@@ -1,8 +1,8 @@
 /** An error whose message is fit to show. `code` is the server's, or one of the app's own below. */
 export class AppError extends Error {
-  constructor(code, message, { status, fields, cause } = {}) {
+  constructor(code, message, { status, fields, choices, cause } = {}) {
     super(message, { cause });
-    Object.assign(this, { name: 'AppError', code, status, fields });
+    Object.assign(this, { name: 'AppError', code, status, fields, choices });
   }
 }
 
