@@ -1,5 +1,3 @@
-import { groupBy } from '../../../database/groupBy.js';
-
 // An entry of the queue is one change: `{seq, id, action, entity, recordId, fields, state, stamp, at, …}`, with the
 // `siteId`, `gaugeId` and `readingId` that its record lies under.
 //   action  create, edit, delete, or upload (a photo)
@@ -7,10 +5,12 @@ import { groupBy } from '../../../database/groupBy.js';
 //           sent (acknowledged, but its effect has not come back in the feed yet)
 //   trueAt  its time by the server's clock, once that is settled
 //   replayed  acknowledged once, and queued again after a restore
+//   mayBeUnknown  a delete of a record that the server may never have heard of
 
 export const creates = ({ action }) => action === 'create' || action === 'upload';
 export const isUnsent = ({ state }) => state !== 'sent';
 export const isRefused = ({ state }) => state === 'refused';
+export const isStuck = ({ state }) => state === 'refused' || state === 'unsure';
 export const isUpload = ({ action }) => action === 'upload';
 
 const lineage = ({ recordId, readingId, gaugeId, siteId }) => [recordId, readingId, gaugeId, siteId];
@@ -32,8 +32,7 @@ export function blockedEntries(queue) {
   const blocked = new Set();
   for (const entry of queue) {
     if (entry.state === 'waiting' && needsAnyOf(entry, held)) blocked.add(entry);
-    const stuck = blocked.has(entry) || isRefused(entry) || entry.state === 'unsure';
-    if (stuck && entry.action === 'create') held.add(entry.recordId);
+    if ((blocked.has(entry) || isStuck(entry)) && entry.action === 'create') held.add(entry.recordId);
   }
   return blocked;
 }
@@ -53,18 +52,21 @@ export function nextUpload(queue) {
 
 export const waitingAgain = ({ error, attempts, ...entry }) => ({ ...entry, state: 'waiting' });
 
-/** The entries that a later delete has made pointless: uploads, refusals, and all of a record that never got through. */
-export function supersededEntries(queue) {
-  const superseded = new Set();
-  const byRecord = groupBy(queue, ({ recordId }) => recordId);
+/**
+ * What later deletes have made pointless: uploads, and stuck changes with all that waits on them. A delete that so
+ * cancels its record's creation still goes, since a lost reply may hide that the server has the record.
+ */
+export function supersession(queue) {
+  const remove = new Set();
+  const put = [];
   for (const deletion of queue.filter((entry) => entry.action === 'delete' && !isRefused(entry))) {
-    const neverStored = byRecord
-      .get(deletion.recordId)
-      .some((entry) => entry.action === 'create' && entry.state !== 'waiting' && isUnsent(entry) && !entry.replayed);
-    for (const entry of queue) {
-      if (entry.seq > deletion.seq || !isUnder(entry, deletion.recordId)) continue;
-      if (neverStored || isUpload(entry) || (isRefused(entry) && !entry.replayed)) superseded.add(entry);
+    const cancelled = new Set();
+    for (const entry of queue.filter((other) => other.seq < deletion.seq && isUnder(other, deletion.recordId))) {
+      if (!isUpload(entry) && !isStuck(entry) && !needsAnyOf(entry, cancelled)) continue;
+      remove.add(entry);
+      if (creates(entry)) cancelled.add(entry.recordId);
     }
+    if (cancelled.has(deletion.recordId)) put.push({ ...deletion, mayBeUnknown: true });
   }
-  return [...superseded];
+  return { put, remove: [...remove] };
 }

@@ -1,5 +1,5 @@
 import { queueStored } from '../slices/queue.js';
-import { supersededEntries } from './entries.js';
+import { supersession } from './entries.js';
 
 const FIRST_MARK = { version: null, nextSeq: 1 };
 
@@ -32,7 +32,7 @@ export function openQueue({ db, dispatch, newId, broadcast }) {
     seenVersion = undefined;
     await db.meta.write('queue', { version, nextSeq });
     try {
-      // A few keys at most for one save, in order, so that a kill never leaves a photo without its reading.
+      // One at a time and in order, so that a kill never leaves a photo without its reading.
       for (const entry of add) await db.queue.put([entry]);
       await db.queue.put(put);
     } catch (error) {
@@ -48,19 +48,25 @@ export function openQueue({ db, dispatch, newId, broadcast }) {
   function update(decide) {
     return db.lock('queue', async () => {
       let { nextSeq } = await catchUp();
-      const { add: fresh = [], put = [], remove: unwanted = [] } = (await decide(entries)) ?? {};
-      if (fresh.length + put.length + unwanted.length === 0) return entries;
+      const { add = [], put = [], remove = [] } = (await decide(entries)) ?? {};
+      const firstNew = nextSeq;
+      const changed = [...put, ...add.map((entry) => ({ ...entry, seq: nextSeq++ }))];
+      const superseded = supersession(applied(entries, { put: changed, remove: [] }));
+      const unwanted = [...remove, ...superseded.remove];
+      const writes = applied(changed, { put: superseded.put, remove: unwanted });
+      if (writes.length + unwanted.length === 0) return entries;
 
-      const add = fresh.map((entry) => ({ ...entry, seq: nextSeq++ }));
-      const next = applied(entries, { put: [...put, ...add], remove: unwanted });
-      const superseded = supersededEntries(next);
-      await store({ add, put, remove: [...unwanted, ...superseded] }, nextSeq);
-      entries = applied(next, { put: [], remove: superseded });
+      const isNew = ({ seq }) => seq >= firstNew;
+      await store(
+        { add: writes.filter(isNew), put: writes.filter((entry) => !isNew(entry)), remove: unwanted },
+        nextSeq,
+      );
+      entries = applied(entries, { put: writes, remove: unwanted });
       dispatch(queueStored(entries));
       broadcast({ queue: true });
       return entries;
     });
   }
 
-  return { update, read: () => update(() => null) };
+  return { update, read: () => db.lock('queue', () => catchUp().then(() => entries)) };
 }

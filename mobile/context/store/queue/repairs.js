@@ -1,7 +1,7 @@
 import { toIso, toMs } from '../../../../domain/time.js';
 import { AppError, invalidError } from '../../../api/errors.js';
 import { openLookup, validFields } from './checks.js';
-import { blockedEntries, isRefused, isUnder, isUpload, waitingAgain } from './entries.js';
+import { blockedEntries, isRefused, isStuck, isUnder, isUpload, waitingAgain } from './entries.js';
 
 // What the user can do about an entry that cannot go by itself.
 
@@ -9,7 +9,7 @@ async function repair(account, changeId, decide) {
   await account.queue.update((queue) => {
     const entry = queue.find(({ id }) => id === changeId);
     // Any other entry may be on its way to the server at this moment.
-    const stuck = entry && (isRefused(entry) || entry.state === 'unsure' || blockedEntries(queue).has(entry));
+    const stuck = entry && (isStuck(entry) || blockedEntries(queue).has(entry));
     if (!stuck) throw new AppError('conflict', 'This change has been sent again in the meantime.');
     return decide(entry, queue, openLookup(account.getState()));
   });

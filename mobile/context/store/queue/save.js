@@ -7,7 +7,7 @@ import { presumedTime } from '../clock.js';
 import { loadGauges } from '../details.js';
 import { selectActor, selectGroup } from '../selectors/records.js';
 import { checkWrite, forbiddenError, openLookup } from './checks.js';
-import { isRefused, isUpload, waitingAgain } from './entries.js';
+import { isRefused, waitingAgain } from './entries.js';
 
 function newEntry(account, entry) {
   const stamp = { moment: account.now(), anchor: account.anchor };
@@ -74,17 +74,15 @@ export async function saveMany(account, writes) {
 }
 
 export async function removeRecord(account, entity, record) {
-  await account.queue.update(async (queue) => {
+  await account.queue.update(() => {
     const state = account.getState();
     const place = openLookup(state).placeOf(entity, record);
     if (!mayDelete(selectActor(state, place.siteId), entity, record)) throw forbiddenError();
     if (entity === 'site' && selectGroup(state, 'gauge', 'siteId', record.id).length > 0) {
       throw new AppError('conflict', 'This site still has gauges. Delete them first.');
     }
-    // The delete cancels this photo's upload, so the server may never hear of the photo.
-    const mayBeUnknown = queue.some((entry) => isUpload(entry) && entry.recordId === record.id);
     return {
-      add: [newEntry(account, { action: 'delete', entity, recordId: record.id, fields: {}, mayBeUnknown, ...place })],
+      add: [newEntry(account, { action: 'delete', entity, recordId: record.id, fields: {}, ...place })],
     };
   });
   account.requestSync();

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { toIso } from '../../../../domain/time.js';
-import { blockedEntries, isRefused, isUnsent, isUpload } from '../queue/entries.js';
+import { blockedEntries, isRefused, isStuck, isUnsent, isUpload } from '../queue/entries.js';
 
 const NOUNS = { site: 'Site', zone: 'Zone', gauge: 'Gauge' };
 const NOUNS_ON_A_GAUGE = { reading: 'Reading', reply: 'Reply', photo: 'Photo', threshold: 'Threshold', alert: 'Alert' };
@@ -43,10 +43,7 @@ const selectQueue = ({ queue }) => queue;
 
 export const selectUnsentCount = createSelector([selectQueue], (queue) => queue.filter(isUnsent).length);
 
-export const selectProblemCount = createSelector(
-  [selectQueue],
-  (queue) => queue.filter((entry) => isRefused(entry) || entry.state === 'unsure').length,
-);
+export const selectProblemCount = createSelector([selectQueue], (queue) => queue.filter(isStuck).length);
 
 /** The queue as the Sync screen lists it. */
 export const selectQueueLists = createSelector([selectQueue], (queue) => {

@@ -78,8 +78,8 @@ async function exchange(account) {
     await startOver(account, place, reply.epoch);
     return true;
   }
-  const addedIds = await takePage(account, place, reply);
-  const queue = await takeResults(account, batch, reply, addedIds);
+  const page = await takePage(account, place, reply);
+  const queue = await takeResults(account, batch, reply, page);
   if (!batch.every(({ id }) => reply.results.some((result) => result.id === id))) throw offlineError();
   return reply.more || readyChanges(queue).length > 0;
 }

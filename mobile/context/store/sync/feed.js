@@ -25,7 +25,7 @@ function arrivingSites(account, place, siteIds) {
   return [...place.arriving, ...siteIds.filter((id) => !known.has(id))];
 }
 
-/** Stores a reply's records, and only then its cursor. Returns the ids of the records that are new to the phone. */
+/** Stores a reply's records, and only then its cursor. Returns the ids of new records, and of the user's sites. */
 export async function takePage(account, place, reply) {
   await removeUncoveredSites(account, place);
 
@@ -54,5 +54,5 @@ export async function takePage(account, place, reply) {
   const isNews = (record) => record.entity === 'alert' && addedIds.has(record.id) && !arriving.includes(record.siteId);
   const alerts = records.filter((record) => isNews(record) && isOpenAlert(record));
   if (alerts.length > 0) account.announce(alerts);
-  return addedIds;
+  return { addedIds, siteIds };
 }

@@ -1,4 +1,4 @@
-import { isRefused, isUpload, waitingAgain } from '../queue/entries.js';
+import { isRefused, waitingAgain } from '../queue/entries.js';
 import { NOWHERE, removeUncoveredSites, writePlace } from './place.js';
 
 /**
@@ -7,20 +7,18 @@ import { NOWHERE, removeUncoveredSites, writePlace } from './place.js';
  * that, so a kill at any point leads here again.
  */
 export async function startOver(account, place, epoch) {
-  await account.queue.update(async (queue) => {
+  const kept = await account.db.kept.readAll();
+  await account.queue.update((queue) => {
     const queued = new Set(queue.map(({ seq }) => seq));
-    const kept = (await account.db.kept.readAll()).filter(({ seq }) => !queued.has(seq));
-    const acknowledged = [...kept, ...queue.filter(({ state }) => state === 'sent')];
-    const ownPhotos = new Set([...kept, ...queue].filter(isUpload).map(({ recordId }) => recordId));
+    const acknowledged = [
+      ...kept.filter(({ seq }) => !queued.has(seq)),
+      ...queue.filter(({ state }) => state === 'sent'),
+    ];
     const replayed = acknowledged.map((entry) => ({ ...entry, replayed: true }));
-    const unsent = queue.filter((entry) => isRefused(entry) || entry.state === 'waiting');
-    return {
-      put: [...replayed, ...unsent].map((entry) => ({
-        ...waitingAgain(entry),
-        mayBeUnknown: entry.mayBeUnknown || (entry.action === 'delete' && ownPhotos.has(entry.recordId)),
-      })),
-    };
+    return { put: [...replayed, ...queue.filter(isRefused)].map(waitingAgain) };
   });
+  // They are kept anew when acknowledged. One that the user now discards must not return at another restore.
+  await account.db.kept.remove(kept);
   const next = { ...place, ...NOWHERE, epoch };
   await writePlace(account, next);
   await removeUncoveredSites(account, next);

@@ -8,7 +8,7 @@ function withoutOverridden(entry, laterEdits) {
   return { ...entry, fields: Object.fromEntries(Object.entries(entry.fields).filter(([name]) => !overridden(name))) };
 }
 
-function judge(queue, batch, reply, addedIds) {
+function judge(queue, batch, reply, { addedIds, siteIds }) {
   const results = new Map(reply.results.map((result) => [result.id, result]));
   const times = new Map(batch.map(({ id, trueAt }) => [id, trueAt]));
   const refusedIds = new Set();
@@ -17,13 +17,16 @@ function judge(queue, batch, reply, addedIds) {
     const result = times.has(entry.id) && results.get(entry.id);
     if (!result) return entry;
     const timed = { ...entry, trueAt: times.get(entry.id), at: times.get(entry.id) };
-    if (result.status === 'applied' || (entry.mayBeUnknown && result.error.code === 'not_found')) {
-      return { ...timed, state: 'sent' };
-    }
+    if (result.status === 'applied') return { ...timed, state: 'sent' };
+
     // It is not at fault if what it needs was refused, or has only just turned up.
     const blameless = needsAnyOf(entry, refusedIds) || needsAnyOf(entry, addedIds);
     if (entry.action === 'create') refusedIds.add(entry.recordId);
-    return blameless ? entry : { ...timed, state: 'refused', error: result.error };
+    if (blameless) return entry;
+
+    // On a site that the user has lost, "not found" says nothing about the record.
+    const nothingToDelete = entry.mayBeUnknown && result.error.code === 'not_found' && siteIds.includes(entry.siteId);
+    return nothingToDelete ? { ...timed, state: 'sent' } : { ...timed, state: 'refused', error: result.error };
   });
 }
 
@@ -31,9 +34,9 @@ function judge(queue, batch, reply, addedIds) {
  * Marks the changes that a reply names. An acknowledged one leaves the queue once the feed has caught up, so that
  * its record is never missing from the screen, and is then kept in case the server is restored from a backup.
  */
-export function takeResults(account, batch, reply, addedIds) {
+export function takeResults(account, batch, reply, page) {
   return account.queue.update(async (queue) => {
-    const judged = judge(queue, batch, reply, addedIds);
+    const judged = judge(queue, batch, reply, page);
     const sent = judged.filter(({ state }) => state === 'sent');
     const appliedTo = groupBy(sent, ({ recordId }) => recordId);
     const settled = reply.more ? [] : sent;

@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { DAY, HOUR } from '../../domain/time.js';
+import { freeSpace, measureSpace } from '../../mobile/context/store/space.js';
+import { plainJpeg } from '../../server/testing/images.js';
+import { startTestServer } from '../../server/testing/server.js';
+import { openPhone } from './support/phone.js';
+import { backUp } from './support/restore.js';
+import { openScene } from './support/scene.js';
+
+const server = await startTestServer();
+after(() => server.close());
+const jpeg = await plainJpeg();
+
+test('after a restore the phones send again what it lost, whichever returns first', async (t) => {
+  const { phone, owner, siteId, gaugeId: oldGaugeId, onServer } = await openScene(server, t);
+  const tablet = await openPhone(server, owner.user);
+  const backup = await backUp(server);
+  t.after(backup.remove);
+
+  await owner.createReading({ id: oldGaugeId }, { comment: 'From a device that never returns' });
+  const gaugeId = await phone.addGauge({ siteId });
+  await phone.sync();
+  await tablet.sync();
+  const photo = tablet.takePhoto(jpeg);
+  const id = await tablet.save('reading', { gaugeId, value: 1 }, undefined, [photo]);
+  await tablet.save('reading', { gaugeId, value: 2 }, id);
+  await tablet.sync();
+  const [{ takenAt }] = await onServer(gaugeId);
+  server.skip(29 * DAY);
+  await tablet.sync();
+  await freeSpace(tablet.account);
+  await tablet.save('reading', { gaugeId, value: 3 }, id);
+
+  await backup.restore({ current: true });
+  await tablet.sync();
+  assert.equal(tablet.lists.refused.length, 1);
+  for (const device of [phone, tablet, phone]) await device.sync();
+
+  assert.deepEqual(
+    (await onServer(gaugeId)).map((found) => [found.value, found.takenAt]),
+    [[3, takenAt]],
+  );
+  assert.equal((await owner.get(`/photos/${photo.id}`)).status, 200);
+  assert.deepEqual([tablet.state.queue, await phone.readings(oldGaugeId)], [[], []]);
+});
+
+test('confirmed photos are freed after 30 days by the server’s clock, and unsent ones never', async (t) => {
+  const { phone, gaugeId } = await openScene(server, t);
+  const addPhoto = (bytes) => phone.save('reading', { gaugeId, value: 1 }, undefined, [phone.takePhoto(bytes)]);
+  await addPhoto(jpeg);
+  await addPhoto(Buffer.from('not a picture'));
+  async function photosAfter(time) {
+    server.skip(time);
+    await phone.sync();
+    await freeSpace(phone.account);
+    return (await measureSpace(phone.account)).photos;
+  }
+
+  assert.equal(await photosAfter(0), jpeg.length);
+  phone.clockOut = 400 * DAY;
+  assert.equal(await photosAfter(30 * DAY - HOUR), jpeg.length);
+  assert.equal(await photosAfter(2 * HOUR), 0);
+  assert.deepEqual([phone.lists.photos.failed.length, phone.disk.files.size], [1, 1]);
+});
