@@ -48,6 +48,12 @@ export function pointsPage(db, gaugeId, page) {
   return pageQuery(counted(query), gaugeId, page).execute();
 }
 
+/** As `readingsPage`, with only the columns that an export holds. */
+export function exportPage(db, gaugeId, page) {
+  const columns = ['id', 'takenAt', 'value', 'tempC', 'tempOrigin', 'humidityPct', 'source', 'comment'];
+  return pageQuery(counted(db.selectFrom('readings').select(columns)), gaugeId, page).execute();
+}
+
 /** For each `{gaugeId, at}`, the gauge's approved readings just before and just after that time. */
 export function readingsAround(db, targets) {
   const nearest = (comparison, direction) =>
