@@ -68,6 +68,7 @@ export function useForm({ initial, check = (fields) => ({ fields }), onSubmit, s
     set,
     submit,
     isSubmitting: () => submitting.current,
+    clearErrors: () => setProblem(NO_PROBLEM),
     reset() {
       setInMemory({});
       setProblem(NO_PROBLEM);

@@ -47,7 +47,7 @@ export function AppNavigator({ initialState }) {
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false, title: 'Sign in' }} />
         )}
         {SCREENS.filter(({ anyone }) => anyone || hasAccount).map(({ name, component, title, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
+          <Stack.Screen key={name} name={name} component={component} options={(screen) => ({ title, ...(typeof options === 'function' ? options(screen) : options) })} />
         ))}
       </Stack.Navigator>
       {hasAccount && <AlertNotifier />}

@@ -1,4 +1,4 @@
-/* global self, caches, BUILD */
+/* global BUILD */
 // Keeps the web app's own files, so that it starts with no network. It never sees the API, which is outside its scope
 // of paths. publishWeb.js puts BUILD, `{version, files}`, above this.
 

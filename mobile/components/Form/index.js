@@ -2,6 +2,7 @@ export { ChoiceField } from './ChoiceField.js';
 export { DateField } from './DateField.js';
 export { DecimalField } from './DecimalField.js';
 export { Field } from './Field.js';
+export { FieldPair } from './FieldPair.js';
 export { FormFooter } from './FormFooter.js';
 export { FormScreen } from './FormScreen.js';
 export { SelectField } from './SelectField.js';

@@ -1,0 +1,44 @@
+import { useSignInForm } from '../../hooks/useSignInForm.js';
+import { ChoiceField, TextField } from '../Form/index.js';
+import { Banner, Button, Card, Stack, Text } from '../ui/index.js';
+import { ServerAddress } from './ServerAddress.js';
+
+const WAYS_IN = [
+  { value: 'signIn', label: 'I have an account' },
+  { value: 'signUp', label: 'I am new here' },
+];
+const SUBMIT_TITLES = { signIn: 'Sign in', signUp: 'Create account', askLink: 'Send the link', enterCode: 'Sign in' };
+
+/** Signs in or up, by password or by mail. `returning` leaves out signing up. */
+export function SignInPanel({ returning }) {
+  const { form, step, goTo } = useSignInForm();
+  const byPassword = step === 'signIn' || step === 'signUp';
+  const submit = () => void form.submit();
+  const field = (name) => ({ ...form.field(name), onSubmitEditing: submit });
+  return (
+    <Stack>
+      <Card>
+        {byPassword && !returning && <ChoiceField bare columns={2} label="Account" options={WAYS_IN} value={step} onChange={goTo} />}
+        {step === 'askLink' && <Text>We will mail you a link and a code. Either signs you in, with no password.</Text>}
+        {step === 'signUp' && <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />}
+        {step !== 'enterCode' && <TextField label="E-mail" kind="email" {...field('email')} />}
+        {step === 'signIn' && <TextField label="Password" kind="password" {...field('password')} />}
+        {step === 'signUp' && (
+          <TextField label="Password" kind="password" autoComplete="new-password" hint="8 characters or more." {...field('password')} />
+        )}
+        {step === 'enterCode' && (
+          <>
+            <Text>If {form.values.email.trim()} has an account, a mail is on its way. Type the code from it here.</Text>
+            <TextField label="Code" kind="code" autoFocus {...field('code')} />
+          </>
+        )}
+        {form.message ? <Banner tone="danger" message={form.message} /> : null}
+        <Button title={SUBMIT_TITLES[step]} busy={form.busy} onPress={submit} />
+        {step === 'signIn' && <Button variant="text" title="E-mail me a sign-in link" onPress={() => goTo('askLink')} />}
+        {step === 'enterCode' && <Button variant="text" title="Send another mail" onPress={() => goTo('askLink')} />}
+        {!byPassword && <Button variant="text" title="Use a password" onPress={() => goTo('signIn')} />}
+      </Card>
+      {!returning && <ServerAddress />}
+    </Stack>
+  );
+}

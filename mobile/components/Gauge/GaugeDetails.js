@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useSite } from '../../hooks/useSites.js';
+import { HistoryActions } from '../Analysis/HistoryActions.js';
+import { VerdictCard } from '../Analysis/VerdictCard.js';
+import { GaugeChart } from '../Chart/GaugeChart.js';
+import { ExportAction } from '../Export/ExportAction.js';
+import { SensorCard } from '../Sensor/SensorCard.js';
+import { GaugeSharing } from '../Sharing/GaugeSharing.js';
+import { Card, ListItem } from '../ui/index.js';
+import { RecentReadings } from './RecentReadings.js';
+
+/** Everything on a gauge's screen below its latest value. */
+export const GaugeDetails = memo(function GaugeDetails({ gauge }) {
+  const navigation = useNavigation();
+  const site = useSite(gauge.siteId);
+  return (
+    <>
+      {gauge.latest && <GaugeChart gauge={gauge} />}
+      <VerdictCard gauge={gauge} />
+      <SensorCard gauge={gauge} />
+      <GaugeSharing gauge={gauge} />
+      <RecentReadings gauge={gauge} />
+      {site && (
+        <Card title="Tools">
+          <ExportAction site={site} gauge={gauge} />
+          <HistoryActions gauge={gauge} />
+          {site.role === 'owner' && (
+            <ListItem
+              icon="copy-outline"
+              title="Add more gauges like this"
+              subtitle="With its settings and thresholds"
+              onPress={() => navigation.navigate('GaugeCopies', { gaugeId: gauge.id })}
+            />
+          )}
+        </Card>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { NEW_ZONE } from '../../hooks/useGaugeForm.js';
+import { useZones } from '../../hooks/useZones.js';
+import { SelectField, SwitchField, TextField } from '../Form/index.js';
+import { PositionFields } from '../Site/PositionFields.js';
+import { Card } from '../ui/index.js';
+
+export const zoneOptions = (zones) => [{ value: null, label: 'No zone' }, ...zones.map(({ id, name }) => ({ value: id, label: name }))];
+
+export function PlacementFields({ form, siteId }) {
+  const zones = useZones(siteId);
+  const [placing, setPlacing] = useState(false);
+  const ownPosition = placing || form.values.lat !== null || form.values.lng !== null;
+
+  function setOwnPosition(wanted) {
+    setPlacing(wanted);
+    if (!wanted) form.set({ lat: null, lng: null });
+  }
+
+  return (
+    <Card title="Where it is">
+      {zones.length > 0 && (
+        <SelectField label="Zone" options={[...zoneOptions(zones), { value: NEW_ZONE, label: 'New zone…' }]} {...form.field('zoneId')} />
+      )}
+      {form.values.zoneId === NEW_ZONE && (
+        <TextField
+          label={zones.length > 0 ? 'Name of the new zone' : 'Zone'}
+          placeholder="North façade"
+          hint="Optional. Gauges are listed and read zone by zone."
+          {...form.field('zoneName')}
+          onChange={(zoneName) => form.set({ zoneName, zoneId: NEW_ZONE })}
+        />
+      )}
+      <SwitchField label="Indoors" hint="An indoor gauge never takes the outdoor weather." {...form.field('indoor')} />
+      <SwitchField label="Own position" hint="Otherwise it has the site’s." value={ownPosition} onChange={setOwnPosition} />
+      {ownPosition && <PositionFields form={form} />}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useForm } from '../../hooks/useForm.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { FormFooter } from '../Form/index.js';
+import { Sheet } from '../Modal/index.js';
+import { Banner } from '../ui/index.js';
+import { typedFieldsOf } from './changeFields.js';
+
+export function CorrectionSheet({ item, correct, onClose }) {
+  const fields = typedFieldsOf(item, useUnits().unit);
+  const form = useForm({
+    initial: Object.fromEntries(fields.map(({ name, value }) => [name, value])),
+    onSubmit: (values, { changes }) => correct(item.id, changes).then(onClose),
+  });
+  return (
+    <Sheet title={item.title} onClose={onClose} footer={<FormFooter form={form} saveTitle="Send again" onCancel={onClose} />}>
+      <Banner tone="warning" message={item.error.message} />
+      {fields.map(({ name, label, Control, props }) => (
+        <Control key={name} label={label} {...props} {...form.field(name)} />
+      ))}
+    </Sheet>
+  );
+}

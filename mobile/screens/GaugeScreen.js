@@ -1,0 +1,50 @@
+import { useDeferredValue, useMemo } from 'react';
+import { GAUGE_KINDS, GAUGE_TYPES } from '../../domain/gauges.js';
+import { GaugeAlerts } from '../components/Alerts/GaugeAlerts.js';
+import { CameraReadButton } from '../components/Camera/CameraReadButton.js';
+import { GaugeDetails } from '../components/Gauge/GaugeDetails.js';
+import { GaugeGate } from '../components/Gauge/GaugeGate.js';
+import { LatestCard } from '../components/Gauge/LatestCard.js';
+import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
+import { Banner, Button, Card, EmptyState, Inline, Screen, Text } from '../components/ui/index.js';
+import { useHeader } from '../hooks/useHeader.js';
+import { useRecord } from '../hooks/useRecords.js';
+import { useSite } from '../hooks/useSites.js';
+
+export function GaugeScreen({ navigation, route }) {
+  return <GaugeGate gaugeId={route.params.gaugeId}>{(gauge) => <Gauge key={gauge.id} gauge={gauge} navigation={navigation} />}</GaugeGate>;
+}
+
+function Gauge({ gauge, navigation }) {
+  const site = useSite(gauge.siteId);
+  const zone = useRecord('zone', gauge.zoneId);
+  const ids = useMemo(() => ({ siteId: gauge.siteId, gaugeId: gauge.id }), [gauge.siteId, gauge.id]);
+  useHeader(gauge.label, 'Edit gauge', site?.role === 'owner' && 'GaugeForm', ids);
+  // The latest value is drawn at once, and the chart and the rest a moment later.
+  const settled = useDeferredValue(gauge, null);
+
+  const archived = gauge.status === 'archived';
+  const instrument = `${GAUGE_KINDS[gauge.kind]} ${GAUGE_TYPES[gauge.type].name.toLowerCase()} ${gauge.model}`;
+  const actions = !archived && (
+    <Inline gap="md">
+      <CameraReadButton gauge={gauge} />
+      <Button grow icon="add" title="Add reading" onPress={() => navigation.navigate('ReadingForm', { gaugeId: gauge.id })} />
+    </Inline>
+  );
+  return (
+    <Screen wide footer={actions}>
+      <Text variant="caption">{[site?.name, zone?.name, instrument].filter(Boolean).join(' · ')}</Text>
+      <RefusalBanner record={gauge} />
+      {archived && <Banner tone="neutral" icon="archive" message="This gauge is archived. Its history is kept." />}
+      <GaugeAlerts gauge={gauge} />
+      {gauge.latest ? (
+        <LatestCard gauge={gauge} />
+      ) : (
+        <Card>
+          <EmptyState title="No readings yet" message="The first reading becomes the baseline, from which movement is measured." />
+        </Card>
+      )}
+      {settled && <GaugeDetails gauge={settled} />}
+    </Screen>
+  );
+}
