@@ -40,7 +40,8 @@ function checkGaugeForm(values, siteId, current) {
   const namesZone = zoneId === NEW_ZONE && zoneName.trim() !== '';
   const zone = namesZone ? checkFields('zone', { siteId, name: zoneName }) : {};
   const checkReading = (fields) => checkFields('reading', fields, { current: {}, gauge: { type }, now: Date.now() });
-  const reading = firstValue !== null || firstTempC !== null ? checkReading({ value: firstValue, tempC: firstTempC }) : {};
+  const reading =
+    firstValue !== null || firstTempC !== null ? checkReading({ value: firstValue, tempC: firstTempC }) : {};
 
   const errors = Object.entries({
     lat: lat === null && lng !== null && 'Required',
@@ -59,7 +60,8 @@ function checkGaugeForm(values, siteId, current) {
 function editOf(current, fields, changes) {
   const edit = changedFields(fields, changes);
   if ('type' in changes) edit.unit = fields.unit;
-  if ('baselineValue' in changes) edit.baseline = { value: changes.baselineValue, takenAt: toIso(Date.parse(current.baseline.takenAt)) };
+  if ('baselineValue' in changes)
+    edit.baseline = { value: changes.baselineValue, takenAt: toIso(Date.parse(current.baseline.takenAt)) };
   return edit;
 }
 
@@ -93,7 +95,9 @@ export function useGaugeForm({ siteId, gauge: current, onSaved }) {
       if (checked.serial) await sensor.check(checked.serial);
       await saveMany(recordsOf(checked, changes, id));
       if (checked.serial) {
-        await sensor.link(id, checked.serial).catch(({ message }) => notify({ title: 'The gauge was saved without its sensor', message }));
+        await sensor
+          .link(id, checked.serial)
+          .catch(({ message }) => notify({ title: 'The gauge was saved without its sensor', message }));
       }
       await draft.clear();
       onSaved(id);

@@ -6,7 +6,9 @@ import { IconButton } from '../components/ui/IconButton.js';
 export function useHeader(title, editLabel, editRoute, editParams) {
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    const edit = () => <IconButton icon="create-outline" label={editLabel} onPress={() => navigation.navigate(editRoute, editParams)} />;
+    const edit = () => (
+      <IconButton icon="create-outline" label={editLabel} onPress={() => navigation.navigate(editRoute, editParams)} />
+    );
     navigation.setOptions({ title, headerRight: editRoute ? edit : undefined });
   }, [navigation, title, editLabel, editRoute, editParams]);
 }

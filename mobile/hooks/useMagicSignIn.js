@@ -5,7 +5,8 @@ import { useSession } from './useSession.js';
 
 const PASSWORD_CLEARED = {
   title: 'Set a new password?',
-  message: 'This address had not been confirmed, so the password set before now was removed and other devices were signed out.',
+  message:
+    'This address had not been confirmed, so the password set before now was removed and other devices were signed out.',
   confirmTitle: 'Set a password',
   cancelTitle: 'Later',
 };

@@ -56,7 +56,8 @@ export function useReadingForm({ gauge, reading, onSaved }) {
 
   const form = useFormOnDraft(draft, {
     initial: startingValues(BLANK_READING, reading ?? found),
-    check: (values) => checkFields('reading', { ...readingFields(values), gaugeId: gauge.id }, { gauge, now: Date.now() }),
+    check: (values) =>
+      checkFields('reading', { ...readingFields(values), gaugeId: gauge.id }, { gauge, now: Date.now() }),
     async onSubmit({ source, approval, ...checked }, { changes, intent }) {
       const id = reading?.id ?? draft.id;
       const entry = { id, value: checked.value, takenAt: checked.takenAt ?? Date.now() };
@@ -65,7 +66,9 @@ export function useReadingForm({ gauge, reading, onSaved }) {
       const fields = withOrigins(reading ? changedFields(checked, changes) : checked, draft.values, found?.origin);
       if (!reading && camera?.value === checked.value) Object.assign(fields, camera);
       for (const photo of storedPhotos.filter(isRemoved)) await remove('photo', photo);
-      const photos = draft.photos.map((photo) => (checked.takenAt && !reading ? { ...photo, takenAt: checked.takenAt } : photo));
+      const photos = draft.photos.map((photo) =>
+        checked.takenAt && !reading ? { ...photo, takenAt: checked.takenAt } : photo,
+      );
       await saveReading({ gaugeId: gauge.id, id, fields, photos });
       onSaved(intent, checked.value);
       await draft.clear();
@@ -77,6 +80,9 @@ export function useReadingForm({ gauge, reading, onSaved }) {
     conditions,
     photos: [...storedPhotos.filter((photo) => !isRemoved(photo)), ...draft.photos],
     setValue: (value) => form.set(reading ? { value } : { value, enteredAt: value === null ? undefined : Date.now() }),
-    removePhoto: (photo) => (draft.photos.includes(photo) ? draft.removePhoto(photo) : form.set({ removedPhotoIds: [...removedPhotoIds, photo.id] })),
+    removePhoto: (photo) =>
+      draft.photos.includes(photo)
+        ? draft.removePhoto(photo)
+        : form.set({ removedPhotoIds: [...removedPhotoIds, photo.id] }),
   };
 }

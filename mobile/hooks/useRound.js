@@ -13,7 +13,8 @@ export function useRound(siteId) {
   const zones = useZones(siteId);
   return useMemo(() => {
     const places = new Map(zones.map((zone, place) => [zone.id, place]));
-    const placeOf = (gauge) => (gauge.status === 'archived' ? zones.length + 1 : (places.get(gauge.zoneId) ?? zones.length));
+    const placeOf = (gauge) =>
+      gauge.status === 'archived' ? zones.length + 1 : (places.get(gauge.zoneId) ?? zones.length);
     const gauges = [...byLabel].sort((a, b) => placeOf(a) - placeOf(b));
     return { gauges, stops: gauges.filter(isReadByHand), zoneOf: (gauge) => zones[places.get(gauge.zoneId)]?.name };
   }, [byLabel, zones]);

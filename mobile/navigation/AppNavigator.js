@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { DARK } from '../../domain/palette.js';
 import { AlertNotifier } from '../components/Alerts/AlertNotifier.js';
-import { useSession } from '../hooks/useSession.js';
+import { useSessionStatus } from '../hooks/useSession.js';
 import { SignInScreen } from '../screens/SignInScreen.js';
 import { FONT, useColors } from '../styles/theme.js';
 import { LINKING, SCREENS } from './routes.js';
@@ -36,7 +36,7 @@ function navigationTheme(colors) {
 export function AppNavigator({ initialState }) {
   const colors = useColors();
   const theme = useMemo(() => navigationTheme(colors), [colors]);
-  const hasAccount = useSession().status !== 'signedOut';
+  const hasAccount = useSessionStatus() !== 'signedOut';
   return (
     <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE} initialState={initialState}>
       {/* After signing in, go on to the address that was asked for. */}
@@ -47,7 +47,12 @@ export function AppNavigator({ initialState }) {
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false, title: 'Sign in' }} />
         )}
         {SCREENS.filter(({ anyone }) => anyone || hasAccount).map(({ name, component, title, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={(screen) => ({ title, ...(typeof options === 'function' ? options(screen) : options) })} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={(screen) => ({ title, ...(typeof options === 'function' ? options(screen) : options) })}
+          />
         ))}
       </Stack.Navigator>
       {hasAccount && <AlertNotifier />}

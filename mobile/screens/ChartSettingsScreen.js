@@ -17,7 +17,11 @@ const Y_AXES = [
 
 export function ChartSettingsScreen({ navigation, route }) {
   const { gaugeId, range } = route.params;
-  return <GaugeGate gaugeId={gaugeId}>{(gauge) => <ChartSettings gauge={gauge} byDates={range === 'dates'} navigation={navigation} />}</GaugeGate>;
+  return (
+    <GaugeGate gaugeId={gaugeId}>
+      {(gauge) => <ChartSettings gauge={gauge} byDates={range === 'dates'} navigation={navigation} />}
+    </GaugeGate>
+  );
 }
 
 function ChartSettings({ gauge, byDates, navigation }) {
@@ -35,7 +39,9 @@ function ChartSettings({ gauge, byDates, navigation }) {
     <FormScreen form={form}>
       <Card title="Date range">
         <ChoiceField bare label="Date range" options={RANGES} {...form.field('range')} />
-        {form.values.range === 'dates' && <DateField label="First day" emptyText="From the start" {...form.field('from')} />}
+        {form.values.range === 'dates' && (
+          <DateField label="First day" emptyText="From the start" {...form.field('from')} />
+        )}
         {form.values.range === 'dates' && <DateField label="Last day" emptyText="Until now" {...form.field('to')} />}
       </Card>
       <SeriesCard gauge={gauge} form={form} />
@@ -56,22 +62,36 @@ function SeriesCard({ gauge, form }) {
   const fitted = useFittedLines(gauge, useSeries(gauge.id, {}).buckets);
   const { hiddenExtras, compensation } = form.values;
   const expands = GAUGE_TYPES[gauge.type].compensated;
-  const show = (key, shown) => form.set({ hiddenExtras: shown ? hiddenExtras.filter((other) => other !== key) : [...hiddenExtras, key] });
+  const show = (key, shown) =>
+    form.set({ hiddenExtras: shown ? hiddenExtras.filter((other) => other !== key) : [...hiddenExtras, key] });
   return (
     <Card title="Series">
       {expands && (
         <SwitchField
           label="Thermal compensation"
-          hint={expansionPerDegree(gauge) === null ? 'This gauge needs a base length first.' : 'Off shows the values as they were read.'}
+          hint={
+            expansionPerDegree(gauge) === null
+              ? 'This gauge needs a base length first.'
+              : 'Off shows the values as they were read.'
+          }
           {...form.field('compensation')}
         />
       )}
-      <SwitchField label="Raw" {...form.field('raw')} onChange={(raw) => form.set(expands ? { raw } : { raw, compensated: false })} />
+      <SwitchField
+        label="Raw"
+        {...form.field('raw')}
+        onChange={(raw) => form.set(expands ? { raw } : { raw, compensated: false })}
+      />
       {expands && compensation && <SwitchField label="Compensated" {...form.field('compensated')} />}
       <SwitchField label="Temperature" {...form.field('tempC')} />
       {gauge.type !== 'hygro' && <SwitchField label="Humidity" {...form.field('humidityPct')} />}
       {fitted.map(({ key, label }) => (
-        <SwitchField key={key} label={label} value={!hiddenExtras.includes(key)} onChange={(shown) => show(key, shown)} />
+        <SwitchField
+          key={key}
+          label={label}
+          value={!hiddenExtras.includes(key)}
+          onChange={(shown) => show(key, shown)}
+        />
       ))}
     </Card>
   );

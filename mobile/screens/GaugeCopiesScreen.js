@@ -15,7 +15,11 @@ import { copiesOf, labelsOf, nextInSeries, patternSchema } from '../utils/gaugeP
 const checkPattern = checkWith(patternSchema);
 
 export function GaugeCopiesScreen({ navigation, route }) {
-  return <GaugeGate gaugeId={route.params.gaugeId}>{(gauge) => <GaugeCopies gauge={gauge} navigation={navigation} />}</GaugeGate>;
+  return (
+    <GaugeGate gaugeId={route.params.gaugeId}>
+      {(gauge) => <GaugeCopies gauge={gauge} navigation={navigation} />}
+    </GaugeGate>
+  );
 }
 
 function GaugeCopies({ gauge, navigation }) {
@@ -51,10 +55,18 @@ function GaugeCopies({ gauge, navigation }) {
       </FieldPair>
       {zones.length > 0 && <SelectField label="Zone" options={zoneOptions(zones)} {...form.field('zoneId')} />}
       {thresholds.length > 0 && (
-        <SwitchField label={`Copy its ${plural(thresholds.length, 'threshold')}`} hint="With the same limits and recipients." {...form.field('withThresholds')} />
+        <SwitchField
+          label={`Copy its ${plural(thresholds.length, 'threshold')}`}
+          hint="With the same limits and recipients."
+          {...form.field('withThresholds')}
+        />
       )}
       {pattern && (
-        <Banner icon="copy" title={plural(labels.length, 'new gauge')} message={labels.length > 3 ? `${labels[0]}, ${labels[1]} … ${labels.at(-1)}` : labels.join(', ')} />
+        <Banner
+          icon="copy"
+          title={plural(labels.length, 'new gauge')}
+          message={labels.length > 3 ? `${labels[0]}, ${labels[1]} … ${labels.at(-1)}` : labels.join(', ')}
+        />
       )}
     </FormScreen>
   );

@@ -15,7 +15,11 @@ export function GaugeFormScreen({ navigation, route }) {
   const { siteId, gaugeId } = route.params;
   const onSaved = (id) => navigation.popTo('Gauge', { gaugeId: id });
   if (!gaugeId) return <SiteGate siteId={siteId}>{() => <GaugeForm siteId={siteId} onSaved={onSaved} />}</SiteGate>;
-  return <GaugeGate gaugeId={gaugeId}>{(gauge) => <GaugeForm siteId={gauge.siteId} gauge={gauge} onSaved={onSaved} />}</GaugeGate>;
+  return (
+    <GaugeGate gaugeId={gaugeId}>
+      {(gauge) => <GaugeForm siteId={gauge.siteId} gauge={gauge} onSaved={onSaved} />}
+    </GaugeGate>
+  );
 }
 
 function GaugeForm({ siteId, gauge, onSaved }) {
@@ -40,7 +44,12 @@ function GaugeForm({ siteId, gauge, onSaved }) {
       )}
       {gauge?.baseline && (
         <Card title="Movement">
-          <DecimalField label="Baseline" hint={`Movement is measured from this value, of ${formatDate(gauge.baseline.takenAt)}.`} {...measure} {...form.field('baselineValue')} />
+          <DecimalField
+            label="Baseline"
+            hint={`Movement is measured from this value, of ${formatDate(gauge.baseline.takenAt)}.`}
+            {...measure}
+            {...form.field('baselineValue')}
+          />
         </Card>
       )}
       {gauge && <RetireGauge gauge={gauge} />}

@@ -12,7 +12,11 @@ import { useRecord } from '../hooks/useRecords.js';
 import { useSite } from '../hooks/useSites.js';
 
 export function GaugeScreen({ navigation, route }) {
-  return <GaugeGate gaugeId={route.params.gaugeId}>{(gauge) => <Gauge key={gauge.id} gauge={gauge} navigation={navigation} />}</GaugeGate>;
+  return (
+    <GaugeGate gaugeId={route.params.gaugeId}>
+      {(gauge) => <Gauge key={gauge.id} gauge={gauge} navigation={navigation} />}
+    </GaugeGate>
+  );
 }
 
 function Gauge({ gauge, navigation }) {
@@ -28,7 +32,12 @@ function Gauge({ gauge, navigation }) {
   const actions = !archived && (
     <Inline gap="md">
       <CameraReadButton gauge={gauge} />
-      <Button grow icon="add" title="Add reading" onPress={() => navigation.navigate('ReadingForm', { gaugeId: gauge.id })} />
+      <Button
+        grow
+        icon="add"
+        title="Add reading"
+        onPress={() => navigation.navigate('ReadingForm', { gaugeId: gauge.id })}
+      />
     </Inline>
   );
   return (
@@ -41,7 +50,10 @@ function Gauge({ gauge, navigation }) {
         <LatestCard gauge={gauge} />
       ) : (
         <Card>
-          <EmptyState title="No readings yet" message="The first reading becomes the baseline, from which movement is measured." />
+          <EmptyState
+            title="No readings yet"
+            message="The first reading becomes the baseline, from which movement is measured."
+          />
         </Card>
       )}
       {settled && <GaugeDetails gauge={settled} />}

@@ -21,20 +21,33 @@ export function MagicLinkScreen({ navigation }) {
     setAccepted(true);
   }
 
-  const leave = () => (status === 'signedOut' ? navigation.reset({ routes: [{ name: 'SignIn' }] }) : goHome(navigation));
+  const leave = () =>
+    status === 'signedOut' ? navigation.reset({ routes: [{ name: 'SignIn' }] }) : goHome(navigation);
   return (
     <Screen>
       {token ? (
         <EmptyState
           icon="mail-open-outline"
           title="Sign in to Hairline"
-          message={status === 'signedIn' ? `This link takes the place of your session as ${user.email}.` : 'This link works once, on the device where you press the button.'}
+          message={
+            status === 'signedIn'
+              ? `This link takes the place of your session as ${user.email}.`
+              : 'This link works once, on the device where you press the button.'
+          }
           action={{ title: 'Sign in on this device', onPress: accept }}
         />
       ) : (
-        <EmptyState icon="unlink-outline" title="This link is incomplete" message="Open it again from the mail, or ask for a new one." />
+        <EmptyState
+          icon="unlink-outline"
+          title="This link is incomplete"
+          message="Open it again from the mail, or ask for a new one."
+        />
       )}
-      <Button variant="text" title={status === 'signedOut' ? 'Sign in another way' : 'Go to my sites'} onPress={leave} />
+      <Button
+        variant="text"
+        title={status === 'signedOut' ? 'Sign in another way' : 'Go to my sites'}
+        onPress={leave}
+      />
     </Screen>
   );
 }

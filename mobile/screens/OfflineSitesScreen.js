@@ -16,7 +16,8 @@ export function OfflineSitesScreen() {
         search={SEARCH}
         header={
           <Text variant="caption">
-            Every site, gauge and typed reading is already on this device. Keeping a site offline adds its sensor charts, recent sensor readings and thumbnails.
+            Every site, gauge and typed reading is already on this device. Keeping a site offline adds its sensor
+            charts, recent sensor readings and thumbnails.
           </Text>
         }
         empty={<EmptyState icon="business-outline" title="No sites yet" message="Create one on the Sites tab." />}
@@ -28,7 +29,11 @@ export function OfflineSitesScreen() {
 function OfflineSite({ site }) {
   const { kept, keptAt, progress, error, keep, release } = useOfflineSite(site.id);
   const [toggle] = useAction(kept ? release : keep);
-  const hint = progress ? 'Downloading…' : kept && keptAt ? `Downloaded ${formatAgo(keptAt)}` : plural(site.gaugeCount, 'gauge');
+  const hint = progress
+    ? 'Downloading…'
+    : kept && keptAt
+      ? `Downloaded ${formatAgo(keptAt)}`
+      : plural(site.gaugeCount, 'gauge');
   return (
     <Card>
       <SwitchField label={site.name} hint={hint} value={kept || progress !== null} onChange={toggle} />

@@ -20,7 +20,11 @@ import { buzzSaved } from '../utils/haptics.js';
 export function ReadingFormScreen({ navigation, route }) {
   const { gaugeId, readingId } = route.params;
   const Form = readingId ? EditReading : ReadingForm;
-  return <GaugeGate gaugeId={gaugeId}>{(gauge) => <Form key={gauge.id} gauge={gauge} readingId={readingId} navigation={navigation} />}</GaugeGate>;
+  return (
+    <GaugeGate gaugeId={gaugeId}>
+      {(gauge) => <Form key={gauge.id} gauge={gauge} readingId={readingId} navigation={navigation} />}
+    </GaugeGate>
+  );
 }
 
 function EditReading({ gauge, readingId, navigation }) {
@@ -46,8 +50,21 @@ function ReadingForm({ gauge, reading, navigation }) {
   const { form, conditions, photos, setValue, removePhoto } = useReadingForm({ gauge, reading, onSaved });
   useCameraPrefill(form);
 
-  const place = [zoneOf(gauge), stop >= 0 && stops.length > 1 && `gauge ${stop + 1} of ${stops.length}`, next && `next: ${next.label}`].filter(Boolean).join(' · ');
-  const onward = next && <Button variant="secondary" icon="play-skip-forward-outline" title="Save and next gauge" onPress={() => void form.submit('next')} />;
+  const place = [
+    zoneOf(gauge),
+    stop >= 0 && stops.length > 1 && `gauge ${stop + 1} of ${stops.length}`,
+    next && `next: ${next.label}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const onward = next && (
+    <Button
+      variant="secondary"
+      icon="play-skip-forward-outline"
+      title="Save and next gauge"
+      onPress={() => void form.submit('next')}
+    />
+  );
   return (
     <FormScreen form={form} footer={onward}>
       <RefusalBanner record={reading} />
@@ -70,7 +87,12 @@ function ReadingForm({ gauge, reading, navigation }) {
       </Stack>
       <ConditionFields form={form} gauge={gauge} reading={reading} conditions={conditions} />
       <PhotoField photos={photos} onAdd={form.draft.addPhoto} onRemove={removePhoto} error={form.errors.photos} />
-      <TextField label="Comment" multiline placeholder="What has changed around the crack?" {...form.field('comment')} />
+      <TextField
+        label="Comment"
+        multiline
+        placeholder="What has changed around the crack?"
+        {...form.field('comment')}
+      />
       <DateField label="Taken at" withTime emptyText={reading ? undefined : 'Now'} {...form.field('takenAt')} />
       {reading ? (
         <DeleteReading reading={reading} />

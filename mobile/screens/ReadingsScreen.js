@@ -15,7 +15,14 @@ export function ReadingsScreen({ route }) {
 function Readings({ gauge }) {
   const { readings, loading, error, hasMore, loadMore } = useReadings(gauge.id);
   useHeader(`Readings of ${gauge.label}`);
-  const failure = error && <Banner tone="warning" title="More readings could not be loaded" message={error.message} action={{ title: 'Try again', onPress: loadMore }} />;
+  const failure = error && (
+    <Banner
+      tone="warning"
+      title="More readings could not be loaded"
+      message={error.message}
+      action={{ title: 'Try again', onPress: loadMore }}
+    />
+  );
   return (
     <Screen scroll={false}>
       <List
@@ -23,7 +30,10 @@ function Readings({ gauge }) {
         renderItem={(reading) => <ReadingRow gauge={gauge} reading={reading} />}
         sectionOf={monthOf}
         onEndReached={hasMore && !error ? loadMore : undefined}
-        empty={!loading && !error && <EmptyState icon="list-outline" title="No readings yet" message="Go back and add the first." />}
+        empty={
+          !loading &&
+          !error && <EmptyState icon="list-outline" title="No readings yet" message="Go back and add the first." />
+        }
         footer={failure || ((loading || hasMore) && <Loading />)}
       />
     </Screen>

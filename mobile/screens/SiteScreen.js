@@ -29,7 +29,14 @@ function Site({ site, part, navigation }) {
     <>
       <RefusalBanner record={site} />
       {site.address ? <Text variant="caption">{site.address}</Text> : null}
-      <ChoiceField bare columns={2} label="Show" options={PARTS} value={part} onChange={(next) => navigation.setParams({ part: next })} />
+      <ChoiceField
+        bare
+        columns={2}
+        label="Show"
+        options={PARTS}
+        value={part}
+        onChange={(next) => navigation.setParams({ part: next })}
+      />
     </>
   );
 
@@ -48,10 +55,21 @@ function Site({ site, part, navigation }) {
   const actions = (isOwner || stops.length > 1) && (
     <Inline gap="md">
       {isOwner && (
-        <Button grow icon="add" title="Add gauge" variant={stops.length > 1 ? 'secondary' : 'primary'} onPress={() => navigation.navigate('GaugeForm', ids)} />
+        <Button
+          grow
+          icon="add"
+          title="Add gauge"
+          variant={stops.length > 1 ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('GaugeForm', ids)}
+        />
       )}
       {stops.length > 1 && (
-        <Button grow icon="walk" title="Start a round" onPress={() => navigation.navigate('ReadingForm', { gaugeId: stops[0].id })} />
+        <Button
+          grow
+          icon="walk"
+          title="Start a round"
+          onPress={() => navigation.navigate('ReadingForm', { gaugeId: stops[0].id })}
+        />
       )}
     </Inline>
   );
@@ -68,7 +86,11 @@ function Site({ site, part, navigation }) {
           <EmptyState
             icon="speedometer-outline"
             title="No gauges yet"
-            message={isOwner ? 'Add a gauge for each crack or point that you watch here.' : 'They appear here when the owner adds them.'}
+            message={
+              isOwner
+                ? 'Add a gauge for each crack or point that you watch here.'
+                : 'They appear here when the owner adds them.'
+            }
           />
         }
       />

@@ -20,7 +20,8 @@ const DISCARD = {
   destructive: true,
 };
 
-const rowsOf = (section, items, render) => items.map((item) => ({ id: `${section} ${item.id}`, section, render: () => render(item) }));
+const rowsOf = (section, items, render) =>
+  items.map((item) => ({ id: `${section} ${item.id}`, section, render: () => render(item) }));
 const sectionOf = (row) => row.section;
 
 /** Listing the queue and measuring storage cost time, so they wait until this tab is in view. */
@@ -40,7 +41,11 @@ function Sync() {
       problem={{ tone: 'danger', message: item.error.message }}
       actions={[
         { title: 'Correct', onPress: () => setSheet({ Sheet: CorrectionSheet, item }) },
-        item.entity === 'reading' && item.action === 'create' && { title: 'Save to another gauge', onPress: () => setSheet({ Sheet: OtherGaugeSheet, item }) },
+        item.entity === 'reading' &&
+          item.action === 'create' && {
+            title: 'Save to another gauge',
+            onPress: () => setSheet({ Sheet: OtherGaugeSheet, item }),
+          },
         { title: 'Discard', variant: 'dangerText', onPress: discarding(status.discard, item.id) },
       ]}
     />
@@ -48,14 +53,23 @@ function Sync() {
   const doubtful = (item) => (
     <StuckChange
       item={item}
-      problem={{ tone: 'warning', message: `This device’s clock has changed. Was this done on ${formatDateTime(timeOf(item))}?` }}
+      problem={{
+        tone: 'warning',
+        message: `This device’s clock has changed. Was this done on ${formatDateTime(timeOf(item))}?`,
+      }}
       actions={[
         { title: 'The time is right', onPress: () => status.confirmTime(item.id) },
         { title: 'Change the time', onPress: () => setSheet({ Sheet: TimeSheet, item }) },
       ]}
     />
   );
-  const failed = (photo) => <FailedPhoto photo={photo} onRetry={() => status.retryPhoto(photo.id)} onDiscard={discarding(status.discardPhoto, photo.id)} />;
+  const failed = (photo) => (
+    <FailedPhoto
+      photo={photo}
+      onRetry={() => status.retryPhoto(photo.id)}
+      onDiscard={discarding(status.discardPhoto, photo.id)}
+    />
+  );
 
   const rows = [
     ...rowsOf('Refused by the server', status.refused, refused),
@@ -65,7 +79,10 @@ function Sync() {
     ...rowsOf('Waiting', status.photos.waiting, (photo) => <WaitingPhoto photo={photo} />),
   ];
   return (
-    <Screen scroll={false} footer={<Button icon="sync" title="Sync now" busy={status.syncing} onPress={status.retry} />}>
+    <Screen
+      scroll={false}
+      footer={<Button icon="sync" title="Sync now" busy={status.syncing} onPress={status.retry} />}
+    >
       <List
         items={rows}
         renderItem={(row) => row.render()}

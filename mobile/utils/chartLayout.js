@@ -23,10 +23,16 @@ export const shownValue = (line, value) => (line.change ? line.unit.showChange(v
 function valueAxis(lines, limits, yRange) {
   const { unit, color } = lines[0];
   const values = lines.flatMap((line) =>
-    line.points.flatMap(({ y, low = y, high = y }) => (y == null ? [] : [shownValue(line, low), shownValue(line, high)])),
+    line.points.flatMap(({ y, low = y, high = y }) =>
+      y == null ? [] : [shownValue(line, low), shownValue(line, high)],
+    ),
   );
   const heights = limits.filter(({ optional }) => !optional).map(({ y }) => unit.show(y));
-  const scale = yRange ? scaleLinear().domain(yRange.map(unit.show)) : scaleLinear().domain(extent([...values, ...heights], unit.showChange(0.02))).nice(Y_TICKS);
+  const scale = yRange
+    ? scaleLinear().domain(yRange.map(unit.show))
+    : scaleLinear()
+        .domain(extent([...values, ...heights], unit.showChange(0.02)))
+        .nice(Y_TICKS);
   const ticks = scale.ticks(Y_TICKS);
   const format = scale.tickFormat(Y_TICKS);
   const width = AXIS_GAP + DIGIT_WIDTH * Math.max(unit.symbol.length, ...ticks.map((tick) => format(tick).length));
@@ -34,9 +40,14 @@ function valueAxis(lines, limits, yRange) {
 }
 
 function timeAxis(lines, width) {
-  const domain = extent(lines.flatMap(({ points }) => points.map(({ x }) => x)), HOUR);
+  const domain = extent(
+    lines.flatMap(({ points }) => points.map(({ x }) => x)),
+    HOUR,
+  );
   const room = Math.max(2, Math.floor(width / TIME_LABEL_WIDTH));
-  const offered = scaleTime().domain(domain).ticks(room + 1);
+  const offered = scaleTime()
+    .domain(domain)
+    .ticks(room + 1);
   const ticks = offered.filter((_, index) => index % Math.ceil(offered.length / (room + 1)) === 0).map(Number);
   const step = ticks.length > 1 ? ticks[1] - ticks[0] : domain[1] - domain[0];
   const withinDay = (time) => (new Date(time).setHours(0, 0, 0, 0) === time ? formatDay(time) : formatClock(time));

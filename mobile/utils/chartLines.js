@@ -16,7 +16,9 @@ function pointsOf(buckets, spreadOf) {
 function withSilences(points) {
   const steps = points.slice(1).map(({ x }, index) => x - points[index].x);
   const usual = [...steps].sort((a, b) => a - b)[steps.length >> 1];
-  return points.flatMap((point, index) => (steps[index] > SILENT_STEPS * usual ? [point, { x: point.x + steps[index] / 2, y: null, silence: true }] : point));
+  return points.flatMap((point, index) =>
+    steps[index] > SILENT_STEPS * usual ? [point, { x: point.x + steps[index] / 2, y: null, silence: true }] : point,
+  );
 }
 
 /** The lines of a gauge's chart. With compensation off or impossible, the raw values stand in for the compensated. */
@@ -27,7 +29,13 @@ export function gaugeLines(gauge, buckets, settings, unit) {
     raw && { key: 'raw', label: 'Raw', color: 'rawSeries', unit: unit(gauge.unit) },
     compensated && { key: 'compensated', label: 'Compensated', color: 'compensatedSeries', unit: unit(gauge.unit) },
     settings.tempC && { key: 'tempC', label: 'Temperature', color: 'temperatureSeries', unit: unit('C'), dashed: true },
-    settings.humidityPct && { key: 'humidityPct', label: 'Humidity', color: 'humiditySeries', unit: unit('pctRH'), dashed: true },
+    settings.humidityPct && {
+      key: 'humidityPct',
+      label: 'Humidity',
+      color: 'humiditySeries',
+      unit: unit('pctRH'),
+      dashed: true,
+    },
   ];
   return series.filter(Boolean).map((line) => {
     const points = pointsOf(buckets, (bucket) => (line.key === 'raw' ? bucket : bucket[line.key]));

@@ -25,14 +25,17 @@ export const DEFAULT_CHART_SETTINGS = {
   max: null,
 };
 
-const fixedAxis = z.object({ min: number, max: number }).refine(({ min, max }) => min < max, { path: ['max'], error: 'Must be above the minimum' });
+const fixedAxis = z
+  .object({ min: number, max: number })
+  .refine(({ min, max }) => min < max, { path: ['max'], error: 'Must be above the minimum' });
 
 export const chartSettingsSchema = z.looseObject({}).check(({ value: settings, issues }) => {
   const refuse = (name, message) => issues.push({ code: 'custom', input: settings, path: [name], message });
   const { raw, compensated, tempC, humidityPct, range, from, to, yAxis } = settings;
   if (!raw && !compensated && !tempC && !humidityPct) refuse('series', 'Choose at least one series.');
   if (range === 'dates' && from && to && from > to) refuse('to', 'Is before the first day');
-  if (yAxis === 'fixed') fixedAxis.safeParse(settings).error?.issues.forEach(({ path, message }) => refuse(path[0], message));
+  if (yAxis === 'fixed')
+    fixedAxis.safeParse(settings).error?.issues.forEach(({ path, message }) => refuse(path[0], message));
 });
 
 /** The `from` and `to` of a range. It starts at a midnight, so that it is the same all day and can be cached. */

@@ -24,7 +24,8 @@ export function nextInSeries(label, taken) {
   return { stem, first: Math.max(...numbers.map(([, number]) => Number(number))) + 1 };
 }
 
-export const labelsOf = ({ stem, first, count }) => Array.from({ length: count }, (_, index) => `${stem}${first + index}`.trim());
+export const labelsOf = ({ stem, first, count }) =>
+  Array.from({ length: count }, (_, index) => `${stem}${first + index}`.trim());
 
 /** The new gauges and their thresholds. Readings, baseline, position and sensor belong to the original alone. */
 export function copiesOf(gauge, thresholds, pattern, newId) {

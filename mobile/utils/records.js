@@ -1,4 +1,5 @@
-export const pick = (record, names) => Object.fromEntries(names.filter((name) => name in record).map((name) => [name, record[name]]));
+export const pick = (record, names) =>
+  Object.fromEntries(names.filter((name) => name in record).map((name) => [name, record[name]]));
 
 /** A form's starting values: those of the record being edited, if any, over `blank`. */
 export const startingValues = (blank, record = {}) => ({ ...blank, ...pick(record, Object.keys(blank)) });

@@ -18,13 +18,23 @@ export function SignInPanel({ returning }) {
   return (
     <Stack>
       <Card>
-        {byPassword && !returning && <ChoiceField bare columns={2} label="Account" options={WAYS_IN} value={step} onChange={goTo} />}
+        {byPassword && !returning && (
+          <ChoiceField bare columns={2} label="Account" options={WAYS_IN} value={step} onChange={goTo} />
+        )}
         {step === 'askLink' && <Text>We will mail you a link and a code. Either signs you in, with no password.</Text>}
-        {step === 'signUp' && <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />}
+        {step === 'signUp' && (
+          <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
+        )}
         {step !== 'enterCode' && <TextField label="E-mail" kind="email" {...field('email')} />}
         {step === 'signIn' && <TextField label="Password" kind="password" {...field('password')} />}
         {step === 'signUp' && (
-          <TextField label="Password" kind="password" autoComplete="new-password" hint="8 characters or more." {...field('password')} />
+          <TextField
+            label="Password"
+            kind="password"
+            autoComplete="new-password"
+            hint="8 characters or more."
+            {...field('password')}
+          />
         )}
         {step === 'enterCode' && (
           <>
@@ -34,7 +44,9 @@ export function SignInPanel({ returning }) {
         )}
         {form.message ? <Banner tone="danger" message={form.message} /> : null}
         <Button title={SUBMIT_TITLES[step]} busy={form.busy} onPress={submit} />
-        {step === 'signIn' && <Button variant="text" title="E-mail me a sign-in link" onPress={() => goTo('askLink')} />}
+        {step === 'signIn' && (
+          <Button variant="text" title="E-mail me a sign-in link" onPress={() => goTo('askLink')} />
+        )}
         {step === 'enterCode' && <Button variant="text" title="Send another mail" onPress={() => goTo('askLink')} />}
         {!byPassword && <Button variant="text" title="Use a password" onPress={() => goTo('signIn')} />}
       </Card>

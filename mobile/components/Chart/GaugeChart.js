@@ -30,7 +30,10 @@ export function GaugeChart({ gauge }) {
   }, [gauge, buckets, settings, unit, fitted, thresholds]);
 
   const openSettings = () => navigation.navigate('ChartSettings', { gaugeId: gauge.id });
-  const chooseRange = (range) => (range === 'dates' ? navigation.navigate('ChartSettings', { gaugeId: gauge.id, range }) : setSettings({ ...settings, range }));
+  const chooseRange = (range) =>
+    range === 'dates'
+      ? navigation.navigate('ChartSettings', { gaugeId: gauge.id, range })
+      : setSettings({ ...settings, range });
   return (
     <Card title="Trend" action={<IconButton icon="options-outline" label="Chart settings" onPress={openSettings} />}>
       {buckets.length > 0 ? (
@@ -38,7 +41,9 @@ export function GaugeChart({ gauge }) {
       ) : (
         <NoChart {...series} loading={series.loading || buckets !== series.buckets} />
       )}
-      {buckets.length > 0 && series.error ? <Text variant="caption">Showing what this device holds. {series.error.message}</Text> : null}
+      {buckets.length > 0 && series.error ? (
+        <Text variant="caption">Showing what this device holds. {series.error.message}</Text>
+      ) : null}
       <ChoiceField bare label="Date range" options={RANGES} value={settings.range} onChange={chooseRange} />
     </Card>
   );

@@ -9,7 +9,9 @@ function readout({ points, unit, change }, time) {
   if (!point) return null;
   const format = change ? unit.formatChange : unit.format;
   if (point.y == null) return 'none';
-  return point.low == null ? format(point.y) : `${format(point.y)} (${unit.figure(point.low)} to ${unit.figure(point.high)})`;
+  return point.low == null
+    ? format(point.y)
+    : `${format(point.y)} (${unit.figure(point.low)} to ${unit.figure(point.high)})`;
 }
 
 /** Names the lines, with their values at the `time` that was touched. */
@@ -21,7 +23,15 @@ export function Legend({ lines, time }) {
         {lines.map((line) => (
           <View key={line.key} style={styles.entry}>
             <Svg width={18} height={4} aria-hidden>
-              <Line x1={0} x2={18} y1={2} y2={2} stroke={colors[line.color]} strokeWidth={3} strokeDasharray={line.dashed ? '5 2' : undefined} />
+              <Line
+                x1={0}
+                x2={18}
+                y1={2}
+                y2={2}
+                stroke={colors[line.color]}
+                strokeWidth={3}
+                strokeDasharray={line.dashed ? '5 2' : undefined}
+              />
             </Svg>
             <Text variant="caption" style={styles.name}>
               {line.label} {time !== null && <Text variant="label">{readout(line, time)}</Text>}
@@ -29,7 +39,9 @@ export function Legend({ lines, time }) {
           </View>
         ))}
       </Inline>
-      <Text variant={time === null ? 'caption' : 'label'}>{time === null ? 'Touch the chart to read a value.' : formatDateTime(time)}</Text>
+      <Text variant={time === null ? 'caption' : 'label'}>
+        {time === null ? 'Touch the chart to read a value.' : formatDateTime(time)}
+      </Text>
     </View>
   );
 }

@@ -26,7 +26,12 @@ export const Plot = memo(function Plot({ layout, limits }) {
         offsetY={padding.bottom}
         tickValues={time.ticks}
         tickFormat={time.format}
-        style={{ axis: { stroke: colors.border }, ticks: { stroke: colors.border, size: 4 }, grid: HIDDEN, tickLabels: { ...LABEL, fill: colors.secondary, padding: 4 } }}
+        style={{
+          axis: { stroke: colors.border },
+          ticks: { stroke: colors.border, size: 4 },
+          grid: HIDDEN,
+          tickLabels: { ...LABEL, fill: colors.secondary, padding: 4 },
+        }}
       />
       {axes.map((axis, index) => (
         <G key={axis.symbol}>
@@ -38,14 +43,38 @@ export const Plot = memo(function Plot({ layout, limits }) {
             offsetX={index === 0 ? padding.left : offsetOf(index)}
             tickValues={axis.ticks}
             tickFormat={(tick) => axis.format(tick)}
-            style={{ axis: HIDDEN, grid: index === 0 ? { stroke: colors.divider } : HIDDEN, tickLabels: { ...LABEL, fill: colors.secondary, padding: 6 } }}
+            style={{
+              axis: HIDDEN,
+              grid: index === 0 ? { stroke: colors.divider } : HIDDEN,
+              tickLabels: { ...LABEL, fill: colors.secondary, padding: 6 },
+            }}
           />
-          <SvgText {...LABEL} fontFamily={FONT.bold} fill={inkOf(axis)} y={11} x={index === 0 ? padding.left - 6 : width - offsetOf(index) + 6} textAnchor={index === 0 ? 'end' : 'start'}>
+          <SvgText
+            {...LABEL}
+            fontFamily={FONT.bold}
+            fill={inkOf(axis)}
+            y={11}
+            x={index === 0 ? padding.left - 6 : width - offsetOf(index) + 6}
+            textAnchor={index === 0 ? 'end' : 'start'}
+          >
             {axis.symbol}
           </SvgText>
         </G>
       ))}
-      {axes.flatMap((axis) => axis.lines.map((line) => <Series key={line.key} line={line} axis={axis} x={layout.x} frame={frame(axis)} color={colors[line.color]} />)).reverse()}
+      {axes
+        .flatMap((axis) =>
+          axis.lines.map((line) => (
+            <Series
+              key={line.key}
+              line={line}
+              axis={axis}
+              x={layout.x}
+              frame={frame(axis)}
+              color={colors[line.color]}
+            />
+          )),
+        )
+        .reverse()}
       {limits.map((limit, index) => (
         <Limit key={index} limit={limit} layout={layout} color={colors.danger} />
       ))}
@@ -63,19 +92,46 @@ function Series({ line, axis, x, frame, color }) {
     .filter(({ y }, index) => y !== null && within(axis.domain, y) && (dotted || !joined(index)))
     .map((point) => `M${x(point.x)} ${axis.y(point.y)}h0.01`);
   // The band holds each bucket's lowest and highest reading, so that no peak is averaged away.
-  const band = line.points.some(({ low }) => low != null) && line.points.map(({ x, y, low = y, high = y }) => ({ x, y: show(high), y0: show(low) }));
+  const band =
+    line.points.some(({ low }) => low != null) &&
+    line.points.map(({ x, y, low = y, high = y }) => ({ x, y: show(high), y0: show(low) }));
   return (
     <G>
-      {band && <VictoryArea {...frame} data={band} style={{ data: { fill: color, fillOpacity: 0.18, stroke: color, strokeOpacity: 0.35, strokeWidth: 1 } }} />}
+      {band && (
+        <VictoryArea
+          {...frame}
+          data={band}
+          style={{ data: { fill: color, fillOpacity: 0.18, stroke: color, strokeOpacity: 0.35, strokeWidth: 1 } }}
+        />
+      )}
       {data.length > 1 && (
-        <VictoryLine {...frame} data={data} style={{ data: { stroke: color, strokeWidth: line.dashed ? 1.5 : 2, strokeLinejoin: 'round', ...(line.dashed && { strokeDasharray: '5 3' }) } }} />
+        <VictoryLine
+          {...frame}
+          data={data}
+          style={{
+            data: {
+              stroke: color,
+              strokeWidth: line.dashed ? 1.5 : 2,
+              strokeLinejoin: 'round',
+              ...(line.dashed && { strokeDasharray: '5 3' }),
+            },
+          }}
+        />
       )}
       {dots.length > 0 && <Path d={dots.join('')} stroke={color} strokeWidth={6} strokeLinecap="round" />}
     </G>
   );
 }
 
-function Limit({ limit, layout: { axes: [axis], padding, width }, color }) {
+function Limit({
+  limit,
+  layout: {
+    axes: [axis],
+    padding,
+    width,
+  },
+  color,
+}) {
   const value = axis.lines[0].unit.show(limit.y);
   if (!within(axis.domain, value)) return null;
   const y = axis.y(value);

@@ -16,7 +16,10 @@ export function TimeChart({ label, lines, limits = NO_LIMITS, yRange }) {
   const height = useWindowDimensions().width > 700 ? 340 : 220;
   const [width, setWidth] = useState(0);
   const [touched, setTouched] = useState(null);
-  const layout = useMemo(() => width > 0 && layOutChart({ lines, limits, yRange, width, height }), [lines, limits, yRange, width, height]);
+  const layout = useMemo(
+    () => width > 0 && layOutChart({ lines, limits, yRange, width, height }),
+    [lines, limits, yRange, width, height],
+  );
 
   const time = touched === null ? null : nearestTime(lines, touched);
   const touch = ({ nativeEvent }) => setTouched(layout.x.invert(nativeEvent.locationX));
@@ -30,8 +33,20 @@ export function TimeChart({ label, lines, limits = NO_LIMITS, yRange }) {
             <View style={styles.layer}>
               <Plot layout={layout} limits={limits} />
             </View>
-            {time !== null && <View style={[styles.cursor, { left: layout.x(time), top: layout.padding.top, bottom: layout.padding.bottom }]} />}
-            <View style={styles.layer} onStartShouldSetResponder={() => true} onResponderGrant={touch} onResponderMove={touch} />
+            {time !== null && (
+              <View
+                style={[
+                  styles.cursor,
+                  { left: layout.x(time), top: layout.padding.top, bottom: layout.padding.bottom },
+                ]}
+              />
+            )}
+            <View
+              style={styles.layer}
+              onStartShouldSetResponder={() => true}
+              onResponderGrant={touch}
+              onResponderMove={touch}
+            />
           </>
         )}
       </View>

@@ -28,7 +28,13 @@ export function CompensationFields({ form }) {
         hint="The distance between the gauge’s two fixing points. Without it, readings are not compensated."
         {...form.field('baseLengthMm')}
       />
-      <SelectField label="Material" placeholder="Another material" options={MATERIAL_OPTIONS} value={value} onChange={onChange} />
+      <SelectField
+        label="Material"
+        placeholder="Another material"
+        options={MATERIAL_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
       <DecimalField signed label="Expansion coefficient" unit={MILLIONTHS} {...form.field('alphaPerC')} />
       <DecimalField signed label="Reference temperature" unit={unit('C')} {...form.field('refTempC')} />
     </Card>

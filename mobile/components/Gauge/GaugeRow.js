@@ -35,7 +35,10 @@ export const GaugeRow = memo(function GaugeRow({ gauge }) {
         <Icon name="chevron-forward" tone="placeholder" size={18} />
       </View>
       <Inline>
-        <Chip icon={gauge.kind === 'connected' ? 'radio-outline' : 'time-outline'} label={latest ? formatAgo(latest.takenAt) : 'No reading yet'} />
+        <Chip
+          icon={gauge.kind === 'connected' ? 'radio-outline' : 'time-outline'}
+          label={latest ? formatAgo(latest.takenAt) : 'No reading yet'}
+        />
         <AttentionChips record={gauge} />
         <VerdictChip gauge={gauge} />
         <SyncChip record={unsent} />

@@ -10,12 +10,20 @@ const KINDS = Object.entries(GAUGE_KINDS).map(([value, label]) => ({ value, labe
 export function InstrumentFields({ form, gauge }) {
   const { unit } = useUnits();
   const { type, kind } = form.values;
-  const models = KNOWN_MODELS.filter((known) => known.type === type).map(({ model }) => ({ value: model, label: model }));
+  const models = KNOWN_MODELS.filter((known) => known.type === type).map(({ model }) => ({
+    value: model,
+    label: model,
+  }));
   return (
     <Card title="Instrument">
       <ChoiceField label="Type" columns={2} options={TYPES} {...form.field('type')} />
       <ChoiceField label="Kind" options={KINDS} {...form.field('kind')} />
-      <TextField label="Model" placeholder={models.length > 0 ? 'Type one, or choose below' : 'As printed on it'} autoCorrect={false} {...form.field('model')} />
+      <TextField
+        label="Model"
+        placeholder={models.length > 0 ? 'Type one, or choose below' : 'As printed on it'}
+        autoCorrect={false}
+        {...form.field('model')}
+      />
       {models.length > 0 && <ChoiceField bare label="Known models" options={models} {...form.field('model')} />}
       {kind === 'connected' && <SerialField gauge={gauge} {...form.field('serial')} />}
       <Row label="Unit" value={unit(GAUGE_TYPES[type].unit).symbol} />

@@ -5,7 +5,10 @@ import { SelectField, SwitchField, TextField } from '../Form/index.js';
 import { PositionFields } from '../Site/PositionFields.js';
 import { Card } from '../ui/index.js';
 
-export const zoneOptions = (zones) => [{ value: null, label: 'No zone' }, ...zones.map(({ id, name }) => ({ value: id, label: name }))];
+export const zoneOptions = (zones) => [
+  { value: null, label: 'No zone' },
+  ...zones.map(({ id, name }) => ({ value: id, label: name })),
+];
 
 export function PlacementFields({ form, siteId }) {
   const zones = useZones(siteId);
@@ -20,7 +23,11 @@ export function PlacementFields({ form, siteId }) {
   return (
     <Card title="Where it is">
       {zones.length > 0 && (
-        <SelectField label="Zone" options={[...zoneOptions(zones), { value: NEW_ZONE, label: 'New zone…' }]} {...form.field('zoneId')} />
+        <SelectField
+          label="Zone"
+          options={[...zoneOptions(zones), { value: NEW_ZONE, label: 'New zone…' }]}
+          {...form.field('zoneId')}
+        />
       )}
       {form.values.zoneId === NEW_ZONE && (
         <TextField
@@ -32,7 +39,12 @@ export function PlacementFields({ form, siteId }) {
         />
       )}
       <SwitchField label="Indoors" hint="An indoor gauge never takes the outdoor weather." {...form.field('indoor')} />
-      <SwitchField label="Own position" hint="Otherwise it has the site’s." value={ownPosition} onChange={setOwnPosition} />
+      <SwitchField
+        label="Own position"
+        hint="Otherwise it has the site’s."
+        value={ownPosition}
+        onChange={setOwnPosition}
+      />
       {ownPosition && <PositionFields form={form} />}
     </Card>
   );

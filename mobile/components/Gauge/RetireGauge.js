@@ -21,7 +21,8 @@ export function RetireGauge({ gauge }) {
 
   async function deleteGauge() {
     const message = `Its ${plural(gauge.readingCount, 'reading')} and photos go with it. What has been synced can be restored for ${RETENTION_DAYS} days.`;
-    if (!(await confirm({ title: `Delete ${gauge.label}?`, message, confirmTitle: 'Delete', destructive: true }))) return;
+    if (!(await confirm({ title: `Delete ${gauge.label}?`, message, confirmTitle: 'Delete', destructive: true })))
+      return;
     await remove('gauge', gauge);
     goHome(navigation, { name: 'Site', params: { siteId: gauge.siteId } });
   }

@@ -6,7 +6,8 @@ import { ORIGINS } from './ReadingFacts.js';
 
 function noteOn({ form, gauge, reading, conditions, config }) {
   if (form.draft.values.tempC != null) return 'Temperature typed. It will not be overwritten.';
-  if (form.values.tempC != null) return `Temperature ${ORIGINS[reading?.tempOrigin ?? conditions.origin] ?? ORIGINS.typed}. Type over it if you measured another.`;
+  if (form.values.tempC != null)
+    return `Temperature ${ORIGINS[reading?.tempOrigin ?? conditions.origin] ?? ORIGINS.typed}. Type over it if you measured another.`;
   if (gauge.indoor) return 'This gauge is indoors, so type the temperature beside it.';
   if (config.known && !config.weather) return 'This server has no weather source, so type the temperature.';
   if (!reading && conditions.status === 'loading') return 'Looking up the weather…';
@@ -21,7 +22,9 @@ export function ConditionFields({ form, gauge, reading, conditions }) {
     <Stack gap="xs">
       <FieldPair>
         <DecimalField signed label="Temperature" unit={unit('C')} {...form.field('tempC')} />
-        {gauge.type !== 'hygro' && <DecimalField label="Humidity" unit={unit('pctRH')} {...form.field('humidityPct')} />}
+        {gauge.type !== 'hygro' && (
+          <DecimalField label="Humidity" unit={unit('pctRH')} {...form.field('humidityPct')} />
+        )}
       </FieldPair>
       <Text variant="caption">{noteOn({ form, gauge, reading, conditions, config })}</Text>
     </Stack>

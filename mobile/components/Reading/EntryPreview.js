@@ -15,15 +15,27 @@ export function EntryPreview({ gauge, values }) {
   const styles = useStyles();
   const unit = useUnits().unit(gauge.unit);
   const { latest } = gauge;
-  const entry = { value: numberOrNull(values.value), tempC: numberOrNull(values.tempC), takenAt: values.takenAt ?? Infinity };
+  const entry = {
+    value: numberOrNull(values.value),
+    tempC: numberOrNull(values.tempC),
+    takenAt: values.takenAt ?? Infinity,
+  };
   const typed = entry.value !== null;
   const compensated = typed ? compensate(gauge, entry) : null;
   return (
     <View style={styles.preview}>
       <Figure label="Last" value={unit.format(latest?.value)} note={latest ? formatAgo(latest.takenAt) : 'none yet'} />
-      <Figure label="Movement" value={unit.formatChange(typed ? movementOf(gauge, entry) : null)} note={gauge.baseline ? 'from baseline' : 'sets the baseline'} />
+      <Figure
+        label="Movement"
+        value={unit.formatChange(typed ? movementOf(gauge, entry) : null)}
+        note={gauge.baseline ? 'from baseline' : 'sets the baseline'}
+      />
       {GAUGE_TYPES[gauge.type].compensated && (
-        <Figure label="Compensated" value={unit.format(compensated)} note={typed && compensated === null && whyUncompensated(gauge)} />
+        <Figure
+          label="Compensated"
+          value={unit.format(compensated)}
+          note={typed && compensated === null && whyUncompensated(gauge)}
+        />
       )}
     </View>
   );
@@ -42,6 +54,13 @@ function Figure({ label, value, note }) {
 }
 
 const useStyles = themed((colors) => ({
-  preview: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.field, backgroundColor: colors.card },
+  preview: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.card,
+  },
   figure: { flexGrow: 1, flexBasis: 96 },
 }));

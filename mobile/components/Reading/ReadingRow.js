@@ -24,7 +24,9 @@ export const ReadingRow = memo(function ReadingRow({ gauge, reading, onPress }) 
   const { unit } = useUnits();
   const measure = unit(gauge.unit);
   const { photos = [], replies = [], tempC, compensatedValue } = reading;
-  const marks = [...new Set([reading.approval, reading.source, ...photos.map((photo) => photo.uploadState)])].filter((mark) => mark in MARKS);
+  const marks = [...new Set([reading.approval, reading.source, ...photos.map((photo) => photo.uploadState)])].filter(
+    (mark) => mark in MARKS,
+  );
   const unsent = reading.syncState && reading.syncState !== 'synced';
   const open = () => navigation.navigate('Reading', { gaugeId: gauge.id, readingId: reading.id });
   return (
@@ -32,7 +34,9 @@ export const ReadingRow = memo(function ReadingRow({ gauge, reading, onPress }) 
       <View style={styles.columns}>
         <View style={styles.when}>
           <Text variant="label">{formatDateTime(reading.takenAt)}</Text>
-          <Text variant="caption">{tempC == null ? 'No temperature' : `${unit('C').format(tempC)} ${ORIGINS[reading.tempOrigin] ?? ''}`}</Text>
+          <Text variant="caption">
+            {tempC == null ? 'No temperature' : `${unit('C').format(tempC)} ${ORIGINS[reading.tempOrigin] ?? ''}`}
+          </Text>
           {compensatedValue != null && <Text variant="caption">compensated {measure.format(compensatedValue)}</Text>}
         </View>
         <View style={styles.figures}>

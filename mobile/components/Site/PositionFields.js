@@ -22,7 +22,12 @@ export function PositionFields({ form }) {
   return (
     <Stack>
       <MapPicker value={placed ? { lat, lng } : null} onChange={(position) => form.set(position)} />
-      <Button variant="secondary" icon="locate" title="Use my position" onPress={async () => form.set(await locate())} />
+      <Button
+        variant="secondary"
+        icon="locate"
+        title="Use my position"
+        onPress={async () => form.set(await locate())}
+      />
       <FieldPair>
         <DecimalField signed label="Latitude" {...field('lat')} />
         <DecimalField signed label="Longitude" {...field('lng')} />

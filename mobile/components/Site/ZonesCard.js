@@ -19,7 +19,12 @@ export function ZonesCard({ site }) {
   return (
     <Card title="Zones">
       {zones.map((zone) => (
-        <ListItem key={zone.id} title={zone.name} subtitle={plural(countIn(zone), 'gauge')} onPress={() => setEditing(zone)} />
+        <ListItem
+          key={zone.id}
+          title={zone.name}
+          subtitle={plural(countIn(zone), 'gauge')}
+          onPress={() => setEditing(zone)}
+        />
       ))}
       {editing && <ZoneSheet zone={editing} empty={countIn(editing) === 0} onClose={() => setEditing(null)} />}
     </Card>
@@ -36,7 +41,14 @@ function ZoneSheet({ zone, empty, onClose }) {
   return (
     <Sheet title="Edit zone" onClose={onClose} footer={<FormFooter form={form} onCancel={onClose} />}>
       <TextField label="Zone name" autoFocus {...form.field('name')} />
-      {empty && <Button variant="dangerText" icon="trash-outline" title="Delete zone" onPress={() => remove('zone', zone).then(onClose)} />}
+      {empty && (
+        <Button
+          variant="dangerText"
+          icon="trash-outline"
+          title="Delete zone"
+          onPress={() => remove('zone', zone).then(onClose)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -8,10 +8,18 @@ const ACTIONS = { create: 'Added', edit: 'Edited', delete: 'Deleted' };
 export function WaitingChange({ item }) {
   const { unit } = useUnits();
   const value = typedFieldsOf(item, unit).find(({ name }) => name === 'value');
-  const subtitle = [value?.format(value.value), `${ACTIONS[item.action]} ${formatAgo(item.at)}`, item.blocked && 'held by a refused change'];
+  const subtitle = [
+    value?.format(value.value),
+    `${ACTIONS[item.action]} ${formatAgo(item.at)}`,
+    item.blocked && 'held by a refused change',
+  ];
   return (
     <Card>
-      <ListItem title={item.title} subtitle={subtitle.filter(Boolean).join(' · ')} right={<Chip tone="warning" label="waiting" />} />
+      <ListItem
+        title={item.title}
+        subtitle={subtitle.filter(Boolean).join(' · ')}
+        right={<Chip tone="warning" label="waiting" />}
+      />
     </Card>
   );
 }

@@ -12,7 +12,11 @@ export function CorrectionSheet({ item, correct, onClose }) {
     onSubmit: (values, { changes }) => correct(item.id, changes).then(onClose),
   });
   return (
-    <Sheet title={item.title} onClose={onClose} footer={<FormFooter form={form} saveTitle="Send again" onCancel={onClose} />}>
+    <Sheet
+      title={item.title}
+      onClose={onClose}
+      footer={<FormFooter form={form} saveTitle="Send again" onCancel={onClose} />}
+    >
       <Banner tone="warning" message={item.error.message} />
       {fields.map(({ name, label, Control, props }) => (
         <Control key={name} label={label} {...props} {...form.field(name)} />

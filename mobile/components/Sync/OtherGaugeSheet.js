@@ -21,7 +21,10 @@ export function OtherGaugeSheet({ item, moveToGauge, onClose }) {
     check: (fields) => (fields.gaugeId ? { fields } : { errors: { gaugeId: 'Required' } }),
     onSubmit: ({ gaugeId }) => moveToGauge(item.id, gaugeId).then(onClose),
   });
-  const hint = options.length > 0 ? 'The reading keeps its time, comment and photos.' : 'You have no other gauge of this kind. Add one, then come back.';
+  const hint =
+    options.length > 0
+      ? 'The reading keeps its time, comment and photos.'
+      : 'You have no other gauge of this kind. Add one, then come back.';
   return (
     <Sheet title="Save to another gauge" onClose={onClose} footer={<FormFooter form={form} onCancel={onClose} />}>
       <SelectField label="Gauge" options={options} hint={hint} {...form.field('gaugeId')} />

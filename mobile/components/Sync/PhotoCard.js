@@ -6,7 +6,11 @@ const titleOf = (photo) => (photo.gaugeLabel ? `Photo of ${photo.gaugeLabel}` : 
 export function WaitingPhoto({ photo }) {
   return (
     <Card>
-      <ListItem title={titleOf(photo)} subtitle="Sent after its reading" right={<Chip tone="warning" label="waiting" />} />
+      <ListItem
+        title={titleOf(photo)}
+        subtitle="Sent after its reading"
+        right={<Chip tone="warning" label="waiting" />}
+      />
     </Card>
   );
 }

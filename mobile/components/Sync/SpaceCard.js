@@ -5,7 +5,13 @@ import { useSpace } from '../../hooks/useSpace.js';
 import { formatBytes } from '../../utils/format.js';
 import { Banner, Button, Card, ListItem, Row, Text } from '../ui/index.js';
 
-const PARTS = { records: 'Sites and readings', photos: 'Photos', cache: 'Charts and thumbnails', unsent: 'Unsent work', total: 'In all' };
+const PARTS = {
+  records: 'Sites and readings',
+  photos: 'Photos',
+  cache: 'Charts and thumbnails',
+  unsent: 'Unsent work',
+  total: 'In all',
+};
 
 export function SpaceCard() {
   const navigation = useNavigation();
@@ -34,7 +40,8 @@ export function SpaceCard() {
         ))}
         <Button variant="secondary" title="Free up space" onPress={freeSpace} />
         <Text variant="caption">
-          This removes only copies of what the server holds. Unsent work, sites kept offline and your last {RETENTION_DAYS} days stay.
+          This removes only copies of what the server holds. Unsent work, sites kept offline and your last{' '}
+          {RETENTION_DAYS} days stay.
         </Text>
       </Card>
     </>

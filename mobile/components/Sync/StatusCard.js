@@ -4,8 +4,10 @@ import { Banner, Card, Icon, Inline, Row, Text } from '../ui/index.js';
 function headline({ refused, timesToConfirm, photos, unsentCount, lastSyncAt, online, expired, error }) {
   const problems = refused.length + timesToConfirm.length + photos.failed.length;
   if (problems > 0) return { tone: 'danger', icon: 'alert-circle', title: `${plural(problems, 'item')} to look at` };
-  if (unsentCount > 0) return { tone: 'warning', icon: 'cloud-upload', title: `${plural(unsentCount, 'item')} to send` };
-  if (!lastSyncAt || !online || expired || error) return { tone: 'neutral', icon: 'cloud-outline', title: 'Nothing to send' };
+  if (unsentCount > 0)
+    return { tone: 'warning', icon: 'cloud-upload', title: `${plural(unsentCount, 'item')} to send` };
+  if (!lastSyncAt || !online || expired || error)
+    return { tone: 'neutral', icon: 'cloud-outline', title: 'Nothing to send' };
   return { tone: 'success', icon: 'checkmark-circle', title: 'Everything is synced' };
 }
 
@@ -20,7 +22,9 @@ export function StatusCard({ status }) {
         </Text>
       </Inline>
       <Row label="Last sync" value={status.lastSyncAt ? formatAgo(status.lastSyncAt) : 'never'} />
-      {status.error && status.online && !status.expired ? <Banner tone="warning" title="The last try failed" message={status.error} /> : null}
+      {status.error && status.online && !status.expired ? (
+        <Banner tone="warning" title="The last try failed" message={status.error} />
+      ) : null}
     </Card>
   );
 }

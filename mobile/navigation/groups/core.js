@@ -11,17 +11,29 @@ import { ResumeSessionScreen } from '../../screens/ResumeSessionScreen.js';
 import { SiteFormScreen } from '../../screens/SiteFormScreen.js';
 import { SiteScreen } from '../../screens/SiteScreen.js';
 
-const titled = (noun, idParam, verb = 'New') => ({ route }) => ({ title: `${route.params?.[idParam] ? 'Edit' : verb} ${noun}` });
+const titled =
+  (noun, idParam, verb = 'New') =>
+  ({ route }) => ({ title: `${route.params?.[idParam] ? 'Edit' : verb} ${noun}` });
 
 export const coreScreens = [
   { name: 'Site', component: SiteScreen, title: 'Site', path: 'sites/:siteId' },
   { name: 'SiteForm', component: SiteFormScreen, options: titled('site', 'siteId'), path: 'site-form' },
   { name: 'Gauge', component: GaugeScreen, title: 'Gauge', path: 'gauges/:gaugeId' },
-  { name: 'GaugeForm', component: GaugeFormScreen, options: titled('gauge', 'gaugeId'), path: 'sites/:siteId/gauge-form' },
+  {
+    name: 'GaugeForm',
+    component: GaugeFormScreen,
+    options: titled('gauge', 'gaugeId'),
+    path: 'sites/:siteId/gauge-form',
+  },
   { name: 'GaugeCopies', component: GaugeCopiesScreen, title: 'More gauges like this', path: 'gauges/:gaugeId/copies' },
   { name: 'ChartSettings', component: ChartSettingsScreen, title: 'Chart settings', path: 'gauges/:gaugeId/chart' },
   { name: 'Readings', component: ReadingsScreen, title: 'Readings', path: 'gauges/:gaugeId/readings' },
-  { name: 'ReadingForm', component: ReadingFormScreen, options: titled('reading', 'readingId', 'Add'), path: 'gauges/:gaugeId/reading-form' },
+  {
+    name: 'ReadingForm',
+    component: ReadingFormScreen,
+    options: titled('reading', 'readingId', 'Add'),
+    path: 'gauges/:gaugeId/reading-form',
+  },
   { name: 'OfflineSites', component: OfflineSitesScreen, title: 'Keep sites offline', path: 'sync/sites' },
   { name: 'ResumeSession', component: ResumeSessionScreen, title: 'Sign in again', path: 'resume' },
   { name: 'MagicLink', component: MagicLinkScreen, title: 'Sign in', path: 'magic', anyone: true },

@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import sharp from 'sharp';
+import { PASSWORD } from '../server/testing/client.js';
+import { plainJpeg } from '../server/testing/images.js';
+import { startApp } from './support/app.js';
+import {
+  attach,
+  choose,
+  field,
+  fill,
+  goBack,
+  goOffline,
+  goOnline,
+  press,
+  see,
+  seeNo,
+  waitUntilSynced,
+} from './support/page.js';
+
+const app = await startApp();
+after(() => app.close());
+afterEach(() => app.closePages());
+
+const photoFile = async (...size) => ({ name: 'crack.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg(...size) });
+
+async function syncedReadings(page, owner) {
+  await page.goto(app.urlOf());
+  await waitUntilSynced(page);
+  await owner.sync();
+  return owner.all('reading');
+}
+
+test('acceptance check 1: a new account is asked to create its first site', async () => {
+  const page = await app.open(null);
+  await choose(page, 'I am new here');
+  await fill(page, { 'Your name': 'Ada', 'E-mail': 'ada@example.org', Password: PASSWORD });
+  await press(page, 'Create account');
+  await see(page, 'Create your first site');
+});
+
+test('acceptance check 2: 0.50 mm at 30 °C on a 100 mm gauge is compensated to 0.488', async () => {
+  const owner = await app.server.signUp();
+  const page = await app.open(owner, {
+    geolocation: { latitude: 45.75, longitude: 4.85 },
+    permissions: ['geolocation'],
+  });
+  await press(page, 'New site');
+  await fill(page, { Name: 'Mill house' });
+  await press(page, 'Use my position');
+  await page.locator('input[value="45.75"]').waitFor();
+  await press(page, 'Save');
+
+  await press(page, 'Add gauge');
+  await fill(page, { Label: 'North crack', Zone: 'North façade', 'Base length': '100' });
+  await choose(page, 'G1');
+  await press(page, 'Save');
+
+  await press(page, 'Add reading');
+  await fill(page, { Value: '0,50', Temperature: '30' });
+  await see(page, '0.488 mm');
+  await press(page, 'Save');
+  await see(page, 'Latest reading');
+  await see(page, 'compensated 0.488 mm');
+
+  const [reading] = await syncedReadings(page, owner);
+  assert.deepEqual([reading.value, reading.compensatedValue, reading.tempOrigin], [0.5, 0.488, 'typed']);
+  assert.equal(owner.all('gauge')[0].zoneId, owner.all('zone')[0].id);
+});
+
+test('acceptance check 3: a reading with a photo, made offline, survives a reload and syncs on reconnection', async () => {
+  const owner = await app.server.signUp();
+  const gauge = await owner.createGauge();
+  const page = await app.open(owner, { path: `gauges/${gauge.id}` });
+  await goOffline(page);
+
+  await press(page, 'Add reading');
+  await fill(page, { Value: '1.2' });
+  await attach(page, 'Choose photo', await photoFile(4000, 3000));
+  await see(page, 'Photos (1 of 5)');
+  await press(page, 'Save');
+  await see(page, 'not synced');
+
+  await page.reload();
+  await see(page, 'not synced');
+  await see(page, 'photo waiting');
+  await owner.sync();
+  assert.deepEqual(owner.all('reading'), []);
+
+  await goOnline(page);
+  await seeNo(page, 'not synced');
+  await seeNo(page, 'photo waiting');
+  await owner.sync();
+  assert.equal(owner.all('reading')[0].value, 1.2);
+  const { width, height } = await sharp((await owner.get(`/photos/${owner.all('photo')[0].id}`)).body).metadata();
+  assert.deepEqual([width, height], [2560, 1920]);
+});
+
+test('two devices edit different fields of one reading offline, and both edits survive', async () => {
+  const owner = await app.server.signUp();
+  const gauge = await owner.createGauge();
+  const reading = await owner.createReading(gauge, { value: 0.5, comment: 'Dry' });
+  const edit = async (entries) => {
+    const page = await app.open(owner, { path: `gauges/${gauge.id}/reading-form?readingId=${reading.id}` });
+    await goOffline(page);
+    await fill(page, entries);
+    await press(page, 'Save');
+    await see(page, 'Saved');
+    return page;
+  };
+  const pages = [await edit({ Value: '0.6' }), await edit({ Comment: 'Damp after rain' })];
+
+  for (const page of pages) {
+    await goOnline(page);
+    await syncedReadings(page, owner);
+  }
+  for (const page of pages) {
+    await page.goto(app.urlOf(`gauges/${gauge.id}`));
+    await see(page, '0.60 mm');
+    await see(page, 'Damp after rain');
+  }
+});
+
+test('a half-filled reading, photo included, survives the app being closed', async () => {
+  const owner = await app.server.signUp();
+  const gauge = await owner.createGauge();
+  const page = await app.open(owner, { path: `gauges/${gauge.id}/reading-form` });
+  await fill(page, { Value: '1,2.3', Comment: 'Plaster has fallen' });
+  await attach(page, 'Choose photo', await photoFile());
+  await see(page, 'Photos (1 of 5)');
+
+  await page.reload();
+  await see(page, 'Your unsaved entries were kept');
+  await see(page, 'Photos (1 of 5)');
+  assert.equal(await field(page, 'Value').inputValue(), '1,2.3');
+  assert.equal(await field(page, 'Comment').inputValue(), 'Plaster has fallen');
+});
+
+test('a round goes from gauge to gauge with the value field ready', async () => {
+  const owner = await app.server.signUp();
+  const { siteId } = await owner.createGauge({ label: 'Pier 2' });
+  await owner.createGauge({ siteId, label: 'Pier 10' });
+  await owner.createGauge({ siteId, label: 'Pier 3', status: 'archived' });
+  const page = await app.open(owner, { path: `sites/${siteId}` });
+
+  await press(page, 'Start a round');
+  await page.locator('input:focus').fill('1.1');
+  await press(page, 'Save and next gauge');
+  await see(page, 'gauge 2 of 2');
+  await page.locator('input:focus').fill('2.2');
+  await page.keyboard.press('Enter');
+  await see(page, 'Start a round');
+  await goBack(page);
+
+  const readings = await syncedReadings(page, owner);
+  const byLabel = readings.map(({ gaugeId, value }) => [owner.records.get(gaugeId).label, value]);
+  assert.deepEqual(Object.fromEntries(byLabel), { 'Pier 2': 1.1, 'Pier 10': 2.2 });
+});
