@@ -38,7 +38,8 @@ export function useReadings(gaugeId) {
   const local = useLoadedGauge(gaugeId);
   const dense = useDensePages(gaugeId, true);
   const readings = useSelector((state) => selectReadings(state, gaugeId), shallowEqual);
-  const hasMore = useSelector(({ records }) => Boolean(records.dense[gaugeId]?.next));
+  const isDense = useIsDense(gaugeId);
+  const hasMore = useSelector(({ records }) => isDense && Boolean(records.dense[gaugeId]?.next));
   const [olderError, setOlderError] = useState(null);
   const loadMore = useCallback(
     () => loadOlderDense(account, gaugeId).then(() => setOlderError(null), setOlderError),

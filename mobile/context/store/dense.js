@@ -1,6 +1,7 @@
 import { byTakenAt, toMs } from '../../../domain/time.js';
 import { cacheSlot } from './cache.js';
 import { loadGauges } from './details.js';
+import { selectRecord } from './selectors/records.js';
 import { densePageArrived } from './slices/records.js';
 
 // Sensor and imported readings are too many for the feed. They are fetched when wanted, and kept for offline use.
@@ -10,13 +11,15 @@ export const DEFAULT_POINTS = 300;
 
 const readingsPath = (gaugeId) => `/gauges/${gaugeId}/readings`;
 const seriesPath = (gaugeId) => `/gauges/${gaugeId}/series`;
+const denseCountOf = (account, gaugeId) => selectRecord(account.getState(), 'gauge', gaugeId)?.denseCount;
 const shownPages = (account, gaugeId) => account.getState().records.dense[gaugeId];
 
 /** Leaves out what the feed carries, so that a stale page can never bring back a reading that was deleted. */
 async function show(account, gaugeId, { readings, next }) {
   await loadGauges(account, [gaugeId]);
   const inFeed = account.getState().records.details[gaugeId] ?? {};
-  account.dispatch(densePageArrived({ gaugeId, pages: { readings: readings.filter(({ id }) => !inFeed[id]), next } }));
+  const pages = { readings: readings.filter(({ id }) => !inFeed[id]), next, total: denseCountOf(account, gaugeId) };
+  account.dispatch(densePageArrived({ gaugeId, pages }));
 }
 
 const fetchPage = (account, gaugeId, after) =>
@@ -34,7 +37,10 @@ export const refreshDense = (account, gaugeId) =>
     const page = await fetchPage(account, gaugeId);
     const shown = shownPages(account, gaugeId);
     const oldest = page.readings.at(-1);
-    const joins = !stored && page.next && shown?.readings.some(({ id }) => id === oldest.id);
+    // An import, or its undoing, changes the older pages too.
+    const growth = denseCountOf(account, gaugeId) - shown?.total;
+    const joins =
+      !stored && page.next && growth >= 0 && growth < PAGE_SIZE && shown.readings.some(({ id }) => id === oldest.id);
     const older = joins ? shown.readings.filter((reading) => byTakenAt(reading, oldest) < 0) : [];
     await show(account, gaugeId, joins ? { readings: [...page.readings, ...older], next: shown.next } : page);
     await slot.write(page);

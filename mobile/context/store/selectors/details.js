@@ -16,7 +16,7 @@ export function selectDetailEntries({ queue }, gaugeId) {
 /** `{readings, replies, photos}` of a gauge as the user sees them, readings newest first, before any is derived. */
 export function selectDetails(state, gauge) {
   const loaded = state.records.details[gauge.id];
-  const dense = state.records.dense[gauge.id];
+  const dense = gauge.denseCount > 0 ? state.records.dense[gauge.id] : undefined;
   const entries = selectDetailEntries(state, gauge.id);
   return rememberDetails(gauge, [loaded, dense, ...entries], () => {
     const outsideFeed = [...(dense?.readings ?? NONE), ...(gauge.latest ? [gauge.latest] : NONE)];

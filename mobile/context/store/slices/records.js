@@ -15,7 +15,7 @@ const initialState = {
   entities: {},
   /** Gauge id → id → reading, reply or photo, for the gauges that have been opened. */
   details: {},
-  /** Gauge id → `{readings, next}`: the pages fetched of readings that the feed does not carry. */
+  /** Gauge id → `{readings, next, total}`: the pages fetched of readings that the feed does not carry. */
   dense: {},
   /** Site or gauge id → how many syncs have brought something for it. */
   revisions: {},
