@@ -33,3 +33,18 @@ export function usersOnSites(db, userIds, siteIds) {
     .where(isAnyOf(db, 'siteId', siteIds))
     .execute();
 }
+
+/** The user's row for a site, also if they have left it. */
+export const membership = (db, siteId, userId) =>
+  members.first(members.select(db).where('userId', '=', userId).where('siteId', '=', siteId));
+
+/** The name of everyone who is or was on a site, and still has an account. */
+export function peopleOf(db, siteId) {
+  return db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['users.id', 'users.displayName'])
+    .where('members.siteId', '=', siteId)
+    .where('members.seq', 'is not', null)
+    .execute();
+}

@@ -5,6 +5,7 @@ import { UNDER_A_GAUGE } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
 import { users } from '../../data/users.js';
 import { distinct, indexById } from '../collections.js';
+import { presentLink } from '../links/address.js';
 
 export const presentReading = (gauge, reading) => ({
   entity: 'reading',
@@ -45,6 +46,7 @@ const PRESENTERS = {
     ...presentPlainly(gauges, gauge),
     latest: gauge.latest && presentReading(gauge, gauge.latest),
   }),
+  link: (app) => (link) => presentLink(app, link),
   async member({ db }, rows, table) {
     const people = indexById(await users.byIds(db, distinct(rows, 'userId')));
     return (member) => {

@@ -1,0 +1,11 @@
+import { toMs } from './time.js';
+
+export const INVITE_DAYS = 7;
+export const GUEST_READINGS_PER_HOUR = 10;
+
+/** `live`, or why the link opens nothing: `revoked`, `expired`, or `paused` by a restore of the server. */
+export function linkState({ revokedAt, expiresAt, paused }, now) {
+  if (revokedAt != null) return 'revoked';
+  if (expiresAt != null && toMs(expiresAt) <= now) return 'expired';
+  return paused ? 'paused' : 'live';
+}

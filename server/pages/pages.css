@@ -1,0 +1,215 @@
+:root {
+  --bs-body-bg: var(--card);
+  --bs-body-color: var(--ink);
+  --bs-emphasis-color: var(--ink);
+  --bs-secondary-color: var(--secondary);
+  --bs-tertiary-bg: var(--neutralTint);
+  --bs-secondary-bg: var(--pressed);
+  --bs-border-color: var(--border);
+  --bs-border-radius: 8px;
+  --bs-form-invalid-color: var(--danger);
+  --bs-form-invalid-border-color: var(--danger);
+}
+body {
+  background: var(--page);
+  overflow-wrap: anywhere;
+}
+main {
+  max-width: 1040px;
+}
+main.narrow {
+  max-width: 560px;
+}
+a,
+.card-title {
+  color: var(--accent);
+}
+.card {
+  border: 0;
+  border-radius: 10px;
+  box-shadow: 0 1px 4px rgb(0 0 0 / 12%);
+}
+.card-title {
+  font-weight: 700;
+}
+.btn,
+.form-control {
+  min-height: 48px;
+}
+.btn {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  font-weight: 600;
+}
+.btn-primary {
+  --bs-btn-bg: var(--accentFill);
+  --bs-btn-border-color: var(--accentFill);
+}
+.btn-outline-primary {
+  --bs-btn-color: var(--accent);
+  --bs-btn-border-color: var(--accent);
+}
+.form-control::placeholder {
+  color: var(--placeholder);
+}
+.form-control::file-selector-button {
+  min-height: 46px;
+}
+.form-label {
+  font-weight: 700;
+}
+.problem {
+  color: var(--danger);
+}
+.alert-danger {
+  color: var(--danger);
+  background: var(--dangerTint);
+  border-color: var(--danger);
+}
+.sent {
+  color: var(--success);
+}
+.verdict {
+  background: var(--accentTint);
+}
+dd {
+  flex: 0 0 auto;
+  max-width: 60%;
+}
+.comment {
+  white-space: pre-wrap;
+}
+.thumb {
+  width: 100px;
+  height: 100px;
+  object-fit: cover;
+  border-radius: 8px;
+}
+
+.table {
+  --bs-border-color: var(--divider);
+  font-size: 0.875rem;
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: normal;
+}
+.table tbody {
+  break-inside: avoid;
+  border-top: 1px solid var(--divider);
+}
+.table td[colspan] {
+  overflow-wrap: anywhere;
+}
+.table th {
+  color: var(--secondary);
+}
+.table tbody th {
+  color: var(--ink);
+  font-weight: 400;
+}
+
+/* Positions in a chart are percentages, so it takes any width while its text and lines keep their size. */
+.chart {
+  margin: 0 0 1rem;
+  break-inside: avoid;
+}
+.chart > div {
+  padding: 10px 16px 26px 48px;
+}
+.chart > div > svg {
+  display: block;
+  width: 100%;
+  height: 170px;
+}
+.chart svg {
+  overflow: visible;
+}
+.chart text {
+  fill: var(--secondary);
+  font-size: 12px;
+}
+.chart line {
+  stroke: var(--divider);
+}
+.chart path {
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  vector-effect: non-scaling-stroke;
+}
+.chart .dots {
+  stroke-width: 6;
+}
+.chart .band {
+  fill: currentcolor;
+  stroke: none;
+  opacity: 0.2;
+}
+.chart .dashed {
+  stroke-dasharray: 6 5;
+}
+.key {
+  display: inline-block;
+  width: 18px;
+  margin-right: 4px;
+  vertical-align: middle;
+  border-top: 3px solid;
+}
+.key.dashed {
+  border-top-style: dashed;
+}
+.rawSeries {
+  color: var(--rawSeries);
+}
+.compensatedSeries {
+  color: var(--compensatedSeries);
+}
+.temperatureSeries {
+  color: var(--temperatureSeries);
+}
+.fittedSeries {
+  color: var(--fittedSeries);
+}
+
+@media (min-width: 768px) {
+  .chart > div > svg {
+    height: 240px;
+  }
+}
+
+@media print {
+  body {
+    background: none;
+    font-size: 10pt;
+  }
+  main {
+    max-width: none;
+  }
+  a {
+    color: inherit;
+    text-decoration: none;
+  }
+  .card {
+    display: block;
+    box-shadow: none;
+    border-top: 1px solid var(--border);
+    border-radius: 0;
+  }
+  .card-body {
+    padding-inline: 0;
+  }
+  .chart > div > svg {
+    height: 150px;
+  }
+  .verdict,
+  figure,
+  .summary {
+    break-inside: avoid;
+  }
+  .summary,
+  h3 {
+    break-after: avoid;
+  }
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import { Eta } from 'eta';
+import { GAUGE_TYPES } from '../../domain/gauges.js';
+import { MAX_COMMENT_LENGTH } from '../../domain/limits.js';
+import { MAX_GUEST_NAME_LENGTH, MAX_SEARCH_LENGTH } from '../../domain/schemas/sharing.js';
+import { displayUnit } from '../../domain/units.js';
+import { NO_LONGER_VALID } from '../services/links/access.js';
+import { linkPath } from '../services/links/address.js';
+import * as format from './format.js';
+import { gaugeView } from './gaugeView.js';
+import { STYLESHEET_PATH } from './stylesheet.js';
+
+// <%= %> escapes what it prints. <%~ %> does not, and is used only for the output of other templates.
+const eta = new Eta({ views: fileURLToPath(new URL('./templates/', import.meta.url)), cache: true, autoEscape: true });
+
+const render = (template, data) => eta.render(template, { ...format, stylesheet: STYLESHEET_PATH, ...data });
+
+function withQuery(path, query) {
+  const given = new URLSearchParams(Object.entries(query).filter(([, value]) => value));
+  return given.size > 0 ? `${path}?${given}` : path;
+}
+
+const viewFrame = ({ link, site: { name, address } }, now) => ({ base: linkPath(link), site: { name, address }, now });
+
+export function sitePage(shared, { q = '' }, { entries, total, page, pages }, now) {
+  const frame = viewFrame(shared, now);
+  const pageUrl = (number) => (number >= 1 && number <= pages ? withQuery(frame.base, { q, page: number }) : null);
+  return render('site', {
+    ...frame,
+    title: frame.site.name,
+    entries: entries.map((entry) => gaugeView(entry)),
+    search: (pages > 1 || q) && { q, maxLength: MAX_SEARCH_LENGTH },
+    paging: { total, page, pages, previous: pageUrl(page - 1), next: pageUrl(page + 1) },
+  });
+}
+
+export function gaugePage(shared, { after, only }, { next, ...entry }, now) {
+  const frame = viewFrame(shared, now);
+  const url = (query) => `${withQuery(`${frame.base}/gauges/${entry.gauge.id}`, query)}#readings`;
+  return render('gauge', {
+    ...frame,
+    title: `${entry.gauge.label} · ${frame.site.name}`,
+    entry: gaugeView(entry, { inFull: true }),
+    onlyNotes: Boolean(only),
+    switchUrl: url({ only: only ? null : 'notes' }),
+    newestUrl: after && url({ only }),
+    olderUrl: next && url({ only, after: next }),
+  });
+}
+
+/** The form, with what was `typed` and why it met a `refusal`, if it comes back. */
+export function guestForm({ link, gauge }, typed = {}, refusal) {
+  return render('guestForm', {
+    title: `Send a reading · ${gauge.label}`,
+    narrow: true,
+    action: linkPath(link),
+    label: gauge.label,
+    symbol: displayUnit(gauge.unit).symbol,
+    // A phone's decimal keypad may have no minus key.
+    inputMode: GAUGE_TYPES[gauge.type].min < 0 ? 'text' : 'decimal',
+    limits: { name: MAX_GUEST_NAME_LENGTH, comment: MAX_COMMENT_LENGTH },
+    formId: randomUUID(),
+    typed,
+    errors: refusal?.fields ?? {},
+    problem: refusal && (refusal.fields ? 'Correct what is marked below.' : refusal.message),
+  });
+}
+
+export const guestReceipt = ({ link, gauge }, { value }) =>
+  render('guestReceipt', {
+    title: 'Sent for approval',
+    narrow: true,
+    action: linkPath(link),
+    label: gauge.label,
+    value: displayUnit(gauge.unit).format(value),
+  });
+
+export function refusalPage({ message }) {
+  const linkIsDead = message === NO_LONGER_VALID;
+  return render('refusal', {
+    title: linkIsDead ? message : 'This page cannot be shown',
+    narrow: true,
+    advice: linkIsDead ? 'Ask the person who sent it for a new one.' : message,
+  });
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { id } from '../../domain/schemas/fields.js';
+import { searchText } from '../../domain/schemas/sharing.js';
+import { memberOf, ownerOf } from '../http/access.js';
+import { queryCount } from '../http/query.js';
+import { siteActivity } from '../services/record/activity.js';
+import { readingHistory } from '../services/record/history.js';
+import { listDeleted, restoreGauge, restoreReading } from '../services/record/restore.js';
+import { searchSite } from '../services/record/search.js';
+
+const place = z
+  .string()
+  .regex(/^-?\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}_\w+$/, 'Must be the next of an earlier page');
+const page = z.object({ limit: queryCount(1000, 50), after: place.optional() });
+
+export function register(http, app) {
+  const get = (url, config, schema, service) =>
+    http.get(url, { config, schema }, ({ record, query }) => service(app, record, query));
+
+  get('/readings/:id/history', memberOf('reading'), { summary: 'Every change to a reading' }, readingHistory);
+  get(
+    '/sites/:id/activity',
+    memberOf('site'),
+    { summary: 'What people did on a site', querystring: page },
+    siteActivity,
+  );
+  get(
+    '/sites/:id/search',
+    memberOf('site'),
+    {
+      summary: 'Search labels, zones, comments and replies',
+      querystring: page.extend({ q: searchText.min(1, 'Required') }),
+    },
+    searchSite,
+  );
+  get('/sites/:id/deleted', ownerOf('site'), { summary: 'What can still be restored', querystring: page }, listDeleted);
+
+  for (const [entity, restore] of Object.entries({ reading: restoreReading, gauge: restoreGauge })) {
+    const schema = { summary: `Restore a deleted ${entity}`, params: z.object({ id, recordId: id }) };
+    http.post(`/sites/:id/${entity}s/:recordId/restore`, { config: ownerOf('site'), schema }, (request) =>
+      restore(app, request.userId, request.record, request.params.recordId),
+    );
+  }
+}

@@ -1,0 +1,38 @@
+import { linkState } from '../../../domain/links.js';
+import { gauges } from '../../data/gauges.js';
+import { linkByToken } from '../../data/links.js';
+import { photos } from '../../data/photos.js';
+import { readings } from '../../data/readings.js';
+import { sites } from '../../data/sites.js';
+import { gone, Refusal } from '../../errors.js';
+import { isCounted } from '../readings/summary.js';
+
+// What the holder of a link may reach. For signed-in users, see ../access.js.
+
+export const NO_LONGER_VALID = 'Link no longer valid';
+
+const notShared = () => new Refusal(404, 'not_found', 'This is not, or is no longer, part of what the link shows');
+
+/** Returns `{link, site, gauge}` for a live link of this kind. Only a contribution link has a gauge. */
+export async function requireLink(db, kind, token, now) {
+  const link = /^[\w-]+$/.test(token) ? await linkByToken(db, token) : null;
+  if (link?.kind !== kind) throw new Refusal(404, 'not_found', NO_LONGER_VALID);
+  const site = await sites.byId(db, link.siteId);
+  const gauge = link.gaugeId && (await gauges.byId(db, link.gaugeId));
+  const needed = link.gaugeId ? [link, site, gauge] : [link, site];
+  if (linkState(link, now) !== 'live' || needed.some((row) => row?.deletedAt !== null)) throw gone(NO_LONGER_VALID);
+  return { link, site, gauge };
+}
+
+export async function requireSharedGauge(db, site, gaugeId) {
+  const gauge = await gauges.byId(db, gaugeId);
+  if (gauge?.siteId !== site.id || gauge.deletedAt !== null) throw notShared();
+  return gauge;
+}
+
+export async function requireSharedPhoto(db, site, photoId) {
+  const photo = await photos.byId(db, photoId);
+  if (photo?.deletedAt !== null || !isCounted(await readings.byId(db, photo.readingId))) throw notShared();
+  await requireSharedGauge(db, site, photo.gaugeId);
+  return photo;
+}

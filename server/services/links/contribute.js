@@ -1,0 +1,82 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { MAX_PHOTO_BYTES } from '../../../domain/limits.js';
+import { GUEST_READINGS_PER_HOUR } from '../../../domain/links.js';
+import { parseDecimal } from '../../../domain/numbers.js';
+import { checkFields } from '../../../domain/schemas/records.js';
+import { guestName } from '../../../domain/schemas/sharing.js';
+import { HOUR } from '../../../domain/time.js';
+import { links } from '../../data/links.js';
+import { photos } from '../../data/photos.js';
+import { readings } from '../../data/readings.js';
+import { invalidFields, Refusal, tooOften } from '../../errors.js';
+import { indexById } from '../collections.js';
+import { storePhotoFiles } from '../photos/files.js';
+import { recordReadings } from '../readings/record.js';
+import { writeSites } from '../work.js';
+import { requireLink } from './access.js';
+
+const refusedPhoto = ({ status, code, message }) => new Refusal(status, code, message, { fields: { photo: message } });
+
+function checkForm(gauge, { fields: typed, file, tooLarge }) {
+  const value = parseDecimal(String(typed.value ?? ''));
+  // A browser counts a line break as one character, and sends two.
+  const comment =
+    String(typed.comment ?? '')
+      .replaceAll('\r\n', '\n')
+      .trim() || null;
+  const { fields, errors = {} } = checkFields('reading', { gaugeId: gauge.id, value, comment }, { gauge });
+  const name = guestName.safeParse(typed.name ?? '');
+  if (name.error) errors.name = name.error.issues[0].message;
+  if (tooLarge) {
+    const message = `The photo is larger than ${MAX_PHOTO_BYTES / 1024 / 1024} MB`;
+    throw refusedPhoto({ status: 413, code: 'too_large', message });
+  }
+  if (!file?.length) errors.photo = 'A photo of the gauge is required';
+  if (Object.keys(errors).length > 0) throw invalidFields(errors);
+  return { ...fields, guestName: name.data || null };
+}
+
+/** The times of the link's accepted readings in the last hour. Refuses if there is no room for another. */
+function usesWithRoom(link, now) {
+  const uses = (link.recentUses ?? []).filter((at) => at > now - HOUR);
+  if (uses.length >= GUEST_READINGS_PER_HOUR) throw tooOften('readings through this link', uses[0] + HOUR - now);
+  return uses;
+}
+
+/** The same form sent twice with the same content, by a double tap or a reload, is one reading. */
+function readingIdOf(link, { fields, file }) {
+  if (!fields.formId) return randomUUID();
+  const hex = createHash('sha256')
+    .update(JSON.stringify([link.id, fields]))
+    .update(file)
+    .digest('hex');
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-a$4-$5');
+}
+
+/** Takes a guest's form, as `readParts` gives it, into the owner's approval queue. */
+export async function contribute(app, { link: opened, gauge }, upload) {
+  const fields = checkForm(gauge, upload);
+  const id = readingIdOf(opened, upload);
+  const admit = async (db, now) => {
+    const shared = await requireLink(db, 'contribute', opened.token, now);
+    return (await readings.byId(db, id)) ? null : { ...shared, uses: usesWithRoom(shared.link, now) };
+  };
+  // Asked first to spare decoding a photo that would be refused, and again under the lock.
+  if (!(await admit(app.db, app.now()))) return fields;
+
+  const photoId = randomUUID();
+  const stored = await storePhotoFiles(app, photoId, upload.file).catch((error) => {
+    throw error instanceof Refusal ? refusedPhoto(error) : error;
+  });
+  await writeSites(app, [gauge.siteId], async (work) => {
+    const admitted = await admit(work.db, work.now);
+    if (!admitted) return;
+    const { link, uses } = admitted;
+    const common = { siteId: link.siteId, gaugeId: gauge.id, takenAt: work.now, createdAt: work.now };
+    const reading = readings.build({ ...fields, ...common, id, source: 'guest', approval: 'pending' });
+    await recordReadings(work, indexById([admitted.gauge]), [{ before: null, after: reading }]);
+    await work.insert(photos, [photos.build({ ...common, ...stored, id: photoId, readingId: id })]);
+    await links.upsert(work.db, [{ ...link, recentUses: [...uses, work.now] }]);
+  });
+  return fields;
+}

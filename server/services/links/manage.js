@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { toMs } from '../../../domain/time.js';
+import { gauges } from '../../data/gauges.js';
+import { links } from '../../data/links.js';
+import { invalidFields, notFound } from '../../errors.js';
+import { newSecret } from '../secrets.js';
+import { writeAsOwner } from '../team/asOwner.js';
+import { presentLink } from './address.js';
+
+export function createLink(app, userId, site, { kind, gaugeId = null, note, expiresAt = null }) {
+  return writeAsOwner(app, userId, site.id, async (work) => {
+    if (expiresAt && toMs(expiresAt) <= work.now) throw invalidFields({ expiresAt: 'Must be in the future' });
+    const gauge = gaugeId && (await gauges.byId(work.db, gaugeId));
+    if (gaugeId && (gauge?.siteId !== site.id || gauge.deletedAt !== null)) throw notFound('gauge');
+    const link = links.build({
+      id: randomUUID(),
+      siteId: site.id,
+      kind,
+      gaugeId,
+      token: newSecret(),
+      note: note || null,
+      expiresAt: toMs(expiresAt),
+      paused: false,
+      createdAt: work.now,
+    });
+    await work.insert(links, [link]);
+    return presentLink(app, link);
+  });
+}
+
+function changeLink(app, userId, { id, siteId }, change) {
+  return writeAsOwner(app, userId, siteId, async (work) => {
+    const link = await links.byId(work.db, id);
+    await work.save(links, [{ ...link, ...change(link, work.now) }]);
+    return {};
+  });
+}
+
+export const revokeLink = (app, userId, link) =>
+  changeLink(app, userId, link, ({ revokedAt }, now) => ({ revokedAt: revokedAt ?? now }));
+
+/** Puts back to work a link that a restore of the server paused. */
+export const confirmLink = (app, userId, link) => changeLink(app, userId, link, () => ({ paused: false }));
