@@ -1,3 +1,4 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
 import { compensate } from '../../../domain/compensation.js';
 import { movementOf } from '../../../domain/movement.js';
@@ -52,6 +53,8 @@ export async function viewSite(app, site, { page: asked, q }) {
   );
   const entries = [];
   for (const { id, zone } of listed) {
+    // SQLite answers without yielding, so other requests would wait for the whole page.
+    await letOthersIn();
     const gauge = rows.get(id);
     const readings = await readingsPage(app.db, id, { limit: ON_SITE_PAGE.readings, newestFirst: true });
     entries.push({
