@@ -14,7 +14,7 @@ import { STYLESHEET_PATH } from './stylesheet.js';
 // <%= %> escapes what it prints. <%~ %> does not, and is used only for the output of other templates.
 const eta = new Eta({ views: fileURLToPath(new URL('./templates/', import.meta.url)), cache: true, autoEscape: true });
 
-const render = (template, data) => eta.render(template, { ...format, stylesheet: STYLESHEET_PATH, ...data });
+export const render = (template, data) => eta.render(template, { ...format, stylesheet: STYLESHEET_PATH, ...data });
 
 function withQuery(path, query) {
   const given = new URLSearchParams(Object.entries(query).filter(([, value]) => value));

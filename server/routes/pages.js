@@ -4,23 +4,16 @@ import { id } from '../../domain/schemas/fields.js';
 import { searchText } from '../../domain/schemas/sharing.js';
 import { anyone } from '../http/access.js';
 import { asRefusal } from '../http/errorReplies.js';
+import { answerWithPages, sendPage, sendRefusal } from '../http/pages.js';
 import { queryCount } from '../http/query.js';
 import { readParts } from '../http/upload.js';
-import { gaugePage, guestForm, guestReceipt, refusalPage, sitePage } from '../pages/render.js';
+import { gaugePage, guestForm, guestReceipt, sitePage } from '../pages/render.js';
 import { STYLESHEET_PATH, stylesheet } from '../pages/stylesheet.js';
 import { requireLink, requireSharedPhoto } from '../services/links/access.js';
 import { LINK_PATHS } from '../services/links/address.js';
 import { contribute } from '../services/links/contribute.js';
 import { viewGauge, viewSite } from '../services/links/view.js';
 import { readPhoto } from '../services/photos/files.js';
-
-// No script runs and nothing comes from another host. Bootstrap's form icons are data: addresses.
-const PAGE_HEADERS = {
-  'content-security-policy':
-    "default-src 'none'; style-src 'self'; img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
-  'referrer-policy': 'no-referrer',
-  'x-robots-tag': 'noindex, nofollow, noarchive',
-};
 
 const byId = z.object({ token: z.string(), id });
 const readingKey = z
@@ -34,21 +27,10 @@ const guestUpload = {
   file: 'photo',
 };
 
-const sendPage = (reply, html) => reply.type('text/html; charset=utf-8').send(html);
-
-function sendRefusal(reply, { status, retryAfterSeconds }, html) {
-  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  return sendPage(reply.code(status), html);
-}
-
-/** The pages that a link opens. They answer in HTML, refusals too. */
+/** The pages that a link opens. */
 export function register(http, app) {
   http.decorateRequest('shared', null);
-  http.addHook('onRequest', async (_request, reply) => void reply.headers(PAGE_HEADERS));
-  http.setErrorHandler((error, request, reply) => {
-    const refusal = asRefusal(error, request);
-    return sendRefusal(reply, refusal, refusalPage(refusal));
-  });
+  answerWithPages(http);
 
   const through = (kind, summary, schema) => ({
     config: anyone,
