@@ -92,6 +92,13 @@ const CONTEXT_CHECKS = {
     value: gauge && value !== undefined && valueError(gauge, value),
     takenAt: takenAt && takenAtError(takenAt, now),
   }),
+  threshold(fields, { current }) {
+    const { op, value, resetMargin } = { ...current, ...fields };
+    // Either would leave a rule that fires once and can never re-arm.
+    if (op !== 'absGt') return {};
+    if (value < 0) return { value: 'A limit in both directions cannot be negative' };
+    return { resetMargin: resetMargin > value && 'Cannot be more than the limit' };
+  },
   gauge(fields, { current }) {
     const { type, unit } = { ...current, ...fields };
     const { name, unit: expected } = GAUGE_TYPES[type];

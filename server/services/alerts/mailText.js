@@ -1,14 +1,8 @@
+import { ALERT_TITLES } from '../../../domain/thresholds.js';
 import { toIso } from '../../../domain/time.js';
 
 // A backlog can hold thousands of runs. The mail says how many it leaves to the inbox.
 const MOST_LISTED = 50;
-
-const KIND_NAMES = {
-  threshold: 'Threshold crossed',
-  battery: 'Sensor battery low',
-  subscription: 'Sensor subscription',
-  offline: 'Sensor offline',
-};
 
 /** A user's text cannot start a line of its own, in a header or in the body. */
 const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
@@ -16,7 +10,7 @@ const placeOf = ({ gauge, site }) => oneLine(`${gauge.label}, ${site.name}`);
 const utc = (time) => `${toIso(time).slice(0, 16).replace('T', ' ')} UTC`;
 
 function subjectOf(items) {
-  if (items.length === 1) return `${KIND_NAMES[items[0].alert.kind]}: ${placeOf(items[0])}`;
+  if (items.length === 1) return `${ALERT_TITLES[items[0].alert.kind]}: ${placeOf(items[0])}`;
   const siteNames = new Map(items.map(({ site }) => [site.id, site.name]));
   const where = siteNames.size === 1 ? oneLine(items[0].site.name) : `${siteNames.size} sites`;
   return `${items.length} alerts at ${where}`;

@@ -41,13 +41,13 @@ async function writeReadings(work, gauges, changes, publish) {
  * `{before, after}` of whole rows: `before` is null for a new reading, and `after` is null to erase one that is not in
  * the feed. Options: `gaugeChanges`, as `{before, after}`, are edits of gauges to save in the same step; `publish` puts
  * sensor and imported readings in the feed; `latestOnly` has thresholds judge only each gauge's latest reading, and
- * `judge: false` leaves them for the last step of a bulk write.
+ * `judge: false` leaves them for the last step of a bulk write. `ruleChanges` are a sync's changes to thresholds.
  */
 export async function recordReadings(
   work,
   gauges,
   changes,
-  { gaugeChanges = [], publish, latestOnly, judge = true } = {},
+  { gaugeChanges = [], ruleChanges, publish, latestOnly, judge = true } = {},
 ) {
   const byGauge = groupBy(changes, ({ before, after }) => (after ?? before).gaugeId);
   const edits = indexById(gaugeChanges.map(({ before, after }) => ({ id: after.id, before })));
@@ -77,5 +77,5 @@ export async function recordReadings(
   await work.insert(gaugeTable, gaugesWhere(true));
   await work.save(gaugeTable, gaugesWhere(false));
 
-  if (judge) await judgeReadings(work, outcomes, { latestOnly });
+  if (judge) await judgeReadings(work, outcomes, { latestOnly, ruleChanges });
 }

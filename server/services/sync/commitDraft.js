@@ -24,9 +24,10 @@ export async function commitDraft(work, draft) {
 
   const gaugeChanges = draft.changed('gauge');
   const gauges = indexById(draft.all('gauge').map((gauge) => ({ ...gauge })));
-  await recordReadings(work, gauges, draft.changed('reading'), { gaugeChanges, publish: true });
+  const ruleChanges = draft.changed('threshold');
+  await recordReadings(work, gauges, draft.changed('reading'), { gaugeChanges, ruleChanges, publish: true });
   await readingEdits.insert(work.db, draft.history);
-  await afterRulesChanged(work, gauges, draft.changed('threshold'));
+  await afterRulesChanged(work, gauges, ruleChanges);
 
   for (const change of gaugeChanges) {
     if (differs(change, 'indoor', 'lat', 'lng')) await redoConditions(work, change.after.id);

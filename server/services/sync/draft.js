@@ -10,6 +10,7 @@ const REFERENCES = ['siteId', 'zoneId', 'gaugeId', 'readingId'];
 /** The records that a sync touches, as they were and as its changes have left them so far. */
 class Draft {
   #entries = new Map();
+  #steps = 0;
   history = [];
 
   constructor(work, userId, roles, takenIds) {
@@ -34,7 +35,8 @@ class Draft {
 
   /** Takes a new row. A row that the draft gave out is never changed in place. */
   put(entity, row) {
-    this.#entries.set(row.id, { entity, before: this.#entries.get(row.id)?.before ?? null, after: row });
+    const { before = null, step = this.#steps++ } = this.#entries.get(row.id) ?? {};
+    this.#entries.set(row.id, { entity, before, after: row, step });
   }
 
   #of(entity) {
@@ -45,7 +47,7 @@ class Draft {
     return this.#of(entity).map(({ after }) => after);
   }
 
-  /** As `{before, after}`, where `before` is null for a new record. */
+  /** As `{before, after, step}`: `before` is null for a new record, and `step` orders records by their first change. */
   changed(entity) {
     return this.#of(entity).filter(({ before, after }) => before !== after);
   }
