@@ -1,0 +1,1 @@
+export { continueResettling as run } from '../services/sensors/resettle.js';

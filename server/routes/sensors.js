@@ -1,0 +1,36 @@
+import {
+  intervalsSchema,
+  linkSchema,
+  reassignmentSchema,
+  renewalSchema,
+  settingsSchema,
+} from '../../domain/schemas/sensors.js';
+import { ownerOf, signedIn } from '../http/access.js';
+import { changeSettings, setIntervals } from '../services/sensors/configure.js';
+import { linkSensor, replaceKey, unlinkSensor } from '../services/sensors/link.js';
+import { reassignSensor } from '../services/sensors/reassign.js';
+import { renewSubscription } from '../services/sensors/renew.js';
+
+export function register(http, app) {
+  http.post(
+    '/sensors',
+    { config: signedIn, schema: { summary: 'Link a sensor to a gauge; its key is shown only here', body: linkSchema } },
+    (request) => linkSensor(app, request.userId, request.body),
+  );
+
+  const route = (method, path, summary, service, body) =>
+    http.route({
+      method,
+      url: `/sensors/:id${path}`,
+      config: ownerOf('sensor'),
+      schema: { summary, ...(body && { body }) },
+      handler: ({ userId, record, body: given }) => service(app, { userId, record }, given),
+    });
+
+  route('PATCH', '', "Change a sensor's offset, scale or decoded fields", changeSettings, settingsSchema);
+  route('DELETE', '', 'Unlink a sensor; its gauge keeps the readings', unlinkSensor);
+  route('POST', '/key', "Replace a sensor's key; the old one stops working", replaceKey);
+  route('PUT', '/config', "Change a sensor's intervals", setIntervals, intervalsSchema);
+  route('POST', '/renew', "Renew a sensor's subscription for a year", renewSubscription, renewalSchema);
+  route('POST', '/reassign', 'Move a sensor to another gauge', reassignSensor, reassignmentSchema);
+}

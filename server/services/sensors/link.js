@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_SETTINGS } from '../../../domain/schemas/sensors.js';
+import { usesWebhook } from '../../../domain/sensors.js';
+import { gauges } from '../../data/gauges.js';
+import { lockSerials, sensors, sensorsWithSerial, serialKeyOf } from '../../data/sensors.js';
+import { conflict, invalidFields } from '../../errors.js';
+import { lookUpDevice } from '../../gateways/sensorNetwork.js';
+import { requireRecord } from '../access.js';
+import { hashSecret, newSecret } from '../secrets.js';
+import { transact } from '../work.js';
+import { networkRefusal } from './network.js';
+import { releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './ownSensor.js';
+import { installedOn, removedFrom, withSensor } from './places.js';
+
+async function subscriptionOf(app, given) {
+  const network = app.config.sensorNetwork;
+  if (!network || usesWebhook(given)) return null;
+  try {
+    return await lookUpDevice(network, given.serial);
+  } catch (error) {
+    if (error.status === 404) throw invalidFields({ serial: 'The sensor network does not know this serial' });
+    throw networkRefusal(app, error, 'The serial could not be checked, so try again later.');
+  }
+}
+
+/** Frees the serial from sensors on deleted gauges, and refuses if one on a live gauge has it. */
+async function claimSerial(work, userId, rivals) {
+  for (const rival of rivals.filter(({ deletedAt }) => deletedAt === null)) {
+    if (rival.gaugeDeletedAt === null) {
+      const holder = rival.ownerId === userId ? 'one of your gauges. Reassign it from there' : 'another account';
+      throw conflict(`This serial is already linked to ${holder}.`);
+    }
+    await takeOff(work, rival, rival.gaugeDeletedAt);
+  }
+}
+
+async function takeOff(work, sensor, deletedAt) {
+  await releaseGauge(work, sensor);
+  await work.save(sensors, [Object.assign(sensor, { deletedAt, keyHash: null, checkAt: null })]);
+}
+
+/** A sensor that is linked again keeps its identity and past, so that what it repeats is still known as a repeat. */
+function pastOf(earlier, gauge, now) {
+  if (!earlier) return { id: randomUUID(), formerPlaces: [], moved: false, createdAt: now };
+  const { id, formerPlaces, moved, lastTakenAt, createdAt } = earlier;
+  const move = earlier.gaugeId !== gauge.id && removedFrom(earlier, earlier.deletedAt, now);
+  return { id, formerPlaces, moved, lastTakenAt, createdAt, ...move };
+}
+
+export async function linkSensor(app, userId, given) {
+  const { record: target } = await requireRecord(app.db, userId, 'gauge', given.gaugeId, 'owner');
+  const subscriptionEnd = await subscriptionOf(app, given);
+  const key = newSecret();
+  // The network vouches for one device with a serial. Without its word, a serial means something only to its owner.
+  const rivalsIn = async (db) =>
+    (await sensorsWithSerial(db, given.serial)).filter(
+      (other) => other.ownerId === userId || (subscriptionEnd && other.subscriptionEnd),
+    );
+
+  const record = await transact(app, async (work) => {
+    await lockSerials(work.db);
+    await work.lockSites([target, ...(await rivalsIn(work.db))].map(({ siteId }) => siteId));
+    const rivals = await rivalsIn(work.db);
+    await claimSerial(work, userId, rivals);
+    const gauge = await requireFreeGauge(work.db, userId, given.gaugeId);
+    const earlier = rivals.find(({ ownerId }) => ownerId === userId);
+    const sensor = sensors.build({
+      ...DEFAULT_SETTINGS,
+      ...given,
+      ...pastOf(earlier, gauge, work.now),
+      ...installedOn(gauge, work.now, work.now),
+      serialKey: serialKeyOf(given.serial),
+      keyHash: hashSecret(key),
+      subscriptionEnd,
+      subscriptionAlerted: 0,
+      batteryAlerted: 0,
+    });
+    await work.save(gauges, [withSensor(gauge, sensor)]);
+    return saveSensor(work, sensor);
+  });
+  return { sensor: record, key };
+}
+
+/** The gauge keeps its readings, the key stops working, and the serial is free. */
+export const unlinkSensor = (app, caller) =>
+  withOwnSensor(app, caller, async (work, sensor) => {
+    await takeOff(work, sensor, work.now);
+    return {};
+  });
+
+export const replaceKey = (app, caller) =>
+  withOwnSensor(app, caller, async (work, sensor) => {
+    const key = newSecret();
+    return { sensor: await saveSensor(work, { ...sensor, keyHash: hashSecret(key) }), key };
+  });

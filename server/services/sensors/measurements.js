@@ -1,0 +1,51 @@
+import { humidity, number, temperature, time } from '../../../domain/schemas/fields.js';
+import { takenAtError, valueError } from '../../../domain/schemas/records.js';
+import { calibrate } from '../../../domain/sensors.js';
+import { readings } from '../../data/readings.js';
+import { denseId } from '../readings/denseIds.js';
+import { placeAt } from './places.js';
+
+const firstProblem = (schema, input) => schema.safeParse(input).error?.issues[0].message;
+
+/** A broken thermistor must not cost the measurement, so a condition that cannot be true is dropped. */
+const plausible = (schema, input) => (input == null ? null : (schema.safeParse(input).data ?? null));
+
+const NO_GAUGE = { code: 'gone', message: 'It was taken on a gauge that has been deleted or handed over' };
+const invalid = (message) => ({ error: { code: 'invalid', message } });
+
+function outOfRange(given, value, problem) {
+  const shown = value === given ? value : `${given}, or ${value} after offset and scale,`;
+  return invalid(`value: ${shown} is out of range. ${problem}`);
+}
+
+/** One measurement as `{reading}` on the gauge where it was taken, or `{error}`. `gaugeFor(id)` gives one that may take it. */
+export function readMeasurement(sensor, measurement, gaugeFor, now) {
+  const { takenAt: givenTime, value: givenValue, tempC: givenTemp, humidityPct: givenHumidity } = measurement ?? {};
+  const takenAt = time.safeParse(givenTime).success ? Date.parse(givenTime) : null;
+  const timeProblem = takenAt === null ? firstProblem(time, givenTime) : takenAtError(takenAt, now);
+  if (timeProblem) return invalid(`takenAt: ${timeProblem}`);
+  if (typeof givenValue !== 'number') return invalid(`value: ${firstProblem(number, givenValue)}`);
+
+  const { gaugeId, approval } = placeAt(sensor, takenAt);
+  const gauge = gaugeFor(gaugeId);
+  if (!gauge) return { error: NO_GAUGE };
+  const value = calibrate(sensor, givenValue);
+  const valueProblem = valueError(gauge, value);
+  if (valueProblem) return outOfRange(givenValue, value, valueProblem);
+
+  const tempC = plausible(temperature, givenTemp);
+  const humidityPct = plausible(humidity, givenHumidity);
+  const reading = readings.build({
+    id: denseId(sensor.id, takenAt),
+    gaugeId,
+    takenAt,
+    value,
+    tempC,
+    tempOrigin: tempC === null ? null : 'sensor',
+    humidityPct,
+    humidityOrigin: humidityPct === null ? null : 'sensor',
+    source: 'sensor',
+    approval,
+  });
+  return { reading };
+}

@@ -1,0 +1,38 @@
+import { gauges } from '../../data/gauges.js';
+import { sensors } from '../../data/sensors.js';
+import { conflict } from '../../errors.js';
+import { requireRecord } from '../access.js';
+import { writeSites } from '../work.js';
+import { checkTimedHealth } from './health.js';
+
+export const presentSensor = (sensor) => ({ entity: 'sensor', ...sensors.toWire(sensor) });
+
+/** Runs `task(work, sensor)` with the sensor's site and `otherSiteIds` locked, if the user still owns the sensor. */
+export function withOwnSensor(app, { userId, record }, task, otherSiteIds = []) {
+  return writeSites(app, [record.siteId, ...otherSiteIds], async (work) => {
+    const { record: sensor } = await requireRecord(work.db, userId, 'sensor', record.id, 'owner');
+    if (sensor.siteId !== record.siteId) throw conflict('This sensor has just been moved. Try again.');
+    return task(work, sensor);
+  });
+}
+
+/** Saves a sensor that its owner changed, with any alert that the change makes due, and gives its record. */
+export async function saveSensor(work, sensor) {
+  const gauge = await gauges.byId(work.db, sensor.gaugeId);
+  if (gauge.deletedAt === null) await checkTimedHealth(work, [{ sensor, gauge }]);
+  await work.save(sensors, [sensor]);
+  return presentSensor(sensor);
+}
+
+/** The gauge, if the user owns it and it has no sensor. */
+export async function requireFreeGauge(db, userId, gaugeId) {
+  const { record: gauge } = await requireRecord(db, userId, 'gauge', gaugeId, 'owner');
+  if (gauge.sensorId) throw conflict(`${gauge.label} already has a sensor. Unlink or reassign that one first.`);
+  return gauge;
+}
+
+/** Takes a sensor off the gauge that it is on. */
+export async function releaseGauge(work, sensor, fields) {
+  const gauge = await gauges.byId(work.db, sensor.gaugeId);
+  if (gauge.sensorId === sensor.id) await work.save(gauges, [{ ...gauge, sensorId: null, ...fields }]);
+}
