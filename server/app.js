@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pino from 'pino';
-import { connect, migrate } from './data/connection.js';
-import { readFact, writeFact } from './data/facts.js';
-import { OperatorError } from './errors.js';
+import { openDatabase } from './data/connection.js';
+import { writeFact } from './data/facts.js';
 import { createMailer } from './gateways/mail.js';
 import { openPhotoStore } from './gateways/photoStore.js';
 import { createWeatherSource } from './gateways/weather.js';
@@ -10,19 +9,6 @@ import { createWorkers } from './gateways/workers.js';
 import { importFolder } from './importFolder.js';
 import { openEvents } from './services/events.js';
 import { createJobRunner } from './services/jobRunner.js';
-
-async function openDatabase(config, log) {
-  let db;
-  try {
-    db = await connect(config, log);
-    await migrate(db);
-    return db;
-  } catch (cause) {
-    await db?.destroy();
-    const setting = config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
-    throw new OperatorError(`Cannot open the database of ${setting}: ${cause.message || cause.code}`, { cause });
-  }
-}
 
 /** Opens everything that services work with. `now` is the one clock that they read. */
 export async function openApp(config, { now = Date.now } = {}) {
@@ -37,7 +23,6 @@ export async function openApp(config, { now = Date.now } = {}) {
     log,
     db,
     photoStore,
-    epoch: await readFact(db, 'epoch'),
     mailer: createMailer(config, log),
     weather: config.weather ? createWeatherSource(config.weather) : null,
     workers: createWorkers(),

@@ -4,6 +4,9 @@ import { openApp } from './app.js';
 import { OperatorError } from './errors.js';
 import { buildHttp } from './http/server.js';
 
+// How long requests under way may take to finish when the server stops.
+const SHUTDOWN_GRACE_MS = 8000;
+
 /** A server that listens on every interface is reached at its address on the local network. */
 function reachableHost(host) {
   if (host !== '0.0.0.0' && host !== '::') return net.isIPv6(host) ? `[${host}]` : host;
@@ -27,7 +30,9 @@ export async function serve(config, { now, runJobs = true } = {}) {
   await app.jobs.start({ poll: runJobs });
 
   async function close() {
+    const cutOff = setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await http.close();
+    clearTimeout(cutOff);
     await app.close();
   }
   return { app, http, url, close };

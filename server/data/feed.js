@@ -34,6 +34,12 @@ export function firstRowsInWindow(db, table, { siteId, after, upTo, gaugeId }, l
   return table.all(narrowed.orderBy('seq').limit(limit));
 }
 
+/** Up to `limit` rows of a feed table that have these `values`, one of which is `siteId`. */
+export function someRowsOfSite(db, table, values, limit) {
+  const query = table.select(db).where('seq', 'is not', null);
+  return table.all(query.where((is) => is.and(values)).limit(limit));
+}
+
 /** Which of these ids exist in any of the tables, as `{id, siteId, entity}`. */
 export async function locate(db, tables, ids) {
   // A measurement that is not in the feed names only its gauge.

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isAnyOf, locking, tableOf } from './dialect.js';
+import { isAnyOf, isSqlite, locking, tableOf } from './dialect.js';
 
 const ROWS_PER_INSERT = 500;
 
@@ -70,4 +70,10 @@ export const releaseJob = (db, id, changes = {}) =>
 export async function finishJob(db, { id, version }) {
   const result = await db.deleteFrom('jobs').where('id', '=', id).where('version', '=', version).executeTakeFirst();
   if (result.numDeletedRows === 0n) await releaseJob(db, id, { failures: 0 });
+}
+
+/** Drops the waiting mail to an address. */
+export function dropMailTo(db, address) {
+  const recipient = isSqlite(db) ? sql`payload->>'to'` : sql`payload::json->>'to'`;
+  return db.deleteFrom('jobs').where(recipient, '=', address).execute();
 }

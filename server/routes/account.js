@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { mailedCode, passwordChangeSchema, profileSchema, secretToken } from '../../domain/schemas/accounts.js';
-import { id } from '../../domain/schemas/fields.js';
+import { id, oneOf } from '../../domain/schemas/fields.js';
 import { signedIn } from '../http/access.js';
 import { confirmAddress, requestConfirmation } from '../services/accounts/confirmation.js';
+import { deleteAccount } from '../services/accounts/deletion.js';
 import { changePassword } from '../services/accounts/passwords.js';
 import { readProfile, rename } from '../services/accounts/profile.js';
 import { endSession, listSessions } from '../services/accounts/sessions.js';
@@ -11,12 +12,19 @@ const proof = z.union([z.object({ token: secretToken }), z.object({ code: mailed
   error: 'Give the token from the link, or the code',
 });
 
+const deletionChoice = z.object({
+  readings: oneOf(['keep', 'delete']).default('keep').describe("What becomes of the user's readings on others' sites"),
+});
+
 export function register(http, app) {
   const options = (summary, schema) => ({ config: signedIn, schema: { summary, ...schema } });
 
   http.get('/account', options('The signed-in user'), ({ userId }) => readProfile(app, userId));
   http.patch('/account', options('Change the display name', { body: profileSchema }), ({ userId, body }) =>
     rename(app, userId, body),
+  );
+  http.delete('/account', options('Delete the account and its sites', { querystring: deletionChoice }), (request) =>
+    deleteAccount(app, request.userId, { withReadings: request.query.readings === 'delete' }),
   );
   http.put('/account/password', options('Set the password', { body: passwordChangeSchema }), ({ session, body, ip }) =>
     changePassword(app, session, body, ip),

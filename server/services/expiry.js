@@ -1,5 +1,5 @@
 import { DAY } from '../../domain/time.js';
-import { deleteOlderThan } from '../data/expiry.js';
+import { deleteOlderThan } from '../data/anyTable.js';
 import { SESSION_IDLE_LIMIT } from './accounts/sessions.js';
 
 export async function forgetExpired({ db, now }) {

@@ -1,7 +1,6 @@
 import { firstRowsInWindow, rowsInWindows } from '../../data/feed.js';
 import { LOG_TABLES, STRUCTURE_TABLES } from '../../data/feedTables.js';
 import { visibleSites } from '../access.js';
-import { writeCursor } from './cursor.js';
 import { presentRows } from './present.js';
 
 const PAGE_SIZE = 5000;
@@ -51,8 +50,8 @@ async function readPage(db, sites) {
 }
 
 /**
- * The next page of records after `known`, the places of a cursor. Heads are read first: all up to a head is
- * committed, and a record that changes meanwhile moves past the head and comes next time.
+ * The next page of records after `known`, the places of a cursor, with the `sites` at their new places. Heads are read
+ * first: all up to a head is committed, and a record that changes meanwhile moves past it and comes next time.
  */
 export async function pullRecords(app, userId, known, deletedSiteIds = []) {
   const visible = await visibleSites(app.db, userId);
@@ -67,5 +66,5 @@ export async function pullRecords(app, userId, known, deletedSiteIds = []) {
   }
 
   const remaining = sites.reduce((sum, { head, lanes }) => sum + head - Math.min(...lanes), 0);
-  return { records: parts.flat(), cursor: writeCursor(sites, app.epoch), more: remaining > 0, remaining };
+  return { records: parts.flat(), sites, more: remaining > 0, remaining };
 }

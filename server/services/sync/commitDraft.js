@@ -4,6 +4,7 @@ import { readingEdits } from '../../data/readingEdits.js';
 import { afterRulesChanged } from '../alerts/judge.js';
 import { indexById } from '../collections.js';
 import { redoConditions, redoConditionsOfSite } from '../conditions/redo.js';
+import { PURGED_ENTITIES, schedulePurge } from '../purge/purge.js';
 import { recordReadings } from '../readings/record.js';
 
 const PLAIN_ENTITIES = ['site', 'member', 'zone', 'reply', 'photo', 'threshold', 'alert'];
@@ -29,6 +30,9 @@ export async function commitDraft(work, draft) {
   await readingEdits.insert(work.db, draft.history);
   await afterRulesChanged(work, gauges, ruleChanges);
 
+  for (const entity of PURGED_ENTITIES) {
+    for (const { after } of draft.changed(entity)) if (after.deletedAt !== null) schedulePurge(work, entity, after);
+  }
   for (const change of gaugeChanges) {
     if (differs(change, 'indoor', 'lat', 'lng')) await redoConditions(work, change.after.id);
   }

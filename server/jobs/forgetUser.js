@@ -1,0 +1,1 @@
+export { forgetUserOnSite as run } from '../services/purge/forgetUser.js';

@@ -1,0 +1,1 @@
+export { purge as run } from '../services/purge/purge.js';

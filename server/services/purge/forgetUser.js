@@ -1,0 +1,53 @@
+import { listTables, namesAUser, updateMatching } from '../../data/anyTable.js';
+import { someRowsOfSite } from '../../data/feed.js';
+import { FEED_TABLES, LOG_TABLES } from '../../data/feedTables.js';
+import { gauges } from '../../data/gauges.js';
+import { readings } from '../../data/readings.js';
+import { distinct, indexById } from '../collections.js';
+import { recordReadings } from '../readings/record.js';
+import { writeSites } from '../work.js';
+import { schedulePurge } from './purge.js';
+
+const ROWS_PER_STEP = 1000;
+
+/** Sets `fields` on some of the rows that match `values`. Returns those rows as they now are. */
+async function rewriteSome(work, table, values, fields) {
+  const rows = await someRowsOfSite(work.db, table, values, ROWS_PER_STEP);
+  const changes = rows.map((before) => ({ before, after: { ...before, ...fields } }));
+  const rewritten = changes.map(({ after }) => after);
+  if (table !== readings) await work.save(table, rewritten);
+  else await recordReadings(work, indexById(await gauges.byIds(work.db, distinct(rows, 'gaugeId'))), changes);
+  return rewritten;
+}
+
+/** Returns whether there may be more, as does the next. */
+async function deleteSomeContributions(work, { siteId, userId }) {
+  for (const table of LOG_TABLES) {
+    const rows = await rewriteSome(work, table, { siteId, authorId: userId }, { authorId: null, deletedAt: work.now });
+    for (const row of rows) schedulePurge(work, table.entity, row, 0);
+    if (rows.length === ROWS_PER_STEP) return true;
+  }
+  return false;
+}
+
+async function clearSomeMentions(work, { siteId, userId }) {
+  for (const { name, columns } of await listTables(work.db)) {
+    if (!columns.includes('siteId')) continue;
+    const feedTable = Object.values(FEED_TABLES).find((table) => table.name === name);
+    for (const column of columns.filter(namesAUser)) {
+      const [values, cleared] = [{ siteId, [column]: userId }, { [column]: null }];
+      if (!feedTable) await updateMatching(work.db, name, values, cleared);
+      else if ((await rewriteSome(work, feedTable, values, cleared)).length === ROWS_PER_STEP) return true;
+    }
+  }
+  return false;
+}
+
+/** Takes a deleted account's id off all that it did on another owner's site, in short steps. */
+export function forgetUserOnSite(app, target) {
+  return writeSites(app, [target.siteId], async (work) => {
+    const more =
+      (target.withReadings && (await deleteSomeContributions(work, target))) || (await clearSomeMentions(work, target));
+    if (more) work.schedule('forgetUser', target);
+  });
+}

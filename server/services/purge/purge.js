@@ -1,0 +1,90 @@
+import { RETENTION_DAYS } from '../../../domain/limits.js';
+import { DAY } from '../../../domain/time.js';
+import { deleteMatching, deleteSome, listTables } from '../../data/anyTable.js';
+import { someRowsOfSite } from '../../data/feed.js';
+import { FEED_TABLES } from '../../data/feedTables.js';
+import { gauges } from '../../data/gauges.js';
+import { photos, somePhotosOfGauge } from '../../data/photos.js';
+import { readings } from '../../data/readings.js';
+import { replies } from '../../data/replies.js';
+import { writeSites } from '../work.js';
+
+// What was deleted is kept for 30 days and then purged. Short of a whole site, an empty row stays behind: it tells a
+// phone that comes back late of the deletion, and keeps that phone's edits from bringing the record back.
+
+const ROWS_PER_STEP = 2000;
+const GAUGES_PER_STEP = 20;
+const KEPT_WITH_A_GAUGE = ['replies', 'reading_edits', 'thresholds', 'alerts', 'rollups', 'imports'];
+
+function removeFiles(work, rows) {
+  for (const { id, storageKey } of rows) if (storageKey) work.schedule('removePhotoFiles', { photoId: id, storageKey });
+}
+
+async function erasePhotos(work, rows) {
+  removeFiles(work, rows);
+  const ids = rows.map(({ id }) => id);
+  await photos.deleteWhere(work.db, 'id', ids);
+}
+
+/** Returns whether there is more to do, as do the purges below. */
+async function emptyGauge(work, { id: gaugeId, siteId }) {
+  const { db } = work;
+  const somePhotos = await somePhotosOfGauge(db, gaugeId, ROWS_PER_STEP);
+  await erasePhotos(work, somePhotos);
+  if (somePhotos.length === ROWS_PER_STEP || (await deleteSome(db, 'readings', { gaugeId }, ROWS_PER_STEP)))
+    return true;
+  for (const { name, columns } of await listTables(db)) {
+    if (!KEPT_WITH_A_GAUGE.includes(name)) continue;
+    await deleteMatching(db, name, columns.includes('siteId') ? { siteId, gaugeId } : { gaugeId });
+  }
+  return false;
+}
+
+const PURGES = {
+  async site(work, { id: siteId }) {
+    const { db } = work;
+    const someGauges = await someRowsOfSite(db, gauges, { siteId }, GAUGES_PER_STEP);
+    for (const gauge of someGauges) {
+      if (await emptyGauge(work, gauge)) return true;
+      await gauges.deleteWhere(db, 'id', [gauge.id]);
+    }
+    if (someGauges.length > 0) return true;
+    for (const { name, columns } of await listTables(db)) {
+      if (name !== 'readings' && columns.includes('siteId')) await deleteMatching(db, name, { siteId });
+    }
+    await deleteMatching(db, 'feed_heads', { id: siteId });
+    return false;
+  },
+  async gauge(work, gauge) {
+    const blank = { label: '', latest: null, baseline: null, rate: null, stale: null, lat: null, lng: null };
+    await gauges.upsert(work.db, [{ ...gauge, ...blank }]);
+    return emptyGauge(work, gauge);
+  },
+  async reading(work, { id, siteId, gaugeId, takenAt, source, approval, seq, deletedAt }) {
+    await erasePhotos(work, await photos.whereAny(work.db, 'readingId', [id]));
+    for (const table of ['replies', 'reading_edits']) await deleteMatching(work.db, table, { readingId: id });
+    await readings.upsert(work.db, [{ id, siteId, gaugeId, takenAt, source, approval, seq, deletedAt, value: 0 }]);
+  },
+  async reply(work, reply) {
+    await replies.upsert(work.db, [{ ...reply, text: '' }]);
+  },
+  async photo(work, photo) {
+    removeFiles(work, [photo]);
+    await photos.upsert(work.db, [{ ...photo, storageKey: null }]);
+  },
+};
+
+export const PURGED_ENTITIES = Object.keys(PURGES);
+
+/** `deletedAt` names the deletion, so a record that was restored meanwhile is left alone. */
+export function schedulePurge(work, entity, { id, siteId, deletedAt }, delay = RETENTION_DAYS * DAY) {
+  work.schedule('purge', { entity, id, siteId, deletedAt }, { delay });
+}
+
+export function purge(app, target) {
+  return writeSites(app, [target.siteId], async (work) => {
+    const row = await FEED_TABLES[target.entity].byId(work.db, target.id);
+    if (row?.deletedAt !== target.deletedAt) return;
+    if (await PURGES[target.entity](work, row)) work.schedule('purge', target);
+  });
+}
