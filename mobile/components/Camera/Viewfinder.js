@@ -1,0 +1,43 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useState } from 'react';
+import { Linking, Platform } from 'react-native';
+import { Button, Loading, Screen } from '../ui/index.js';
+import { LiveCamera } from './LiveCamera.js';
+import { NoCamera } from './NoCamera.js';
+
+const IN_BROWSER = Platform.OS === 'web';
+const HOW_TO_ALLOW = IN_BROWSER
+  ? "Allow it in the browser's settings for this site (it needs an https address)"
+  : "Allow it in the phone's settings";
+
+/** The live camera, or the reason why there is none. */
+export function Viewfinder({ gauge, onCapture, onManual }) {
+  const [permission, requestPermission] = useCameraPermissions({ request: true });
+  const [failed, setFailed] = useState(false);
+
+  if (!permission) {
+    return (
+      <Screen footer={<Button title="Enter manually" variant="secondary" onPress={onManual} />}>
+        <Loading message="Asking for the camera…" />
+      </Screen>
+    );
+  }
+  if (!permission.granted) {
+    const message = `Camera read photographs the gauge to find its value, so it needs the camera. ${HOW_TO_ALLOW}, or type the value yourself.`;
+    return (
+      <NoCamera title="Camera access is off" message={message} onManual={onManual}>
+        {!IN_BROWSER && <Button title="Open settings" variant="secondary" onPress={() => Linking.openSettings()} />}
+        <Button title="Try again" variant="secondary" onPress={requestPermission} />
+      </NoCamera>
+    );
+  }
+  if (failed) {
+    const message = 'Another app may be using it. Close that app and try again, or type the value yourself.';
+    return (
+      <NoCamera title="The camera did not start" message={message} onManual={onManual}>
+        <Button title="Try again" variant="secondary" onPress={() => setFailed(false)} />
+      </NoCamera>
+    );
+  }
+  return <LiveCamera gauge={gauge} onCapture={onCapture} onManual={onManual} onFail={() => setFailed(true)} />;
+}
