@@ -1,5 +1,17 @@
+import { ActivityScreen } from '../../screens/ActivityScreen.js';
+import { ApprovalScreen } from '../../screens/ApprovalScreen.js';
+import { DeletedScreen } from '../../screens/DeletedScreen.js';
+import { InviteScreen } from '../../screens/InviteScreen.js';
+import { PhotoTimelineScreen } from '../../screens/PhotoTimelineScreen.js';
 import { ReadingScreen } from '../../screens/ReadingScreen.js';
+import { SiteSearchScreen } from '../../screens/SiteSearchScreen.js';
 
 export const sharingScreens = [
   { name: 'Reading', component: ReadingScreen, title: 'Reading', path: 'gauges/:gaugeId/readings/:readingId' },
+  { name: 'Approval', component: ApprovalScreen, title: 'Approval queue', path: 'gauges/:gaugeId/approval' },
+  { name: 'PhotoTimeline', component: PhotoTimelineScreen, title: 'Photo timeline', path: 'gauges/:gaugeId/photos' },
+  { name: 'Activity', component: ActivityScreen, title: 'Activity', path: 'sites/:siteId/activity' },
+  { name: 'SiteSearch', component: SiteSearchScreen, title: 'Search', path: 'sites/:siteId/search' },
+  { name: 'Deleted', component: DeletedScreen, title: 'Recently deleted', path: 'sites/:siteId/deleted' },
+  { name: 'Invite', component: InviteScreen, title: 'Invitation', path: 'invite', anyone: true },
 ];

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { INVITE_DAYS } from '../../../domain/links.js';
+import { inviteSchema } from '../../../domain/schemas/sharing.js';
+import { checkWith, useForm } from '../../hooks/useForm.js';
+import { useServerConfig } from '../../hooks/useServerConfig.js';
+import { blankToNull } from '../../utils/records.js';
+import { FormFooter, TextField } from '../Form/index.js';
+import { Sheet } from '../Modal/index.js';
+import { Banner, Button, Text } from '../ui/index.js';
+import { LinkAddress } from './LinkAddress.js';
+
+const check = ({ email }) => checkWith(inviteSchema)({ email: blankToNull(email) });
+
+export function InviteSheet({ onInvite, onClose }) {
+  const [made, setMade] = useState(null);
+  const form = useForm({ initial: { email: '' }, check, onSubmit: async (fields) => setMade(await onInvite(fields)) });
+  const footer = made ? (
+    <Button variant="secondary" title="Done" onPress={onClose} />
+  ) : (
+    <FormFooter form={form} saveTitle={form.values.email.trim() ? 'Invite' : 'Make a link'} onCancel={onClose} />
+  );
+  return (
+    <Sheet title="Invite member" onClose={onClose} footer={footer}>
+      {made ? (
+        <Invitation invite={made} />
+      ) : (
+        <>
+          <Text>A member sees everything on this site, and adds readings, photos and replies.</Text>
+          <TextField
+            label="E-mail"
+            kind="email"
+            autoComplete="off"
+            hint="Leave it blank for a link that you pass on yourself."
+            onSubmitEditing={() => form.submit()}
+            {...form.field('email')}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function Invitation({ invite: { email, mailed, url } }) {
+  const config = useServerConfig();
+  const sendsNoMail = config.known && !config.mail;
+  const cause = sendsNoMail ? 'This server sends no mail.' : 'Too many invitations were mailed in the last hour.';
+  return (
+    <>
+      {email &&
+        (mailed && !sendsNoMail ? (
+          <Banner tone="success" message={`The invitation is on its way to ${email}.`} />
+        ) : (
+          <Banner tone="warning" message={`${cause} Send this link to ${email} yourself.`} />
+        ))}
+      <Text>This link lets one person join, within {INVITE_DAYS} days. It is shown only now.</Text>
+      <LinkAddress url={url} />
+    </>
+  );
+}
