@@ -4,7 +4,7 @@ import { DAY } from '../../domain/time.js';
 import { photoUri } from '../../mobile/context/store/cache.js';
 import { plainJpeg } from '../../server/testing/images.js';
 import { startTestServer } from '../../server/testing/server.js';
-import { setMembership } from './support/membership.js';
+import { join, leave } from './support/membership.js';
 import { openPhone } from './support/phone.js';
 import { openScene } from './support/scene.js';
 
@@ -15,17 +15,18 @@ test('joining a site brings its history, and leaving removes all of it but the u
   const { owner, gaugeId, siteId, onServer } = await openScene(server, t);
   const reading = await owner.createReading({ id: gaugeId }, { comment: 'Behind the boiler' });
   const { body: photo } = await owner.uploadPhoto(reading, await plainJpeg());
+  const site = owner.records.get(siteId);
   const { user } = await server.signUp();
   const phone = await openPhone(server, user);
 
-  await setMembership(server, siteId, user.id, true);
+  await join(server, site, user);
   await phone.sync();
   assert.equal((await phone.readings(gaugeId))[0].comment, 'Behind the boiler');
   await photoUri(phone.account, photo.id, { thumb: true });
   assert.equal(phone.disk.files.size, 1);
 
   await phone.save('reading', { gaugeId, value: 2 });
-  await setMembership(server, siteId, user.id, false);
+  await leave(server, site, user);
   await phone.sync();
   assert.deepEqual([phone.all('site'), phone.all('gauge'), phone.disk.files.size], [[], [], 0]);
   assert.doesNotMatch([...phone.disk.values.values()].join(), /boiler|Mill house/);
@@ -34,7 +35,7 @@ test('joining a site brings its history, and leaving removes all of it but the u
     [2],
   );
 
-  await setMembership(server, siteId, user.id, true);
+  await join(server, site, user);
   await phone.sync();
   assert.deepEqual([(await onServer()).length, phone.state.queue], [2, []]);
 });

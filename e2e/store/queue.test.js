@@ -106,8 +106,7 @@ test('a refused reading is corrected on the Sync screen or in its own form', asy
 
 test('a photo fails after three tries, stays on the phone, and goes when retried', async (t) => {
   const { phone, owner, gaugeId } = await openScene(server, t);
-  const photo = phone.takePhoto(jpeg);
-  await phone.save('reading', { gaugeId, value: 1 }, undefined, [photo]);
+  await phone.save('reading', { gaugeId, value: 1 }, undefined, [phone.takePhoto(jpeg)]);
   phone.disk.camera.clear();
   phone.intercept = (request, send) => (request.url.endsWith('/photos') ? portalPage() : send(request));
   await assert.rejects(phone.sync());
@@ -116,6 +115,7 @@ test('a photo fails after three tries, stays on the phone, and goes when retried
   const [reading] = await (await phone.start()).readings(gaugeId);
   assert.deepEqual([reading.syncState, reading.photos[0].uploadState], ['synced', 'failed']);
 
+  const [photo] = reading.photos;
   phone.intercept = passOn;
   await retryPhotos(phone.account, photo.id);
   await phone.sync();

@@ -22,11 +22,10 @@ test('after a restore the phones send again what it lost, whichever returns firs
   const gaugeId = await phone.addGauge({ siteId });
   await phone.sync();
   await tablet.sync();
-  const photo = tablet.takePhoto(jpeg);
-  const id = await tablet.save('reading', { gaugeId, value: 1 }, undefined, [photo]);
+  const id = await tablet.save('reading', { gaugeId, value: 1 }, undefined, [tablet.takePhoto(jpeg)]);
   await tablet.save('reading', { gaugeId, value: 2 }, id);
   await tablet.sync();
-  const [{ takenAt }] = await onServer(gaugeId);
+  const [{ takenAt, photos }] = await tablet.readings(gaugeId);
   server.skip(29 * DAY);
   await tablet.sync();
   await freeSpace(tablet.account);
@@ -41,7 +40,7 @@ test('after a restore the phones send again what it lost, whichever returns firs
     (await onServer(gaugeId)).map((found) => [found.value, found.takenAt]),
     [[3, takenAt]],
   );
-  assert.equal((await owner.get(`/photos/${photo.id}`)).status, 200);
+  assert.equal((await owner.get(`/photos/${photos[0].id}`)).status, 200);
   assert.deepEqual([tablet.state.queue, await phone.readings(oldGaugeId)], [[], []]);
 });
 

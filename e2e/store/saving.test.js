@@ -41,6 +41,20 @@ test('a half-filled form survives a kill with its photo, and saving it twice mak
   );
 });
 
+test('a form that was saved just before a kill, and is then filled anew, leaves the first reading alone', async (t) => {
+  const { phone, gaugeId } = await openScene(server, t);
+  await (await openForm(phone)).addPhoto(phone.takePhoto(jpeg));
+  for (const value of [1, 2]) {
+    const form = await openForm(await phone.start());
+    await form.setValues({ value });
+    const { id, values, photos } = form.getState();
+    await phone.save('reading', { ...values, gaugeId }, id, photos);
+  }
+  await phone.sync();
+  const saved = (await phone.readings(gaugeId)).map(({ value, photos }) => `${value} ${photos[0].uploadState}`);
+  assert.deepEqual(saved.sort(), ['1 uploaded', '2 uploaded']);
+});
+
 test('a save that meets a full disk at any write names the cause, and no part of it is shown or sent', async (t) => {
   const { phone, gaugeId, onServer } = await openScene(server, t);
   // The photo's file, the queue's mark, the reading and the photo's entry.

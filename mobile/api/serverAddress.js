@@ -11,12 +11,20 @@ function isLocal(hostname) {
 
 const refuse = (server) => invalidError({ server });
 
+// `URL.parse`, which Safari before 18 lacks.
+function parseUrl(text) {
+  try {
+    return new URL(text);
+  } catch {
+    return null;
+  }
+}
+
 /** The one spelling of a typed server address. Plain HTTP is for a server on the local network only. */
 export function normaliseServer(address) {
   const typed = address.trim();
   const hasScheme = typed.includes('://');
-  const full = hasScheme ? typed : `https://${typed}`;
-  const url = URL.canParse(full) ? new URL(full) : null;
+  const url = parseUrl(hasScheme ? typed : `https://${typed}`);
   if (!url || !['http:', 'https:'].includes(url.protocol) || url.username) {
     throw refuse('Enter an address, such as https://gauges.example.com');
   }

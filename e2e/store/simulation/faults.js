@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../../../domain/time.js';
-import { allOwnedSites } from './serverView.js';
-import { setMembership } from '../support/membership.js';
+import { membership } from '../../../server/data/members.js';
+import { sites } from '../../../server/data/sites.js';
+import { join, leave } from '../support/membership.js';
 import { answer, jsonAnswer, noAnswer, portalPage } from '../support/network.js';
 import { backUp } from '../support/restore.js';
 
@@ -92,13 +93,19 @@ export async function expireSession({ server }, phone) {
   await phone.send({ method: 'POST', url: `${server.url}/auth/logout`, headers });
 }
 
-async function changeMembership(world, isMember) {
-  const siteId = world.random.pick(await allOwnedSites(world));
-  await setMembership(world.server, siteId, world.colleague.id, isMember);
+async function pickSite({ server, owner, random }) {
+  const owned = await sites.whereAny(server.app.db, 'ownerId', [owner.id]);
+  return random.pick(owned.sort((a, b) => (a.id < b.id ? -1 : 1)));
 }
 
-export const joinSite = (world) => changeMembership(world, true);
-export const leaveSite = (world) => changeMembership(world, false);
+export const joinSite = async (world) => join(world.server, await pickSite(world), world.colleague);
+
+export async function leaveSite(world) {
+  const { server, colleague } = world;
+  const site = await pickSite(world);
+  if ((await membership(server.app.db, site.id, colleague.id))?.deletedAt === null)
+    await leave(server, site, colleague);
+}
 
 export async function takeBackup(world) {
   await world.backup?.remove();

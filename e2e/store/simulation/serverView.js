@@ -1,10 +1,4 @@
 import assert from 'node:assert/strict';
-import { sites } from '../../../server/data/sites.js';
-
-export async function allOwnedSites({ server, owner }) {
-  const rows = await sites.whereAny(server.app.db, 'ownerId', [owner.id]);
-  return rows.map(({ id }) => id).sort();
-}
 
 /** Id → record, of all that the server holds for this phone's user. None of the app's code has a part in it. */
 export async function serverView({ server }, phone) {

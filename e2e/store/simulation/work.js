@@ -2,6 +2,7 @@ import { mayEdit } from '../../../domain/permissions.js';
 import { toIso } from '../../../domain/time.js';
 import { AppError } from '../../../mobile/api/errors.js';
 import * as repairs from '../../../mobile/context/store/queue/repairs.js';
+import { photoIdOf } from '../../../mobile/context/store/queue/save.js';
 import { selectActor } from '../../../mobile/context/store/selectors/records.js';
 import { freeSpace } from '../../../mobile/context/store/space.js';
 import { plainJpeg } from '../../../server/testing/images.js';
@@ -45,7 +46,7 @@ async function make(world, phone, entity, parentId, fields, photos = []) {
     if ((await save()) === 'saved') outcome = 'saved';
   }
   world.made.set(id, { entity, phone, outcome, parentId, at });
-  for (const photo of photos) world.made.set(photo.id, { entity: 'photo', phone, outcome, parentId: id });
+  for (const photo of photos) world.made.set(photoIdOf(id, photo), { entity: 'photo', phone, outcome, parentId: id });
   return id;
 }
 
@@ -106,7 +107,7 @@ export async function addPhoto(world, phone) {
   const outcome = await outcomeOf(phone, () =>
     phone.save('reading', { gaugeId: reading.gaugeId }, reading.id, [photo]),
   );
-  world.made.set(photo.id, { entity: 'photo', phone, outcome, parentId: reading.id });
+  world.made.set(photoIdOf(reading.id, photo), { entity: 'photo', phone, outcome, parentId: reading.id });
 }
 
 export async function deletePhoto(world, phone) {

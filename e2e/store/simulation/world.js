@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { users } from '../../../server/data/users.js';
 import { PASSWORD } from '../../../server/testing/client.js';
-import { setMembership } from '../support/membership.js';
+import { join } from '../support/membership.js';
 import { inProcess } from '../support/network.js';
 import { openPhone } from '../support/phone.js';
 import { WRONG_CLOCKS } from './faults.js';
@@ -36,9 +36,9 @@ export async function createWorld(server, seed, { sabotage, log }) {
       }),
     );
   }
-  const siteId = phones[0].gauge(await phones[0].addGauge()).siteId;
+  await phones[0].addGauge();
   await phones[0].sync();
-  await setMembership(server, siteId, colleague.id, true);
+  await join(server, phones[0].all('site')[0], colleague);
   for (const phone of phones) await phone.sync();
 
   const tally = {};

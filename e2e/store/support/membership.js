@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { members } from '../../../server/data/members.js';
-import { writeSites } from '../../../server/services/work.js';
+import { acceptInvite, createInvite } from '../../../server/services/team/invites.js';
+import { removeMember } from '../../../server/services/team/members.js';
 
-export const setMembership = (server, siteId, userId, isMember) =>
-  writeSites(server.app, [siteId], async (work) => {
-    const row = (await members.whereAny(work.db, 'siteId', [siteId])).find((member) => member.userId === userId);
-    if (row) await work.save(members, [{ ...row, paused: false, deletedAt: isMember ? null : work.now }]);
-    else if (isMember)
-      await work.insert(members, [
-        members.build({ id: randomUUID(), siteId, userId, role: 'member', createdAt: work.now }),
-      ]);
-  });
+// The server's own services, called directly because they must work while every session has ended.
+
+export async function join({ app }, site, user) {
+  const { token } = await createInvite(app, site.ownerId, site, {});
+  await acceptInvite(app, user.id, token);
+}
+
+export const leave = ({ app }, site, user) => removeMember(app, site.ownerId, site, user.id);

@@ -4,6 +4,9 @@ import { photoFile } from '../../database/folder.js';
 /**
  * A half-filled form that survives a kill. Its state is `{id, values, photos, ready, restored, error}`, where `values`
  * is null until the user types. If the stored draft cannot be read, the form still works and nothing is written over it.
+ *
+ * The id names this exact content. Saving it twice, after a kill or from two tabs, makes one record, while saving
+ * anything else makes a new one and never overwrites the first.
  */
 export function openDraft(account, key) {
   const { drafts, draftPhotos } = account.db;
@@ -17,6 +20,8 @@ export function openDraft(account, key) {
     state = { ...state, ...patch };
     listeners.forEach((listener) => listener());
   }
+
+  const edit = (patch) => change({ ...patch, id: account.newId() });
 
   async function writeLatest() {
     // Keys pressed during one write share the next.
@@ -59,7 +64,7 @@ export function openDraft(account, key) {
     },
 
     setValues(values) {
-      change({ values });
+      edit({ values });
       return store();
     },
 
@@ -67,12 +72,12 @@ export function openDraft(account, key) {
       const id = account.newId();
       await draftPhotos.copyIn(uri, photoFile(id));
       const photo = await withUri({ id, takenAt });
-      change({ photos: [...state.photos, photo] });
+      edit({ photos: [...state.photos, photo] });
       await store();
     },
 
     removePhoto(photo) {
-      change({ photos: state.photos.filter(({ id }) => id !== photo.id) });
+      edit({ photos: state.photos.filter(({ id }) => id !== photo.id) });
       return dropPhotos([photo]);
     },
 

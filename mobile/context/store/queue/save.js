@@ -1,3 +1,4 @@
+import { v5 as uuidFromName } from 'uuid';
 import { MAX_PHOTOS_PER_READING } from '../../../../domain/limits.js';
 import { mayDelete } from '../../../../domain/permissions.js';
 import { toIso } from '../../../../domain/time.js';
@@ -28,14 +29,18 @@ function corrections(account, queue, { recordId, fields }) {
     });
 }
 
+/** A form's photo gets the same id each time that it is saved with one reading, and another id with another. */
+export const photoIdOf = (readingId, formPhoto) => uuidFromName(`${readingId}#${formPhoto.id}`, uuidFromName.URL);
+
 async function uploadsFor(account, lookup, reading, photos) {
   const present = lookup.find('reading', reading.id, reading.gaugeId).photos ?? [];
-  const fresh = photos.filter((photo) => !present.some(({ id }) => id === photo.id));
+  const named = photos.map((photo) => ({ ...photo, id: photo.id ? photoIdOf(reading.id, photo) : account.newId() }));
+  const fresh = named.filter((photo) => !present.some(({ id }) => id === photo.id));
   if (present.length + fresh.length > MAX_PHOTOS_PER_READING) {
     throw invalidError({ photos: `At most ${MAX_PHOTOS_PER_READING} photos` });
   }
   const uploads = [];
-  for (const { id = account.newId(), uri, takenAt = toIso(account.now().wall) } of fresh) {
+  for (const { id, uri, takenAt = toIso(account.now().wall) } of fresh) {
     await account.db.ownPhotos.copyIn(uri, photoFile(id));
     const place = lookup.placeOf('photo', { gaugeId: reading.gaugeId, readingId: reading.id });
     uploads.push(newEntry(account, { action: 'upload', entity: 'photo', recordId: id, fields: { takenAt }, ...place }));
