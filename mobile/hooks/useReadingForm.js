@@ -14,8 +14,7 @@ import { useSave } from './useSave.js';
 import { useUnits } from './useUnits.js';
 
 /** Asks before saving what may be a slipped decimal point, or a reading of the wrong gauge. */
-function useSecondLook(gauge) {
-  const { readings } = useReadings(gauge.id);
+function useSecondLook(gauge, readings) {
   const { confirm } = useDialog();
   const { format } = useUnits().unit(gauge.unit);
   return (entry) => {
@@ -41,13 +40,23 @@ function useTimeOfRestoredDraft(draft) {
   }, [draft.restored]);
 }
 
+/** A kill just after a save leaves its draft behind, and the next value typed into that would replace the saved one. */
+function useSpentDraft({ id, restored, clear }, readings) {
+  const spent = restored && readings.some((reading) => reading.id === id);
+  useEffect(() => {
+    if (spent) clear();
+  }, [spent, clear]);
+}
+
 /** Adds a reading to `gauge`, or edits `reading`. `onSaved(intent)` runs once it is stored. */
 export function useReadingForm({ gauge, reading, onSaved }) {
   const { saveReading, remove } = useSave();
-  const looksRight = useSecondLook(gauge);
+  const { readings } = useReadings(gauge.id);
+  const looksRight = useSecondLook(gauge, readings);
   const draft = useDraft(`reading:${gauge.id}:${reading?.id ?? 'new'}`, UNTOUCHED);
   const conditions = useConditions(gauge.id, draft.values.takenAt ?? undefined, { enabled: !reading && draft.ready });
   useTimeOfRestoredDraft(draft);
+  useSpentDraft(draft, readings);
 
   const { removedPhotoIds = [], camera } = draft.values;
   const isRemoved = (photo) => removedPhotoIds.includes(photo.id);

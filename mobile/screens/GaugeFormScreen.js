@@ -29,7 +29,7 @@ function GaugeForm({ siteId, gauge, onSaved }) {
   const measure = { unit: unit(type.unit), signed: type.min < 0 };
   return (
     <FormScreen form={form}>
-      <TextField label="Label" placeholder="Crack above the door" autoFocus={!gauge} {...form.field('label')} />
+      <TextField label="Label" placeholder="e.g. Crack above the door" autoFocus={!gauge} {...form.field('label')} />
       <InstrumentFields form={form} gauge={gauge} />
       <PlacementFields form={form} siteId={siteId} />
       {type.compensated && <CompensationFields form={form} />}

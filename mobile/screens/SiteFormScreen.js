@@ -33,7 +33,7 @@ function SiteForm({ site, navigation }) {
   });
   return (
     <FormScreen form={form}>
-      <TextField label="Name" placeholder="St Mary’s church" autoFocus={!site} {...form.field('name')} />
+      <TextField label="Name" placeholder="e.g. St Mary’s church" autoFocus={!site} {...form.field('name')} />
       <TextField label="Address" placeholder="Optional" autoComplete="street-address" {...form.field('address')} />
       <Card title="Location">
         <PositionFields form={form} />

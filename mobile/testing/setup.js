@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// Generous, because a busy machine is slow and no test here measures time.
+configure({ asyncUtilTimeout: 20_000 });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

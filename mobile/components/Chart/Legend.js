@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { SPACE, useColors } from '../../styles/theme.js';
 import { formatDateTime } from '../../utils/format.js';
-import { Inline, Text } from '../ui/index.js';
+import { Text } from '../ui/index.js';
 
 function readout({ points, unit, change }, time) {
   const point = points.find(({ x }) => x === time);
@@ -19,7 +19,7 @@ export function Legend({ lines, time }) {
   const colors = useColors();
   return (
     <View aria-live="polite" style={styles.legend}>
-      <Inline style={styles.entries}>
+      <View style={styles.entries}>
         {lines.map((line) => (
           <View key={line.key} style={styles.entry}>
             <Svg width={18} height={4} aria-hidden>
@@ -38,7 +38,7 @@ export function Legend({ lines, time }) {
             </Text>
           </View>
         ))}
-      </Inline>
+      </View>
       <Text variant={time === null ? 'caption' : 'label'}>
         {time === null ? 'Touch the chart to read a value.' : formatDateTime(time)}
       </Text>
@@ -48,7 +48,7 @@ export function Legend({ lines, time }) {
 
 const styles = StyleSheet.create({
   legend: { gap: SPACE.xs },
-  entries: { gap: 0, columnGap: SPACE.md },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   name: { flexShrink: 1 },
 });

@@ -14,6 +14,8 @@ const SEARCH_FROM = 9;
 export function SelectField({ label, options, value, onChange, error, hint, placeholder = 'Choose…', disabled }) {
   const styles = useStyles();
   const box = useBoxStyles();
+  // The dropdown takes an option whose value is null for no choice, so that one is shown as its placeholder.
+  const chosen = options.find((option) => option.value === value);
   return (
     <Field label={label} error={error} hint={hint}>
       <Dropdown
@@ -21,9 +23,9 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
         data={options}
         labelField="label"
         valueField="value"
-        value={options.find((option) => option.value === value) ?? null}
+        value={chosen ?? null}
         onChange={(option) => onChange(option.value)}
-        placeholder={placeholder}
+        placeholder={chosen?.label ?? placeholder}
         disable={disabled}
         autoScroll={false}
         inverted={false}
@@ -41,7 +43,7 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
         activeColor={useColors().accentTint}
         style={[box.box, box.padded, styles.dropdown, error && box.invalid]}
         selectedTextStyle={box.text}
-        placeholderStyle={[box.text, box.placeholder]}
+        placeholderStyle={[box.text, !chosen && box.placeholder]}
         containerStyle={styles.menu}
       />
     </Field>

@@ -32,7 +32,7 @@ export function PlacementFields({ form, siteId }) {
       {form.values.zoneId === NEW_ZONE && (
         <TextField
           label={zones.length > 0 ? 'Name of the new zone' : 'Zone'}
-          placeholder="North façade"
+          placeholder="e.g. North façade"
           hint="Optional. Gauges are listed and read zone by zone."
           {...form.field('zoneName')}
           onChange={(zoneName) => form.set({ zoneName, zoneId: NEW_ZONE })}

@@ -1,6 +1,6 @@
 import { useDevicePosition } from '../../hooks/useDevicePosition.js';
 import { parseCoordinates } from '../../utils/coordinates.js';
-import { DecimalField, FieldPair } from '../Form/index.js';
+import { DecimalField } from '../Form/index.js';
 import { MapPicker } from '../Map/MapPicker.js';
 import { Button, Stack, Text } from '../ui/index.js';
 
@@ -28,10 +28,10 @@ export function PositionFields({ form }) {
         title="Use my position"
         onPress={async () => form.set(await locate())}
       />
-      <FieldPair>
-        <DecimalField signed label="Latitude" {...field('lat')} />
-        <DecimalField signed label="Longitude" {...field('lng')} />
-      </FieldPair>
+
+      <DecimalField signed label="Latitude" {...field('lat')} />
+      <DecimalField signed label="Longitude" {...field('lng')} />
+
       <Text variant="caption">You can paste a pair, such as 48.8566, 2.3522, into either field.</Text>
     </Stack>
   );

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import { PASSWORD } from '../server/testing/client.js';
+import { startApp } from './support/app.js';
+import {
+  field,
+  fill,
+  goBack,
+  goOffline,
+  goOnline,
+  openTab,
+  press,
+  see,
+  seeNo,
+  waitUntilSynced,
+} from './support/page.js';
+
+const app = await startApp();
+after(() => app.close());
+afterEach(() => app.closePages());
+
+async function lastMail({ user }, screen) {
+  const holdsLink = ({ text }) => text.includes(`/app/${screen}#`);
+  for (;;) {
+    const mail = (await app.server.mails(user.email)).findLast(holdsLink);
+    if (mail)
+      return { link: /http\S+/.exec(mail.text)[0], code: /\b\d{6,}\b/.exec(mail.text.replace(/http\S+/, ''))[0] };
+  }
+}
+
+async function askForLink({ user }) {
+  const page = await app.open(null);
+  await press(page, 'E-mail me a sign-in link');
+  await fill(page, { 'E-mail': user.email });
+  await press(page, 'Send the link');
+  await see(page, 'a mail is on its way');
+  return page;
+}
+
+test('a refused sign-in says why and keeps what was typed, then goes on to the address that was asked for', async () => {
+  const owner = await app.server.signUp();
+  const gauge = await owner.createGauge();
+  const page = await app.open(null, { path: `gauges/${gauge.id}` });
+  await fill(page, { 'E-mail': owner.user.email, Password: 'not the password' });
+  await press(page, 'Sign in');
+  await page
+    .getByRole('alert')
+    .getByText(/password/i)
+    .waitFor();
+  assert.equal(await field(page, 'E-mail').inputValue(), owner.user.email);
+
+  await fill(page, { Password: PASSWORD });
+  await press(page, 'Sign in');
+  await see(page, 'No readings yet');
+  await goBack(page);
+  await see(page, 'Mill house');
+});
+
+test('a mailed code signs in, and offers a new password when it has ended the old one', async () => {
+  const owner = await app.server.signUp();
+  const page = await askForLink(owner);
+  await fill(page, { Code: (await lastMail(owner, 'magic')).code });
+  await press(page, 'Sign in');
+  await see(page, 'Set a new password?');
+  await press(page, 'Set a password');
+  await page.waitForURL(/password/);
+});
+
+test('opening a magic link consumes nothing until its button is pressed', async () => {
+  const owner = await app.server.signUp();
+  await askForLink(owner);
+  const { link } = await lastMail(owner, 'magic');
+  const [scanner, page] = [await app.open(null), await app.open(null)];
+  await scanner.goto(link);
+  await see(scanner, 'Sign in to Hairline');
+
+  await page.goto(link);
+  await press(page, 'Sign in on this device');
+  await press(page, 'Later');
+  await see(page, 'Create your first site');
+  await press(scanner, 'Sign in on this device');
+  await see(scanner, 'That did not work');
+});
+
+test('the confirmation link asks for a sign-in first, and ends the prompt on Sites', async () => {
+  const owner = await app.server.signUp();
+  const page = await app.open(null);
+  await page.goto((await lastMail(owner, 'confirm')).link);
+  await fill(page, { 'E-mail': owner.user.email, Password: PASSWORD });
+  await press(page, 'Sign in');
+  await press(page, 'Confirm my address');
+  await press(page, 'Go to my sites');
+  await see(page, 'Create your first site');
+  await seeNo(page, 'Confirm your e-mail address');
+});
+
+test('an ended session keeps unsent work, and sends it after signing in again', async () => {
+  const owner = await app.server.signUp();
+  const gauge = await owner.createGauge();
+  const page = await app.open(owner, { path: `gauges/${gauge.id}/reading-form` });
+  await goOffline(page);
+  await fill(page, { Value: '0.7' });
+  await press(page, 'Save');
+  const { sessions } = (await owner.get('/account/sessions')).body;
+  await owner.delete(`/account/sessions/${sessions.find(({ current }) => !current).id}`);
+
+  await goOnline(page);
+  await openTab(page, 'Sync');
+  await see(page, 'Your session has ended');
+  await see(page, '1 item to send');
+  await press(page, 'Sign in');
+  await fill(page, { Password: PASSWORD });
+  await press(page, 'Sign in');
+  await waitUntilSynced(page);
+  assert.equal((await owner.fresh(gauge.id)).latest.value, 0.7);
+});

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+import { DAY, MINUTE } from '../domain/time.js';
+import { startApp } from './support/app.js';
+import { field, fill, goOffline, goOnline, openTab, press, see, select, waitUntilSynced } from './support/page.js';
+
+const app = await startApp();
+after(() => app.close());
+afterEach(() => app.closePages());
+
+/** A device that holds an unsent reading, and shows the Sync screen. */
+async function readOffline(value, { beforeOpening } = {}) {
+  const owner = await app.server.signUp();
+  const gauge = await owner.createGauge();
+  const other = await owner.createGauge({ siteId: gauge.siteId, label: 'South crack' });
+  const page = await app.open(owner);
+  await beforeOpening?.(page);
+  await goOffline(page);
+  await page.goto(app.urlOf(`gauges/${gauge.id}/reading-form`));
+  await fill(page, { Value: value, Comment: 'Wider at the top' });
+  await press(page, 'Save');
+  await openTab(page, 'Sync');
+  await see(page, '1 item to send');
+  return { owner, gauge, other, page };
+}
+
+test('a reading whose gauge was deleted meanwhile is shown whole, and can be saved to another gauge', async () => {
+  const { owner, gauge, other, page } = await readOffline('0.7');
+  await owner.remove('gauge', gauge.id);
+  await goOnline(page);
+  await see(page, 'Refused by the server');
+  await see(page, 'Wider at the top');
+
+  await press(page, 'Save to another gauge');
+  await select(page, 'Gauge', 'South crack');
+  await press(page, 'Save');
+  await waitUntilSynced(page);
+  const { latest } = await owner.fresh(other.id);
+  assert.deepEqual([latest.value, latest.comment], [0.7, 'Wider at the top']);
+});
+
+test('a refused reading can be corrected', async () => {
+  const { owner, gauge, page } = await readOffline('-4');
+  await owner.edit('gauge', gauge.id, { type: 'hygro', unit: 'pctRH' });
+  await goOnline(page);
+  await see(page, 'Must be between 0 and 100');
+
+  await press(page, 'Correct');
+  await fill(page, { Value: '40' });
+  await press(page, 'Send again');
+  await waitUntilSynced(page);
+  assert.equal((await owner.fresh(gauge.id)).latest.value, 40);
+});
+
+test('a refused reading is discarded only after a question', async () => {
+  const { owner, gauge, page } = await readOffline('0.7');
+  await owner.remove('gauge', gauge.id);
+  await goOnline(page);
+  await press(page, 'Discard');
+  await press(page, 'Cancel');
+  await see(page, '1 item to look at');
+  await press(page, 'Discard');
+  await see(page, 'Discard this for good?');
+  await press(page, 'Discard');
+  await see(page, 'Everything is synced');
+});
+
+test('when the clock was put right across a restart, the user confirms or corrects the time', async () => {
+  const runAhead = (page) =>
+    page.addInitScript((day) => {
+      const { now } = Date;
+      if (!localStorage.clockIsRight) Date.now = () => now() + day;
+    }, DAY);
+  const { owner, gauge, page } = await readOffline('0.7', { beforeOpening: runAhead });
+  await page.evaluate(() => (localStorage.clockIsRight = true));
+  await page.reload();
+  await goOnline(page);
+  await see(page, 'Times to confirm');
+
+  const takenAt = new Date(Math.floor(Date.now() / MINUTE - 30) * MINUTE).toISOString();
+  await press(page, 'Change the time');
+  await fill(page, { 'The right time': takenAt.slice(0, 16) });
+  await press(page, 'Save');
+  await waitUntilSynced(page);
+  assert.equal((await owner.fresh(gauge.id)).latest.takenAt, takenAt);
+});
+
+test('a site is kept offline on request', async () => {
+  const owner = await app.server.signUp();
+  await owner.createGauge();
+  const page = await app.open(owner, { path: 'sync' });
+  await press(page, /Keep sites offline/);
+  await field(page, 'Mill house').click();
+  await see(page, 'Downloaded just now');
+});

@@ -1,0 +1,40 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { aGauge, aSite, fill, openApp, press, see } from '../testing/app.js';
+
+test('a signed-out user is asked for what is missing before anything is sent', async () => {
+  await openApp({ user: null });
+  await fill({ 'E-mail': 'not an address' });
+  await press('Sign in');
+  await see('Enter an e-mail address');
+  expect(screen.getByText('Required')).toBeOnTheScreen();
+});
+
+test('the first site is made offline from pasted coordinates', async () => {
+  await openApp({ records: [] });
+  await see('Create your first site');
+  await press('New site');
+  await fill({ Name: 'Quay wall', Latitude: '33.86° S, 151.21° E' });
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('-33.86');
+  expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('151.21');
+  await press('Save');
+  await see('No gauges yet');
+});
+
+test('sites that need attention come first, and search ignores accents', async () => {
+  const sites = ['Abbey', 'Barn', 'Château', 'Dock', 'Elm house', 'Forge'].map((name) => aSite({ name }));
+  const gauge = aGauge({ siteId: sites[5].id });
+  const alert = {
+    entity: 'alert',
+    id: crypto.randomUUID(),
+    siteId: gauge.siteId,
+    gaugeId: gauge.id,
+    kind: 'threshold',
+  };
+  await openApp({ records: [...sites, gauge, alert] });
+  await see('1 open alert');
+  expect(screen.getAllByText(/^(Abbey|Forge)$/).map(({ props }) => props.children)).toEqual(['Forge', 'Abbey']);
+
+  await fill({ 'Search sites': 'chateau' });
+  await waitFor(() => expect(screen.queryByText('Abbey')).toBeNull());
+  expect(screen.getByText('Château')).toBeOnTheScreen();
+});
