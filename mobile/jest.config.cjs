@@ -17,6 +17,7 @@ const transpiled = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.js'],
   modulePaths: ['<rootDir>/node_modules'],

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { NEW_ZONE } from '../../hooks/useGaugeForm.js';
+import { useSite } from '../../hooks/useSites.js';
 import { useZones } from '../../hooks/useZones.js';
 import { SelectField, SwitchField, TextField } from '../Form/index.js';
 import { PositionFields } from '../Site/PositionFields.js';
@@ -11,6 +12,7 @@ export const zoneOptions = (zones) => [
 ];
 
 export function PlacementFields({ form, siteId }) {
+  const site = useSite(siteId);
   const zones = useZones(siteId);
   const [placing, setPlacing] = useState(false);
   const ownPosition = placing || form.values.lat !== null || form.values.lng !== null;
@@ -45,7 +47,7 @@ export function PlacementFields({ form, siteId }) {
         value={ownPosition}
         onChange={setOwnPosition}
       />
-      {ownPosition && <PositionFields form={form} />}
+      {ownPosition && <PositionFields form={form} near={site} />}
     </Card>
   );
 }

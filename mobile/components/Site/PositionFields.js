@@ -5,7 +5,7 @@ import { MapPicker } from '../Map/MapPicker.js';
 import { Button, Stack, Text } from '../ui/index.js';
 
 /** Sets a form's `lat` and `lng` from the map, the device's position, or typed or pasted coordinates. */
-export function PositionFields({ form }) {
+export function PositionFields({ form, near }) {
   const locate = useDevicePosition();
   const { lat, lng } = form.values;
   const placed = typeof lat === 'number' && typeof lng === 'number' && Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
@@ -21,7 +21,7 @@ export function PositionFields({ form }) {
 
   return (
     <Stack>
-      <MapPicker value={placed ? { lat, lng } : null} onChange={(position) => form.set(position)} />
+      <MapPicker near={near} value={placed ? { lat, lng } : null} onChange={(position) => form.set(position)} />
       <Button
         variant="secondary"
         icon="locate"
