@@ -1,6 +1,6 @@
 export const EXPORT_FORMATS = {
   xlsx: {
-    name: 'Excel workbook',
+    name: 'Excel',
     mediaType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   },
   csv: { name: 'CSV', mediaType: 'text/csv' },

@@ -9,7 +9,7 @@ import { groupBy } from '../collections.js';
 import { photoNamer } from './names.js';
 
 // A page is all that an export holds in memory, and all that another request has to wait for.
-const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 500;
 
 async function photosByReading(db, gauge) {
   const all = await photos.whereAny(db, 'gaugeId', [gauge.id]);

@@ -6,9 +6,10 @@ import { after, before, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { addDenseReadings } from '../../testing/denseReadings.js';
 import { startTestServer } from '../../testing/server.js';
+import { PAGE_SIZE } from './rows.js';
 
 // Far more than the buffers between server and client hold, and random, so that compression does not shrink it.
-const PAGES = 20;
+const PAGES = 40;
 const COMMENT_BYTES = 1500;
 
 let server, owner, gauge;
@@ -16,7 +17,7 @@ before(async () => {
   server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
   owner = await server.signUp();
   gauge = await owner.createGauge();
-  await addDenseReadings(server.app, gauge, PAGES * 1000, {
+  await addDenseReadings(server.app, gauge, PAGES * PAGE_SIZE, {
     get comment() {
       return randomBytes(COMMENT_BYTES).toString('base64');
     },
