@@ -40,7 +40,8 @@ export function viewAround(positions, size, maxZoom = STREET_ZOOM) {
   return { lat: Math.atan(Math.sinh(y.middle * 2 * Math.PI)) / RADIANS, lng: x.middle * 360, zoom: Math.max(0, zoom) };
 }
 
-const isOutside = ({ x, y }, { width, height }) => Math.abs(x) > width / 2 + PIN_ROOM.x || Math.abs(y) > height / 2 + PIN_ROOM.y;
+const isOutside = ({ x, y }, { width, height }) =>
+  Math.abs(x) > width / 2 + PIN_ROOM.x || Math.abs(y) > height / 2 + PIN_ROOM.y;
 const overlap = (a, b) => Math.abs(a.x - b.x) < PIN_ROOM.x && Math.abs(a.y - b.y) < PIN_ROOM.y;
 
 /**

@@ -38,12 +38,7 @@ function Picker({ mapbox, value, near, onChange }) {
   return (
     <Stack gap="xs">
       <View style={styles.map}>
-        <MapFrame
-          ref={map}
-          mapbox={mapbox}
-          around={focus ? [focus] : sites}
-          onTap={place}
-        >
+        <MapFrame ref={map} mapbox={mapbox} around={focus ? [focus] : sites} onTap={place}>
           {() =>
             value && (
               <mapbox.Marker position={value}>
