@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { PASSWORD } from '../server/testing/client.js';
+import { eventually } from '../server/testing/process.js';
 import { startApp } from './support/app.js';
 import {
   field,
@@ -21,11 +22,8 @@ afterEach(() => app.closePages());
 
 async function lastMail({ user }, screen) {
   const holdsLink = ({ text }) => text.includes(`/app/${screen}#`);
-  for (;;) {
-    const mail = (await app.server.mails(user.email)).findLast(holdsLink);
-    if (mail)
-      return { link: /http\S+/.exec(mail.text)[0], code: /\b\d{6,}\b/.exec(mail.text.replace(/http\S+/, ''))[0] };
-  }
+  const { text } = await eventually(async () => (await app.server.mails(user.email)).findLast(holdsLink));
+  return { link: /http\S+/.exec(text)[0], code: /\b\d{6,}\b/.exec(text.replace(/http\S+/, ''))[0] };
 }
 
 async function askForLink({ user }) {

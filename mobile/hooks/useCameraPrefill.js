@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { downsizePhoto } from '../utils/downsizePhoto.js';
+
 import { useDialog } from './useFeedback.js';
 
 /** Moves a camera read from the route into the reading form, once. */
@@ -14,7 +14,7 @@ export function useCameraPrefill(form) {
     if (value != null) form.set({ value, camera: { value, source, confidence }, enteredAt: Date.now() });
     if (!photo) return;
     try {
-      await form.draft.addPhoto(await downsizePhoto(photo.uri));
+      await form.draft.addPhoto(photo);
     } catch ({ message }) {
       notify({ title: 'The picture could not be attached', message });
     }

@@ -3,7 +3,9 @@ import { createHash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+const QUICK_BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
 const exported = here('../dist/web');
@@ -19,7 +21,9 @@ const build = { version: hash.digest('hex').slice(0, 16), files: files.map((file
 rmSync(served, { recursive: true, force: true });
 cpSync(exported, served, { recursive: true });
 for (const file of files.filter((name) => /\.(js|css|ttf)$/.test(name))) {
-  writeFileSync(path.join(served, `${file}.gz`), gzipSync(readFileSync(path.join(served, file))));
+  const bytes = readFileSync(path.join(served, file));
+  writeFileSync(path.join(served, `${file}.gz`), gzipSync(bytes));
+  writeFileSync(path.join(served, `${file}.br`), brotliCompressSync(bytes, QUICK_BROTLI));
 }
 writeFileSync(
   path.join(served, 'serviceWorker.js'),
