@@ -34,3 +34,16 @@ async function answer(request) {
 self.addEventListener('fetch', (event) => {
   if (event.request.url.startsWith(scope)) event.respondWith(answer(event.request));
 });
+
+// A tap on an alert's notification brings up the Alerts inbox.
+async function openAlerts() {
+  const [tab] = await self.clients.matchAll({ type: 'window' });
+  if (!tab) return self.clients.openWindow(`${scope}alerts`);
+  tab.postMessage('notification opened');
+  return tab.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openAlerts());
+});
