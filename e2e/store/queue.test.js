@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { correctChange, discardChange, moveToGauge, retryPhotos } from '../../mobile/context/store/queue/repairs.js';
 import { plainJpeg } from '../../server/testing/images.js';
+import { eventually } from '../../server/testing/process.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { answer, jsonAnswer, noAnswer, portalPage } from './support/network.js';
-import { openScene, until } from './support/scene.js';
+import { openScene } from './support/scene.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -141,19 +142,19 @@ test('left to itself the app syncs after a save, on an event, and on reconnectio
   const { phone, owner, gaugeId, onServer } = await openScene(server, t);
   phone.engine.goLive({ connected: true, foreground: true });
   await phone.save('reading', { gaugeId, value: 1 });
-  await until(async () => (await onServer()).length === 1);
+  await eventually(async () => (await onServer()).length === 1);
 
   await owner.createReading({ id: gaugeId }, { value: 2 });
-  await until(async () => (await phone.readings(gaugeId)).length === 2);
+  await eventually(async () => (await phone.readings(gaugeId)).length === 2);
 
   const tooLarge = answer(413, 'text/html', 'Too large for this proxy');
   phone.intercept = (request, send) => (request.url.endsWith('/photos') ? tooLarge : send(request));
   await phone.save('reading', { gaugeId, value: 3 }, undefined, [phone.takePhoto(jpeg)]);
-  await until(() => phone.lists.photos.failed.length === 1);
+  await eventually(() => phone.lists.photos.failed.length === 1);
 
   // The event stream finds the server again by itself.
   phone.intercept = passOn;
   await server.restart();
-  await until(() => phone.state.queue.length === 0);
+  await eventually(() => phone.state.queue.length === 0);
   assert.deepEqual(phone.reported, []);
 });

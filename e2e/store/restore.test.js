@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY, HOUR } from '../../domain/time.js';
+import { serverCalls } from '../../mobile/context/store/server.js';
 import { freeSpace, measureSpace } from '../../mobile/context/store/space.js';
 import { plainJpeg } from '../../server/testing/images.js';
 import { startTestServer } from '../../server/testing/server.js';
@@ -42,6 +43,30 @@ test('after a restore the phones send again what it lost, whichever returns firs
   );
   assert.equal((await owner.get(`/photos/${photos[0].id}`)).status, 200);
   assert.deepEqual([tablet.state.queue, await phone.readings(oldGaugeId)], [[], []]);
+});
+
+test('a member whom a restore paused sends their readings again once the owner confirms them', async (t) => {
+  const { phone, owner, siteId, gaugeId } = await openScene(server, t);
+  const { user } = await server.addMember(siteId);
+  const colleague = await openPhone(server, user);
+  const backup = await backUp(server);
+  t.after(backup.remove);
+  await colleague.save('reading', { gaugeId, value: 1 }, undefined, [colleague.takePhoto(jpeg)]);
+  await colleague.sync();
+
+  await backup.restore({ current: false });
+  await assert.rejects(colleague.sync(), { code: 'expired' });
+  await colleague.signIn(user);
+  await colleague.sync();
+  assert.deepEqual([colleague.all('site'), colleague.lists.refused.length], [[], 1]);
+
+  await phone.signIn(owner.user);
+  await serverCalls(phone.account).call('POST', `/sites/${siteId}/members/${user.id}/confirm`);
+  for (const device of [colleague, phone]) await device.sync();
+  assert.deepEqual(
+    (await phone.readings(gaugeId)).map(({ value, photos }) => [value, photos.length]),
+    [[1, 1]],
+  );
 });
 
 test('confirmed photos are freed after 30 days by the server’s clock, and unsent ones never', async (t) => {

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { openDraft } from '../../mobile/context/store/drafts.js';
 import { plainJpeg } from '../../server/testing/images.js';
+import { eventually } from '../../server/testing/process.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { openPhone, Phone } from './support/phone.js';
-import { openScene, until } from './support/scene.js';
+import { openScene } from './support/scene.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -129,9 +130,9 @@ test('two tabs that save and sync at once lose nothing, and each shows the other
   assert.equal((await onServer()).length, 20);
   const allSynced = async (each) =>
     (await each.readings(gaugeId)).filter(({ syncState }) => syncState === 'synced').length === 20;
-  await until(async () => (await allSynced(phone)) && allSynced(tab));
+  await eventually(async () => (await allSynced(phone)) && allSynced(tab));
 
   await tab.engine.session.signOut();
-  await until(() => phone.state.session.status === 'signedOut');
+  await eventually(() => phone.state.session.status === 'signedOut');
   assert.deepEqual(phone.all('site'), []);
 });

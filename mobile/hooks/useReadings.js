@@ -7,7 +7,7 @@ import { selectReadings } from '../context/store/selectors/readings.js';
 import { selectGroup, selectRecord } from '../context/store/selectors/records.js';
 import { useOpenAccount } from './useEngine.js';
 import { useReconnections } from './useOnline.js';
-import { useRevision } from './useRevision.js';
+import { usePacedRevision } from './useRevision.js';
 import { useTask } from './useTask.js';
 
 export const useIsDense = (gaugeId) => useSelector((state) => selectRecord(state, 'gauge', gaugeId)?.denseCount > 0);
@@ -28,7 +28,7 @@ function useDensePages(gaugeId, wanted) {
   const isDense = useIsDense(gaugeId);
   const hasPages = useSelector(({ records }) => Boolean(records.dense[gaugeId]));
   const refresh = useCallback(() => refreshDense(account, gaugeId), [account, gaugeId]);
-  const again = `${useRevision({ gaugeId })}:${useReconnections()}`;
+  const again = `${usePacedRevision({ gaugeId })}:${useReconnections()}`;
   const { running, error } = useTask(isDense && wanted ? refresh : null, again);
   return { loading: running && !hasPages, error };
 }

@@ -1,5 +1,25 @@
+import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
+
+const REFETCH_INTERVAL = 2000;
 
 /** Rises whenever a sync brings anything for this site or gauge. */
 export const useRevision = ({ siteId, gaugeId }) =>
   useSelector(({ records }) => records.revisions[gaugeId ?? siteId] ?? 0);
+
+/** The same, at most every two seconds, for fetches that must not compete with a live sensor's latest value. */
+export function usePacedRevision(where) {
+  const revision = useRevision(where);
+  const [paced, setPaced] = useState(revision);
+  const followedAt = useRef(-Infinity);
+  useEffect(() => {
+    if (revision === paced) return;
+    function follow() {
+      followedAt.current = performance.now();
+      setPaced(revision);
+    }
+    const timer = setTimeout(follow, Math.max(0, followedAt.current + REFETCH_INTERVAL - performance.now()));
+    return () => clearTimeout(timer);
+  }, [revision, paced]);
+  return paced;
+}

@@ -9,7 +9,7 @@ import { useOpenAccount } from './useEngine.js';
 import { useGauge } from './useGauges.js';
 import { useReconnections } from './useOnline.js';
 import { useIsDense, useLoadedGauge } from './useReadings.js';
-import { useRevision } from './useRevision.js';
+import { usePacedRevision } from './useRevision.js';
 import { useTask } from './useTask.js';
 
 /** A chart's buckets: a typed gauge's from the phone, and a dense one's from the server plus the unsent readings. */
@@ -30,7 +30,7 @@ export function useSeries(gaugeId, { from, to, points } = {}) {
     },
     [account, gaugeId, from, to, points],
   );
-  const again = `${useRevision({ gaugeId })}:${useReconnections()}`;
+  const again = `${usePacedRevision({ gaugeId })}:${useReconnections()}`;
   const { data, error, running } = useTask(isDense ? load : null, again);
 
   const buckets = useMemo(() => {

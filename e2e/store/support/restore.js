@@ -1,23 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
-import { connect } from '../../../server/data/connection.js';
-import { writeFact } from '../../../server/data/facts.js';
+import { backUp as writeBackup } from '../../../server/services/backup/backUp.js';
+import { restore } from '../../../server/services/backup/restore.js';
 import { temporaryFolder } from '../../../server/testing/server.js';
 
+/** Backs up a test server while it serves. `restore({current})` puts the backup back, with the server stopped. */
 export async function backUp(server) {
   const folder = await temporaryFolder();
-  await fs.cp(server.dataDir, folder, { recursive: true });
+  await writeBackup(server.app.config, folder);
   return {
-    restore: () =>
-      server.restart({
-        async whileDown(config) {
-          await fs.rm(server.dataDir, { recursive: true });
-          await fs.cp(folder, server.dataDir, { recursive: true });
-          const db = await connect(config);
-          await writeFact(db, 'epoch', randomUUID());
-          await db.destroy();
-        },
-      }),
+    restore: ({ current }) =>
+      server.restart({ whileDown: (config) => restore(config, folder, { replace: true, current }) }),
     remove: () => fs.rm(folder, { recursive: true }),
   };
 }

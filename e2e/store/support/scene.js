@@ -1,4 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { openPhone } from './phone.js';
 
 /** A new owner with one gauge, as `owner` (a bare client, to ask the server) and on a synced `phone`. */
@@ -10,9 +9,4 @@ export async function openScene(server, t) {
   const onServer = async (gaugeId = gauge.id) =>
     (await owner.get(`/gauges/${gaugeId}/readings?limit=1000`)).body.readings;
   return { owner, phone, gaugeId: gauge.id, siteId: gauge.siteId, onServer };
-}
-
-/** Resolves once the phone's state meets the condition. The test's own time limit ends the wait. */
-export async function until(condition) {
-  while (!(await condition())) await pause(20);
 }

@@ -11,7 +11,7 @@ import { syncRound } from './round.js';
 const POLL_INTERVAL = 2 * MINUTE;
 
 // Many sensors reporting at once cost one sync.
-const EVENT_INTERVAL = 500;
+const EVENT_INTERVAL = 100;
 
 /** Decides when to sync: after a save, on an event, on reconnection, in the foreground, and with backoff on failure. */
 export function startSyncLoop(account, { onReconnect }) {
