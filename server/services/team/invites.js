@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { INVITE_DAYS } from '../../../domain/links.js';
 import { DAY, HOUR } from '../../../domain/time.js';
-import { deleteOlderThan } from '../../data/expiry.js';
+import { deleteOlderThan } from '../../data/anyTable.js';
 import { inviteByHash, invites, openInvites } from '../../data/invites.js';
 import { members, membership } from '../../data/members.js';
 import { sites } from '../../data/sites.js';
