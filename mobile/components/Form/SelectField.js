@@ -14,6 +14,8 @@ const SEARCH_FROM = 9;
 export function SelectField({ label, options, value, onChange, error, hint, placeholder = 'Choose…', disabled }) {
   const styles = useStyles();
   const box = useBoxStyles();
+  const colors = useColors();
+  const many = options.length >= SEARCH_FROM;
   // The dropdown takes an option whose value is null for no choice, so that one is shown as its placeholder.
   const chosen = options.find((option) => option.value === value);
   return (
@@ -29,7 +31,9 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
         disable={disabled}
         autoScroll={false}
         inverted={false}
-        search={options.length >= SEARCH_FROM}
+        search={many}
+        mode={many ? 'modal' : 'default'}
+        backgroundColor={many ? colors.scrim : undefined}
         searchQuery={(query, text) => matcher(query)(text)}
         renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
         renderRightIcon={() => <Icon name="chevron-down" tone="secondary" size={18} />}
@@ -40,7 +44,7 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
           </View>
         )}
         fontFamily={FONT.regular}
-        activeColor={useColors().accentTint}
+        activeColor={colors.accentTint}
         style={[box.box, box.padded, styles.dropdown, error && box.invalid]}
         selectedTextStyle={box.text}
         placeholderStyle={[box.text, !chosen && box.placeholder]}

@@ -29,7 +29,7 @@ export function SpaceCard() {
         <ListItem
           icon="cloud-download-outline"
           title="Keep sites offline"
-          subtitle="Download charts and thumbnails before a visit"
+          subtitle="Charts and thumbnails, for a visit"
           onPress={() => navigation.navigate('OfflineSites')}
         />
       </Card>
