@@ -9,6 +9,8 @@ import { writeSites } from '../work.js';
 import { schedulePurge } from './purge.js';
 
 const ROWS_PER_STEP = 1000;
+// An alert that names nobody at all would be open again.
+const NOBODY = '00000000-0000-0000-0000-000000000000';
 
 /** Sets `fields` on some of the rows that match `values`. Returns those rows as they now are. */
 async function rewriteSome(work, table, values, fields) {
@@ -35,7 +37,7 @@ async function clearSomeMentions(work, { siteId, userId }) {
     if (!columns.includes('siteId')) continue;
     const feedTable = Object.values(FEED_TABLES).find((table) => table.name === name);
     for (const column of columns.filter(namesAUser)) {
-      const [values, cleared] = [{ siteId, [column]: userId }, { [column]: null }];
+      const [values, cleared] = [{ siteId, [column]: userId }, { [column]: column === 'acknowledgedBy' ? NOBODY : null }];
       if (!feedTable) await updateMatching(work.db, name, values, cleared);
       else if ((await rewriteSome(work, feedTable, values, cleared)).length === ROWS_PER_STEP) return true;
     }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { DAY, HOUR, MINUTE, toIso } from '../../../domain/time.js';
+import { byTakenAt, DAY, HOUR, MINUTE, toIso } from '../../../domain/time.js';
 import { gauges } from '../../data/gauges.js';
 import { startTestServer } from '../../testing/server.js';
 
@@ -29,7 +29,7 @@ after(() => server.close());
 
 const seriesOf = async (query) =>
   (await owner.get(`/gauges/${gauge.id}/series?${new URLSearchParams(query)}`)).body.buckets;
-const inOrder = () => owner.all('reading').sort((a, b) => a.takenAt.localeCompare(b.takenAt));
+const inOrder = () => owner.all('reading').sort(byTakenAt);
 
 function assertSpread(spread, values) {
   if (values.length === 0) return assert.equal(spread, null);
