@@ -3,7 +3,7 @@ import { DAY, MINUTE, toMs } from './time.js';
 
 /** How a sensor's messages arrive. Those with a `webhook` come through a LoRaWAN network, which sets their intervals. */
 export const SENSOR_PROTOCOLS = {
-  direct: { name: 'Sensor messages', path: '/sensor/messages' },
+  direct: { name: 'Its own key, or the sensor network', path: '/sensor/messages' },
   chirpstack: { name: 'ChirpStack', path: '/sensor/chirpstack', webhook: true },
   'things-stack': { name: 'The Things Stack', path: '/sensor/things-stack', webhook: true },
 };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { SENSOR_PROTOCOLS } from '../sensors.js';
 import { toMs } from '../time.js';
-import { id, number, numberBetween, oneOf, requiredText, time } from './fields.js';
+import { id, number, numberBetween, oneOf, requiredText, text, time } from './fields.js';
 import { takenAtError } from './records.js';
 
-const DEFAULT_INTERVAL_MIN = 60;
+export const DEFAULT_INTERVAL_MIN = 60;
 
 const minutes = (max) => numberBetween(10, max, 'min').int('Must be whole minutes');
 const intervals = { measureIntervalMin: minutes(1440), transmitIntervalMin: minutes(10_080) };
@@ -20,7 +20,12 @@ export const intervalsSchema = withIntervalsInOrder(z.object(intervals));
 // A serial stands in the path of calls to the sensor network, where dots alone would name another address.
 export const serial = requiredText(80).regex(/[\p{L}\p{N}]/u, 'Must hold a letter or a digit');
 
-const decodedField = requiredText(120).nullable();
+export const serialSchema = z.object({ serial });
+
+const decodedField = text(120)
+  .trim()
+  .transform((name) => name || null)
+  .nullable();
 
 /** How a message becomes a reading: the calibration, and for a webhook the decoded fields to read. */
 export const settingsSchema = z

@@ -3,11 +3,12 @@ import {
   linkSchema,
   reassignmentSchema,
   renewalSchema,
+  serialSchema,
   settingsSchema,
 } from '../../domain/schemas/sensors.js';
 import { ownerOf, signedIn } from '../http/access.js';
 import { changeSettings, setIntervals } from '../services/sensors/configure.js';
-import { linkSensor, replaceKey, unlinkSensor } from '../services/sensors/link.js';
+import { checkSerial, linkSensor, replaceKey, unlinkSensor } from '../services/sensors/link.js';
 import { reassignSensor } from '../services/sensors/reassign.js';
 import { renewSubscription } from '../services/sensors/renew.js';
 
@@ -16,6 +17,11 @@ export function register(http, app) {
     '/sensors',
     { config: signedIn, schema: { summary: 'Link a sensor to a gauge; its key is shown only here', body: linkSchema } },
     (request) => linkSensor(app, request.userId, request.body),
+  );
+  http.post(
+    '/sensors/check',
+    { config: signedIn, schema: { summary: 'Whether a serial could be linked', body: serialSchema } },
+    (request) => checkSerial(app, request.userId, request.body),
   );
 
   const route = (method, path, summary, service, body) =>

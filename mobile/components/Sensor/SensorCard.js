@@ -1,3 +1,52 @@
-export function SensorCard() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { sensorHealth } from '../../../domain/sensors.js';
+import { useActor } from '../../hooks/useActor.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { formatBattery, formatContact } from '../../utils/sensorWording.js';
+import { Button, Card, Inline, Row, Text } from '../ui/index.js';
+import { HealthChips } from './HealthChips.js';
+import { KeySheet } from './KeySheet.js';
+
+export function SensorCard({ gauge }) {
+  const sensor = useRecord('sensor', gauge.sensorId);
+  return (
+    <>
+      {sensor && <Summary sensor={sensor} />}
+      {!sensor && gauge.kind === 'connected' && gauge.status === 'active' && <NoSensor gauge={gauge} />}
+      <KeySheet gaugeId={gauge.id} />
+    </>
+  );
+}
+
+function Summary({ sensor }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const open = () => navigation.navigate('Sensor', { sensorId: sensor.id });
+  return (
+    <Card
+      title={`Sensor ${sensor.serial}`}
+      action={<Button variant="text" title="Open" label="Open the sensor panel" onPress={open} />}
+    >
+      <Inline>
+        <HealthChips problems={sensorHealth(sensor, now).problems} />
+      </Inline>
+      <Row label="Last contact" value={formatContact(sensor, now)} />
+      <Row label="Battery" value={formatBattery(sensor)} />
+    </Card>
+  );
+}
+
+function NoSensor({ gauge }) {
+  const navigation = useNavigation();
+  const { isOwner } = useActor(gauge.siteId);
+  const link = () => navigation.navigate('SensorLink', { gaugeId: gauge.id });
+  return (
+    <Card title="Sensor">
+      <Text tone="secondary">
+        No sensor is linked, so nothing arrives by itself.{isOwner ? '' : " The site's owner can link one."}
+      </Text>
+      {isOwner && <Button variant="secondary" icon="radio-outline" title="Link a sensor" onPress={link} />}
+    </Card>
+  );
 }

@@ -16,7 +16,7 @@ before(async () => {
   server = await startTestServer({ env: { WEATHER_URL: weather.url } });
   owner = await server.signUp();
 });
-after(() => server.close().then(weather.close));
+after(() => Promise.all([weather.close(), server.close()]));
 
 test("a message is stored, compensated with the sensor's temperature, and shown on the gauge and the sensor", async () => {
   const { send, gauge, id, key } = await linkTestSensor(server, owner);

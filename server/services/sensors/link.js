@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS } from '../../../domain/schemas/sensors.js';
 import { usesWebhook } from '../../../domain/sensors.js';
 import { gauges } from '../../data/gauges.js';
 import { lockSerials, sensors, sensorsWithSerial, serialKeyOf } from '../../data/sensors.js';
-import { conflict, invalidFields } from '../../errors.js';
+import { invalidFields, Refusal } from '../../errors.js';
 import { lookUpDevice } from '../../gateways/sensorNetwork.js';
 import { requireRecord } from '../access.js';
 import { hashSecret, newSecret } from '../secrets.js';
@@ -23,15 +23,25 @@ async function subscriptionOf(app, given) {
   }
 }
 
-/** Frees the serial from sensors on deleted gauges, and refuses if one on a live gauge has it. */
-async function claimSerial(work, userId, rivals) {
-  for (const rival of rivals.filter(({ deletedAt }) => deletedAt === null)) {
-    if (rival.gaugeDeletedAt === null) {
-      const holder = rival.ownerId === userId ? 'one of your gauges. Reassign it from there' : 'another account';
-      throw conflict(`This serial is already linked to ${holder}.`);
-    }
-    await takeOff(work, rival, rival.gaugeDeletedAt);
-  }
+/**
+ * The sensors, linked or not, that compete for a serial; refuses if one is on a live gauge. The network vouches for one
+ * device with a serial. Without its word, a serial means something only within an account.
+ */
+async function rivalsFor(db, userId, serial, subscriptionEnd) {
+  const rivals = (await sensorsWithSerial(db, serial)).filter(
+    (other) => other.ownerId === userId || (subscriptionEnd && other.subscriptionEnd),
+  );
+  const holder = rivals.find(({ deletedAt, gaugeDeletedAt }) => deletedAt === null && gaugeDeletedAt === null);
+  if (!holder) return rivals;
+  const message = `This serial is already linked to ${holder.ownerId === userId ? 'one of your gauges' : 'another account'}`;
+  throw new Refusal(409, 'conflict', message, { fields: { serial: message } });
+}
+
+/** Refuses a serial as linking would, so that a form can say so before it saves its gauge. */
+export async function checkSerial(app, userId, { serial }) {
+  const subscriptionEnd = await subscriptionOf(app, { serial, protocol: 'direct' });
+  await rivalsFor(app.db, userId, serial, subscriptionEnd);
+  return { serial, subscriptionEnd };
 }
 
 async function takeOff(work, sensor, deletedAt) {
@@ -51,17 +61,14 @@ export async function linkSensor(app, userId, given) {
   const { record: target } = await requireRecord(app.db, userId, 'gauge', given.gaugeId, 'owner');
   const subscriptionEnd = await subscriptionOf(app, given);
   const key = newSecret();
-  // The network vouches for one device with a serial. Without its word, a serial means something only to its owner.
-  const rivalsIn = async (db) =>
-    (await sensorsWithSerial(db, given.serial)).filter(
-      (other) => other.ownerId === userId || (subscriptionEnd && other.subscriptionEnd),
-    );
+  const rivalsIn = (db) => rivalsFor(db, userId, given.serial, subscriptionEnd);
 
   const record = await transact(app, async (work) => {
     await lockSerials(work.db);
     await work.lockSites([target, ...(await rivalsIn(work.db))].map(({ siteId }) => siteId));
     const rivals = await rivalsIn(work.db);
-    await claimSerial(work, userId, rivals);
+    // One that is still linked is on a deleted gauge, and gives way.
+    for (const rival of rivals) if (rival.deletedAt === null) await takeOff(work, rival, rival.gaugeDeletedAt);
     const gauge = await requireFreeGauge(work.db, userId, given.gaugeId);
     const earlier = rivals.find(({ ownerId }) => ownerId === userId);
     const sensor = sensors.build({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { anchorsAfter } from '../../../domain/movement.js';
 import { gauges } from '../../data/gauges.js';
 import { readings, readingsPage } from '../../data/readings.js';
 import { sensors } from '../../data/sensors.js';
@@ -23,6 +24,13 @@ function movedCopy(reading, place) {
   return readings.build({ id, ...measured, ...weatherCleared(reading), ...place });
 }
 
+/** A baseline measured elsewhere gives way to the gauge's first reading from before the sensor left, if it has one. */
+async function withdrawBaseline(db, gauge, leftAt) {
+  const [first] = await readingsPage(db, gauge.id, { to: leftAt - 1, limit: 1 });
+  Object.assign(gauge, { baseline: null, baselineReadingId: null });
+  if (first) Object.assign(gauge, anchorsAfter(gauge, first));
+}
+
 /**
  * After a backdated reassignment, puts the measurements that a gauge got since `from` where the sensor really was. One
  * that people have edited or discussed also stays on that gauge, as rejected, with all that they added. The first are
@@ -42,6 +50,8 @@ export async function resettleReadings(work, sensor, { gaugeId, from, after }) {
   }
 
   const gaugesById = indexById(await gauges.byIds(work.db, [gaugeId, ...distinct(arriving, 'gaugeId')]));
+  const gauge = gaugesById.get(gaugeId);
+  if (leaving.some(({ before }) => before.id === gauge.baselineReadingId)) await withdrawBaseline(work.db, gauge, from);
   await recordReadings(work, gaugesById, leaving);
   const arrivals = arriving.map((reading) => ({ before: null, after: reading }));
   await recordReadings(work, gaugesById, arrivals);

@@ -1,0 +1,71 @@
+import { SENSOR_PROTOCOLS, SILENT_INTERVALS } from '../../domain/sensors.js';
+import { toIso } from '../../domain/time.js';
+import { formatAgo, plural, timeFormat } from './format.js';
+
+const problem = (tone, icon, label, advice) => ({ tone, icon, label, advice });
+const REFUSAL_ADVICE = 'The reasons are under Refused messages.';
+
+/** For each problem of domain/sensors.js, its chip and what to do about it. */
+export const SENSOR_PROBLEMS = {
+  noGauge: problem(
+    'danger',
+    'unlink',
+    'Gauge deleted',
+    'Nothing is recorded. Restore the gauge, or reassign the sensor.',
+  ),
+  refused: problem('danger', 'close-circle', 'All measurements refused', REFUSAL_ADVICE),
+  offline: problem(
+    'danger',
+    'cloud-offline',
+    'Offline',
+    `Nothing has arrived for ${SILENT_INTERVALS} transmission intervals. Check its battery and its reception.`,
+  ),
+  expired: problem(
+    'danger',
+    'calendar',
+    'Subscription expired',
+    'Renew it, or the network will stop carrying its messages.',
+  ),
+  batteryEmpty: problem('danger', 'battery-dead', 'Battery nearly empty', 'Replace it now.'),
+  refusing: problem('warning', 'close-circle', 'Last measurements refused', REFUSAL_ADVICE),
+  batteryLow: problem('warning', 'battery-half', 'Battery low', 'Bring a new one on your next visit.'),
+  expiring: problem('warning', 'calendar', 'Subscription ends soon', 'Renew it to keep measurements coming.'),
+  notApplied: problem(
+    'warning',
+    'timer',
+    'Intervals not applied',
+    'The sensor has not acknowledged them. They are sent again each time it reports.',
+  ),
+  unheard: problem('accent', 'hourglass', 'Waiting for its first message', 'It appears here as soon as it arrives.'),
+};
+
+export function formatInterval(minutes) {
+  if (minutes % 1440 === 0) return plural(minutes / 1440, 'day');
+  return minutes % 60 === 0 ? `${minutes / 60} h` : `${minutes} min`;
+}
+
+export const formatContact = ({ lastSeenAt }, now) => (lastSeenAt ? formatAgo(lastSeenAt, now) : 'Never');
+
+export const formatBattery = ({ batteryPct }) => (batteryPct == null ? 'Not reported' : `${batteryPct}%`);
+
+export const formatSignal = ({ signalDbm }) =>
+  signalDbm == null ? 'Not reported' : `${signalDbm} dBm`.replace('-', '−');
+
+// A subscription ends on a calendar day, which must not shift with the device's zone.
+export const formatSubscriptionEnd = timeFormat({ day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' });
+
+const forShell = (text) => `'${text.replaceAll("'", "'\\''")}'`;
+
+export const messageAddress = (server, { protocol }) => server + SENSOR_PROTOCOLS[protocol].path;
+
+/** A call to try a key with. It holds no measurement, because a made-up one would become the gauge's baseline. */
+export const exampleCall = (server, sensor, key) =>
+  [
+    `curl ${forShell(messageAddress(server, sensor))}`,
+    `-H 'Authorization: Bearer ${key}'`,
+    "-H 'Content-Type: application/json'",
+    `-d ${forShell(JSON.stringify({ serial: sensor.serial, measurements: [] }))}`,
+  ].join(' \\\n  ');
+
+export const exampleMeasurement = ({ installedAt }) =>
+  JSON.stringify({ takenAt: toIso(Date.parse(installedAt)).replace(/\.\d+/, ''), value: 0.52, tempC: 14.1 });
