@@ -7,7 +7,7 @@ import { FeedbackProvider } from './components/Modal/FeedbackProvider.js';
 import { EmptyState, Loading } from './components/ui/index.js';
 import { StoreProvider } from './context/StoreProvider.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
-import { themed } from './styles/theme.js';
+import { themed, ThemeProvider } from './styles/theme.js';
 import { useAppFonts } from './styles/useAppFonts.js';
 
 function renderStorageError(error, retry) {
@@ -22,7 +22,15 @@ function renderStorageError(error, retry) {
 }
 
 /** Tests pass an `engine` with no network, and the `initialState` of the navigation. */
-export function App({ engine, initialState }) {
+export function App(props) {
+  return (
+    <ThemeProvider>
+      <ThemedApp {...props} />
+    </ThemeProvider>
+  );
+}
+
+function ThemedApp({ engine, initialState }) {
   const styles = useStyles();
   const fontsReady = useAppFonts();
   useEffect(() => {

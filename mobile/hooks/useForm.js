@@ -7,6 +7,9 @@ export const checkWith = (schema) => (values) => {
   return parsed.success ? { fields: parsed.data } : { errors: fieldErrors(parsed.error) };
 };
 
+// A save to the phone is over sooner than this, and a spinner would only flicker and hold it up.
+const SPINNER_DELAY = 200;
+
 const NO_PROBLEM = { errors: {}, message: null };
 
 /**
@@ -46,13 +49,14 @@ export function useForm({ initial, check = (fields) => ({ fields }), onSubmit, s
     const { fields, errors } = check(values);
     if (errors) return refuse(errors);
     submitting.current = true;
-    setBusy(true);
+    const slow = setTimeout(() => setBusy(true), SPINNER_DELAY);
     setProblem(NO_PROBLEM);
     try {
       await onSubmit(fields, { changes, intent });
     } catch (error) {
       refuse(error.fields ?? {}, error.message);
     } finally {
+      clearTimeout(slow);
       submitting.current = false;
       setBusy(false);
     }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { GAUGE_KINDS, GAUGE_TYPES } from '../../domain/gauges.js';
 import { GaugeAlerts } from '../components/Alerts/GaugeAlerts.js';
 import { CameraReadButton } from '../components/Camera/CameraReadButton.js';
@@ -7,6 +7,7 @@ import { GaugeGate } from '../components/Gauge/GaugeGate.js';
 import { LatestCard } from '../components/Gauge/LatestCard.js';
 import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
 import { Banner, Button, Card, EmptyState, Inline, Screen, Text } from '../components/ui/index.js';
+import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { useHeader } from '../hooks/useHeader.js';
 import { useRecord } from '../hooks/useRecords.js';
 import { useSite } from '../hooks/useSites.js';
@@ -25,7 +26,7 @@ function Gauge({ gauge, navigation }) {
   const ids = useMemo(() => ({ siteId: gauge.siteId, gaugeId: gauge.id }), [gauge.siteId, gauge.id]);
   useHeader(gauge.label, 'Edit gauge', site?.role === 'owner' && 'GaugeForm', ids);
   // The latest value is drawn at once, and the chart and the rest a moment later.
-  const settled = useDeferredValue(gauge, null);
+  const settled = useAfterPaint(gauge, null);
 
   const archived = gauge.status === 'archived';
   const instrument = `${GAUGE_KINDS[gauge.kind]} ${GAUGE_TYPES[gauge.type].name.toLowerCase()} ${gauge.model}`;

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK, LIGHT } from '../../domain/palette.js';
 
@@ -26,7 +27,14 @@ export const SHADOW = { card: '0 1px 3px rgba(0, 0, 0, 0.12)', floating: '0 3px 
 export const COLUMN = { width: '100%', maxWidth: 760, alignSelf: 'center' };
 export const WIDE_COLUMN = { ...COLUMN, maxWidth: 1040 };
 
-export const useColors = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
+const ColorsContext = createContext(LIGHT);
+
+/** Follows the system's scheme once for the whole app: in a browser, each listener is renewed at every render. */
+export function ThemeProvider({ children }) {
+  return <ColorsContext value={useColorScheme() === 'dark' ? DARK : LIGHT}>{children}</ColorsContext>;
+}
+
+export const useColors = () => useContext(ColorsContext);
 
 /** Turns a function of the colours into a hook that gives its style sheet for the current light or dark scheme. */
 export function themed(describe) {

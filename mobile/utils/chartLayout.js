@@ -36,7 +36,7 @@ function valueAxis(lines, limits, yRange) {
   const ticks = scale.ticks(Y_TICKS);
   const format = scale.tickFormat(Y_TICKS);
   const width =
-    AXIS_GAP + DIGIT_WIDTH * Math.max(1.3 * unit.symbol.length, ...ticks.map((tick) => format(tick).length));
+    AXIS_GAP + DIGIT_WIDTH * Math.max(1.6 * unit.symbol.length, ...ticks.map((tick) => format(tick).length));
   return { symbol: unit.symbol, color, lines, domain: scale.domain(), ticks, format, width };
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useChartSettings } from '../../hooks/useChartSettings.js';
 import { useFittedLines } from '../../hooks/useFittedLines.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -17,7 +18,7 @@ export function GaugeChart({ gauge }) {
   const [settings, setSettings] = useChartSettings(gauge.id);
   const [openedAt] = useState(Date.now);
   const series = useSeries(gauge.id, periodOf(settings, openedAt));
-  const buckets = useDeferredValue(series.buckets);
+  const buckets = useAfterPaint(series.buckets);
   const fitted = useFittedLines(gauge, buckets);
   const thresholds = useRecords('threshold', { gaugeId: gauge.id });
 

@@ -1,6 +1,9 @@
 import { memo } from 'react';
 import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
-import { VictoryArea, VictoryAxis, VictoryLine } from 'victory-native';
+// By file, because the package's index would bring every kind of chart into the bundle.
+import { VictoryArea } from 'victory-native/lib/components/victory-area.js';
+import { VictoryAxis } from 'victory-native/lib/components/victory-axis.js';
+import { VictoryLine } from 'victory-native/lib/components/victory-line.js';
 import { FONT, useColors } from '../../styles/theme.js';
 import { shownValue } from '../../utils/chartLayout.js';
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SPACE, themed } from '../../styles/theme.js';
 import { layOutChart, nearestTime } from '../../utils/chartLayout.js';
@@ -11,7 +11,7 @@ const NO_LIMITS = [];
  * Lines over time, with an axis per unit, a legend, and the nearest values at a touch. A line is `{key, label, color,
  * unit, points: [{x, y, low?, high?}], dashed?, dots?, change?}`, where a null `y` is a gap. Needs at least one point.
  */
-export function TimeChart({ label, lines, limits = NO_LIMITS, yRange }) {
+export const TimeChart = memo(function TimeChart({ label, lines, limits = NO_LIMITS, yRange }) {
   const styles = useStyles();
   const height = useWindowDimensions().width > 700 ? 340 : 220;
   const [width, setWidth] = useState(0);
@@ -53,7 +53,7 @@ export function TimeChart({ label, lines, limits = NO_LIMITS, yRange }) {
       <Legend lines={lines} time={time} />
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   chart: { gap: SPACE.sm },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useReadings } from '../../hooks/useReadings.js';
 import { plural } from '../../utils/format.js';
 import { ReadingRow } from '../Reading/ReadingRow.js';
@@ -10,8 +10,7 @@ const SHOWN = 5;
 export function RecentReadings({ gauge }) {
   const navigation = useNavigation();
   const { readings, hasMore, error } = useReadings(gauge.id);
-  // The latest value is drawn first, and what is further down the screen follows.
-  const shown = useDeferredValue(readings, null)?.slice(0, SHOWN) ?? [];
+  const shown = useAfterPaint(readings).slice(0, SHOWN);
   if (shown.length === 0 && !error) return null;
   return (
     <Stack gap="sm">
