@@ -7,7 +7,7 @@ import { densePageArrived } from './slices/records.js';
 // Sensor and imported readings are too many for the feed. They are fetched when wanted, and kept for offline use.
 
 const PAGE_SIZE = 100;
-export const DEFAULT_POINTS = 300;
+const DEFAULT_POINTS = 300;
 
 const readingsPath = (gaugeId) => `/gauges/${gaugeId}/readings`;
 const seriesPath = (gaugeId) => `/gauges/${gaugeId}/series`;

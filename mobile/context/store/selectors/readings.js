@@ -10,7 +10,7 @@ const rememberReading = createMemo();
 
 const UPLOAD_STATES = { synced: 'uploaded', local: 'queued', refused: 'failed' };
 
-export const withUploadState = (photo) => ({
+const withUploadState = (photo) => ({
   ...photo,
   uploadState: UPLOAD_STATES[photo.syncState],
   error: photo.refusal,
