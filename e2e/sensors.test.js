@@ -179,6 +179,12 @@ test("a sensor is reassigned to another site, and leaves the list of the old sit
   await button(page, /Pier 3.*Viaduct/).waitFor();
   assert.equal((await owner.fresh(gauge.id)).status, 'archived');
   await see(colleague, 'This sensor is not here');
+
+  await press(page, /Reassign/);
+  await select(page, 'New gauge', 'Create a gauge');
+  await fill(page, { Label: 'Pier 4' });
+  await press(page, 'Reassign');
+  await button(page, /Pier 4.*Viaduct/).waitFor();
 });
 
 test('the Sensors tab puts the worst health first, and can be searched', async () => {

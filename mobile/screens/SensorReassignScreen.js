@@ -1,43 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { reassignmentSchema, reassignmentTimes } from '../../domain/schemas/sensors.js';
-import { DateField, FormScreen, SelectField } from '../components/Form/index.js';
+import { DateField, FormScreen, SelectField, TextField } from '../components/Form/index.js';
 import { SensorGate } from '../components/Sensor/SensorGate.js';
-import { Banner, Button, Card, Text } from '../components/ui/index.js';
+import { Banner, Card, Text } from '../components/ui/index.js';
 import { useToast } from '../hooks/useFeedback.js';
-import { checkWith, useForm } from '../hooks/useForm.js';
 import { useGauges } from '../hooks/useGauges.js';
-import { useSensorActions } from '../hooks/useSensorActions.js';
+import { NEW_GAUGE, useSensorReassignForm } from '../hooks/useSensorReassignForm.js';
 import { useSites } from '../hooks/useSites.js';
+
+const CREATE = { value: NEW_GAUGE, label: 'Create a gauge', note: "With the present gauge's model and compensation" };
+
+const asOption = ({ id, label, model, status }) => ({
+  value: id,
+  label,
+  note: status === 'archived' ? `${model} · archived, and would be active again` : model,
+});
 
 export function SensorReassignScreen({ route }) {
   return <SensorGate sensorId={route.params.sensorId}>{(found) => <ReassignForm {...found} />}</SensorGate>;
 }
 
-function checkMove(sensor, values) {
-  const { fields, errors } = checkWith(reassignmentSchema)(values);
-  if (errors) return { errors };
-  const times = reassignmentTimes(sensor, fields, Date.now());
-  return times.errors ? times : { fields };
-}
-
 function ReassignForm({ sensor, gauge: present }) {
   const navigation = useNavigation();
   const toast = useToast();
-  const { reassign } = useSensorActions(sensor);
-  const form = useForm({
-    initial: { siteId: sensor.siteId, gaugeId: null, removedAt: null, installedAt: null },
-    check: (values) => checkMove(sensor, values),
-    async onSubmit(move) {
-      await reassign(move);
-      toast('Sensor reassigned');
-      navigation.goBack();
-    },
-  });
-  const { siteId } = form.values;
+  function onMoved() {
+    toast('Sensor reassigned');
+    navigation.goBack();
+  }
+  const form = useSensorReassignForm({ sensor, present, onMoved });
+  const { siteId, gaugeId } = form.values;
   const sites = useSites().filter(({ role }) => role === 'owner');
   const free = useGauges(siteId).filter(({ sensorId, unit }) => !sensorId && (!present || unit === present.unit));
-  const noteOn = ({ model, status }) =>
-    status === 'archived' ? `${model} · archived, and would be active again` : model;
+  const targets = [...(present ? [CREATE] : []), ...free.map(asOption)];
 
   return (
     <FormScreen form={form} saveTitle="Reassign">
@@ -50,17 +43,12 @@ function ReassignForm({ sensor, gauge: present }) {
       />
       <SelectField
         label="New gauge"
-        options={free.map((gauge) => ({ value: gauge.id, label: gauge.label, note: noteOn(gauge) }))}
-        disabled={free.length === 0}
-        placeholder={free.length === 0 ? 'No free gauge on this site' : undefined}
+        options={targets}
+        disabled={targets.length === 0}
+        placeholder={targets.length === 0 ? 'Add a gauge to this site first' : undefined}
         {...form.field('gaugeId')}
       />
-      <Button
-        variant="secondary"
-        icon="add"
-        title="Add a gauge there first"
-        onPress={() => navigation.navigate('GaugeForm', { siteId })}
-      />
+      {gaugeId === NEW_GAUGE && <TextField label="Label" {...form.field('label')} />}
       <Card title="When it was moved">
         <DateField label="Removed at" withTime emptyText="Now" {...form.field('removedAt')} />
         <DateField label="Installed at" withTime emptyText="Now" {...form.field('installedAt')} />

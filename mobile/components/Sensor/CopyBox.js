@@ -29,6 +29,7 @@ const useStyles = themed((colors) => ({
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field, backgroundColor: colors.page },
   text: {
     flex: 1,
+    minWidth: 0,
     padding: SPACE.md,
     paddingRight: 0,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),

@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import { parseArgs } from 'node:util';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { compensate } from '../domain/compensation.js';
@@ -6,7 +7,7 @@ import { allReadings, linkTestSensor } from '../server/testing/sensors.js';
 import { startTestServer } from '../server/testing/server.js';
 
 // Sends a Campbell TOA5 logger file as sensor messages, shuffled and twice, and checks what comes of it.
-//   npm run bench -- loggerReplay --file logger.csv [--value Disp_Upper] [--temp TT_Upper] [--offset 0]
+//   node scripts/replayLogger.js logger.csv [--value Disp_Upper] [--temp TT_Upper] [--offset 0]
 
 const PER_MESSAGE = 25;
 const MESSAGES_AT_ONCE = 16;
@@ -55,8 +56,7 @@ function chartIsRight(buckets, gauge, rows) {
   return allRight && left.length === 0;
 }
 
-export async function run({ file, value = 'Disp_Upper', temp = 'TT_Upper', offset = 0 } = {}) {
-  if (!file) throw new Error('Name a TOA5 logger file with --file');
+async function replay(file, { value, temp, offset }) {
   const measurements = await readLogger(file, value, temp);
   const rows = measurements
     .map((row) => ({ ...row, value: row.value - offset }))
@@ -99,3 +99,11 @@ export async function run({ file, value = 'Disp_Upper', temp = 'TT_Upper', offse
     await server.close();
   }
 }
+
+const option = (fallback) => ({ type: 'string', default: fallback });
+const options = { value: option('Disp_Upper'), temp: option('TT_Upper'), offset: option('0') };
+const { values, positionals } = parseArgs({ options, allowPositionals: true });
+if (positionals.length !== 1) throw new Error('Name one TOA5 logger file');
+const results = await replay(positionals[0], values);
+console.table(results);
+process.exitCode = results.every(({ met }) => met) ? 0 : 1;
