@@ -18,7 +18,7 @@ export const DESKTOP = { width: 1280, height: 800 };
 // Generous, because a busy machine is slow and no browser test measures time.
 const PATIENCE = 45_000;
 
-export async function startApp({ env, chromiumArgs } = {}) {
+export async function startApp({ env, chromiumArgs, patience = PATIENCE } = {}) {
   const [server, browser] = await Promise.all([startTestServer({ env, runJobs: true }), launchChromium(chromiumArgs)]);
   const crashes = [];
   const urlOf = (path = '') => `${server.url}/app/${path}`;
@@ -26,7 +26,7 @@ export async function startApp({ env, chromiumArgs } = {}) {
   /** A new device with its own storage, signed in as `account` unless that is null. Other options are Playwright's. */
   async function open(account, { path, ...options } = {}) {
     const context = await browser.newContext({ viewport: PHONE, locale: 'en-GB', timezoneId: 'UTC', ...options });
-    context.setDefaultTimeout(PATIENCE);
+    context.setDefaultTimeout(patience);
     context.on('weberror', (crash) => crashes.push(crash.error().stack ?? String(crash.error())));
     const page = await context.newPage();
     await page.goto(urlOf(account ? '' : path));

@@ -6,6 +6,7 @@ import { AlertNotifier } from '../components/Alerts/AlertNotifier.js';
 import { useSessionStatus } from '../hooks/useSession.js';
 import { SignInScreen } from '../screens/SignInScreen.js';
 import { FONT, useColors } from '../styles/theme.js';
+import { PacedScreen } from './PacedScreen.js';
 import { LINKING, SCREENS } from './routes.js';
 import { TabNavigator } from './TabNavigator.js';
 
@@ -16,6 +17,12 @@ const SCREEN_OPTIONS = {
   headerTitleStyle: { fontFamily: FONT.bold, fontSize: 18 },
 };
 const DOCUMENT_TITLE = { formatter: (options, route) => `${options?.title ?? route?.name} · Hairline` };
+
+const pacedLayout = ({ navigation, route, children }) => (
+  <PacedScreen navigation={navigation} routeKey={route.key}>
+    {children}
+  </PacedScreen>
+);
 
 function navigationTheme(colors) {
   const [regular, bold] = [FONT.regular, FONT.bold].map((fontFamily) => ({ fontFamily, fontWeight: 'normal' }));
@@ -40,7 +47,11 @@ export function AppNavigator({ initialState }) {
   return (
     <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE} initialState={initialState}>
       {/* After signing in, go on to the address that was asked for. */}
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={pacedLayout}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
         {hasAccount ? (
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Sites' }} />
         ) : (

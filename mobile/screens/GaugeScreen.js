@@ -7,10 +7,12 @@ import { GaugeGate } from '../components/Gauge/GaugeGate.js';
 import { LatestCard } from '../components/Gauge/LatestCard.js';
 import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
 import { Banner, Button, Card, EmptyState, Inline, Screen, Text } from '../components/ui/index.js';
+import { PacedUpdates } from '../context/PacedUpdates.js';
 import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { useHeader } from '../hooks/useHeader.js';
 import { useRecord } from '../hooks/useRecords.js';
 import { useSite } from '../hooks/useSites.js';
+import { afterPaint } from '../utils/afterPaint.js';
 
 export function GaugeScreen({ navigation, route }) {
   return (
@@ -26,7 +28,7 @@ function Gauge({ gauge, navigation }) {
   const ids = useMemo(() => ({ siteId: gauge.siteId, gaugeId: gauge.id }), [gauge.siteId, gauge.id]);
   useHeader(gauge.label, 'Edit gauge', site?.role === 'owner' && 'GaugeForm', ids);
   // The latest value is drawn at once, and the chart and the rest a moment later.
-  const settled = useAfterPaint(gauge, null);
+  const settled = useAfterPaint(gauge);
 
   const archived = gauge.status === 'archived';
   const instrument = `${GAUGE_KINDS[gauge.kind]} ${GAUGE_TYPES[gauge.type].name.toLowerCase()} ${gauge.model}`;
@@ -57,7 +59,7 @@ function Gauge({ gauge, navigation }) {
           />
         </Card>
       )}
-      {settled && <GaugeDetails gauge={settled} />}
+      <PacedUpdates schedule={afterPaint}>{settled && <GaugeDetails gauge={settled} />}</PacedUpdates>
     </Screen>
   );
 }

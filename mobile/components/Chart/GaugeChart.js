@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useChartSettings } from '../../hooks/useChartSettings.js';
 import { useFittedLines } from '../../hooks/useFittedLines.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -18,7 +17,7 @@ export function GaugeChart({ gauge }) {
   const [settings, setSettings] = useChartSettings(gauge.id);
   const [openedAt] = useState(Date.now);
   const series = useSeries(gauge.id, periodOf(settings, openedAt));
-  const buckets = useAfterPaint(series.buckets);
+  const { buckets } = series;
   const fitted = useFittedLines(gauge, buckets);
   const thresholds = useRecords('threshold', { gaugeId: gauge.id });
 
@@ -37,11 +36,7 @@ export function GaugeChart({ gauge }) {
       : setSettings({ ...settings, range });
   return (
     <Card title="Trend" action={<IconButton icon="options-outline" label="Chart settings" onPress={openSettings} />}>
-      {buckets.length > 0 ? (
-        <TimeChart label={`Chart of ${gauge.label}`} {...chart} />
-      ) : (
-        <NoChart {...series} loading={series.loading || buckets !== series.buckets} />
-      )}
+      {buckets.length > 0 ? <TimeChart label={`Chart of ${gauge.label}`} {...chart} /> : <NoChart {...series} />}
       {buckets.length > 0 && series.error ? (
         <Text variant="caption">Showing what this device holds. {series.error.message}</Text>
       ) : null}

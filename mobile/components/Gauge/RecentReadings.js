@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useReadings } from '../../hooks/useReadings.js';
 import { plural } from '../../utils/format.js';
 import { ReadingRow } from '../Reading/ReadingRow.js';
@@ -10,7 +9,7 @@ const SHOWN = 5;
 export function RecentReadings({ gauge }) {
   const navigation = useNavigation();
   const { readings, hasMore, error } = useReadings(gauge.id);
-  const shown = useAfterPaint(readings).slice(0, SHOWN);
+  const shown = readings.slice(0, SHOWN);
   if (shown.length === 0 && !error) return null;
   return (
     <Stack gap="sm">
