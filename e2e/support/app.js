@@ -28,6 +28,12 @@ export async function startApp({ env, chromiumArgs, patience = PATIENCE } = {}) 
     const context = await browser.newContext({ viewport: PHONE, locale: 'en-GB', timezoneId: 'UTC', ...options });
     context.setDefaultTimeout(patience);
     context.on('weberror', (crash) => crashes.push(crash.error().stack ?? String(crash.error())));
+    // React logs the errors that it catches, as when a screen fails to draw.
+    context.on(
+      'console',
+      (message) =>
+        message.type() === 'error' && /^\w*Error: .*\n\s+at /.test(message.text()) && crashes.push(message.text()),
+    );
     const page = await context.newPage();
     await page.goto(urlOf(account ? '' : path));
     if (account) await signIn(page, account.user.email, PASSWORD);

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { DARK } from '../../domain/palette.js';
 import { AlertNotifier } from '../components/Alerts/AlertNotifier.js';
+import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { useSessionStatus } from '../hooks/useSession.js';
 import { SignInScreen } from '../screens/SignInScreen.js';
 import { FONT, useColors } from '../styles/theme.js';
@@ -20,7 +21,7 @@ const DOCUMENT_TITLE = { formatter: (options, route) => `${options?.title ?? rou
 
 const pacedLayout = ({ navigation, route, children }) => (
   <PacedScreen navigation={navigation} routeKey={route.key}>
-    {children}
+    <CrashBoundary>{children}</CrashBoundary>
   </PacedScreen>
 );
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { Icon } from '../components/ui/index.js';
 import { useSites } from '../hooks/useSites.js';
 import { useSyncSummary } from '../hooks/useSyncStatus.js';
@@ -8,6 +9,8 @@ import { TABS } from './tabs.js';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
+
+const guardedLayout = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
 
 function badge(name, count, meaning, backgroundColor, color) {
   if (count === 0) return null;
@@ -32,6 +35,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={guardedLayout}
       screenOptions={{
         headerTitleAlign: 'left',
         headerTitleStyle: TYPE.heading,
