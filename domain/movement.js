@@ -20,14 +20,14 @@ export function movementOf(gauge, reading) {
  * reading sets the baseline, and the baseline and replacements follow the readings that they came from.
  */
 export function anchorsAfter(gauge, { id, value, takenAt }) {
-  const at = toIso(toMs(takenAt));
+  const at = () => toIso(toMs(takenAt));
   const changed = {};
   if (!gauge.baseline || gauge.baselineReadingId === id) {
-    Object.assign(changed, { baseline: { value, takenAt: at }, baselineReadingId: id });
+    Object.assign(changed, { baseline: { value, takenAt: at() }, baselineReadingId: id });
   }
   if (gauge.replacements?.some(({ closingId, openingId }) => id === closingId || id === openingId)) {
     changed.replacements = gauge.replacements.map((step) => {
-      if (step.openingId === id) return { ...step, opening: value, at };
+      if (step.openingId === id) return { ...step, opening: value, at: at() };
       return step.closingId === id ? { ...step, closing: value } : step;
     });
   }

@@ -29,20 +29,15 @@ export function locking(db, query, { skipLocked = false } = {}) {
   return skipLocked ? query.forUpdate().skipLocked() : query.forNoKeyUpdate();
 }
 
-/**
- * Inserts any number of rows, each an array in the order of `columns`. With `key`, a row that exists has its other
- * columns replaced. Call it in a transaction.
- */
-export async function writeRows(db, table, columns, rows, { key } = {}) {
-  if (rows.length === 0) return;
-  const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
-  const replaced = columns.filter((name) => !key?.includes(name)).map((name) => `"${name}" = excluded."${name}"`);
-  const insert = `insert into "${table}" (${quoted(columns)})`;
-  const conflict = key ? `on conflict (${quoted(key)}) do update set ${replaced.join(', ')}` : '';
+const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
+const setFrom = (source, names) => names.map((name) => `"${name}" = ${source}."${name}"`).join(', ');
+const recordsOf = (table) => `json_populate_recordset(null::"${table}", $1)`;
 
+/** SQLite runs its statement once per row. PostgreSQL gets all the rows as one JSON parameter. */
+async function runOnRows(db, columns, rows, { sqlite, postgres }) {
+  if (rows.length === 0) return;
   if (isSqlite(db)) {
-    const text = `${insert} values (${columns.map(() => '?').join(', ')}) ${conflict}`;
-    await db.executeQuery(CompiledQuery.raw(text, [new RowBatch(rows)]));
+    await db.executeQuery(CompiledQuery.raw(sqlite, [new RowBatch(rows)]));
     return;
   }
   const objects = rows.map((values) => {
@@ -52,8 +47,29 @@ export async function writeRows(db, table, columns, rows, { key } = {}) {
     }
     return object;
   });
-  const text = `${insert} select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1) ${conflict}`;
-  await db.executeQuery(CompiledQuery.raw(text, [JSON.stringify(objects)]));
+  await db.executeQuery(CompiledQuery.raw(postgres, [JSON.stringify(objects)]));
+}
+
+/**
+ * Inserts any number of rows, each an array in the order of `columns`. With `key`, a row that exists has its other
+ * columns replaced. Call it in a transaction.
+ */
+export function writeRows(db, table, columns, rows, { key } = {}) {
+  const insert = `insert into "${table}" (${quoted(columns)})`;
+  const others = columns.filter((name) => !key?.includes(name));
+  const conflict = key ? `on conflict (${quoted(key)}) do update set ${setFrom('excluded', others)}` : '';
+  return runOnRows(db, columns, rows, {
+    sqlite: `${insert} values (${columns.map(() => '?').join(', ')}) ${conflict}`,
+    postgres: `${insert} select ${quoted(columns)} from ${recordsOf(table)} ${conflict}`,
+  });
+}
+
+/** Sets `columns` of existing rows. Each row is an array of those values followed by its id. */
+export function updateRows(db, table, columns, rows) {
+  return runOnRows(db, [...columns, 'id'], rows, {
+    sqlite: `update "${table}" set ${columns.map((name) => `"${name}" = ?`).join(', ')} where id = ?`,
+    postgres: `update "${table}" set ${setFrom('given', columns)} from ${recordsOf(table)} given where "${table}".id = given.id`,
+  });
 }
 
 /** Whether the transaction lost a race with another, and would pass or be refused properly if run again. */

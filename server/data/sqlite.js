@@ -40,6 +40,9 @@ function open(file) {
   // What an account deletion removes must not linger in free pages.
   database.pragma('secure_delete = ON');
   database.pragma('cache_size = -32000');
+  // The same pages are written again and again, so fewer checkpoints copy far fewer pages. This log is about 40 MB.
+  database.pragma('wal_autocheckpoint = 10000');
+  database.pragma('journal_size_limit = 64000000');
 
   const statements = new Map();
   return {

@@ -1,5 +1,5 @@
 import { toIso } from '../../domain/time.js';
-import { isAnyOf, writeRows } from './dialect.js';
+import { isAnyOf, updateRows, writeRows } from './dialect.js';
 
 /**
  * The queries that every table with an `id` needs. `columns` maps each name to how it is kept: `plain`, `time`
@@ -7,7 +7,6 @@ import { isAnyOf, writeRows } from './dialect.js';
  */
 export function defineTable(name, columns, { hidden = [] } = {}) {
   const names = Object.keys(columns);
-  const kinds = Object.values(columns);
   const ofKind = (kind) => names.filter((column) => columns[column] === kind);
   const [flags, documents] = [ofKind('flag'), ofKind('json')];
   const shown = names.filter((column) => !hidden.includes(column));
@@ -25,12 +24,15 @@ export function defineTable(name, columns, { hidden = [] } = {}) {
     return row;
   }
 
-  function write(db, rows, options) {
-    // Columns that no new row fills are left out, which halves the cost of a sensor's narrow readings.
-    const used = [...names.keys()].filter((index) => options || rows.some((row) => row[names[index]] != null));
-    const values = rows.map((row) => used.map((index) => encodeValue(row[names[index]], kinds[index])));
-    const columnsUsed = used.map((index) => names[index]);
-    return writeRows(db, name, columnsUsed, values, options);
+  function encode(rows, used) {
+    const kinds = used.map((column) => columns[column]);
+    return rows.map((row) => used.map((column, index) => encodeValue(row[column], kinds[index])));
+  }
+
+  function insert(db, rows) {
+    // Columns that no row fills are left out, which halves the cost of a sensor's narrow readings.
+    const used = names.filter((column) => rows.some((row) => row[column] != null));
+    return writeRows(db, name, used, encode(rows, used));
   }
 
   const select = (db) => db.selectFrom(name).selectAll(name);
@@ -45,11 +47,12 @@ export function defineTable(name, columns, { hidden = [] } = {}) {
     first,
     whereAny,
     /** A whole row, with null for whatever is not given. */
-    build: (fields) => ({ ...blank, ...fields }),
+    build: (fields) => Object.assign({ ...blank }, fields),
     byId: (db, id) => first(select(db).where('id', '=', id)),
     byIds: (db, ids) => whereAny(db, 'id', ids),
-    insert: (db, rows) => write(db, rows),
-    upsert: (db, rows) => write(db, rows, { key: ['id'] }),
+    insert,
+    upsert: (db, rows) => writeRows(db, name, names, encode(rows, names), { key: ['id'] }),
+    update: (db, rows, changed) => updateRows(db, name, changed, encode(rows, [...changed, 'id'])),
     deleteWhere: (db, column, values) =>
       db
         .deleteFrom(name)

@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 import { importFolder } from '../importFolder.js';
 import { enforceAccess } from './access.js';
 import { serveApiDocs } from './apiDocs.js';
@@ -33,7 +33,8 @@ export async function buildHttp(app) {
   validateWithZod(http);
   answerErrors(http);
 
-  await http.register(helmet, SECURITY_HEADERS);
+  const secure = helmet(SECURITY_HEADERS);
+  http.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, done));
   // Calls carry a bearer token and no cookie, so another origin gains nothing that it did not have.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: '*', maxAge: 7200 });
   await http.register(formbody);

@@ -55,6 +55,12 @@ class Work {
     return table.upsert(this.db, rows);
   }
 
+  /** As `save`, and cheaper, for existing rows in which only these columns changed. */
+  update(table, rows, columns) {
+    for (const row of rows) this.publish(row);
+    return table.update(this.db, rows, [...columns, 'seq']);
+  }
+
   /** Due work for jobs/<kind>.js. Jobs with one `key` are one job, due at the earliest time asked for. */
   schedule(kind, payload, { key = randomUUID(), delay = 0 } = {}) {
     const id = `${kind}:${key}`;

@@ -9,8 +9,14 @@ export const isDenseId = (id) => id[14] === '8';
 
 const prefixOf = (sourceId) => `${sourceId.slice(0, 14)}8${sourceId.slice(15, 24)}`;
 
-export const denseId = (sourceId, takenAt) =>
-  prefixOf(sourceId) + (takenAt - EARLIEST_TIME).toString(16).padStart(12, '0');
+// In two halves, because numbers of more than 32 bits are slow to write in hexadecimal.
+const HALF = 2 ** 24;
+const sixDigits = (number) => (number | 0).toString(16).padStart(6, '0');
+
+export function denseId(sourceId, takenAt) {
+  const time = takenAt - EARLIEST_TIME;
+  return prefixOf(sourceId) + sixDigits(time / HALF) + sixDigits(time % HALF);
+}
 
 /** The lowest and highest id that a source's readings can have. */
 export const denseIdRange = (sourceId) => ['0', 'f'].map((digit) => prefixOf(sourceId) + digit.repeat(12));

@@ -9,7 +9,7 @@ import { scheduleWeather } from '../conditions/scheduleWeather.js';
 import { republish } from '../feed/republish.js';
 import { markAllStale, markStale } from '../series/stale.js';
 import { isDenseSource } from './denseIds.js';
-import { summarise } from './summary.js';
+import { summarise, SUMMARY_FIELDS } from './summary.js';
 
 const COMPENSATION_FIELDS = ['type', 'baseLengthMm', 'alphaPerC', 'refTempC'];
 const MOVEMENT_FIELDS = ['baseline', 'replacements'];
@@ -31,6 +31,14 @@ async function writeReadings(work, gauges, changes, publish) {
   await readings.insert(work.db, added);
   await readings.upsert(work.db, edited);
   if (erased.length > 0) await readings.deleteWhere(work.db, 'id', erased);
+}
+
+async function saveGauges(work, outcomes, edits) {
+  const [added, edited, summarised] = [[], [], []];
+  for (const { gauge, was } of outcomes) (!was ? added : edits.has(gauge.id) ? edited : summarised).push(gauge);
+  await work.insert(gaugeTable, added);
+  await work.save(gaugeTable, edited);
+  await work.update(gaugeTable, summarised, [...SUMMARY_FIELDS, 'stale']);
 }
 
 /**
@@ -73,9 +81,7 @@ export async function recordReadings(
     scheduleVerdict(work, outcome);
     if (outcome.recomputed) await republish(work, gauge, 'reading');
   }
-  const gaugesWhere = (isNew) => outcomes.filter(({ was }) => (was === null) === isNew).map(({ gauge }) => gauge);
-  await work.insert(gaugeTable, gaugesWhere(true));
-  await work.save(gaugeTable, gaugesWhere(false));
+  await saveGauges(work, outcomes, edits);
 
   if (judge) await judgeReadings(work, outcomes, { latestOnly, ruleChanges });
 }

@@ -5,6 +5,12 @@ import { readingsAround, readingsPage } from '../../data/readings.js';
 import { groupBy } from '../collections.js';
 import { isDenseSource } from './denseIds.js';
 
+/** The fields of a gauge that follow from its readings. */
+export const SUMMARY_FIELDS = [
+  ...['baseline', 'baselineReadingId', 'replacements', 'latest', 'firstTakenAt', 'rate'],
+  ...['readingCount', 'pendingCount', 'denseCount'],
+];
+
 const isLive = (reading) => reading != null && reading.deletedAt == null;
 
 /** Whether a reading counts: in charts, latest values, rates, alerts and exports. */

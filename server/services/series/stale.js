@@ -18,8 +18,10 @@ const REBUILD_DELAY = 3000;
 function addStale(work, gauge, added, addedWrites) {
   const spans = limitSpans(mergeSpans([...(gauge.stale?.spans ?? []), ...added]), MAX_SPANS);
   const writes = (gauge.stale?.writes ?? 0) + addedWrites;
-  gauge.stale = { spans, writes };
-  if (gauge.readingCount > WORTH_ROLLING_UP && (writes >= WRITES_PER_REBUILD || spans.length === MAX_SPANS)) {
+  const wasScheduled = Boolean(gauge.stale?.scheduled);
+  const isDue = gauge.readingCount > WORTH_ROLLING_UP && (writes >= WRITES_PER_REBUILD || spans.length === MAX_SPANS);
+  gauge.stale = { spans, writes, scheduled: wasScheduled || isDue };
+  if (isDue && !wasScheduled) {
     work.schedule('rollUp', { gaugeId: gauge.id, siteId: gauge.siteId }, { key: gauge.id, delay: REBUILD_DELAY });
   }
 }
