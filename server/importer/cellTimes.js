@@ -33,7 +33,7 @@ MONTHS.delete('jui');
 /**
  * Takes a cell apart, or gives null if it is no time. The result has `clock` (ms into the day), `offset` (ms, if the cell
  * names its zone) and either `date` as `[year, month, day]`, `unordered` as three numbers whose order is open, or
- * `midnight` (ms). `isNumeric` marks a bare number.
+ * `midnight` (ms). `isNumeric` marks a bare number. A serial date also has `exactClock`, with its milliseconds.
  */
 export function splitTime(cell = '', date1904 = false) {
   if (cell.length > LONGEST_TIME) return null;
@@ -63,7 +63,7 @@ function splitWritten([, first, separator, second, third, hour, minute, seconds,
 function splitNumber(number, date1904) {
   if (within(number, SERIAL_DAYS)) {
     const midnight = (date1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30)) + Math.floor(number) * DAY;
-    return { midnight, clock: fractionOfDay(number % 1), isNumeric: true };
+    return { midnight, clock: fractionOfDay(number % 1), exactClock: Math.round((number % 1) * DAY), isNumeric: true };
   }
   const ms = [number * 1000, number].find((candidate) => within(candidate / 1000, UNIX_SECONDS));
   return ms ? { midnight: 0, clock: Math.round(ms), offset: 0, isNumeric: true } : null;

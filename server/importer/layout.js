@@ -3,7 +3,9 @@ import { splitTime } from './cellTimes.js';
 import { folded, isUnitCell, namesTime, unitOf } from './headings.js';
 
 const LONGEST_NAME = 200;
-const MOST_COLUMNS = 1000;
+
+/** Columns past this one cannot be chosen. */
+export const MOST_COLUMNS = 1000;
 
 /** The column of the time in a row that looks like a reading, with a time and a number; else −1. */
 export function timeColumnOf(cells) {

@@ -61,14 +61,15 @@ function outOfRange(gauge, value) {
 }
 
 /** Gives the row's time, or the reason why it has none. */
-function timeReader({ table, time, clockIndex, dateOrder, timeZone }, now) {
+function timeReader({ table, time, clockIndex, dateOrder, timeZone, own }, now) {
   const fromWallClock = wallClockOf(timeZone);
   return (cells) => {
     const cell = cells[time.index] ?? '';
     const parts = splitTime(cell, table.date1904);
     if (!parts) return cell === '' ? 'No time' : `${quoted(cell)} is not a date`;
     const clockCell = cells[clockIndex] ?? '';
-    const wall = midnightOf(parts, dateOrder) + (clockCell === '' ? parts.clock : readClock(clockCell));
+    const clock = own ? (parts.exactClock ?? parts.clock) : parts.clock;
+    const wall = midnightOf(parts, dateOrder) + (clockCell === '' ? clock : readClock(clockCell));
     if (Number.isNaN(wall)) return `${quoted(`${cell} ${clockCell}`.trim())} is not a real date and time`;
     if (wall < EARLIEST_TIME) return `${quoted(cell)} is before 1900`;
     const takenAt = parts.offset === undefined ? fromWallClock(wall) : wall - parts.offset;

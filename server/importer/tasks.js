@@ -24,20 +24,24 @@ export const inspect = task(({ path, gauge, options }) => inspectFile(path, gaug
 
 /** The file's report, with chart `buckets` and the `times` of all its readings in order. */
 export const preview = task(async ({ path, gauge, options }) => {
-  const batchTimes = [];
+  // It grows in place and reaches the main thread without a copy, which for millions of rows matters.
+  const shared = new SharedArrayBuffer(0, { maxByteLength: 2 ** 30 });
   let width = MINUTE;
   let slots = createSlots(width);
   const report = await readFile(path, gauge, options, (readings) => {
-    batchTimes.push(Float64Array.from(readings, ({ takenAt }) => takenAt));
+    const end = shared.byteLength;
+    shared.grow(end + readings.length * Float64Array.BYTES_PER_ELEMENT);
+    new Float64Array(shared, end).set(readings.map(({ takenAt }) => takenAt));
     for (const reading of readings) slots.addReading(gauge, reading);
     for (let finer = slots.list(); finer.length > PREVIEW_POINTS; finer = slots.list()) {
       slots = createSlots((width *= 2));
       for (const totals of finer) slots.addTotals(totals);
     }
   });
-  const times = new Float64Array(new SharedArrayBuffer(report.readable * Float64Array.BYTES_PER_ELEMENT));
-  batchTimes.reduce((start, batch) => (times.set(batch, start), start + batch.length), 0);
-  return { ...report, times: times.sort(), buckets: slots.list().map(bucketOfTotals) };
+  const times = new Float64Array(shared, 0, report.readable);
+  // Sorting shared memory copies it, and a logger's times are in order already.
+  if (times.some((time, index) => time < times[index - 1])) times.sort();
+  return { ...report, times, buckets: slots.list().map(bucketOfTotals) };
 });
 
 /** The file's report, with its `earliest` and `latest` readings and the `batches`: JSON files in `folder` of them all. */

@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { MOST_COLUMNS } from './layout.js';
 import { FileProblem } from './problem.js';
 import { readPart, streamPart } from './workbookXml.js';
 
@@ -6,7 +7,6 @@ import { readPart, streamPart } from './workbookXml.js';
 // and its other reader holds the whole workbook in memory. Only cell values are needed here, so they are read directly.
 
 const MEGABYTE = 1024 * 1024;
-const MOST_COLUMNS = 16_384;
 const smallPart = (part) => ({ part, maxBytes: 8 * MEGABYTE });
 
 /** The visible sheets of an xlsx file. Dates stay serial numbers, and a formula gives its last result. */
@@ -95,7 +95,7 @@ function columnIndex(reference) {
 }
 
 function place(cells, { column, type, text }, strings) {
-  if (column >= MOST_COLUMNS) throw new Error('a cell lies outside the sheet');
+  if (column >= MOST_COLUMNS) return;
   while (cells.length < column) cells.push('');
   if (type === 's') cells[column] = strings[text] ?? '';
   else if (type === 'b') cells[column] = text === '1' ? 'TRUE' : 'FALSE';

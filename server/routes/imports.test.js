@@ -112,3 +112,44 @@ test("only the owner imports and undoes, and only the gauge's own imports", asyn
     [403, 403, 404, 404],
   );
 });
+
+for (const format of ['csv', 'xlsx']) {
+  test(`our own ${format} export of a site imports unchanged, one gauge at a time`, async () => {
+    const source = await owner.createGauge({ label: '=North façade' });
+    const neighbour = await owner.createGauge({ siteId: source.siteId, label: 'South crack' });
+    const comment = '-5 °C, "frost"\nsecond line';
+    await owner.createReading(source, {
+      value: -0.25,
+      tempC: 0,
+      humidityPct: 80,
+      comment,
+      takenAt: toIso(START + 123),
+    });
+    await owner.createReading(source, { value: 1.234 });
+    await owner.createReading(neighbour, { value: 9 });
+    const { body: file } = await owner.get(`/sites/${source.siteId}/export?format=${format}`);
+    const columns = await owner.post(`/gauges/${source.id}/import/columns`, formOf({ file: Buffer.from(file) }));
+    const { timeColumn, valueColumn, tempColumn } = columns.body.proposal;
+    const options = { timeColumn, valueColumn, tempColumn };
+
+    assert.deepEqual(counts(await send(source, file, options)).slice(0, 2), [0, 2]);
+    assert.equal((await send(await owner.createGauge({ label: 'Another' }), file, options)).status, 400);
+    const copy = await owner.createGauge({ label: source.label });
+    await send(copy, file, options);
+    const essence = async (gauge) =>
+      (await readingsOf(gauge)).map(({ id, siteId, gaugeId, source, authorId, humidityOrigin, ...rest }) => rest);
+    assert.deepEqual(await essence(copy), await essence(source));
+  });
+}
+
+test('rules judge only the latest reading of an import, and nothing when it is undone', async () => {
+  const gauge = await owner.createGauge();
+  await owner.create('threshold', { gaugeId: gauge.id, series: 'raw', op: 'gt', value: 1, recipients: [] });
+  const alerts = async () => (await owner.sync(), owner.all('alert').filter(({ gaugeId }) => gaugeId === gauge.id));
+  const { id } = (await send(gauge, csv(hourly(4500, (index) => (index < 4499 ? 2 : 0))))).body;
+  await undo(gauge, id);
+  await server.runJobs();
+  assert.deepEqual(await alerts(), []);
+  await send(gauge, csv(hourly(4500, (index) => 2 * (index % 2))));
+  assert.equal((await alerts()).length, 1);
+});
