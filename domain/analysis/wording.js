@@ -71,7 +71,7 @@ function stillNeeded({ days, readings }) {
   return days === 0 ? more : `${time} and ${more}`;
 }
 
-/** What else a reader should know about the fit, as `[{label, value}]`. */
+/** What else a reader should know about the fit, as `[{label, value}]`. The `essential` ones belong even in a summary. */
 export function verdictDetails(gauge, analysis, units) {
   const { verdict, perDegree, lagDays, scatter, totalDrift, recent, slips } = analysis;
   const { size, signed } = sizeWriter(gauge, units);
@@ -81,14 +81,16 @@ export function verdictDetails(gauge, analysis, units) {
   return [
     fitted &&
       perDegree !== null && {
+        essential: true,
         label: `Movement per ${degree.symbol}`,
         value: signed(perDegree / degree.showChange(1), 1),
       },
     fitted && lagDays > 0 && { label: 'Lags the temperature by', value: `about ${lagDays} days` },
     verdict === 'progressive' && { label: recent ? 'Drift since then' : 'Total drift', value: signed(totalDrift) },
-    movedBefore && { label: 'Drift before then', value: signed(recent.earlierMovement) },
+    movedBefore && { essential: true, label: 'Drift before then', value: signed(recent.earlierMovement) },
     fitted && { label: 'Scatter about the fit', value: size(scatter) },
     slips.length > 0 && {
+      essential: true,
       label: 'Left out as far from the rest',
       value: slips.map((at) => dateText(at, { day: 'numeric', month: 'short' })).join(', '),
     },

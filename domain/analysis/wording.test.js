@@ -36,7 +36,8 @@ test('too early says what is still needed', () => {
 test("figures follow the user's units", () => {
   const units = { mm: 'in', C: 'F' };
   assert.match(verdictSentence(crack, opening, units), /0\.011 ± 0\.001 in a year/);
-  assert.deepEqual(verdictDetails(crack, opening, units)[0], { label: 'Movement per °F', value: '−0.0020 in' });
+  const [{ label, value }] = verdictDetails(crack, opening, units);
+  assert.deepEqual([label, value], ['Movement per °F', '−0.0020 in']);
 });
 
 test('no verdict calls a structure safe', () => {

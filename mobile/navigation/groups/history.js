@@ -1,1 +1,9 @@
-export const historyScreens = [];
+import { AnalysisScreen } from '../../screens/AnalysisScreen.js';
+import { ImportScreen } from '../../screens/ImportScreen.js';
+import { ReplaceGaugeScreen } from '../../screens/ReplaceGaugeScreen.js';
+
+export const historyScreens = [
+  { name: 'Analysis', component: AnalysisScreen, title: 'Analysis', path: 'gauges/:gaugeId/analysis' },
+  { name: 'Import', component: ImportScreen, title: 'Import history', path: 'gauges/:gaugeId/import' },
+  { name: 'ReplaceGauge', component: ReplaceGaugeScreen, title: 'Replace gauge', path: 'gauges/:gaugeId/replace' },
+];
