@@ -57,7 +57,7 @@ test('a caliper’s history is imported with an offset, gives a verdict, and can
   await page.goto(app.urlOf(`gauges/${gauge.id}/import`));
   await press(page, 'Undo wall.csv');
   await press(page, 'Undo');
-  await see(page, 'Undone');
+  await see(page, /^Undone$/);
   assert.equal((await owner.fresh(gauge.id)).readingCount, 0);
 });
 

@@ -23,7 +23,9 @@ export function analyse(gauge, samples) {
   // Movement must not go unseen just because the latest readings came without a temperature.
   if (byTemperature.verdict !== 'progressive' && days.at(-1).tempC === null) {
     const withLatest = byCalendar();
-    if (hasSurelyMoved(withLatest.fit, limits)) return report(days, withLatest);
+    const isLongGap = days.at(-1).at - byTemperature.fit.days.at(-1).at >= FULL_YEAR / 2;
+    const hasMoved = withLatest.verdict === 'progressive' && (isLongGap || hasSurelyMoved(withLatest.fit, limits));
+    if (hasMoved) return report(days, withLatest);
   }
   return report(days, byTemperature);
 }

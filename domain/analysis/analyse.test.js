@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { DAY, toIso } from '../time.js';
 import { analyse } from './analyse.js';
 import { simulatedCrack } from './fixtures/simulatedCrack.js';
@@ -79,6 +80,35 @@ test('recent movement is seen when the latest readings have no temperature', () 
   const late = readings.length - 20;
   const { verdict } = analyse(crack, [...readings.slice(0, late), ...readings.slice(late).map(withoutTemperature)]);
   assert.equal(verdict, 'progressive');
+});
+
+test('a slow drift is seen when temperatures stopped coming long ago', () => {
+  const readings = simulatedCrack({ days: 1826, perDegree: 0, movement: (years) => 0.3 * Math.max(0, years - 3) });
+  const { verdict } = analyse(crack, [...readings.slice(0, 156), ...readings.slice(156).map(withoutTemperature)]);
+  assert.equal(verdict, 'progressive');
+});
+
+test('any readings at all give finite figures', () => {
+  const reading = fc.record({
+    takenAt: fc.oneof(
+      fc.nat(3000).map((day) => day * DAY),
+      fc.integer({ min: DAY - 2, max: DAY + 2 }),
+    ),
+    value: fc.oneof(
+      fc.constant(5),
+      fc.integer({ min: -500, max: 500 }).map((tenths) => tenths / 10),
+    ),
+    tempC: fc.option(fc.integer({ min: -5, max: 5 })),
+  });
+  fc.assert(
+    fc.property(fc.array(reading, { maxLength: 30, size: 'max' }), (readings) => {
+      JSON.stringify(analyse(crack, readings), (name, value) => {
+        assert.ok(typeof value !== 'number' || Number.isFinite(value), name);
+        return value;
+      });
+    }),
+    { numRuns: 500 },
+  );
 });
 
 test('a crack that has come to rest for over a year is judged on that rest, and its past is reported', () => {

@@ -73,10 +73,11 @@ function stillNeeded({ days, readings }) {
 
 /** What else a reader should know about the fit, as `[{label, value}]`. The `essential` ones belong even in a summary. */
 export function verdictDetails(gauge, analysis, units) {
-  const { verdict, perDegree, lagDays, scatter, totalDrift, recent, slips } = analysis;
+  const { verdict, perDegree, lagDays, scatter, totalDrift, recent, slips, basis, points } = analysis;
   const { size, signed } = sizeWriter(gauge, units);
   const degree = displayUnit('C', units);
   const fitted = verdict !== 'too-early';
+  const unused = basis === 'temperature' ? points.filter(({ tempC }) => tempC === null).length : 0;
   const movedBefore = recent && Math.abs(recent.earlierMovement) >= VERDICT_LIMITS[gauge.unit].slowestDrift;
   return [
     fitted &&
@@ -89,6 +90,7 @@ export function verdictDetails(gauge, analysis, units) {
     verdict === 'progressive' && { label: recent ? 'Drift since then' : 'Total drift', value: signed(totalDrift) },
     movedBefore && { essential: true, label: 'Drift before then', value: signed(recent.earlierMovement) },
     fitted && { label: 'Scatter about the fit', value: size(scatter) },
+    fitted && unused > 0 && { label: 'Left out for lack of a temperature', value: count(unused, 'day') },
     slips.length > 0 && {
       essential: true,
       label: 'Left out as far from the rest',

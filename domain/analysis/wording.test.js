@@ -15,6 +15,7 @@ const opening = {
   totalDrift: 0.43,
   recent: null,
   slips: [],
+  points: [],
 };
 
 test('the sentence gives the direction, the drift and what was allowed for', () => {

@@ -15,7 +15,7 @@ export function pointsOf(days, name, shiftAt) {
 export function fittedLines({ verdict, basis }, days, { shiftAt, ...style }) {
   if (verdict === 'too-early') return [];
   const corrected = { key: 'corrected', label: 'Fitted correction', color: 'fittedSeries', dots: false };
-  const trend = { key: 'trend', label: 'Trend', color: 'ink', dashed: true };
+  const trend = { key: 'trend', label: 'Fitted trend', color: 'ink', dashed: true };
   return [trend, ...(basis === 'none' ? [] : [corrected])]
     .map((line) => ({ ...line, ...style, points: pointsOf(days, line.key, shiftAt) }))
     .filter(({ points }) => points.length > 1);

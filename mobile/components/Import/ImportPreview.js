@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { isSurprising } from '../../../domain/plausibility.js';
 import { useUnits } from '../../hooks/useUnits.js';
+import { SPACE } from '../../styles/theme.js';
 import { gaugeLines } from '../../utils/chartLines.js';
 import { formatCount, formatDateTime, plural } from '../../utils/format.js';
 import { TimeChart } from '../Chart/TimeChart.js';
@@ -16,10 +18,14 @@ export function ImportPreview({ gauge, preview, offset, onOffset }) {
     [gauge, buckets, unit],
   );
   const end = buckets.length > 0 && { value: buckets.at(-1).mean, takenAt: to };
+  // A few such values are a logger's error codes, which no offset would help.
+  const needsOffset = !offset && outOfRange?.count > (imported + duplicates) / 10;
+  if (needsOffset && buckets.length === 0) return <OffsetOffer {...outOfRange} onOffset={onOffset} />;
+
   const { format } = unit(gauge.unit);
   return (
     <>
-      {outOfRange && !offset ? <OffsetOffer {...outOfRange} onOffset={onOffset} /> : null}
+      {needsOffset && <OffsetOffer {...outOfRange} onOffset={onOffset} />}
       {imported > 0 && isSurprising(gauge, end, gauge.latest) && (
         <Banner
           tone="warning"
@@ -57,7 +63,14 @@ function OffsetOffer({ count, firstValue, onOffset }) {
       title={`${plural(count, 'value is', 'values are')} beyond this gauge’s range`}
       message={`The first is ${firstValue}. If the file holds whole widths, as from a caliper or a logger, an offset keeps the movement between them. It is recorded with the import.`}
     >
-      <Button variant="secondary" title={`Use an offset of ${offset}`} onPress={() => onOffset(offset)} />
+      <Button
+        variant="secondary"
+        title={`Use an offset of ${offset}`}
+        onPress={() => onOffset(offset)}
+        style={styles.offer}
+      />
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({ offer: { marginTop: SPACE.sm } });
