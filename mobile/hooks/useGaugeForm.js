@@ -10,6 +10,8 @@ import { useZones } from './useZones.js';
 
 export const NEW_ZONE = 'new';
 
+const NO_COMPENSATION = { baseLengthMm: null, alphaPerC: DEFAULT_ALPHA_PER_C, refTempC: DEFAULT_REF_TEMP_C };
+
 const BLANK = {
   label: '',
   type: 'crack',
@@ -19,9 +21,7 @@ const BLANK = {
   zoneId: null,
   zoneName: '',
   indoor: false,
-  baseLengthMm: null,
-  alphaPerC: DEFAULT_ALPHA_PER_C,
-  refTempC: DEFAULT_REF_TEMP_C,
+  ...NO_COMPENSATION,
   firstValue: null,
   firstTempC: null,
   baselineValue: null,
@@ -34,7 +34,13 @@ function checkGaugeForm(values, siteId, current) {
   const { zoneId, zoneName, type, firstValue, firstTempC, baselineValue, lat, lng } = values;
   const gauge = checkFields(
     'gauge',
-    { ...values, siteId, unit: GAUGE_TYPES[type].unit, zoneId: zoneId === NEW_ZONE ? null : zoneId },
+    {
+      ...values,
+      ...(!GAUGE_TYPES[type].compensated && NO_COMPENSATION),
+      siteId,
+      unit: GAUGE_TYPES[type].unit,
+      zoneId: zoneId === NEW_ZONE ? null : zoneId,
+    },
     { current },
   );
   const namesZone = zoneId === NEW_ZONE && zoneName.trim() !== '';
@@ -94,13 +100,13 @@ export function useGaugeForm({ siteId, gauge: current, onSaved }) {
       const id = current?.id ?? draft.id;
       if (checked.serial) await sensor.check(checked.serial);
       await saveMany(recordsOf(checked, changes, id));
+      onSaved(id);
+      await draft.clear();
       if (checked.serial) {
         await sensor
           .link(id, checked.serial)
           .catch(({ message }) => notify({ title: 'The gauge was saved without its sensor', message }));
       }
-      await draft.clear();
-      onSaved(id);
     },
   });
 }

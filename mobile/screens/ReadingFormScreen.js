@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { GAUGE_TYPES } from '../../domain/gauges.js';
 import { CameraReadButton } from '../components/Camera/CameraReadButton.js';
 import { DateField, DecimalField, FormScreen, TextField } from '../components/Form/index.js';
@@ -69,10 +70,10 @@ function ReadingForm({ gauge, reading, navigation }) {
     <FormScreen form={form} footer={onward}>
       <RefusalBanner record={reading} />
       <Stack gap="sm">
-        <Stack gap={null}>
+        <View>
           <Text variant="heading">{gauge.label}</Text>
           {place ? <Text variant="caption">{place}</Text> : null}
-        </Stack>
+        </View>
         <DecimalField
           large
           label="Value"

@@ -17,7 +17,7 @@ export function SwitchField({ label, hint, value, onChange, disabled }) {
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={Boolean(value)}
         onValueChange={onChange}
         disabled={disabled}
