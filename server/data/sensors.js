@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { writeFact } from './facts.js';
 import { isAnyOf } from './dialect.js';
-import { defineFeedTable, defineTable } from './table.js';
+import { defineFeedTable } from './table.js';
 
 // What every message changes.
 const CONTACT_COLUMNS = {
@@ -62,8 +62,7 @@ export const sensors = defineFeedTable(
   { hidden: [...Object.keys(HIDDEN_COLUMNS), 'quietSince', 'lastTakenAt'] },
 );
 
-/** The same rows, for saving those to which a message did nothing unusual. */
-export const sensorContacts = defineTable('sensors', { id: 'plain', seq: 'plain', ...CONTACT_COLUMNS });
+export const CONTACT_FIELDS = Object.keys(CONTACT_COLUMNS);
 
 export const serialKeyOf = (serial) => serial.toUpperCase();
 

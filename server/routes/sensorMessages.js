@@ -27,7 +27,7 @@ const message = z.object({
 export function register(http, app) {
   const submit = createIntake(app);
   const senderOf = senderReader(app.config);
-  const receive = (request, fields) => submit({ ...senderOf(bearerToken(request)), ...fields });
+  const receive = (request, fields, size) => submit({ ...senderOf(bearerToken(request)), ...fields }, size);
 
   http.addHook('onRequest', (request, reply, done) => done(bearerToken(request) ? undefined : unknownKey()));
 
@@ -52,7 +52,7 @@ export function register(http, app) {
     if (size > MAX_MEASUREMENTS_PER_MESSAGE) {
       throw tooLarge(`A message holds at most ${MAX_MEASUREMENTS_PER_MESSAGE} measurements. Send the rest in another.`);
     }
-    return receive(request, { serial: body.serial, size, bodyFor: () => body });
+    return receive(request, { serial: body.serial, bodyFor: () => body }, size);
   });
 
   for (const [protocol, { summary, schema, read }] of Object.entries({ chirpstack, 'things-stack': thingsStack })) {

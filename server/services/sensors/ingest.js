@@ -1,5 +1,5 @@
 import { gauges } from '../../data/gauges.js';
-import { sensorContacts, sensors, sensorsCalled, sitesOfSensorsCalled, storedReadingIds } from '../../data/sensors.js';
+import { CONTACT_FIELDS, sensors, sensorsCalled, sitesOfSensorsCalled, storedReadingIds } from '../../data/sensors.js';
 import { sites } from '../../data/sites.js';
 import { raiseAlerts } from '../alerts/raise.js';
 import { indexById } from '../collections.js';
@@ -70,10 +70,8 @@ async function saveSensors(work, rows, originals, heard) {
   );
   for (const sensor of changed) sensor.checkAt = nextCheck(sensor);
   await work.save(sensors, [...changed]);
-  await work.save(
-    sensorContacts,
-    [...heard].filter((sensor) => !changed.has(sensor)),
-  );
+  const onlyHeard = [...heard].filter((sensor) => !changed.has(sensor));
+  await work.update(sensors, onlyHeard, CONTACT_FIELDS);
 }
 
 async function ingestLocked(work, messages, rows) {

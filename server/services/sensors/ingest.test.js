@@ -97,6 +97,14 @@ test('a bad measurement costs nothing else, and its reason is kept for the panel
   assert.match(refusals[1].reason, /batteryPct was ignored/);
 });
 
+test('a time that does not exist, has no zone or is before 1900 is refused with a reason', async () => {
+  const { send } = await linkTestSensor(server, owner);
+  const times = ['2023-02-29T10:00:00Z', '2023-01-01T10:00:00', '1899-12-31T10:00:00Z', START, undefined];
+  const { stored, refused } = await send({ measurements: times.map((takenAt) => ({ takenAt, value: 1 })) });
+  assert.deepEqual([stored, refused.length], [0, times.length]);
+  for (const { error } of refused) assert.match(error.message, /^takenAt: (Must be|Required)/);
+});
+
 test('offset and scale apply before validation, and a change applies from then on', async () => {
   const { send, gauge, path } = await linkTestSensor(server, owner, { offset: 78 });
   await send({ measurements: [measurement(START, 78.3)] });

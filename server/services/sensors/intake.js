@@ -4,16 +4,20 @@ import { ingest } from './ingest.js';
 // Bounds the time for which one batch holds its sites.
 const MESSAGES_PER_BATCH = 500;
 const MEASUREMENTS_PER_BATCH = 10_000;
+const MAX_GATHER_MS = 8;
+// With more measurements than this, a message's own rows cost more than its commit.
+const LIGHT_MESSAGE = 100;
 
-/** Gives `submit(message)`, which resolves after the commit. Messages that arrive during one commit share the next. */
+/** Gives `submit(message, measurementCount)`, which resolves after the commit. Messages that arrive during one commit share the next. */
 export function createIntake(app) {
   const waiting = [];
   let running = false;
+  let onArrival = null;
 
   function takeBatch() {
     let [count, measurements] = [0, 0];
     while (count < Math.min(waiting.length, MESSAGES_PER_BATCH) && measurements < MEASUREMENTS_PER_BATCH) {
-      measurements += waiting[count++].message.size ?? 1;
+      measurements += waiting[count++].size;
     }
     return waiting.splice(0, count);
   }
@@ -33,18 +37,35 @@ export function createIntake(app) {
     }
   }
 
+  /** Resolves once `count` messages are waiting, or after `patienceMs`. */
+  async function gather(count, patienceMs) {
+    if (waiting.length >= count) return;
+    await new Promise((resolve) => {
+      const timer = setTimeout(resolve, patienceMs);
+      onArrival = () => waiting.length >= count && resolve(clearTimeout(timer));
+    });
+    onArrival = null;
+  }
+
   async function run() {
     running = true;
     while (waiting.length > 0) {
       await letRequestsIn();
-      await commit(takeBatch());
+      const batch = takeBatch();
+      const [answered, startedAt] = [batch.length, performance.now()];
+      const isLight = batch.every(({ size }) => size <= LIGHT_MESSAGE);
+      await commit(batch);
+      // A commit costs much the same for few messages as for many, and busy senders come straight back with their
+      // next. Without this pause they split into two crowds that take turns, at twice the commits.
+      if (isLight) await gather(answered + waiting.length, Math.min(performance.now() - startedAt, MAX_GATHER_MS));
     }
     running = false;
   }
 
-  return (message) =>
+  return (message, size = 1) =>
     new Promise((resolve, reject) => {
-      waiting.push({ message, resolve, reject });
+      waiting.push({ message, size, resolve, reject });
+      onArrival?.();
       if (!running) run();
     });
 }

@@ -1,14 +1,23 @@
+import { z } from 'zod';
 import { humidity, number, temperature, time } from '../../../domain/schemas/fields.js';
 import { takenAtError, valueError } from '../../../domain/schemas/records.js';
 import { calibrate } from '../../../domain/sensors.js';
+import { EARLIEST_TIME } from '../../../domain/time.js';
 import { readings } from '../../data/readings.js';
 import { denseId } from '../readings/denseIds.js';
 import { placeAt } from './places.js';
 
 const firstProblem = (schema, input) => schema.safeParse(input).error?.issues[0].message;
 
+// Millions of measurements pass here, so the schemas lend their limits and are run only to word a refusal.
+const ISO_TIME = z.regexes.datetime({ offset: true });
+const timeOf = (text) => (typeof text === 'string' && ISO_TIME.test(text) ? Date.parse(text) : NaN);
+
 /** A broken thermistor must not cost the measurement, so a condition that cannot be true is dropped. */
-const plausible = (schema, input) => (input == null ? null : (schema.safeParse(input).data ?? null));
+function keptIfWithin({ minValue, maxValue }) {
+  return (input) => (typeof input === 'number' && input >= minValue && input <= maxValue ? input : null);
+}
+const [plausibleTemp, plausibleHumidity] = [temperature, humidity].map(keptIfWithin);
 
 const NO_GAUGE = { code: 'gone', message: 'It was taken on a gauge that has been deleted or handed over' };
 const invalid = (message) => ({ error: { code: 'invalid', message } });
@@ -21,8 +30,8 @@ function outOfRange(given, value, problem) {
 /** One measurement as `{reading}` on the gauge where it was taken, or `{error}`. `gaugeFor(id)` gives one that may take it. */
 export function readMeasurement(sensor, measurement, gaugeFor, now) {
   const { takenAt: givenTime, value: givenValue, tempC: givenTemp, humidityPct: givenHumidity } = measurement ?? {};
-  const takenAt = time.safeParse(givenTime).success ? Date.parse(givenTime) : null;
-  const timeProblem = takenAt === null ? firstProblem(time, givenTime) : takenAtError(takenAt, now);
+  const takenAt = timeOf(givenTime);
+  const timeProblem = takenAt >= EARLIEST_TIME ? takenAtError(takenAt, now) : firstProblem(time, givenTime);
   if (timeProblem) return invalid(`takenAt: ${timeProblem}`);
   if (typeof givenValue !== 'number') return invalid(`value: ${firstProblem(number, givenValue)}`);
 
@@ -33,8 +42,8 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
   const valueProblem = valueError(gauge, value);
   if (valueProblem) return outOfRange(givenValue, value, valueProblem);
 
-  const tempC = plausible(temperature, givenTemp);
-  const humidityPct = plausible(humidity, givenHumidity);
+  const tempC = plausibleTemp(givenTemp);
+  const humidityPct = plausibleHumidity(givenHumidity);
   const reading = readings.build({
     id: denseId(sensor.id, takenAt),
     gaugeId,
