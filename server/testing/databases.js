@@ -14,5 +14,5 @@ export async function createPostgresDatabase(serverUrl = POSTGRES_URL) {
   const name = `hairline_${randomUUID().replaceAll('-', '')}`;
   await administer(serverUrl, `create database ${name} template template0 encoding 'UTF8'`);
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
-  return { url, drop: () => administer(serverUrl, `drop database ${name} with (force)`) };
+  return { url, drop: () => administer(serverUrl, `drop database ${name}`) };
 }
