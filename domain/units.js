@@ -36,6 +36,7 @@ export function displayUnit(storedUnit, choices = METRIC_UNITS) {
       .replace(/(\.\d\d+?)0+$/, '$1');
     return shown < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
   };
+  const limit = (stored) => Number(show(Number(stored)).toFixed(decimals));
   return {
     symbol,
     show: (value) => tidy(show(value)),
@@ -43,6 +44,12 @@ export function displayUnit(storedUnit, choices = METRIC_UNITS) {
     store: (typed) => tidy(store(typed)),
     figure: (value) => (value == null ? '–' : figure(show(value))),
     format: (value) => (value == null ? '–' : withSymbol(figure(show(value)))),
+    /** A schema's message, with any range in stored units given in this one. */
+    restate: (message) =>
+      message.replace(
+        new RegExp(`between (\\S+) and (\\S+) ${DISPLAY_UNITS[storedUnit].symbol}$`),
+        (_range, ...ends) => `between ${limit(ends[0])} and ${limit(ends[1])} ${symbol}`,
+      ),
     formatChange(change) {
       if (change == null) return '–';
       const text = figure(showChange(change));

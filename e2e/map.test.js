@@ -1,13 +1,29 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import sharp from 'sharp';
+import { eventually } from '../server/testing/process.js';
 import { DESKTOP, startApp } from './support/app.js';
 import { button, field, fill, goBack, goOffline, goOnline, press, screenshot, see } from './support/page.js';
 
 // The browser can reach no other host. Mapbox's requests are answered here, with a style that has no tiles.
+// Its ground is a shape, which only shows if the library's worker runs under the app's content security policy.
+const GROUND = [200, 225, 190];
+const EUROPE = {
+  type: 'Polygon',
+  coordinates: [
+    [
+      [-10, 35],
+      [20, 35],
+      [20, 60],
+      [-10, 60],
+      [-10, 35],
+    ],
+  ],
+};
 const BLANK_STYLE = {
   version: 8,
-  sources: {},
-  layers: [{ id: 'ground', type: 'background', paint: { 'background-color': '#e4e9df' } }],
+  sources: { land: { type: 'geojson', data: EUROPE } },
+  layers: [{ id: 'ground', type: 'fill', source: 'land', paint: { 'fill-color': `rgb(${GROUND})` } }],
 };
 const MAPBOX_TOKEN = `pk.${btoa('{"u":"test","a":"test"}')}.test`;
 
@@ -43,7 +59,10 @@ test('pins show their state, and a tap opens the site or the gauge', async () =>
   await press(page, 'Map');
   await button(page, 'Mill house, open alert').waitFor();
   await button(page, 'Old bridge over the canal').waitFor();
-  await page.waitForFunction(() => document.querySelector('.mapboxgl-ctrl-logo'));
+  await eventually(async () => {
+    const pixel = await page.screenshot({ clip: { x: 20, y: 400, width: 1, height: 1 } });
+    return (await sharp(pixel).removeAlpha().raw().toBuffer()).equals(Buffer.from(GROUND));
+  });
   await screenshot(page, 'map');
 
   await press(page, 'North crack, open alert');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { PASSWORD } from '../server/testing/client.js';
+import { eventually } from '../server/testing/process.js';
 import { startApp } from './support/app.js';
 import * as user from './support/page.js';
 
@@ -102,14 +103,15 @@ test('changing the password needs the current one, and ends the other sessions',
 test('a forgotten password is replaced after signing in by an e-mailed link', async () => {
   const owner = await app.server.signUp();
   const { email } = owner.user;
-  const linkTo = async (screen) =>
-    (await app.server.mails(email)).map(({ text }) => text.match(`${screen}#token=([\\w-]+)`)).find(Boolean) ??
-    linkTo(screen);
+  const linkTo = (screen) =>
+    eventually(async () =>
+      (await app.server.mails(email)).map(({ text }) => text.match(`${screen}#token=([\\w-]+)`)).find(Boolean),
+    );
   await owner.post('/account/confirm', { token: (await linkTo('confirm'))[1] });
   await app.server.anonymous.post('/auth/magic', { email });
 
   const page = await app.open(null, { path: (await linkTo('magic'))[0] });
-  await press(page, /^Sign in/);
+  await press(page, 'Sign in on this device');
   await openTab(page, 'Settings');
   await press(page, /Change password/);
   await fill(page, { 'New password': 'one that I will remember' });
@@ -169,9 +171,7 @@ for (const withReadings of [false, true]) {
     await field(page, 'Password').waitFor();
     assert.equal((await logIn(leaver, PASSWORD)).status, 401);
 
-    let record;
-    do record = await owner.fresh(reading.id);
-    while (record.authorId);
-    assert.equal(Boolean(record.deleted), withReadings);
+    await eventually(async () => !(await owner.fresh(reading.id)).authorId);
+    assert.equal(Boolean(owner.records.get(reading.id).deleted), withReadings);
   });
 }

@@ -41,7 +41,12 @@ export function DeleteAccountScreen() {
       </Card>
       <Card title="Other people’s sites">
         <Text>Readings that you took on another owner’s site are that site’s record. They stay, with no author.</Text>
-        <SwitchField label="Delete those readings too" value={withReadings} onChange={setWithReadings} />
+        <SwitchField
+          label="Delete those readings too"
+          hint="With your photos and replies there."
+          value={withReadings}
+          onChange={setWithReadings}
+        />
       </Card>
       <Card title="Your own sites">
         <Text>

@@ -45,7 +45,11 @@ describe("without Mapbox's native code", () => {
 });
 
 describe("with the library's own stand-in for its native code", () => {
-  beforeAll(() => require('@rnmapbox/maps/setup-jest'));
+  beforeAll(() => {
+    require('@rnmapbox/maps/setup-jest');
+    // Both platforms' native code has this event, and the stand-in lacks it.
+    NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
+  });
 
   async function layOutMap() {
     fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });

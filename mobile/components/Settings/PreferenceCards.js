@@ -1,7 +1,8 @@
+import { ALERT_TITLES } from '../../../domain/thresholds.js';
 import { useDialog } from '../../hooks/useFeedback.js';
 import { useNotificationChoices } from '../../hooks/useNotificationChoices.js';
 import { useUnits } from '../../hooks/useUnits.js';
-import { NOTIFICATION_KINDS, wantsNotification } from '../../utils/notificationChoices.js';
+import { wantsNotification } from '../../utils/notificationChoices.js';
 import { ChoiceField, SwitchField } from '../Form/index.js';
 import { Card, Stack, Text } from '../ui/index.js';
 
@@ -42,7 +43,7 @@ export function NotificationsCard() {
   return (
     <Card title="Notifications">
       <Stack gap="xs">
-        {Object.entries(NOTIFICATION_KINDS).map(([kind, label]) => (
+        {Object.entries(ALERT_TITLES).map(([kind, label]) => (
           <SwitchField
             key={kind}
             label={label}

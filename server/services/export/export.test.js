@@ -165,7 +165,7 @@ for (const format of ['csv', 'xlsx']) {
   test(`an exported ${format} imports unchanged`, async () => {
     const gauge = await owner.createGauge();
     await owner.createReading(gauge, { value: -1.25, tempC: 0, comment: '=1+1 _x0041_ \u0007', takenAt: TAKEN_AT });
-    await owner.createReading(gauge, { value: 2, comment: 'Two\nlines', takenAt: '2026-02-01T23:59:59Z' });
+    await owner.createReading(gauge, { value: 2, comment: 'Two\nlines', takenAt: '2026-02-01T23:59:59.123Z' });
     const copy = await owner.createGauge();
     const file = Buffer.from(await download(gauge, format));
     const columns = { timeColumn: 'Time (UTC)', valueColumn: 'Raw (mm)', tempColumn: 'Temperature (°C)' };
