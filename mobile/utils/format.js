@@ -13,7 +13,7 @@ export const formatDate = timeFormat(DATE);
 export const formatClock = timeFormat(CLOCK);
 export const formatDateTime = timeFormat({ ...DATE, ...CLOCK });
 
-export const formatCount = (count) => count.toLocaleString();
+export const formatCount = (count) => (count < 1000 ? String(count) : count.toLocaleString());
 export const plural = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;
 
 export function formatAgo(time, now = Date.now()) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useChartSettings } from '../../hooks/useChartSettings.js';
 import { useFittedLines } from '../../hooks/useFittedLines.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -17,7 +17,7 @@ export function GaugeChart({ gauge }) {
   const [settings, setSettings] = useChartSettings(gauge.id);
   const [openedAt] = useState(Date.now);
   const series = useSeries(gauge.id, periodOf(settings, openedAt));
-  const { buckets } = series;
+  const buckets = useDeferredValue(series.buckets);
   const fitted = useFittedLines(gauge, buckets);
   const thresholds = useRecords('threshold', { gaugeId: gauge.id });
 
@@ -36,7 +36,11 @@ export function GaugeChart({ gauge }) {
       : setSettings({ ...settings, range });
   return (
     <Card title="Trend" action={<IconButton icon="options-outline" label="Chart settings" onPress={openSettings} />}>
-      {buckets.length > 0 ? <TimeChart label={`Chart of ${gauge.label}`} {...chart} /> : <NoChart {...series} />}
+      {buckets.length > 0 ? (
+        <TimeChart label={`Chart of ${gauge.label}`} {...chart} />
+      ) : (
+        <NoChart {...series} loading={series.loading || buckets !== series.buckets} />
+      )}
       {buckets.length > 0 && series.error ? (
         <Text variant="caption">Showing what this device holds. {series.error.message}</Text>
       ) : null}
