@@ -5,6 +5,9 @@ import { ingest } from './ingest.js';
 const MESSAGES_PER_BATCH = 500;
 const MEASUREMENTS_PER_BATCH = 10_000;
 const MAX_GATHER_MS = 8;
+const MAX_ADMIT_MS = 25;
+// A connection is accepted in one turn, and read in the next.
+const QUIET_TURNS = 2;
 // With more measurements than this, a message's own rows cost more than its commit.
 const LIGHT_MESSAGE = 100;
 
@@ -47,10 +50,20 @@ export function createIntake(app) {
     onArrival = null;
   }
 
+  /** Node accepts one new connection per turn of its loop, so a queue of them needs turns in which nothing commits. */
+  async function admitBacklog() {
+    const deadline = performance.now() + MAX_ADMIT_MS;
+    for (let quietTurns = 0; quietTurns < QUIET_TURNS && performance.now() < deadline;) {
+      const before = waiting.length;
+      await letRequestsIn();
+      quietTurns = waiting.length > before ? 0 : quietTurns + 1;
+    }
+  }
+
   async function run() {
     running = true;
     while (waiting.length > 0) {
-      await letRequestsIn();
+      await admitBacklog();
       const batch = takeBatch();
       const [answered, startedAt] = [batch.length, performance.now()];
       const isLight = batch.every(({ size }) => size <= LIGHT_MESSAGE);
