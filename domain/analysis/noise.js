@@ -1,5 +1,5 @@
 import { DAY } from '../time.js';
-import { combine, dot, solve, studentT95 } from './regression.js';
+import { columnOf, combine, dot, solve, studentT95, weightedSum } from './regression.js';
 
 // What a fit leaves over is reading error, which is independent, plus a wander (damp, ground water) that fades with
 // time. Neither the wander's share nor its memory can be pinned down from a short series, so every pair is weighted by
@@ -21,7 +21,7 @@ const WANDERS = [
  */
 export function marginsOf(fit, times, floor) {
   const models = WANDERS.flatMap(({ memoryDays, shares }) => {
-    const fades = Float64Array.from(times, (at, i) => (i === 0 ? 0 : Math.exp((times[i - 1] - at) / DAY / memoryDays)));
+    const fades = columnOf(times, (at, i) => (i === 0 ? 0 : Math.exp((times[i - 1] - at) / DAY / memoryDays)));
     return shares.map((share) => weigh(fit, { fades, share }, floor));
   });
   const best = Math.max(...models.map(({ logLikelihood }) => logLikelihood));
@@ -33,10 +33,10 @@ export function marginsOf(fit, times, floor) {
   return (contrast) => {
     const influence = combine(
       fit.columns,
-      fit.inverse.map((row) => dot(row, contrast)),
+      fit.inverse.map((row) => weightedSum(row, contrast)),
     );
     const errors = models.map((model) => Math.sqrt(model.variance * varianceOfSum(influence, model)));
-    return (t * dot(errors, odds)) / totalOdds;
+    return (t * weightedSum(errors, odds)) / totalOdds;
   };
 }
 

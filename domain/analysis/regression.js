@@ -1,3 +1,13 @@
+/** A value for each item. `Float64Array.from` does the same many times more slowly. */
+export function columnOf(items, valueOf) {
+  const column = new Float64Array(items.length);
+  for (let i = 0; i < items.length; i++) column[i] = valueOf(items[i], i);
+  return column;
+}
+
+/** For short lists of any kind. `dot` is kept to columns, because a loop that sees one type runs much faster. */
+export const weightedSum = (numbers, weights) => numbers.reduce((sum, number, i) => sum + number * weights[i], 0);
+
 export function dot(a, b) {
   let sum = 0;
   for (let i = 0; i < a.length; i++) sum += a[i] * b[i];
@@ -63,7 +73,7 @@ function sweep(table, k) {
 export function regress(columns, values) {
   const solution = solve(columns, values);
   const fitted = combine(columns, solution.coefficients);
-  return { ...solution, columns, values, residuals: fitted.map((value, i) => values[i] - value) };
+  return { ...solution, columns, values, residuals: combine([values, fitted], [1, -1]) };
 }
 
 /** Student's t for a two-sided 95% interval, within 1% of the tables. */

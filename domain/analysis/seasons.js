@@ -1,6 +1,6 @@
 import { DAY, YEAR } from '../time.js';
 import { isLongEnough, spanOf } from './limits.js';
-import { combine, dot, mean } from './regression.js';
+import { columnOf, combine, dot, mean } from './regression.js';
 
 const LAGS_IN_DAYS = [2, 5, 10, 20, 40];
 
@@ -24,11 +24,11 @@ export function canUseTemperature(days) {
 }
 
 const cycleColumns = (days) =>
-  [Math.sin, Math.cos].map((wave) => Float64Array.from(days, ({ at }) => wave((2 * Math.PI * at) / YEAR)));
+  [Math.sin, Math.cos].map((wave) => columnOf(days, ({ at }) => wave((2 * Math.PI * at) / YEAR)));
 
 function airColumn(days) {
   const average = mean(days.map(({ tempC }) => tempC));
-  return Float64Array.from(days, ({ tempC }) => tempC - average);
+  return columnOf(days, ({ tempC }) => tempC - average);
 }
 
 /** The simplest account of the seasons under a basis: regression `columns`, and how to read the movement per °C. */
@@ -42,7 +42,7 @@ export function laggedSeasons(days) {
   const air = airColumn(days);
   const slowWalls = LAGS_IN_DAYS.map((lagDays) => {
     // The wall's own temperature before the first reading is unknown, so its fading effect is fitted too.
-    const start = Float64Array.from(days, ({ at }) => Math.exp((days[0].at - at) / DAY / lagDays));
+    const start = columnOf(days, ({ at }) => Math.exp((days[0].at - at) / DAY / lagDays));
     const columns = [air, wallTemperature(days, air, lagDays), start];
     return { columns, lagDays, perDegree: ([quick, slow]) => quick + slow };
   });
@@ -55,7 +55,7 @@ export function laggedSeasons(days) {
 
 /** A mass that follows the air with a time constant of `lagDays`, taking the air to change evenly between readings. */
 function wallTemperature(days, air, lagDays) {
-  const wall = Float64Array.from(air);
+  const wall = air.slice();
   for (let i = 1; i < days.length; i++) {
     const elapsed = (days[i].at - days[i - 1].at) / DAY / lagDays;
     const behind = (air[i] - air[i - 1]) / elapsed;

@@ -1,4 +1,4 @@
-import { dot, studentT95 } from './regression.js';
+import { studentT95, weightedSum } from './regression.js';
 
 const SLIP_IN_MARGINS = 2.5;
 const MEDIAN_TO_DEVIATION = 1.4826;
@@ -29,7 +29,7 @@ export function withoutSlips(days, fitTo, smallestSlip) {
 function leverage({ columns, inverse }, index) {
   const row = columns.map((column) => column[index]);
   let sum = 0;
-  for (let c = 0; c < row.length; c++) sum += row[c] * dot(inverse[c], row);
+  for (let c = 0; c < row.length; c++) sum += row[c] * weightedSum(inverse[c], row);
   return Math.min(sum, 1 - 1e-6);
 }
 

@@ -1,7 +1,7 @@
 import { DAY, YEAR } from '../time.js';
 import { FULL_YEAR, isLongEnough, spanOf } from './limits.js';
 import { effectiveCount, marginsOf } from './noise.js';
-import { combine, mean, regress } from './regression.js';
+import { columnOf, combine, mean, regress } from './regression.js';
 import { laggedSeasons, plainSeasons } from './seasons.js';
 import { withoutSlips } from './slips.js';
 
@@ -29,17 +29,17 @@ export function fitTrends(allDays, basis, limits) {
 
   const bends = possibleBends(days);
   const plain = plainSeasons(days, basis);
-  const [likeliest] = ranked(plain, bends);
+  const plainlyBent = ranked(plain, bends);
   const mayLag = basis === 'temperature' && isLongEnough(days);
   const seasons = chooseSeasons(
     plain,
     mayLag ? laggedSeasons(days) : [],
-    (one) => fitWith(one, likeliest?.bend),
+    (one) => fitWith(one, plainlyBent[0]?.bend),
     limits,
   );
   const describe = (fit, bend) => describeFit({ days, basis, seasons, limits }, fit, bend);
 
-  const bent = ranked(seasons, bends).filter(({ fit }) => fit.freedom >= 2);
+  const bent = (seasons === plain ? plainlyBent : ranked(seasons, bends)).filter(({ fit }) => fit.freedom >= 2);
   const overAYear = bent.find(({ bend }) => days.at(-1).at - bend.at >= FULL_YEAR);
   return {
     slips: days.length === allDays.length ? [] : allDays.filter((day) => !days.includes(day)),
@@ -51,10 +51,10 @@ export function fitTrends(allDays, basis, limits) {
   };
 }
 
-const valuesOf = (days) => Float64Array.from(days, ({ value }) => value);
+const valuesOf = (days) => columnOf(days, ({ value }) => value);
 const lineColumns = (days) => [
   new Float64Array(days.length).fill(1),
-  Float64Array.from(days, ({ at }) => (at - days[0].at) / YEAR),
+  columnOf(days, ({ at }) => (at - days[0].at) / YEAR),
 ];
 
 /** Dates from a week to many years back, each with a good stretch before it and two readings or more after it. */
@@ -65,7 +65,7 @@ function possibleBends(days) {
   for (let window = (FULL_YEAR + DAY) / 1.35 ** 13; window <= longest; window *= 1.35) {
     const at = days.at(-1).at - window;
     if (days.length < 6 || at < days[2].at || at >= days.at(-2).at) continue;
-    bends.push({ at, column: Float64Array.from(days, (day) => Math.max(0, day.at - at) / YEAR) });
+    bends.push({ at, column: columnOf(days, (day) => Math.max(0, day.at - at) / YEAR) });
   }
   return bends;
 }

@@ -6,9 +6,11 @@ import { badInput } from '../errors.js';
 import { totalsIn } from './series/totals.js';
 import { writeSites } from './work.js';
 
-// Lets a sync or an import finish first. A sensor's next measurement barely moves a fit of daily means, so it can wait.
+// Lets a sync or an import finish first. A sensor barely moves a fit of daily means, so it asks once a day, and waits.
 const VERDICT_DELAY = 2000;
 const SENSOR_VERDICT_DELAY = HOUR;
+
+const dayOf = ({ takenAt }) => Math.floor(takenAt / DAY);
 
 /** The gauge's history cut at each replacement, so that no daily mean mixes two gauges' scales. */
 function spansBetweenReplacements({ firstTakenAt, latest, replacements }) {
@@ -35,12 +37,17 @@ export async function analyseGauge(db, gauge) {
 }
 
 /** Called in the transaction that changed a gauge or its readings. */
-export function scheduleVerdict(work, { gauge, changes, recomputed }) {
+export function scheduleVerdict(work, { gauge, was, changes, recomputed }) {
   if (changes.length === 0 && !recomputed) return;
   if (gauge.verdict === null && (!hasVerdict(gauge) || gauge.readingCount < 3)) return;
   const onlySensor = !recomputed && changes.every(({ before, after }) => !before && after.source === 'sensor');
-  const delay = onlySensor && gauge.verdict !== null ? SENSOR_VERDICT_DELAY : VERDICT_DELAY;
-  work.schedule('verdict', { gaugeId: gauge.id }, { key: gauge.id, delay });
+  const isRoutine = onlySensor && gauge.verdict !== null;
+  if (isRoutine && was.latest && changes.every(({ after }) => dayOf(after) === dayOf(was.latest))) return;
+  work.schedule(
+    'verdict',
+    { gaugeId: gauge.id },
+    { key: gauge.id, delay: isRoutine ? SENSOR_VERDICT_DELAY : VERDICT_DELAY },
+  );
 }
 
 /** Keeps the verdict's word on the gauge, for lists. The fit runs outside the lock; a write meanwhile asks for another. */

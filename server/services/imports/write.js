@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { gauges } from '../../data/gauges.js';
-import { imports, timesTaken } from '../../data/imports.js';
+import { imports, refreshReadingStatistics, timesTaken } from '../../data/imports.js';
 import { readings } from '../../data/readings.js';
 import { conflict, notFound } from '../../errors.js';
 import { indexById } from '../collections.js';
@@ -9,6 +9,8 @@ import { denseId } from '../readings/denseIds.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';
 import { runOnFile } from './uploadedFile.js';
+
+const STATISTICS_AFTER_BATCHES = new Set([4, 16, 64, 256]);
 
 /**
  * Imports a file. All of it is read before anything is written, so a file that is refused leaves nothing behind. It is
@@ -30,6 +32,7 @@ export async function importFile(app, gauge, upload) {
       ...(isLast ? [latest] : []),
     ];
     imported = await write(found, { size: batch.length, isLast });
+    if (STATISTICS_AFTER_BATCHES.has(index + 1)) await refreshReadingStatistics(app.db);
   }
   return { id: imported > 0 ? entry.id : null, imported, duplicates: readable - imported, ...report };
 }
