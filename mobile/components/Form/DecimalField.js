@@ -58,6 +58,7 @@ export function DecimalField({ value = null, onChange, unit = AS_TYPED, suffix =
       before={sign}
       after={symbol}
       {...props}
+      error={props.error && unit.restate ? unit.restate(props.error) : props.error}
     />
   );
 }
