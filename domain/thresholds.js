@@ -17,9 +17,9 @@ export const RULE_SERIES = {
 
 /** `excess` is how far a value is past the limit. */
 export const COMPARISONS = {
-  absGt: { word: 'beyond', excess: (value, limit) => Math.abs(value) - limit },
-  gt: { word: 'above', excess: (value, limit) => value - limit },
-  lt: { word: 'below', excess: (value, limit) => limit - value },
+  absGt: { name: 'Beyond ±', word: 'beyond', excess: (value, limit) => Math.abs(value) - limit },
+  gt: { name: 'Above', word: 'above', excess: (value, limit) => value - limit },
+  lt: { name: 'Below', word: 'below', excess: (value, limit) => limit - value },
 };
 
 /**

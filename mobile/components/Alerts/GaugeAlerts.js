@@ -1,3 +1,70 @@
-export function GaugeAlerts() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { describeRule, whyUnjudged } from '../../../domain/thresholds.js';
+import { useAcknowledge, useOpenAlerts } from '../../hooks/useAlerts.js';
+import { useThresholds } from '../../hooks/useThresholds.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { SPACE } from '../../styles/theme.js';
+import { formatDateTime, plural } from '../../utils/format.js';
+import { Banner, Button, Card, ListItem, Text } from '../ui/index.js';
+
+/** The rest are in the inbox, so that they do not push the gauge's value off the screen. */
+const MOST_SHOWN = 2;
+
+function summaryOf(rules, unit) {
+  const enabled = rules.filter((rule) => rule.enabled);
+  if (enabled.length === 0) return rules.length === 0 ? 'None set' : 'All switched off';
+  return enabled.length === 1 ? describeRule(enabled[0], unit) : plural(enabled.length, 'rule');
 }
+
+/** A gauge's open alerts, the rules that cannot judge its latest reading, and the way to its thresholds. */
+export function GaugeAlerts({ gauge }) {
+  const navigation = useNavigation();
+  const alerts = useOpenAlerts(gauge);
+  const rules = useThresholds(gauge.id);
+  const acknowledge = useAcknowledge();
+  const unit = useUnits().unit(gauge.unit);
+  const blind = rules.filter(({ enabled, series }) => enabled && gauge.latest && whyUnjudged(series, gauge));
+  return (
+    <>
+      {alerts.slice(0, MOST_SHOWN).map((alert) => (
+        <Banner
+          key={alert.id}
+          tone="danger"
+          title={alert.title}
+          message={alert.description}
+          action={{ title: 'Acknowledge', onPress: () => acknowledge([alert]) }}
+        >
+          <Text variant="caption">{formatDateTime(alert.at)}</Text>
+        </Banner>
+      ))}
+      {alerts.length > MOST_SHOWN && (
+        <Button
+          variant="dangerText"
+          title={plural(alerts.length - MOST_SHOWN, 'more open alert')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Alerts' })}
+        />
+      )}
+      {blind.map((rule) => (
+        <Banner
+          key={rule.id}
+          tone="warning"
+          title="A threshold cannot be checked"
+          message={`${describeRule(rule, unit)}: ${whyUnjudged(rule.series, gauge)}.`}
+        />
+      ))}
+      <Card style={styles.link}>
+        <ListItem
+          icon="notifications-outline"
+          title="Thresholds"
+          subtitle={summaryOf(rules, unit)}
+          onPress={() => navigation.navigate('Thresholds', { gaugeId: gauge.id })}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { paddingVertical: SPACE.xs },
+});

@@ -4,6 +4,7 @@ import { gauges } from '../../data/gauges.js';
 import { sites } from '../../data/sites.js';
 import { distinct, indexById } from '../collections.js';
 import { alertMailText } from './mailText.js';
+import { OPT_OUT_PATH } from './optOut.js';
 
 /** Sends one address the alerts of one transaction, less those that it has opted out of or been dropped from since. */
 export async function sendAlertMail({ db, config, mailer }, { id, items }) {
@@ -17,7 +18,7 @@ export async function sendAlertMail({ db, config, mailer }, { id, items }) {
     const [alert, recipient] = [alertsById.get(alertId), recipients.get(recipientId)];
     const [gauge, site] = [gaugesById.get(alert?.gaugeId), sitesById.get(alert?.siteId)];
     if (![recipient?.optedOutAt, gauge?.deletedAt, site?.deletedAt].every((time) => time === null)) return [];
-    return { alert, gauge, site, to: recipient.email, optOutUrl: `${config.publicUrl}/stop/${recipient.id}` };
+    return { alert, gauge, site, to: recipient.email, optOutUrl: `${config.publicUrl}${OPT_OUT_PATH}/${recipient.id}` };
   });
   if (wanted.length === 0) return;
 

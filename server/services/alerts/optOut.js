@@ -2,7 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { alertRecipients } from '../../data/alertRecipients.js';
 import { sites } from '../../data/sites.js';
 import { thresholds, thresholdsOnSite } from '../../data/thresholds.js';
+import { gone } from '../../errors.js';
 import { writeSites } from '../work.js';
+
+export const OPT_OUT_PATH = '/stop';
 
 /** Puts the addresses that have stopped a site's mail on its rules, where the owner sees them. */
 export async function showOptOuts(work, siteId) {
@@ -14,23 +17,26 @@ export async function showOptOuts(work, siteId) {
   await work.save(thresholds, behind);
 }
 
-/** `{siteId, siteName, email, stopped}` for the secret of an opt-out link, or null if it leads nowhere. */
-export async function findSubscription(db, token) {
+async function requireRecipient(db, token) {
   const recipient = await alertRecipients.byId(db, token);
   const site = recipient && (await sites.byId(db, recipient.siteId));
-  if (site?.deletedAt !== null) return null;
-  return { siteId: site.id, siteName: site.name, email: recipient.email, stopped: recipient.optedOutAt !== null };
+  if (site?.deletedAt !== null) throw gone('This link is incomplete, or its address is no longer on the site.');
+  return { recipient, site };
+}
+
+/** What the page behind an opt-out link shows. */
+export async function requireSubscription(db, token) {
+  const { recipient, site } = await requireRecipient(db, token);
+  return { siteName: site.name, email: recipient.email, stopped: recipient.optedOutAt !== null };
 }
 
 /** Stops or resumes a site's alert mail to the holder of the link. Gives the subscription as it then is. */
 export async function setMailStopped(app, token, stopped) {
-  const found = await findSubscription(app.db, token);
-  if (!found) return null;
-  return writeSites(app, [found.siteId], async (work) => {
-    const recipient = await alertRecipients.byId(work.db, token);
-    if (!recipient) return null;
+  const { site } = await requireRecipient(app.db, token);
+  return writeSites(app, [site.id], async (work) => {
+    const { recipient } = await requireRecipient(work.db, token);
     await alertRecipients.upsert(work.db, [{ ...recipient, optedOutAt: stopped ? work.now : null }]);
-    await showOptOuts(work, found.siteId);
-    return { ...found, stopped };
+    await showOptOuts(work, site.id);
+    return requireSubscription(work.db, token);
   });
 }

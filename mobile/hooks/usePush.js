@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { notifications } from '../api/push/notifications.js';
+import { pushChannel } from '../context/pushChannel.js';
+import { selectGauge } from '../context/store/selectors/gauges.js';
+import { selectSite } from '../context/store/selectors/sites.js';
+import { pushMessages } from '../utils/pushMessages.js';
+import { useEngine } from './useEngine.js';
+import { useNewAlerts } from './useNewAlerts.js';
+
+/** Keeps the push channel registered and fed while someone is signed in. `onOpen` is for a tap on a notification. */
+export function usePush(onOpen) {
+  const { store } = useEngine();
+  const opened = useEffectEvent(onOpen);
+
+  useEffect(() => {
+    pushChannel.register().catch(console.warn);
+    const stopOpening = notifications.onOpen(() => opened());
+    const stopAnnouncing = pushChannel.onMessage(({ title }) => AccessibilityInfo.announceForAccessibility(title));
+    return () => {
+      stopOpening();
+      stopAnnouncing();
+      // Android also unmounts the screens when the app is closed, which is when the channel is needed most.
+      if (store.getState().session.status === 'signedOut') pushChannel.unregister().catch(console.warn);
+    };
+  }, [store]);
+
+  useNewAlerts((alerts) => {
+    const state = store.getState();
+    const placed = alerts.map((alert) => ({
+      ...alert,
+      gauge: selectGauge(state, alert.gaugeId),
+      site: selectSite(state, alert.siteId),
+    }));
+    pushChannel.deliver(pushMessages(placed, state.preferences)).catch(console.warn);
+  });
+}
