@@ -1,4 +1,3 @@
-import formBody from '@fastify/formbody';
 import { z } from 'zod';
 import { oneOf, text } from '../../domain/schemas/fields.js';
 import { anyone } from '../http/access.js';
@@ -16,7 +15,6 @@ function optOutPage(subscription) {
 
 /** Opening the link changes nothing, because mail scanners open links. Only its button does. */
 export function register(http, app) {
-  http.register(formBody, { bodyLimit: 1024 });
   answerWithPages(http);
   const path = `${OPT_OUT_PATH}/:token`;
 

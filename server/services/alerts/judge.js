@@ -51,7 +51,7 @@ async function settleCase(db, item, latestOnly) {
   const ledger = await openLedger(db, rule, outcome.gauge);
   if (since !== undefined) await settleFromStep(db, ledger, item);
   else if (!latestOnly) await settleEffects(db, ledger, effects, outcome);
-  else if (outcome.changes.some(({ after }) => !after)) await settleErased(db, ledger);
+  else if (outcome.changes.some(({ after }) => !isCounted(after))) await settleErased(db, ledger);
   if (latestOnly || outcome.recomputed) await settleNewest(db, ledger, [outcome.gauge.latest], outcome.was?.latest);
   return ledger;
 }

@@ -2,6 +2,7 @@ import { closeRun, openRunOf, settleLatest, settleRuns } from '../../../domain/r
 import { byTakenAt } from '../../../domain/time.js';
 import { readings } from '../../data/readings.js';
 import { distinct } from '../collections.js';
+import { isCounted } from '../readings/summary.js';
 import { correctsAnchor, rateDependants } from './effects.js';
 import { loadPoints } from './points.js';
 import { loadWindow } from './window.js';
@@ -32,7 +33,7 @@ export async function settleEffects(db, ledger, effects, { recomputed }) {
 /** Withdraws the alerts whose readings were erased, as when an import is undone over many transactions. */
 export async function settleErased(db, ledger) {
   const causes = liveRuns(ledger).map(({ cause }) => cause);
-  const kept = new Set(distinct(await readings.byIds(db, distinct(causes, 'id')), 'id'));
+  const kept = new Set(distinct((await readings.byIds(db, distinct(causes, 'id'))).filter(isCounted), 'id'));
   await settleAround(db, ledger, { arrived: [], revised: causes.filter(({ id }) => !kept.has(id)) });
 }
 
