@@ -44,7 +44,13 @@ test('inches and °F apply to what is shown and typed, and storage stays metric'
   await openGauge(page, 'North crack');
   await see(page, '0.50 in');
   await see(page, '68.0 °F');
-  await addReading(page, { Value: '0.51', Temperature: '86' });
+  await press(page, 'Add reading');
+  await fill(page, { Value: '2.5' });
+  await press(page, 'Save');
+  await see(page, 'Must be between -1.9685 and 1.9685 in');
+  await fill(page, { Value: '0.51', Temperature: '86' });
+  await press(page, 'Save');
+  await see(page, 'Latest reading');
   await see(page, '+0.01 in');
   assert.equal(await user.text(page, /\d (mm|°C)/).count(), 0);
   await press(page, 'Edit gauge');

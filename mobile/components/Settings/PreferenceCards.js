@@ -3,6 +3,7 @@ import { useDialog } from '../../hooks/useFeedback.js';
 import { useNotificationChoices } from '../../hooks/useNotificationChoices.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { wantsNotification } from '../../utils/notificationChoices.js';
+import { NotificationPermission } from '../Alerts/NotificationPermission.js';
 import { ChoiceField, SwitchField } from '../Form/index.js';
 import { Card, Stack, Text } from '../ui/index.js';
 
@@ -42,6 +43,7 @@ export function NotificationsCard() {
   const showFailure = useShowFailure();
   return (
     <Card title="Notifications">
+      <NotificationPermission />
       <Stack gap="xs">
         {Object.entries(ALERT_TITLES).map(([kind, label]) => (
           <SwitchField
