@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { PASSWORD, signUpAt } from './client.js';
+import { plainJpeg } from './images.js';
+import { linkTestSensor, newSerial } from './sensors.js';
+import { contributionLink, succeeds, viewLink } from './sharing.js';
+
+const TIME = '2024-03-01T10:00:00Z';
+const tokenOf = ({ url }) => url.split('/').at(-1);
+
+/** A site with one record of each kind, and sound `fields` for every entity of a sync. */
+export async function furnishSite(url) {
+  const owner = await signUpAt(url);
+  const gauge = await owner.createGauge();
+  const [siteId, gaugeId] = [gauge.siteId, gauge.id];
+  const zone = await owner.create('zone', { siteId, name: 'North' });
+  const rule = { gaugeId, op: 'absGt', value: 1, resetMargin: 0.1, enabled: true, recipients: ['a@example.org'] };
+  for (const series of ['raw', 'compensated', 'movement', 'rate']) await owner.create('threshold', { ...rule, series });
+  const conditions = { tempC: 12, tempOrigin: 'typed', humidityPct: 60, humidityOrigin: 'typed' };
+  const measured = {
+    gaugeId,
+    value: 1.2,
+    takenAt: TIME,
+    ...conditions,
+    comment: 'Dry',
+    source: 'camera',
+    confidence: 1,
+  };
+  const reading = await owner.create('reading', measured);
+  await owner.create('reply', { readingId: reading.id, text: 'Seen' });
+  const jpeg = await plainJpeg();
+  await succeeds(owner.uploadPhoto(reading, jpeg));
+  await owner.sync();
+
+  const replacements = [{ at: TIME, closingId: reading.id, openingId: reading.id, closing: 1, opening: 2 }];
+  const fields = {
+    site: { name: 'Barn', address: 'Mill lane', lat: 1, lng: 2 },
+    zone: { siteId, name: 'South' },
+    gauge: { ...gauge, zoneId: zone.id, baseline: { value: 1, takenAt: TIME }, replacements },
+    reading: { ...measured, approval: 'approved' },
+    reply: { readingId: reading.id, text: 'Agreed' },
+    photo: { readingId: reading.id },
+    threshold: { ...rule, series: 'rate' },
+    alert: { acknowledgedBy: owner.user.id },
+  };
+  return { owner, gauge, reading, jpeg, fields };
+}
+
+/**
+ * Gives the function that makes a sound call for a route: `{token, params, query, json, form}`. A route that is not
+ * listed here takes nothing but its address.
+ */
+export async function exampleCalls(url) {
+  const { owner, gauge, reading, jpeg, fields } = await furnishSite(url);
+  const { siteId } = gauge;
+  const sensor = await linkTestSensor({ url }, owner);
+  const spare = await owner.createGauge({ kind: 'connected' });
+  const [view, contribute] = [await viewLink(owner, siteId), await contributionLink(owner, gauge)];
+  const invite = await succeeds(owner.post(`/sites/${siteId}/invites`, { email: 'b@example.org' }));
+  const [leaving, deleting] = [await signUpAt(url), await signUpAt(url)];
+  const [{ id: photoId }] = owner.all('photo');
+  const ids = { site: siteId, gauge: gauge.id, reading: reading.id, photo: photoId, sensor: sensor.id, link: view.id };
+  const tokens = { view: tokenOf(view), contribute: tokenOf(contribute), invites: invite.token, stop: 'unknown' };
+
+  const { email } = owner.user;
+  const { serial, key } = sensor;
+  const range = { from: '2020-01-01T00:00:00Z', to: '2025-01-01T00:00:00Z' };
+  const page = { limit: 10, after: undefined };
+  const file = Buffer.from(`time,mm,°C\n${TIME},0.5,12\n2024-03-02T10:00:00Z,0.6,13\n`);
+  const columns = {
+    timeColumn: 'time',
+    valueColumn: 'mm',
+    tempColumn: '°C',
+    timeZone: 'Europe/Paris',
+    dateOrder: 'dmy',
+  };
+  const unused = { sheet: undefined, fileGauge: undefined, decimalMark: undefined, dryRun: undefined };
+  const decoding = { offset: 0, scale: 1, valueField: 'value', tempField: 'temp', batteryField: 'battery' };
+  const intervals = { measureIntervalMin: 60, transmitIntervalMin: 120 };
+  const payload = { value: 0.5, temp: 12, battery: 90 };
+  const change = owner.change('reading', randomUUID(), fields.reading, { deleted: false });
+  const measurements = [{ takenAt: TIME, value: 0.5, tempC: 12, humidityPct: 60 }];
+  const uplink = {
+    f_port: 1,
+    decoded_payload: payload,
+    rx_metadata: [{ rssi: -90 }],
+    last_battery_percentage: { value: 9 },
+  };
+
+  const examples = {
+    'PATCH /account': { json: { displayName: 'Ada' } },
+    'DELETE /account': { token: deleting.token, query: { readings: 'delete' } },
+    'PUT /account/password': { json: { currentPassword: PASSWORD, password: PASSWORD } },
+    'POST /account/confirm': { json: { token: undefined, code: '123456' } },
+    'POST /auth/signup': { json: { email: 'new@example.org', password: PASSWORD, displayName: 'Ada' } },
+    'POST /auth/login': { json: { email: leaving.user.email, password: PASSWORD } },
+    'POST /auth/magic': { json: { email } },
+    'POST /auth/magic/confirm': { json: { token: undefined, email, code: '123456' } },
+    'POST /auth/logout': { token: leaving.token },
+    'POST /sync': { json: { deviceId: 'a', sentAt: change.at, cursor: owner.cursor, epoch: null, changes: [change] } },
+    'POST /photos': { form: { id: randomUUID(), readingId: reading.id, takenAt: TIME, file: jpeg } },
+    'GET /photos/:id': { query: { size: 'thumb' } },
+    'GET /gauges/:id/readings': { query: { ...range, ...page } },
+    'GET /gauges/:id/series': { query: { ...range, points: 50 } },
+    'GET /gauges/:id/conditions': { query: { time: TIME } },
+    'POST /gauges/:id/recognize': { form: { file: jpeg } },
+    'POST /gauges/:id/import/columns': { form: { sheet: undefined, file } },
+    'POST /gauges/:id/import': { form: { ...columns, ...unused, offset: 0, scale: 1, file } },
+    'GET /sites/:id/export': { query: { ...range, format: 'csv', gaugeId: gauge.id } },
+    'GET /sites/:id/activity': { query: page },
+    'GET /sites/:id/search': { query: { ...page, q: 'dry' } },
+    'GET /sites/:id/deleted': { query: page },
+    'POST /sites/:id/links': { json: { kind: 'contribute', gaugeId: gauge.id, note: 'Tenant', expiresAt: undefined } },
+    'POST /sites/:id/invites': { json: { email: 'c@example.org' } },
+    'PUT /sites/:id/owner': { json: { userId: randomUUID() } },
+    'POST /stop/:token': { json: { mail: 'stop' } },
+    'GET /view/:token': { query: { page: 1, q: 'north' } },
+    'GET /view/:token/gauges/:id': { params: { id: gauge.id }, query: { after: undefined, only: 'notes' } },
+    'GET /view/:token/photos/:id': { params: { id: photoId }, query: { size: 'thumb' } },
+    'POST /contribute/:token': {
+      form: { value: '0.7', name: 'Tess', comment: 'Wider', formId: undefined, photo: jpeg },
+    },
+    'POST /sensor/messages': { token: key, json: { serial, batteryPct: 90, signalDbm: -90, ack: null, measurements } },
+    'POST /sensor/chirpstack': {
+      token: key,
+      query: { event: 'up' },
+      json: { deviceInfo: { devEui: serial }, time: TIME, fPort: 1, object: payload, rxInfo: [{ rssi: -90 }] },
+    },
+    'POST /sensor/things-stack': {
+      token: key,
+      json: { end_device_ids: { device_id: serial }, received_at: TIME, uplink_message: uplink },
+    },
+    'POST /sensors': {
+      json: { serial: newSerial(), gaugeId: spare.id, protocol: 'direct', ...intervals, ...decoding },
+    },
+    'POST /sensors/check': { json: { serial: newSerial() } },
+    'PATCH /sensors/:id': { json: decoding },
+    'PUT /sensors/:id/config': { json: intervals },
+    'POST /sensors/:id/renew': { json: { from: TIME } },
+    'POST /sensors/:id/reassign': { json: { gaugeId: gauge.id, removedAt: undefined, installedAt: undefined } },
+  };
+
+  return ({ method, url: path, access }) => {
+    const known = { id: ids[access.entity], token: tokens[path.split('/')[1]] };
+    const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => name);
+    const example = examples[`${method} ${path}`] ?? {};
+    const params = Object.fromEntries(
+      names.map((name) => [name, example.params?.[name] ?? known[name] ?? randomUUID()]),
+    );
+    return { token: owner.token, query: { unknown: undefined }, ...example, params };
+  };
+}
