@@ -14,6 +14,8 @@ before(async () => (app = await startApp()));
 afterEach(() => app.closePages());
 after(() => app.close());
 
+const isDrawn = (image) => eventually(() => image.evaluate(({ naturalWidth }) => naturalWidth > 0));
+
 async function sharedGauge() {
   const owner = await app.server.signUp({ displayName: 'Olive Owner' });
   const gauge = await owner.createGauge();
@@ -85,12 +87,16 @@ test("a reading's page names a former member, shows its history, and takes a rep
   await see(page, 'Max Member edited this reading');
   await see(page, 'Value: 12.00 mm → 1.20 mm');
 
+  const photo = button(page, 'Open photo 1').locator('img');
+  await isDrawn(photo);
+
   await goOffline(page);
   await fill(page, { 'Your reply': 'Tap it again in March' });
   await press(page, 'Send reply');
   await see(page, 'not synced');
   await page.reload();
   for (const words of ['Tap it again in March', 'Max Member edited this reading']) await see(page, words);
+  await isDrawn(photo);
   await screenshot(page, 'reading', { height: 1400 });
 
   await goOnline(page);
@@ -150,12 +156,13 @@ test('the photo timeline compares the first and the last photo, or any two', asy
     .getByRole('radio', { name: 'Left' })
     .click();
   await see(page, '+0.30 mm in 40 days');
-  await screenshot(page, 'photo-timeline');
 
   const shown = text(page, /· 1\.10 mm/)
     .locator('..')
     .locator('img')
     .first();
+  await isDrawn(shown);
+  await screenshot(page, 'photo-timeline');
   const { width } = await shown.boundingBox();
   await press(page, 'Zoom both in');
   await eventually(async () => (await shown.boundingBox()).width > 1.5 * width);

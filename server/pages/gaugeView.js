@@ -71,9 +71,10 @@ export function gaugeView({ gauge, latest, buckets, analysis, zone, ...rest }, {
     compensated,
     caption: [zone, `${name} ${gauge.model}`, gauge.status === 'archived' && 'Archived'].filter(Boolean).join(' · '),
     facts: [
-      latest && { label: 'Movement since the baseline', value: unit.formatChange(latest.movement) },
+      latest && { label: 'Movement', value: unit.formatChange(latest.movement) },
       rate && {
-        label: `Rate per 30 days, over ${countOf(Math.round(rate.spanDays), 'day')}`,
+        label: 'Rate per 30 days',
+        note: `measured over ${countOf(Math.round(rate.spanDays), 'day')}`,
         value: unit.formatChange(rate.per30Days),
       },
       ...(inFull && analysis ? verdictDetails(gauge, analysis) : []),

@@ -93,7 +93,7 @@ dd {
   font-variant-numeric: tabular-nums;
   overflow-wrap: normal;
 }
-.table tbody {
+.table.table-borderless > tbody {
   break-inside: avoid;
   border-top: 1px solid var(--divider);
 }
@@ -184,7 +184,7 @@ dd {
     background: none;
     font-size: 10pt;
   }
-  main {
+  main.container {
     max-width: none;
   }
   a {

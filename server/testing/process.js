@@ -37,9 +37,9 @@ export function stoppable(child) {
 }
 
 /** Runs `hairline serve` as a process of its own, with only these settings. */
-export async function startServerProcess(env, { nodeOptions = [] } = {}) {
+export async function startServerProcess(env, { nodeOptions = [], logLevel = 'info' } = {}) {
   const child = spawn(process.execPath, [...nodeOptions, CLI, 'serve'], {
-    env: { ...env, LOG_LEVEL: 'info' },
+    env: { ...env, LOG_LEVEL: logLevel },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const stop = stoppable(child);

@@ -19,7 +19,7 @@ export function SiteSharing({ site }) {
           <ListItem
             icon="trash-outline"
             title="Recently deleted"
-            subtitle={`Restore a reading or a gauge within ${RETENTION_DAYS} days`}
+            subtitle={`Can be restored for ${RETENTION_DAYS} days`}
             onPress={opens('Deleted')}
           />
         )}
