@@ -20,7 +20,7 @@ export function ChoiceField({ label, options, value, onChange, error, hint, bare
             onPress={() => onChange(option.value)}
             style={[styles.option, columns && { flexBasis: `${80 / columns}%` }, chosen && styles.chosen]}
           >
-            <Text variant={chosen ? 'label' : 'caption'} tone={chosen ? 'accent' : 'ink'}>
+            <Text variant={chosen ? 'label' : 'caption'} tone={chosen ? 'accent' : 'ink'} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -50,5 +50,6 @@ const useStyles = themed((colors) => ({
     borderColor: colors.border,
     borderRadius: RADIUS.field,
   },
+  label: { textAlign: 'center' },
   chosen: { backgroundColor: colors.accentTint, borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
 }));

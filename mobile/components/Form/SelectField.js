@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONT, RADIUS, SHADOW, SPACE, themed, TOUCH, useColors } from '../../styles/theme.js';
 import { matcher } from '../../utils/search.js';
 import { Icon } from '../ui/Icon.js';
@@ -15,6 +16,7 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
   const styles = useStyles();
   const box = useBoxStyles();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const many = options.length >= SEARCH_FROM;
   // The dropdown takes an option whose value is null for no choice, so that one is shown as its placeholder.
   const chosen = options.find((option) => option.value === value);
@@ -48,7 +50,7 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
         style={[box.box, box.padded, styles.dropdown, error && box.invalid]}
         selectedTextStyle={box.text}
         placeholderStyle={[box.text, !chosen && box.placeholder]}
-        containerStyle={styles.menu}
+        containerStyle={[styles.menu, many && { marginTop: insets.top, marginBottom: insets.bottom }]}
       />
     </Field>
   );
