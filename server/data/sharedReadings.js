@@ -1,14 +1,26 @@
 import { sql } from 'kysely';
+import { isSqlite } from './dialect.js';
 import { photos } from './photos.js';
 import { counted, readings } from './readings.js';
 
+/** The readings that have a comment. Left to itself, SQLite would look for them among all of a sensor's measurements. */
+export function commentedReadings(db) {
+  const hint = sql.raw(isSqlite(db) ? 'indexed by readings_with_comment' : '');
+  return db.selectFrom(sql`(select * from readings ${hint} where comment is not null)`.as('readings'));
+}
+
 /** As `readingsPage`, newest first, of the readings that have a comment or a photo. */
 export function annotatedPage(db, gaugeId, { after, limit }) {
-  const having = (table, column) => db.selectFrom(table).select(`${column} as id`).where('gaugeId', '=', gaugeId);
-  const ids = having('readings', 'id')
-    .where('comment', 'is not', null)
+  const photographed = db
+    .selectFrom('photos')
+    .select('readingId as id')
+    .where('gaugeId', '=', gaugeId)
+    .where('deletedAt', 'is', null);
+  const ids = commentedReadings(db)
+    .select('id')
+    .where('gaugeId', '=', gaugeId)
     .where('comment', '<>', '')
-    .union(having('photos', 'readingId').where('deletedAt', 'is', null));
+    .union(photographed);
   const query = counted(readings.select(db))
     .where('id', 'in', ids)
     .$if(Boolean(after), (page) => page.where(sql`("takenAt", "id")`, '<', sql`(${after.takenAt}, ${after.id})`));

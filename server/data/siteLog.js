@@ -3,6 +3,7 @@ import { gauges } from './gauges.js';
 import { readingEdits } from './readingEdits.js';
 import { readings } from './readings.js';
 import { replies } from './replies.js';
+import { commentedReadings } from './sharedReadings.js';
 import { siteEvents } from './siteEvents.js';
 import { holdsWords } from './textMatch.js';
 
@@ -56,10 +57,9 @@ export const activitySources = (db, siteId) => ({
 export const searchSources = (db, siteId, query) => ({
   comment: source(
     readings,
-    readings
-      .select(db)
+    commentedReadings(db)
+      .selectAll()
       .where('gaugeId', 'in', liveGaugeIds(db, siteId))
-      .where('comment', 'is not', null)
       .where('deletedAt', 'is', null)
       .where(holdsWords(db, 'comment', query)),
     'takenAt',

@@ -49,5 +49,6 @@ export async function up(db) {
 
   await createIndex(db, 'replies', ['siteId', 'createdAt']);
   await indexReadingsWith(db, 'siteId', ['siteId', 'createdAt']);
+  await indexReadingsWith(db, 'deletedAt', ['siteId', 'deletedAt']);
   await indexReadingsWith(db, 'comment', ['gaugeId', 'takenAt']);
 }
