@@ -13,6 +13,7 @@ import { createJobRunner } from './services/jobRunner.js';
 /** Opens everything that services work with. `now` is the one clock that they read. */
 export async function openApp(config, { now = Date.now } = {}) {
   const log = pino({ level: config.logLevel });
+  const jobKinds = await importFolder(new URL('./jobs/', import.meta.url));
   const photoStore = await openPhotoStore(config);
   const db = await openDatabase(config, log);
   await writeFact(db, 'epoch', randomUUID(), { keepExisting: true });
@@ -34,6 +35,6 @@ export async function openApp(config, { now = Date.now } = {}) {
     },
   };
   app.events = await openEvents(app);
-  app.jobs = createJobRunner(app, await importFolder(new URL('./jobs/', import.meta.url)));
+  app.jobs = createJobRunner(app, jobKinds);
   return app;
 }

@@ -17,12 +17,13 @@ function reachableHost(host) {
 /** Starts the server. With `runJobs` off, due work runs only when `app.jobs.runDue()` is called. */
 export async function serve(config, { now, runJobs = true } = {}) {
   const app = await openApp({ ...config }, { now });
-  const http = await buildHttp(app);
-  await http.ready();
+  let http;
   try {
+    http = await buildHttp(app);
     await http.listen({ port: config.port, host: config.host });
   } catch (cause) {
     await app.close();
+    if (!cause.syscall) throw cause;
     throw new OperatorError(`Cannot listen on HOST ${config.host}, PORT ${config.port}: ${cause.code}`, { cause });
   }
   const url = `http://${reachableHost(config.host)}:${http.server.address().port}`;
