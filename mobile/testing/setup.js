@@ -24,3 +24,6 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({ open: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
+// Jest draws no frames to pace updates by. The browser tests run with the real thing.
+jest.mock('../context/PacedUpdates.js', () => ({ PacedUpdates: ({ children }) => children }));

@@ -11,13 +11,16 @@ import { ChoiceField } from '../Form/index.js';
 import { Banner, Card, EmptyState, IconButton, Loading, Text } from '../ui/index.js';
 import { TimeChart } from './TimeChart.js';
 
+const NO_BUCKETS = [];
+
 export function GaugeChart({ gauge }) {
   const navigation = useNavigation();
   const { unit } = useUnits();
   const [settings, setSettings] = useChartSettings(gauge.id);
   const [openedAt] = useState(Date.now);
   const series = useSeries(gauge.id, periodOf(settings, openedAt));
-  const buckets = useDeferredValue(series.buckets);
+  // Until its readings are loaded a gauge has only its latest, which would flash as a chart of one dot.
+  const buckets = useDeferredValue(series.loading ? NO_BUCKETS : series.buckets);
   const fitted = useFittedLines(gauge, buckets);
   const thresholds = useRecords('threshold', { gaugeId: gauge.id });
 
