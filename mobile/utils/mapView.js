@@ -11,8 +11,10 @@ export const STREET_ZOOM = 17;
 /** Close enough to tell one wall from the next. */
 export const WALL_ZOOM = 20;
 
-/** Room for a pin with its label, which neither another pin nor the map's edge may take. */
+/** Room for a pin with its label, which no other pin may take. */
 const PIN_ROOM = { x: 96, y: 60 };
+/** Keeps the outermost pins clear of the buttons that float over the map. */
+const MARGIN = 104;
 
 function project({ lat, lng }) {
   const latitude = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS;
@@ -35,8 +37,8 @@ export function viewAround(positions, size, maxZoom = STREET_ZOOM) {
     const values = points.map((point) => point[axis]).sort((a, b) => a - b);
     return { middle: (values[0] + values.at(-1)) / 2, span: values.at(-1) - values[0] };
   });
-  const zoomFor = (length, room, span) => Math.log2(Math.max(length - 2 * room, room) / (span * WORLD_POINTS));
-  const zoom = Math.min(maxZoom, zoomFor(size.width, PIN_ROOM.x, x.span), zoomFor(size.height, PIN_ROOM.y, y.span));
+  const zoomFor = (length, span) => Math.log2(Math.max(length - 2 * MARGIN, MARGIN) / (span * WORLD_POINTS));
+  const zoom = Math.min(maxZoom, zoomFor(size.width, x.span), zoomFor(size.height, y.span));
   return { lat: Math.atan(Math.sinh(y.middle * 2 * Math.PI)) / RADIANS, lng: x.middle * 360, zoom: Math.max(0, zoom) };
 }
 

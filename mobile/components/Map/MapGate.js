@@ -63,7 +63,7 @@ function WithMapbox({ token, fallback, children }) {
   return children({ MapSurface: mapbox.MapSurface, Marker: mapbox.Marker, fail: () => setFailure(REASONS.notLoaded) });
 }
 
-/** A browser without WebGL, for one, throws as the map mounts. */
+/** Whatever the library throws as it draws must not take the app down. */
 class Boundary extends Component {
   state = { crashed: false };
   static getDerivedStateFromError = () => ({ crashed: true });

@@ -1,7 +1,10 @@
 import { MapView, MarkerView, setAccessToken, StyleURL } from '@rnmapbox/maps';
 import mapboxgl from 'mapbox-gl';
 
-export const prepare = setAccessToken;
+export function prepare(token) {
+  if (!mapboxgl.supported()) throw new Error('This browser has no WebGL');
+  setAccessToken(token);
+}
 
 const cameraAt = ({ lat, lng, zoom }) => ({ center: [lng, lat], zoom });
 
