@@ -5,7 +5,7 @@ import { hasVerdict } from '../../domain/analysis/limits.js';
 import { counts } from '../context/store/selectors/details.js';
 import { selectReadings } from '../context/store/selectors/readings.js';
 import { useIsDense, useLoadedGauge } from './useReadings.js';
-import { useRevision } from './useRevision.js';
+import { usePacedRevision } from './useRevision.js';
 import { useServerQuery } from './useServerQuery.js';
 
 /**
@@ -17,7 +17,7 @@ export function useAnalysis(gauge) {
   const stored = useLoadedGauge(gauge.id);
   const readings = useSelector((state) => selectReadings(state, gauge.id), shallowEqual);
   const fetched = useServerQuery(hasVerdict(gauge) && isDense ? `/gauges/${gauge.id}/analysis` : null, {
-    refreshKey: useRevision({ gaugeId: gauge.id }),
+    refreshKey: usePacedRevision({ gaugeId: gauge.id }),
   });
   const isLocal = hasVerdict(gauge) && !isDense && !stored.loading && !stored.error;
   const local = useMemo(
