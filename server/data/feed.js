@@ -40,15 +40,22 @@ export function someRowsOfSite(db, table, values, limit) {
   return table.all(query.where((is) => is.and(values)).limit(limit));
 }
 
-/** Which of these ids exist in any of the tables, as `{id, siteId, entity}`. */
-export async function locate(db, tables, ids) {
+/** Which of these ids exist in any of the tables, as `{id, siteId, entity}`, and for a reading its `changeId`. */
+export function locate(db, tables, ids) {
   // A measurement that is not in the feed names only its gauge.
   const siteOfReading = sql`(select "siteId" from gauges where gauges.id = readings."gaugeId")`.as('siteId');
-  const queries = tables.map(({ name, entity }) =>
-    db
-      .selectFrom(name)
-      .select(['id', sql.lit(entity).as('entity'), entity === 'reading' ? siteOfReading : 'siteId'])
-      .where(isAnyOf(db, 'id', ids)),
+  const lookUpIn = (query, { name, entity }) =>
+    query
+      .selectFrom('wanted')
+      .crossJoin(name)
+      .whereRef(`${name}.id`, '=', 'wanted.id')
+      .select(['wanted.id', sql.lit(entity).as('entity')])
+      .select(entity === 'reading' ? [siteOfReading, 'changeId'] : ['siteId', sql`cast(null as text)`.as('changeId')]);
+  const given = ids.map((id) => ({ id }));
+  const withWanted = db.with(
+    (cte) => cte('wanted').materialized(),
+    (query) => query.selectFrom(tableOf(db, 'given', { id: 'uuid' }, given)).select('id'),
   );
-  return queries.reduce((all, query) => all.unionAll(query)).execute();
+  const [first, ...others] = tables;
+  return others.reduce((all, table) => all.unionAll(lookUpIn(db, table)), lookUpIn(withWanted, first)).execute();
 }

@@ -17,6 +17,8 @@ export const readings = defineFeedTable('reading', 'readings', {
   authorId: 'plain',
   guestName: 'plain',
   edited: 'flag',
+  // The change that made it, if a sync did.
+  changeId: 'plain',
   createdAt: 'time',
 });
 

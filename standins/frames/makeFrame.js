@@ -1,6 +1,6 @@
 import { MODELS, chooseArtwork, gaugeSvg } from './artwork.js';
 import { photograph } from './photograph.js';
-import { seededRandom } from './random.js';
+import { seededRandom } from '../random.js';
 
 const DEGREE = Math.PI / 180;
 const WALLS = [

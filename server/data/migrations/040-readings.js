@@ -19,6 +19,7 @@ export async function up(db) {
       authorId: 'id',
       guestName: 'text',
       edited: 'flag',
+      changeId: 'text',
       createdAt: 'time',
     },
     { key: ['gaugeId', 'takenAt', 'id'], clustered: true },

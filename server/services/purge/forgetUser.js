@@ -37,7 +37,10 @@ async function clearSomeMentions(work, { siteId, userId }) {
     if (!columns.includes('siteId')) continue;
     const feedTable = Object.values(FEED_TABLES).find((table) => table.name === name);
     for (const column of columns.filter(namesAUser)) {
-      const [values, cleared] = [{ siteId, [column]: userId }, { [column]: column === 'acknowledgedBy' ? NOBODY : null }];
+      const [values, cleared] = [
+        { siteId, [column]: userId },
+        { [column]: column === 'acknowledgedBy' ? NOBODY : null },
+      ];
       if (!feedTable) await updateMatching(work.db, name, values, cleared);
       else if ((await rewriteSome(work, feedTable, values, cleared)).length === ROWS_PER_STEP) return true;
     }

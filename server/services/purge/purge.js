@@ -60,10 +60,12 @@ const PURGES = {
     await gauges.upsert(work.db, [{ ...gauge, ...blank }]);
     return emptyGauge(work, gauge);
   },
-  async reading(work, { id, siteId, gaugeId, takenAt, source, approval, seq, deletedAt }) {
+  async reading(work, { id, siteId, gaugeId, takenAt, source, approval, changeId, seq, deletedAt }) {
     await erasePhotos(work, await photos.whereAny(work.db, 'readingId', [id]));
     for (const table of ['replies', 'reading_edits']) await deleteMatching(work.db, table, { readingId: id });
-    await readings.upsert(work.db, [{ id, siteId, gaugeId, takenAt, source, approval, seq, deletedAt, value: 0 }]);
+    await readings.upsert(work.db, [
+      { id, siteId, gaugeId, takenAt, source, approval, changeId, seq, deletedAt, value: 0 },
+    ]);
   },
   async reply(work, reply) {
     await replies.upsert(work.db, [{ ...reply, text: '' }]);

@@ -23,7 +23,7 @@ function tally(gauge, reading, sign) {
   if (isDenseSource(reading.source)) gauge.denseCount += sign;
 }
 
-const NOT_KEPT = new Set(['siteId', 'gaugeId', 'seq', 'clocks', 'createdAt']);
+const NOT_KEPT = new Set(['siteId', 'gaugeId', 'seq', 'clocks', 'changeId', 'createdAt']);
 const copyForGauge = (reading) =>
   Object.fromEntries(Object.entries(reading).filter(([name, value]) => value != null && !NOT_KEPT.has(name)));
 

@@ -3,7 +3,7 @@ import { locate } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { gauges, gaugesOnSites } from '../../data/gauges.js';
 import { rolesBySite } from '../access.js';
-import { distinct, groupBy } from '../collections.js';
+import { distinct, groupBy, indexById } from '../collections.js';
 
 const REFERENCES = ['siteId', 'zoneId', 'gaugeId', 'readingId'];
 
@@ -13,8 +13,13 @@ class Draft {
   #steps = 0;
   history = [];
 
-  constructor(work, userId, roles, takenIds) {
-    Object.assign(this, { now: work.now, userId, roles, takenIds });
+  constructor(work, userId, roles, found) {
+    Object.assign(this, { now: work.now, userId, roles, found: indexById(found) });
+  }
+
+  /** Whether this is the very change that made its reading, earlier or in this sync. */
+  madeReading({ id, recordId }) {
+    return (this.found.get(recordId) ?? this.get('reading', recordId))?.changeId === id;
   }
 
   load(entity, rows) {
@@ -30,7 +35,7 @@ class Draft {
   }
 
   isTaken(id) {
-    return this.takenIds.has(id) || this.#entries.has(id);
+    return this.found.has(id) || this.#entries.has(id);
   }
 
   /** Takes a new row. A row that the draft gave out is never changed in place. */
@@ -54,7 +59,8 @@ class Draft {
 }
 
 function idsNamedBy(changes) {
-  const references = new Set(changes.flatMap(({ fields }) => REFERENCES.map((name) => fields?.[name])));
+  const references = new Set();
+  for (const { fields } of changes) for (const name of REFERENCES) references.add(fields?.[name]);
   const valid = [...references].map((value) => idSchema.safeParse(value).data).filter(Boolean);
   return [...new Set([...changes.map(({ recordId }) => recordId), ...valid])];
 }
@@ -67,7 +73,7 @@ export async function loadDraft(work, userId, changes) {
   await work.lockSites(ownSiteIds);
   // Read again under the lock: the user may have been removed while waiting for it.
   const roles = await rolesBySite(db, userId, ownSiteIds);
-  const draft = new Draft(work, userId, roles, new Set(found.map(({ id }) => id)));
+  const draft = new Draft(work, userId, roles, found);
 
   const reachable = found.filter(({ siteId }) => roles.has(siteId));
   const siteOf = new Map(reachable.map(({ id, siteId }) => [id, siteId]));

@@ -50,13 +50,17 @@ export async function pushChanges(app, userId, request) {
     const draft = await loadDraft(work, userId, fresh);
 
     const applied = new Set();
+    function applyOnce(change) {
+      if (appliedBefore.has(change.id) || applied.has(change.id) || draft.madeReading(change)) return null;
+      const refusal = refusalOf(draft, change);
+      // Most changes make a reading, which remembers its own change. That spares a write to a random page for each.
+      if (!refusal && !draft.madeReading(change)) applied.add(change.id);
+      return refusal;
+    }
     const results = parsed.map((change, index) => {
       const { id } = request.changes[index];
-      if (appliedBefore.has(change.id) || applied.has(change.id)) return { id, status: 'applied' };
-      const refusal = change instanceof Refusal ? change : refusalOf(draft, change);
-      if (refusal) return { id, status: 'refused', error: refusal.toJSON() };
-      applied.add(change.id);
-      return { id, status: 'applied' };
+      const refusal = change instanceof Refusal ? change : applyOnce(change);
+      return refusal ? { id, status: 'refused', error: refusal.toJSON() } : { id, status: 'applied' };
     });
 
     await commitDraft(work, draft);

@@ -25,6 +25,7 @@ export const readingRules = {
   create(draft, reading, change) {
     reading.takenAt = reading.takenAt ? takenAtOf(draft, reading.takenAt) : change.at;
     reading.authorId = draft.userId;
+    reading.changeId = change.id;
     reading.approval = 'approved';
     settleOrigins(draft, reading, reading, reading);
   },
