@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { email, requiredText, text } from './fields.js';
 
-export const newPassword = text(256).min(8, 'At least 8 characters');
+const newPassword = text(256).min(8, 'At least 8 characters');
 export const mailedCode = requiredText(20).overwrite((code) => code.replace(/\s/g, ''));
 export const secretToken = requiredText(200);
 

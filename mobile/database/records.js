@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy.js';
+import { groupBy } from '../../domain/collections.js';
 import { changedPages, groupOfKey } from './pages.js';
 
 const ON_A_GAUGE = new Set(['reading', 'reply', 'photo']);

@@ -1,10 +1,9 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { byTakenAt } from '../../domain/time.js';
 import { loadOlderDense, refreshDense } from '../context/store/dense.js';
-import { loadGauges, loadSiteGauges } from '../context/store/details.js';
+import { loadGauges } from '../context/store/details.js';
 import { selectReadings } from '../context/store/selectors/readings.js';
-import { selectGroup, selectRecord } from '../context/store/selectors/records.js';
+import { selectRecord } from '../context/store/selectors/records.js';
 import { useOpenAccount } from './useEngine.js';
 import { useReconnections } from './useOnline.js';
 import { usePacedRevision } from './useRevision.js';
@@ -61,15 +60,4 @@ export function useReading(gaugeId, readingId) {
   );
   const dense = useDensePages(gaugeId, Boolean(readingId) && !reading && !local.loading);
   return { reading: reading || undefined, loading: local.loading || dense.loading };
-}
-
-export function useSiteReadings(siteId) {
-  const account = useOpenAccount();
-  const gaugesOf = (state) => selectGroup(state, 'gauge', 'siteId', siteId);
-  const missing = useSelector((state) => gaugesOf(state).filter(({ id }) => !state.records.details[id]).length);
-  const load = useCallback(() => loadSiteGauges(account, siteId), [account, siteId]);
-  const { error } = useTask(missing > 0 ? load : null, missing);
-  const lists = useSelector((state) => gaugesOf(state).map(({ id }) => selectReadings(state, id)), shallowEqual);
-  const readings = useMemo(() => lists.flat().sort((a, b) => byTakenAt(b, a)), [lists]);
-  return { readings, loading: missing > 0 && !error, error };
 }

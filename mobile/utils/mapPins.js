@@ -1,5 +1,5 @@
 /** Most urgent first. A group of pins takes the first state that any of them has. */
-export const PIN_STATES = [
+const PIN_STATES = [
   { name: 'open alert', tone: 'danger', icon: 'alert', applies: ({ openAlerts }) => openAlerts > 0 },
   { name: 'awaiting approval', tone: 'warning', icon: 'hourglass', applies: ({ pendingCount }) => pendingCount > 0 },
   {

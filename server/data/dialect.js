@@ -74,5 +74,3 @@ export function updateRows(db, table, columns, rows) {
 
 /** Whether the transaction lost a race with another, and would pass or be refused properly if run again. */
 export const isRace = (error) => ['23505', '40001', '40P01'].includes(error.code);
-
-export const isUniqueViolation = (error) => error.code === '23505' || error.code?.startsWith('SQLITE_CONSTRAINT_');

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { indexById } from '../../domain/collections.js';
 import { MINUTE } from '../../domain/time.js';
 import { gauges } from '../data/gauges.js';
 import { readings } from '../data/readings.js';
-import { indexById } from '../services/collections.js';
 import { denseId } from '../services/readings/denseIds.js';
 import { recordReadings } from '../services/readings/record.js';
 import { writeSites } from '../services/work.js';

@@ -24,7 +24,7 @@ export function corrected({ image, matrix }, correction) {
 /** The view whose x axis is the line `y = intercept + slope · x` of this one. */
 export const alongLine = (view, { slope, intercept }) => corrected(view, [1, 0, 0, slope, 1, intercept, 0, 0, 1]);
 
-export function toPixel({ matrix: m }, x, y) {
+function toPixel({ matrix: m }, x, y) {
   const depth = m[6] * x + m[7] * y + m[8];
   return [(m[0] * x + m[1] * y + m[2]) / depth, (m[3] * x + m[4] * y + m[5]) / depth];
 }

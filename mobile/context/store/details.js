@@ -1,5 +1,4 @@
-import { groupBy } from '../../database/groupBy.js';
-import { selectGroup, selectRecord } from './selectors/records.js';
+import { selectRecord } from './selectors/records.js';
 import { gaugesLoaded } from './slices/records.js';
 
 // The lock keeps a sync from storing records between the read and the moment that memory starts to follow them.
@@ -17,16 +16,5 @@ export async function loadGauges(account, gaugeIds) {
     const read = async ({ id, siteId }) => [id, await account.db.records.readGauge(siteId, id)];
     const loaded = await Promise.all(missing().map(read));
     if (loaded.length > 0) account.dispatch(gaugesLoaded(loaded));
-  });
-}
-
-export function loadSiteGauges(account, siteId) {
-  return account.db.lock('records', async () => {
-    const missing = selectGroup(account.getState(), 'gauge', 'siteId', siteId).filter(
-      ({ id }) => !isLoaded(account, id),
-    );
-    if (missing.length === 0) return;
-    const byGauge = groupBy(await account.db.records.readSiteDetails(siteId), ({ gaugeId }) => gaugeId);
-    account.dispatch(gaugesLoaded(missing.map(({ id }) => [id, byGauge.get(id) ?? []])));
   });
 }

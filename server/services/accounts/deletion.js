@@ -1,9 +1,9 @@
+import { distinct } from '../../../domain/collections.js';
 import { deleteMatching, updateMatching } from '../../data/anyTable.js';
 import { dropMailTo } from '../../data/jobs.js';
 import { members } from '../../data/members.js';
 import { sites } from '../../data/sites.js';
 import { dropRecipient } from '../alerts/recipients.js';
-import { distinct } from '../collections.js';
 import { schedulePurge } from '../purge/purge.js';
 import { transact } from '../work.js';
 import { holdUser } from './profile.js';

@@ -1,7 +1,7 @@
+import { distinct, groupBy } from '../../../domain/collections.js';
 import { changesNothing } from '../../../domain/runs.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { thresholds } from '../../data/thresholds.js';
-import { distinct, groupBy } from '../collections.js';
 import { isCounted } from '../readings/summary.js';
 import { effectsOn } from './effects.js';
 import { openLedger, saveLedgers } from './ledger.js';

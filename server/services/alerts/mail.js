@@ -1,8 +1,8 @@
+import { distinct, indexById } from '../../../domain/collections.js';
 import { alertRecipients } from '../../data/alertRecipients.js';
 import { alerts } from '../../data/alerts.js';
 import { gauges } from '../../data/gauges.js';
 import { sites } from '../../data/sites.js';
-import { distinct, indexById } from '../collections.js';
 import { alertMailText } from './mailText.js';
 import { OPT_OUT_PATH } from './optOut.js';
 

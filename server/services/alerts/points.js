@@ -1,8 +1,8 @@
+import { groupBy } from '../../../domain/collections.js';
 import { RATE_PERIOD, rateAt } from '../../../domain/rate.js';
 import { judge } from '../../../domain/thresholds.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { readingsAround } from '../../data/readings.js';
-import { groupBy } from '../collections.js';
 
 /** The two of these readings, which are in time order, on either side of a time. */
 export function bracket(readings, time) {

@@ -1,8 +1,8 @@
+import { distinct, indexById } from '../../../domain/collections.js';
 import { alertRecipients, deleteRecipient } from '../../data/alertRecipients.js';
 import { sites } from '../../data/sites.js';
 import { thresholds, thresholdsOnSite } from '../../data/thresholds.js';
 import { users } from '../../data/users.js';
-import { distinct, indexById } from '../collections.js';
 import { newSecret } from '../secrets.js';
 
 async function ownerAddresses(db, siteIds) {

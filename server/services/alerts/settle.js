@@ -1,7 +1,7 @@
+import { distinct } from '../../../domain/collections.js';
 import { closeRun, openRunOf, settleLatest, settleRuns } from '../../../domain/runs.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { readings } from '../../data/readings.js';
-import { distinct } from '../collections.js';
 import { isCounted } from '../readings/summary.js';
 import { correctsAnchor, rateDependants } from './effects.js';
 import { loadPoints } from './points.js';

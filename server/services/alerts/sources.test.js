@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import { indexById } from '../../../domain/collections.js';
 import { toMs } from '../../../domain/time.js';
 import { startWeatherStandIn } from '../../../standins/weather.js';
 import { gauges } from '../../data/gauges.js';
@@ -9,7 +10,6 @@ import { formOf } from '../../testing/client.js';
 import { linkTestSensor } from '../../testing/sensors.js';
 import { startTestServer } from '../../testing/server.js';
 import { contributionLink, sendAsGuest, succeeds } from '../../testing/sharing.js';
-import { indexById } from '../collections.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';
 import { dayToIso, watchedGauge } from './fixtures/watchedGauge.js';

@@ -1,7 +1,7 @@
+import { groupBy } from '../../../domain/collections.js';
 import { HOUR } from '../../../domain/time.js';
 import { gaugesWithMeasurementsIn } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
-import { groupBy } from '../collections.js';
 import { isDenseSource } from '../readings/denseIds.js';
 import { blanksFilled } from './origins.js';
 

@@ -1,7 +1,7 @@
+import { indexById } from '../../../domain/collections.js';
 import { readFact, writeFact } from '../../data/facts.js';
 import { gauges, gaugesAfter, gaugesOnSites } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
-import { indexById } from '../collections.js';
 import { recordReadings } from '../readings/record.js';
 import { hashSecret } from '../secrets.js';
 import { transact, writeSites } from '../work.js';

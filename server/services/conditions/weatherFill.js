@@ -1,8 +1,8 @@
+import { indexById } from '../../../domain/collections.js';
 import { HOUR } from '../../../domain/time.js';
 import { gauges } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
 import { sites } from '../../data/sites.js';
-import { indexById } from '../collections.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';
 import { blanksFilled, changesOf, lacksConditions } from './origins.js';

@@ -1,11 +1,11 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { groupBy } from '../../../domain/collections.js';
 import { compensate } from '../../../domain/compensation.js';
 import { UNIT_SYMBOLS } from '../../../domain/gauges.js';
 import { movementOf } from '../../../domain/movement.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { photos } from '../../data/photos.js';
 import { exportPage } from '../../data/readings.js';
-import { groupBy } from '../collections.js';
 import { photoNamer } from './names.js';
 
 // A page is all that an export holds in memory, and all that another request has to wait for.

@@ -1,10 +1,10 @@
+import { distinct, indexById } from '../../../domain/collections.js';
 import { compensate } from '../../../domain/compensation.js';
 import { movementOf } from '../../../domain/movement.js';
 import { toIso } from '../../../domain/time.js';
 import { UNDER_A_GAUGE } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
 import { users } from '../../data/users.js';
-import { distinct, indexById } from '../collections.js';
 import { presentLink } from '../links/address.js';
 
 export const presentReading = (gauge, reading) => ({

@@ -1,10 +1,10 @@
+import { indexById } from '../../../domain/collections.js';
 import { anchorsAfter } from '../../../domain/movement.js';
 import { gauges } from '../../data/gauges.js';
 import { imports, liveReadingsBetweenIds } from '../../data/imports.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { readingsPage } from '../../data/readings.js';
 import { notFound } from '../../errors.js';
-import { indexById } from '../collections.js';
 import { denseIdRange } from '../readings/denseIds.js';
 import { differences, historyEntry } from '../readings/history.js';
 import { recordReadings } from '../readings/record.js';

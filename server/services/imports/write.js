@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { indexById } from '../../../domain/collections.js';
 import { gauges } from '../../data/gauges.js';
 import { imports, refreshReadingStatistics, timesTaken } from '../../data/imports.js';
 import { readings } from '../../data/readings.js';
 import { conflict, notFound } from '../../errors.js';
-import { indexById } from '../collections.js';
 import { denseId } from '../readings/denseIds.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';

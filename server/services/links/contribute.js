@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { indexById } from '../../../domain/collections.js';
 import { MAX_PHOTO_BYTES } from '../../../domain/limits.js';
 import { GUEST_READINGS_PER_HOUR } from '../../../domain/links.js';
 import { parseDecimal } from '../../../domain/numbers.js';
@@ -9,7 +10,6 @@ import { links } from '../../data/links.js';
 import { photos } from '../../data/photos.js';
 import { readings } from '../../data/readings.js';
 import { invalidFields, Refusal, tooOften } from '../../errors.js';
-import { indexById } from '../collections.js';
 import { storePhotoFiles } from '../photos/files.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';

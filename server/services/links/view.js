@@ -1,4 +1,5 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { groupBy, indexById } from '../../../domain/collections.js';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
 import { compensate } from '../../../domain/compensation.js';
 import { movementOf } from '../../../domain/movement.js';
@@ -7,7 +8,6 @@ import { photos } from '../../data/photos.js';
 import { readingsPage } from '../../data/readings.js';
 import { annotatedPage, newestCountedPhotos } from '../../data/sharedReadings.js';
 import { analyseGauge } from '../analysis.js';
-import { groupBy, indexById } from '../collections.js';
 import { findGauges } from '../record/search.js';
 import { chartSeries } from '../series/chart.js';
 import { requireSharedGauge } from './access.js';

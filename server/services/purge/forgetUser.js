@@ -1,9 +1,9 @@
+import { distinct, indexById } from '../../../domain/collections.js';
 import { listTables, namesAUser, updateMatching } from '../../data/anyTable.js';
 import { someRowsOfSite } from '../../data/feed.js';
 import { FEED_TABLES, LOG_TABLES } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
 import { readings } from '../../data/readings.js';
-import { distinct, indexById } from '../collections.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';
 import { schedulePurge } from './purge.js';

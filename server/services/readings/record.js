@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { groupBy, indexById } from '../../../domain/collections.js';
 import { gauges as gaugeTable } from '../../data/gauges.js';
 import { readings } from '../../data/readings.js';
 import { judgeReadings } from '../alerts/judge.js';
 import { scheduleVerdict } from '../analysis.js';
-import { groupBy, indexById } from '../collections.js';
 import { borrowFromSensors } from '../conditions/nearbySensors.js';
 import { scheduleWeather } from '../conditions/scheduleWeather.js';
 import { republish } from '../feed/republish.js';

@@ -1,8 +1,8 @@
+import { groupBy } from '../../../domain/collections.js';
 import { anchorsAfter } from '../../../domain/movement.js';
 import { MIN_RATE_SPAN, RATE_PERIOD, rateAt } from '../../../domain/rate.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { readingsAround, readingsPage } from '../../data/readings.js';
-import { groupBy } from '../collections.js';
 import { isDenseSource } from './denseIds.js';
 
 /** The fields of a gauge that follow from its readings. */

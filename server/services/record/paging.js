@@ -1,6 +1,6 @@
+import { distinct, indexById } from '../../../domain/collections.js';
 import { toIso } from '../../../domain/time.js';
 import { gauges } from '../../data/gauges.js';
-import { distinct, indexById } from '../collections.js';
 
 const descending = (a, b) => (a > b ? -1 : Number(a < b));
 const newestFirst = (a, b) => b.at - a.at || descending(a.id, b.id) || descending(a.kind, b.kind);

@@ -1,3 +1,4 @@
+import { indexById } from '../../../domain/collections.js';
 import { RETENTION_DAYS } from '../../../domain/limits.js';
 import { DAY, toIso } from '../../../domain/time.js';
 import { UNDER_A_GAUGE } from '../../data/feedTables.js';
@@ -9,7 +10,6 @@ import { replies } from '../../data/replies.js';
 import { deletedSources } from '../../data/siteLog.js';
 import { zones } from '../../data/zones.js';
 import { conflict, gone, notFound } from '../../errors.js';
-import { indexById } from '../collections.js';
 import { redoConditions } from '../conditions/redo.js';
 import { republish } from '../feed/republish.js';
 import { historyEntry } from '../readings/history.js';

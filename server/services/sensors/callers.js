@@ -1,6 +1,6 @@
+import { groupBy } from '../../../domain/collections.js';
 import { serialKeyOf } from '../../data/sensors.js';
 import { Refusal, unauthorized } from '../../errors.js';
-import { groupBy } from '../collections.js';
 import { hashSecret } from '../secrets.js';
 
 export const unknownKey = () => unauthorized("Send the sensor's key, or the network's, as a bearer token");

@@ -1,8 +1,8 @@
+import { indexById } from '../../../domain/collections.js';
 import { gauges } from '../../data/gauges.js';
 import { CONTACT_FIELDS, sensors, sensorsCalled, sitesOfSensorsCalled, storedReadingIds } from '../../data/sensors.js';
 import { sites } from '../../data/sites.js';
 import { raiseAlerts } from '../alerts/raise.js';
-import { indexById } from '../collections.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';
 import { admit } from './admit.js';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { distinct, indexById } from '../../../domain/collections.js';
 import { anchorsAfter } from '../../../domain/movement.js';
 import { gauges } from '../../data/gauges.js';
 import { readings, readingsPage } from '../../data/readings.js';
 import { sensors } from '../../data/sensors.js';
-import { distinct, indexById } from '../collections.js';
 import { weatherCleared } from '../conditions/origins.js';
 import { denseIdRange, isDenseId } from '../readings/denseIds.js';
 import { recordReadings } from '../readings/record.js';

@@ -1,8 +1,8 @@
+import { distinct, indexById } from '../../../domain/collections.js';
 import { HOUR } from '../../../domain/time.js';
 import { readFact, writeFact } from '../../data/facts.js';
 import { gauges } from '../../data/gauges.js';
 import { excuseSilence, sensors, sensorsToCheck } from '../../data/sensors.js';
-import { distinct, indexById } from '../collections.js';
 import { transact, writeSites } from '../work.js';
 import { checkTimedHealth } from './health.js';
 

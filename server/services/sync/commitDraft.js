@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import { indexById } from '../../../domain/collections.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { afterRulesChanged } from '../alerts/judge.js';
-import { indexById } from '../collections.js';
 import { redoConditions, redoConditionsOfSite } from '../conditions/redo.js';
 import { PURGED_ENTITIES, schedulePurge } from '../purge/purge.js';
 import { recordReadings } from '../readings/record.js';

@@ -1,9 +1,9 @@
+import { distinct, groupBy, indexById } from '../../../domain/collections.js';
 import { id as idSchema } from '../../../domain/schemas/fields.js';
 import { locate } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { gauges, gaugesOnSites } from '../../data/gauges.js';
 import { rolesBySite } from '../access.js';
-import { distinct, groupBy, indexById } from '../collections.js';
 
 const REFERENCES = ['siteId', 'zoneId', 'gaugeId', 'readingId'];
 

@@ -1,5 +1,5 @@
+import { groupBy } from '../../../../domain/collections.js';
 import { byTakenAt } from '../../../../domain/time.js';
-import { groupBy } from '../../../database/groupBy.js';
 import { isGaugeDetail } from '../../../database/records.js';
 import { createMemo, NONE } from './memo.js';
 import { overlaid } from './overlay.js';

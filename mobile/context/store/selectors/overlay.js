@@ -1,6 +1,6 @@
+import { groupBy } from '../../../../domain/collections.js';
 import { RECORD_SCHEMAS } from '../../../../domain/schemas/records.js';
 import { toIso } from '../../../../domain/time.js';
-import { groupBy } from '../../../database/groupBy.js';
 import { creates, isRefused, isUnsent } from '../queue/entries.js';
 import { createMemo, NONE } from './memo.js';
 

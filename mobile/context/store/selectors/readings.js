@@ -1,5 +1,5 @@
+import { groupBy } from '../../../../domain/collections.js';
 import { byTakenAt, toMs } from '../../../../domain/time.js';
-import { groupBy } from '../../../database/groupBy.js';
 import { selectDetails } from './details.js';
 import { selectGauge, withDerived } from './gauges.js';
 import { createMemo, NONE } from './memo.js';

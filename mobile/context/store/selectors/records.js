@@ -1,4 +1,4 @@
-import { groupBy } from '../../../database/groupBy.js';
+import { groupBy } from '../../../../domain/collections.js';
 import { createMemo, createSteadyLists, NONE } from './memo.js';
 import { overlaid } from './overlay.js';
 

@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { groupBy } from '../../../database/groupBy.js';
+import { groupBy } from '../../../../domain/collections.js';
 import { isGaugeDetail, siteIdOf } from '../../../database/records.js';
 import { accountClosed } from './session.js';
 

@@ -1,5 +1,5 @@
+import { groupBy } from '../../../../domain/collections.js';
 import { toMs } from '../../../../domain/time.js';
-import { groupBy } from '../../../database/groupBy.js';
 import { isRefused, needsAnyOf } from '../queue/entries.js';
 
 /** A refused edit must not return later and undo a newer edit of the same fields that has been applied. */

@@ -1,3 +1,8 @@
+export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/** The values that the rows have in one field, each once, without null. */
+export const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]))].filter((value) => value != null);
+
 /** `Map.groupBy`, which neither Hermes nor Node 20 has. */
 export function groupBy(items, keyOf) {
   const groups = new Map();
