@@ -1,27 +1,84 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import fs from 'node:fs';
+import { after, afterEach, test } from 'node:test';
 import axe from 'axe-core';
+import { DAY, toIso } from '../domain/time.js';
+import { buildScene, signUpCast } from '../server/testing/accessScene.js';
+import { measurement } from '../server/testing/sensors.js';
+import { contributionLink, sendAsGuest } from '../server/testing/sharing.js';
 import { startApp } from './support/app.js';
-import { field, see } from './support/page.js';
+import { field, screenshot } from './support/page.js';
 
 const app = await startApp();
+afterEach(() => app.closePages());
 after(() => app.close());
 
-const owner = await app.server.signUp();
-const gauge = await owner.createGauge();
-await owner.create('zone', { siteId: gauge.siteId, name: 'North façade' });
-await owner.createReading(gauge, { tempC: 12 });
+const scene = await buildScene(app.server, await signUpCast(app.server));
+const {
+  gauge,
+  sensor,
+  actors: { owner },
+} = scene;
+await owner.edit('gauge', gauge.id, { label: 'Stepped crack above the kitchen window', zoneId: scene.zone.id });
+for (let month = 1; month <= 14; month++) {
+  await owner.createReading(gauge, {
+    value: 2 - month / 20,
+    tempC: 5 + month,
+    takenAt: toIso(Date.now() - month * 30 * DAY),
+  });
+}
+await sensor.send({ batteryPct: 19, measurements: [measurement(Date.now(), 0.4, { tempC: 9 })] });
+const guestLink = await contributionLink(owner, gauge);
+await sendAsGuest(app.server.anonymous, guestLink);
 
-const SCREENS = {
-  '': 'Mill house',
-  'site-form': 'Use my position',
-  [`sites/${gauge.siteId}`]: 'North crack',
-  [`sites/${gauge.siteId}/gauge-form`]: 'Base length',
-  [`gauges/${gauge.id}`]: 'Touch the chart',
-  [`gauges/${gauge.id}/reading-form`]: 'Choose photo',
-  [`gauges/${gauge.id}/chart`]: 'Y-axis',
-  sync: 'On this device',
-};
+/** The address of every screen that the navigation declares, so that a new screen is checked without being listed. */
+function screenUrls() {
+  const folder = new URL('../mobile/navigation/', import.meta.url);
+  const files = ['tabs.js', ...fs.readdirSync(new URL('groups/', folder)).map((file) => `groups/${file}`)];
+  const source = files.map((file) => fs.readFileSync(new URL(file, folder), 'utf8')).join('');
+  const withIds = (path) => path.replace(/:(\w+)Id\??/g, (_, entity) => scene[entity].id);
+  return [...source.matchAll(/path: '([^']*)'/g)].map(([, path]) => app.urlOf(withIds(path)));
+}
+
+const PAGE_URLS = [
+  scene.link.url,
+  `${scene.link.url}/gauges/${gauge.id}`,
+  guestLink.url,
+  `${app.server.url}/stop/${scene.recipient.id}`,
+  `${app.server.url}/view/revoked`,
+];
+
+const nameOf = (url) => new URL(url).pathname.replace(/\/[\w-]{32,}/g, '').replaceAll('/', '-');
+
+/** Runs in the page. Resolves once it has text and has stopped changing. */
+function untilDrawn() {
+  return new Promise((resolve) => {
+    let last;
+    const timer = setInterval(() => {
+      const now = document.body.innerText;
+      if (now && now === last) resolve(clearInterval(timer));
+      last = now;
+    }, 250);
+  });
+}
+
+/** What `check(page, name)` finds on the sign-in screen, on every other screen and on every shared page. */
+async function findEverywhere(options, check) {
+  const found = [];
+  const visits = [
+    [null, [app.urlOf(), ...PAGE_URLS]],
+    [owner, screenUrls()],
+  ];
+  for (const [account, urls] of visits) {
+    const page = await app.open(account, { bypassCSP: true, ...options });
+    for (const url of urls) {
+      await page.goto(url);
+      await page.evaluate(untilDrawn);
+      found.push(...(await check(page, nameOf(url))).map((problem) => `${nameOf(url)}: ${problem}`));
+    }
+  }
+  return [...new Set(found)];
+}
 
 async function violationsOn(page) {
   await page.evaluate(axe.source);
@@ -33,20 +90,48 @@ async function violationsOn(page) {
   );
 }
 
+/** Runs in the page. Doubles every text, as a phone's setting does, and lists those that then leave the screen. */
+function textsLostWhenDoubled() {
+  const hasText = (element) =>
+    [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
+  const texts = [...document.querySelectorAll('body :not(svg, svg *)')].filter(
+    (element) => element.matches('input, textarea') || hasText(element),
+  );
+  const sizes = texts.map((element) =>
+    ['fontSize', 'lineHeight'].map((name) => parseFloat(getComputedStyle(element)[name])),
+  );
+  for (const [index, [fontSize, lineHeight]] of sizes.entries()) {
+    // Icons are letters of a private font, and keep their size.
+    if (/\p{Co}/u.test(texts[index].textContent)) continue;
+    Object.assign(texts[index].style, {
+      fontSize: `${2 * fontSize}px`,
+      lineHeight: lineHeight ? `${2 * lineHeight}px` : '',
+    });
+  }
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  return texts
+    .filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]') && !scrollsSideways(element),
+    )
+    .filter((element) => element.getBoundingClientRect().right > window.innerWidth + 1)
+    .map((element) => element.textContent || element.ariaLabel);
+}
+
 for (const colorScheme of ['light', 'dark']) {
-  test(`the core screens have labels and contrast that pass WCAG AA in ${colorScheme}`, async () => {
-    const signedOut = await app.open(null, { colorScheme });
-    await see(signedOut, 'E-mail');
-    const found = await violationsOn(signedOut);
-    const page = await app.open(owner, { colorScheme });
-    for (const [path, words] of Object.entries(SCREENS)) {
-      await page.goto(app.urlOf(path));
-      await see(page, words);
-      found.push(...(await violationsOn(page)));
-    }
-    assert.deepEqual([...new Set(found)], []);
+  test(`every screen and page passes axe at WCAG AA in ${colorScheme}`, async () => {
+    assert.deepEqual(await findEverywhere({ colorScheme }, violationsOn), []);
   });
 }
+
+test('at twice the text size, no text leaves the screen', async () => {
+  const lost = await findEverywhere({}, async (page, name) => {
+    const texts = await page.evaluate(textsLostWhenDoubled);
+    await screenshot(page, `large-text${name}`);
+    return texts;
+  });
+  assert.deepEqual(lost, []);
+});
 
 test('a dropdown works from the keyboard', async () => {
   const page = await app.open(owner, { path: `sites/${gauge.siteId}/gauge-form` });

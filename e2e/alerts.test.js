@@ -60,7 +60,7 @@ test('acceptance check 4: crossing a threshold gives one alert and a notificatio
   assert.equal(owner.all('alert').length, 1);
   assert.deepEqual(await tray(page), [notification]);
   await on.goBack(page);
-  await page.getByRole('tab', { name: 'Alerts, 1 open' }).waitFor();
+  await page.getByRole('tab', { name: '1 alerts open' }).waitFor();
 });
 
 test('acceptance check 5: a sixth recipient is blocked', async () => {

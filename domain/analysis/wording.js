@@ -38,7 +38,11 @@ function sizeWriter(gauge, units) {
   const suffix = symbol === '°' ? symbol : ` ${symbol}`;
   return {
     size: (change) => digits(change) + suffix,
-    range: (change, margin) => `${digits(change)} ± ${digits(margin)}${suffix}`,
+    range(change, margin) {
+      // A margin never reads as zero, which would claim certainty.
+      const shownMargin = Math.max(Number(digits(margin)), 10 ** -decimals).toFixed(decimals);
+      return `${digits(change)} ± ${shownMargin}${suffix}`;
+    },
     signed: (change, extraPlaces = 0) => {
       const text = digits(change, decimals + extraPlaces);
       return `${Number(text) === 0 ? '' : change < 0 ? '−' : '+'}${text}${suffix}`;

@@ -18,7 +18,7 @@ export const seeNo = (page, words) => text(page, words).first().waitFor({ state:
 /** The last match, which is the one in a dialog or a sheet when one is open. */
 export const press = (page, name) => button(page, name).last().click();
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-export const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+export const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(`^([\\d+]+ )?${name}`, 'i') }).click();
 export const goBack = (page) => inView(page, page.getByLabel(/back$/i)).click();
 
 /** Types into fields by their labels. */

@@ -12,12 +12,14 @@ const BAR_HEIGHT = 58;
 
 const guardedLayout = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
 
-function badge(name, count, meaning, backgroundColor, color) {
+function badge(count, meaning, backgroundColor, color) {
   if (count === 0) return null;
+  const shown = count > 99 ? '99+' : count;
   return {
-    tabBarBadge: count > 99 ? '99+' : count,
+    tabBarBadge: shown,
     tabBarBadgeStyle: { backgroundColor, color, fontFamily: FONT.bold, fontSize: 11 },
-    tabBarAccessibilityLabel: `${name}, ${count} ${meaning}`,
+    // Starts with the words on the screen, in their order, for those who steer by voice.
+    tabBarAccessibilityLabel: `${shown} ${meaning}`,
   };
 }
 
@@ -27,10 +29,10 @@ export function TabNavigator() {
   const openAlerts = useSites().reduce((sum, site) => sum + site.openAlerts, 0);
   const { unsentCount, problemCount } = useSyncSummary();
   const badges = {
-    Alerts: badge('Alerts', openAlerts, 'open', colors.dangerFill, colors.onFill),
+    Alerts: badge(openAlerts, 'alerts open', colors.dangerFill, colors.onFill),
     Sync:
-      badge('Sync', problemCount, 'to look at', colors.dangerFill, colors.onFill) ??
-      badge('Sync', unsentCount, 'waiting', colors.warning, colors.card),
+      badge(problemCount, 'sync items to look at', colors.dangerFill, colors.onFill) ??
+      badge(unsentCount, 'sync items waiting', colors.warning, colors.card),
   };
   return (
     <Tab.Navigator
@@ -40,6 +42,8 @@ export function TabNavigator() {
         headerTitleAlign: 'left',
         headerTitleStyle: TYPE.heading,
         tabBarInactiveTintColor: colors.secondary,
+        // As in the systems' own tab bars: five larger labels would not fit.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: TYPE.small,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}

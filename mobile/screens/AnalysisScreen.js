@@ -19,7 +19,7 @@ function Analysis({ gauge }) {
   if (!hasVerdict(gauge)) return <EmptyState title="No verdict" message="A hygrometer does not measure movement." />;
   const zero = gauge.baseline ? continuousValue(gauge, gauge.baseline) : 0;
   return (
-    <Screen wide>
+    <Screen wide readOnly>
       <Text variant="heading">{gauge.label}</Text>
       <VerdictSummary detailed gauge={gauge} analysis={analysis} error={error} />
       {analysis?.points.length > 0 && (

@@ -1,23 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { describeRule, whyUnjudged } from '../../../domain/thresholds.js';
 import { useAcknowledge, useOpenAlerts } from '../../hooks/useAlerts.js';
 import { useThresholds } from '../../hooks/useThresholds.js';
 import { useUnits } from '../../hooks/useUnits.js';
-import { SPACE } from '../../styles/theme.js';
 import { formatDateTime, plural } from '../../utils/format.js';
-import { Banner, Button, Card, ListItem, Text } from '../ui/index.js';
+import { Banner, Button, Text } from '../ui/index.js';
 
 /** The rest are in the inbox, so that they do not push the gauge's value off the screen. */
 const MOST_SHOWN = 2;
 
-function summaryOf(rules, unit) {
-  const enabled = rules.filter((rule) => rule.enabled);
-  if (enabled.length === 0) return rules.length === 0 ? 'None set' : 'All switched off';
-  return enabled.length === 1 ? describeRule(enabled[0], unit) : plural(enabled.length, 'rule');
-}
-
-/** A gauge's open alerts, the rules that cannot judge its latest reading, and the way to its thresholds. */
+/** A gauge's open alerts, and the rules that cannot judge its latest reading. */
 export function GaugeAlerts({ gauge }) {
   const navigation = useNavigation();
   const alerts = useOpenAlerts(gauge);
@@ -53,18 +45,6 @@ export function GaugeAlerts({ gauge }) {
           message={`${describeRule(rule, unit)}: ${whyUnjudged(rule.series, gauge)}.`}
         />
       ))}
-      <Card style={styles.link}>
-        <ListItem
-          icon="notifications-outline"
-          title="Thresholds"
-          subtitle={summaryOf(rules, unit)}
-          onPress={() => navigation.navigate('Thresholds', { gaugeId: gauge.id })}
-        />
-      </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { paddingVertical: SPACE.xs },
-});

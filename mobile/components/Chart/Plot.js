@@ -10,6 +10,8 @@ import { shownValue } from '../../utils/chartLayout.js';
 /** With more points than this, only those that no line reaches get a dot. */
 const MOST_DOTS = 60;
 const LABEL = { fontFamily: FONT.regular, fontSize: 12 };
+/** Half the widest date. A tick nearer than this to the edge has no label, because it would be cut off. */
+const LABEL_REACH = 26;
 const HIDDEN = { stroke: 'none' };
 
 const within = ([low, high], value) => value >= low && value <= high;
@@ -28,7 +30,7 @@ export const Plot = memo(function Plot({ layout, limits }) {
         crossAxis={false}
         offsetY={padding.bottom}
         tickValues={time.ticks}
-        tickFormat={time.format}
+        tickFormat={(tick, ...rest) => (width - layout.x(tick) < LABEL_REACH ? '' : time.format(tick, ...rest))}
         style={{
           axis: { stroke: colors.border },
           ticks: { stroke: colors.border, size: 4 },

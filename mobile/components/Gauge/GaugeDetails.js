@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSite } from '../../hooks/useSites.js';
+import { ThresholdsLink } from '../Alerts/ThresholdsLink.js';
 import { HistoryActions } from '../Analysis/HistoryActions.js';
 import { VerdictCard } from '../Analysis/VerdictCard.js';
 import { GaugeChart } from '../Chart/GaugeChart.js';
@@ -17,6 +18,7 @@ export const GaugeDetails = memo(function GaugeDetails({ gauge }) {
   return (
     <>
       {gauge.latest && <GaugeChart gauge={gauge} />}
+      <ThresholdsLink gauge={gauge} />
       <VerdictCard gauge={gauge} />
       <SensorCard gauge={gauge} />
       <GaugeSharing gauge={gauge} />

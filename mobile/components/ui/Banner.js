@@ -42,12 +42,14 @@ export function Banner({ tone = 'accent', icon = ICONS[tone], title, message, ac
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.sm,
     padding: SPACE.md,
     borderRadius: RADIUS.field,
     borderWidth: 1,
   },
-  texts: { flex: 1, gap: 2 },
-  action: { marginVertical: -SPACE.md, marginRight: -SPACE.xs, maxWidth: '40%' },
+  // With large text, the action drops to a line of its own.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
+  action: { marginVertical: -SPACE.md, marginRight: -SPACE.xs, marginLeft: 'auto' },
 });
