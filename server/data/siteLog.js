@@ -42,11 +42,8 @@ const liveReplies = (db, siteId) =>
     .where('replies.gaugeId', 'in', liveGaugeIds(db, siteId));
 
 export const activitySources = (db, siteId) => ({
-  reading: source(
-    readings,
-    onSite(db, readings, siteId).where('source', 'in', ['manual', 'camera', 'guest']),
-    'createdAt',
-  ),
+  // Sensor, imported and purged readings have no `createdAt`.
+  reading: source(readings, onSite(db, readings, siteId).where('createdAt', 'is not', null), 'createdAt'),
   edit: source(readingEdits, onSite(db, readingEdits, siteId), 'receivedAt'),
   reply: source(replies, liveReplies(db, siteId), 'createdAt'),
   gaugeAdded: source(gauges, inFeed(db, gauges, siteId), 'createdAt'),

@@ -6,7 +6,7 @@ import { gauges } from '../../data/gauges.js';
 import { readings } from '../../data/readings.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../work.js';
-import { schedulePurge } from './purge.js';
+import { RETENTION, schedulePurge } from './purge.js';
 
 const ROWS_PER_STEP = 1000;
 // An alert that names nobody at all would be open again.
@@ -25,7 +25,9 @@ async function rewriteSome(work, table, values, fields) {
 /** Returns whether there may be more, as does the next. */
 async function deleteSomeContributions(work, { siteId, userId }) {
   for (const table of LOG_TABLES) {
-    const rows = await rewriteSome(work, table, { siteId, authorId: userId }, { authorId: null, deletedAt: work.now });
+    // A reading is purged at once, so its deletion is dated back beyond the time in which the owner could restore it.
+    const deletedAt = table === readings ? work.now - RETENTION : work.now;
+    const rows = await rewriteSome(work, table, { siteId, authorId: userId }, { authorId: null, deletedAt });
     for (const row of rows) schedulePurge(work, table.entity, row, 0);
     if (rows.length === ROWS_PER_STEP) return true;
   }

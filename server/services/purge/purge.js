@@ -12,9 +12,12 @@ import { writeSites } from '../work.js';
 // What was deleted is kept for 30 days and then purged. Short of a whole site, an empty row stays behind: it tells a
 // phone that comes back late of the deletion, and keeps that phone's edits from bringing the record back.
 
+export const RETENTION = RETENTION_DAYS * DAY;
 const ROWS_PER_STEP = 2000;
 const GAUGES_PER_STEP = 20;
 const KEPT_WITH_A_GAUGE = ['replies', 'reading_edits', 'thresholds', 'alerts', 'rollups', 'imports'];
+
+export const isPastRetention = ({ deletedAt }, now) => deletedAt !== null && deletedAt + RETENTION <= now;
 
 function removeFiles(work, rows) {
   for (const { id, storageKey } of rows) if (storageKey) work.schedule('removePhotoFiles', { photoId: id, storageKey });
@@ -60,11 +63,11 @@ const PURGES = {
     await gauges.upsert(work.db, [{ ...gauge, ...blank }]);
     return emptyGauge(work, gauge);
   },
-  async reading(work, { id, siteId, gaugeId, takenAt, source, approval, changeId, seq, deletedAt }) {
+  async reading(work, { id, siteId, gaugeId, takenAt, source, approval, authorId, changeId, seq, deletedAt }) {
     await erasePhotos(work, await photos.whereAny(work.db, 'readingId', [id]));
     for (const table of ['replies', 'reading_edits']) await deleteMatching(work.db, table, { readingId: id });
     await readings.upsert(work.db, [
-      { id, siteId, gaugeId, takenAt, source, approval, changeId, seq, deletedAt, value: 0 },
+      { id, siteId, gaugeId, takenAt, source, approval, authorId, changeId, seq, deletedAt, value: 0 },
     ]);
   },
   async reply(work, reply) {
@@ -79,7 +82,7 @@ const PURGES = {
 export const PURGED_ENTITIES = Object.keys(PURGES);
 
 /** `deletedAt` names the deletion, so a record that was restored meanwhile is left alone. */
-export function schedulePurge(work, entity, { id, siteId, deletedAt }, delay = RETENTION_DAYS * DAY) {
+export function schedulePurge(work, entity, { id, siteId, deletedAt }, delay = RETENTION) {
   work.schedule('purge', { entity, id, siteId, deletedAt }, { delay });
 }
 

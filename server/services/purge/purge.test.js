@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DAY } from '../../../domain/time.js';
+import { formOf } from '../../testing/client.js';
 import { plainJpeg } from '../../testing/images.js';
 import { startTestServer } from '../../testing/server.js';
+import { allItems } from '../../testing/sharing.js';
 import { everythingStored, storedPhotoFiles } from '../../testing/stored.js';
 
 let server;
@@ -84,4 +86,62 @@ test('a deleted reading or gauge is kept for 30 days, then purged, and stays del
   await server.advance(DAY);
   await assertGone('First note', 'Second note', 'Old tell-tale', first.storageKey, second.storageKey);
   assert.equal((await owner.another().edit('reading', first.reading.id, { value: 1 })).deleted, true);
+});
+
+test('readings that left with an account are not offered for restoring, and cannot be', async () => {
+  const { host, leaver, visit } = await leaverOnTwoSites('Edsger Leaver');
+  const { id, siteId } = visit.reading;
+  await leaver.delete('/account?readings=delete');
+  await server.runJobs();
+  assert.equal((await host.post(`/sites/${siteId}/readings/${id}/restore`)).status, 410);
+  assert.deepEqual(await allItems(host, `/sites/${siteId}/deleted`), []);
+});
+
+test('deleting an account ends the invitations that it made before handing a site over', async () => {
+  const leaver = await server.signUp();
+  const { id: siteId } = await leaver.createSite();
+  const heir = await server.addMember(siteId);
+  const { token } = (await leaver.post(`/sites/${siteId}/invites`, {})).body;
+  await leaver.put(`/sites/${siteId}/owner`, { userId: heir.user.id });
+  await leaver.delete('/account');
+  assert.equal((await server.anonymous.get(`/invites/${token}`)).status, 410);
+});
+
+test('purged readings leave the activity, and hide no others', async () => {
+  const owner = await server.signUp();
+  const gauge = await owner.createGauge();
+  const kept = await owner.createReading(gauge);
+  for (const value of [1, 2, 3, 4]) await owner.remove('reading', (await owner.createReading(gauge, { value })).id);
+  await server.advance(30 * DAY);
+  for (const limit of [1, 50]) {
+    const items = await allItems(owner, `/sites/${gauge.siteId}/activity`, { limit });
+    assert.deepEqual(
+      items.map(({ action, readingId }) => readingId ?? action),
+      [kept.id, 'gauge-added'],
+    );
+  }
+});
+
+test("a member's late edit of their purged reading is applied, and stores nothing", async () => {
+  const gauge = await (await server.signUp()).createGauge();
+  const member = await server.addMember(gauge.siteId);
+  const { id } = await member.createReading(gauge);
+  await member.remove('reading', id);
+  await server.advance(30 * DAY);
+  assert.equal((await member.another().edit('reading', id, { comment: 'Late note' })).deleted, true);
+  await assertGone('Late note');
+});
+
+test('what an undone import leaves to be restored is purged after 30 days too', async () => {
+  const owner = await server.signUp();
+  const gauge = await owner.createGauge();
+  const file = Buffer.from('Date,Width\n2024-01-02,0.4\n');
+  const form = formOf({ timeColumn: 'Date', valueColumn: 'Width', file });
+  const { body: entry } = await owner.post(`/gauges/${gauge.id}/import`, form);
+  const { latest } = await owner.fresh(gauge.id);
+  await owner.edit('reading', latest.id, { comment: 'Imported note' });
+  const { body: photo } = await owner.uploadPhoto(latest, await plainJpeg());
+  await owner.delete(`/gauges/${gauge.id}/imports/${entry.id}`);
+  await server.advance(30 * DAY);
+  await assertGone('Imported note', photo.storageKey);
 });

@@ -1,6 +1,6 @@
 import { indexById } from '../../../domain/collections.js';
 import { RETENTION_DAYS } from '../../../domain/limits.js';
-import { DAY, toIso } from '../../../domain/time.js';
+import { toIso } from '../../../domain/time.js';
 import { UNDER_A_GAUGE } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
 import { photos } from '../../data/photos.js';
@@ -12,13 +12,13 @@ import { zones } from '../../data/zones.js';
 import { conflict, gone, notFound } from '../../errors.js';
 import { redoConditions } from '../conditions/redo.js';
 import { republish } from '../feed/republish.js';
+import { isPastRetention, RETENTION } from '../purge/purge.js';
 import { historyEntry } from '../readings/history.js';
 import { recordReadings } from '../readings/record.js';
 import { writeAsOwner } from '../team/asOwner.js';
 import { noteEvent } from './events.js';
 import { mergedPage } from './paging.js';
 
-const RETENTION = RETENTION_DAYS * DAY;
 const UNDELETED = { deletedAt: null, deletedBy: null };
 
 const deletion = ({ deletedAt, deletedBy }) => ({ deletedBy, restorableUntil: toIso(deletedAt + RETENTION) });
@@ -43,7 +43,7 @@ export const listDeleted = ({ db, now }, site, page) =>
 function needsRestoring(record, siteId, now, thing) {
   if (record?.siteId !== siteId) throw notFound(thing);
   if (record.deletedAt === null) return false;
-  if (record.deletedAt + RETENTION <= now) throw gone(`This ${thing} was deleted over ${RETENTION_DAYS} days ago`);
+  if (isPastRetention(record, now)) throw gone(`This ${thing} was deleted over ${RETENTION_DAYS} days ago`);
   return true;
 }
 

@@ -1,5 +1,6 @@
 import { forbidden } from '../../errors.js';
 import { CONDITIONS, borrowedConditionsCleared } from '../conditions/origins.js';
+import { isPastRetention } from '../purge/purge.js';
 import { differences, historyEntry } from '../readings/history.js';
 
 const takenAtOf = (draft, text) => Math.min(Date.parse(text), draft.now);
@@ -47,6 +48,7 @@ export const readingRules = {
   },
 
   recordEdit(draft, change, current, { won, lost }) {
+    if (isPastRetention(current, draft.now)) return;
     for (const [action, values] of Object.entries({ edited: won, lost })) {
       const changes = differences(current, values);
       if (Object.keys(changes).length > 0) note(draft, change, current, action, changes);
