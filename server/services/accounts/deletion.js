@@ -5,6 +5,7 @@ import { members } from '../../data/members.js';
 import { sites } from '../../data/sites.js';
 import { dropRecipient } from '../alerts/recipients.js';
 import { schedulePurge } from '../purge/purge.js';
+import { withdrawInvitesOf } from '../team/invites.js';
 import { transact } from '../work.js';
 import { holdUser } from './profile.js';
 import { endSessions } from './sessions.js';
@@ -21,6 +22,7 @@ async function leaveSite(work, user, membership, withReadings) {
   const { siteId } = membership;
   await work.save(members, [{ ...membership, userId: null, deletedAt: membership.deletedAt ?? work.now }]);
   await dropRecipient(work, siteId, user.email);
+  await withdrawInvitesOf(work, siteId, user);
   work.schedule('forgetUser', { siteId, userId: user.id, withReadings });
 }
 

@@ -5,6 +5,7 @@ import { imports, liveReadingsBetweenIds } from '../../data/imports.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { readingsPage } from '../../data/readings.js';
 import { notFound } from '../../errors.js';
+import { schedulePurge } from '../purge/purge.js';
 import { denseIdRange } from '../readings/denseIds.js';
 import { differences, historyEntry } from '../readings/history.js';
 import { recordReadings } from '../readings/record.js';
@@ -39,14 +40,16 @@ async function undoStep(work, target) {
     after: before.seq === null ? null : { ...before, deletedAt: now, deletedBy: target.userId },
   }));
   await recordReadings(work, indexById([gauge]), changes, { latestOnly: true, judge: isLast });
-  const deletion = ({ after }) =>
-    historyEntry(after, {
+  const deleted = changes.map(({ after }) => after).filter(Boolean);
+  const deletion = (reading) =>
+    historyEntry(reading, {
       userId: target.userId,
       action: 'deleted',
-      changes: differences(after, { value: null }),
+      changes: differences(reading, { value: null }),
       now,
     });
-  await readingEdits.insert(db, changes.filter(({ after }) => after).map(deletion));
+  await readingEdits.insert(db, deleted.map(deletion));
+  for (const reading of deleted) schedulePurge(work, 'reading', reading);
 
   if (!isLast) work.schedule('undoImport', target, { key: entry.id });
   else if (gauge.baselineReadingId >= idRange[0] && gauge.baselineReadingId <= idRange[1]) await rebase(work, gauge);
