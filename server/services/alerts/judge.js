@@ -2,6 +2,7 @@ import { distinct, groupBy } from '../../../domain/collections.js';
 import { changesNothing } from '../../../domain/runs.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { thresholds } from '../../data/thresholds.js';
+import { differ } from '../differ.js';
 import { isCounted } from '../readings/summary.js';
 import { effectsOn } from './effects.js';
 import { openLedger, saveLedgers } from './ledger.js';
@@ -11,7 +12,7 @@ import { settleDisabled, settleEffects, settleErased, settleNewest } from './set
 
 const CONDITION_FIELDS = ['series', 'op', 'value', 'resetMargin', 'enabled'];
 
-const changesCondition = ({ before, after }) => CONDITION_FIELDS.some((field) => before?.[field] !== after[field]);
+const changesCondition = ({ before, after }) => before === null || differ(before, after, CONDITION_FIELDS);
 
 /** Whether the readings can be judged on their own, without looking at those around them. */
 function onlyAdds({ rule, outcome: { was, recomputed }, effects, since }) {

@@ -2,11 +2,14 @@ import { indexById } from '../../../domain/collections.js';
 import { readFact, writeFact } from '../../data/facts.js';
 import { gauges, gaugesAfter, gaugesOnSites } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
+import { sites } from '../../data/sites.js';
+import { differ } from '../differ.js';
 import { recordReadings } from '../readings/record.js';
 import { hashSecret } from '../secrets.js';
 import { transact, writeSites } from '../work.js';
 import { changesOf, weatherCleared } from './origins.js';
 import { scheduleWeather } from './scheduleWeather.js';
+import { hasOwnPosition, isSameWeather, positionOf } from './weather.js';
 
 const READINGS_PER_STEP = 2000;
 const GAUGES_PER_STEP = 1000;
@@ -39,10 +42,24 @@ function scheduleRedo(work, rows, keepWeather) {
   }
 }
 
-export async function redoConditionsOfSite(work, siteId) {
+const edited = (changes, fields) => changes.filter(({ before, after }) => before && differ(before, after, fields));
+
+/**
+ * Follows edits, as `{before, after}`, that moved gauges or sites, or took a gauge indoors or out. A pin that is only
+ * put right keeps the weather, because the source may no longer reach back to the older readings.
+ */
+export async function redoConditionsAfterEdits(work, gaugeChanges, siteChanges) {
+  for (const { before, after } of edited(gaugeChanges, ['indoor', 'lat', 'lng'])) {
+    const site = await sites.byId(work.db, after.siteId);
+    const siteBefore = siteChanges.find((change) => change.after.id === site.id)?.before ?? site;
+    const stayed = isSameWeather(positionOf(before, siteBefore), positionOf(after, site));
+    await redoConditions(work, after.id, { keepWeather: stayed && before.indoor === after.indoor });
+  }
   if (!work.app.weather) return;
-  const placedBySite = (await gaugesOnSites(work.db, [siteId])).filter(({ lat, lng }) => lat === null || lng === null);
-  scheduleRedo(work, placedBySite, false);
+  for (const { before, after } of edited(siteChanges, ['lat', 'lng'])) {
+    const placedBySite = (await gaugesOnSites(work.db, [after.id])).filter((gauge) => !hasOwnPosition(gauge));
+    scheduleRedo(work, placedBySite, isSameWeather(before, after));
+  }
 }
 
 /** When the server starts with a weather source that it did not have before, every blank is looked up. */

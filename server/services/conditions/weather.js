@@ -2,10 +2,20 @@ import { weather } from '../../data/weather.js';
 
 const lookUpsUnderWay = new WeakMap();
 
-/** Where to ask for a gauge's weather, to about 1 km: enough for weather, and it does not tell the source the address. */
+// About 1 km: enough for weather, and it does not tell the source the address.
+const PLACE_DECIMALS = 2;
+
+export const hasOwnPosition = (gauge) => gauge.lat !== null && gauge.lng !== null;
+
+export const positionOf = (gauge, site) => (hasOwnPosition(gauge) ? gauge : site);
+
+export const isSameWeather = (a, b) =>
+  Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) < 10 ** -PLACE_DECIMALS;
+
+/** Where to ask for a gauge's weather. */
 export function placeOf(gauge, site) {
-  const { lat, lng } = gauge.lat !== null && gauge.lng !== null ? gauge : site;
-  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
+  const { lat, lng } = positionOf(gauge, site);
+  return { lat: Number(lat.toFixed(PLACE_DECIMALS)), lng: Number(lng.toFixed(PLACE_DECIMALS)) };
 }
 
 export const placeAndHour = (app, { lat, lng }, time) => `${lat},${lng},${app.weather.hourOf(time)}`;

@@ -56,6 +56,22 @@ test('an indoor gauge takes no weather, and changing that or the time redoes the
   assert.deepEqual(await settled(reading), BLANK);
 });
 
+test('a nudged pin keeps the weather, which the source may no longer have, and a real move asks again', async () => {
+  const gauge = await owner.createGauge();
+  const reading = await owner.createReading(gauge, { takenAt: toIso(newTime()) });
+  await settled(reading);
+  const askedAfter = async (entity, id, position) => {
+    source.requests.length = 0;
+    await owner.edit(entity, id, position);
+    assert.deepEqual(await settled(reading), fromWeather(day));
+    return source.requests.map(({ lat }) => lat);
+  };
+  assert.deepEqual(await askedAfter('site', gauge.siteId, { lat: 48.8549 }), []);
+  assert.deepEqual(await askedAfter('site', gauge.siteId, { lat: 45 }), ['45']);
+  assert.deepEqual(await askedAfter('gauge', gauge.id, { lat: 44.994, lng: 2.3523 }), []);
+  assert.deepEqual(await askedAfter('gauge', gauge.id, { lat: 46 }), ['46']);
+});
+
 test('a failed look-up is retried three times over an hour, across a restart, and invents nothing', async () => {
   Object.assign(source, { failWith: 429, requests: [] });
   const reading = await owner.createReading(await owner.createGauge(), { takenAt: toIso(newTime()) });

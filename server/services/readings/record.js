@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { groupBy, indexById } from '../../../domain/collections.js';
 import { gauges as gaugeTable } from '../../data/gauges.js';
 import { readings } from '../../data/readings.js';
@@ -6,6 +5,7 @@ import { judgeReadings } from '../alerts/judge.js';
 import { scheduleVerdict } from '../analysis.js';
 import { borrowFromSensors } from '../conditions/nearbySensors.js';
 import { scheduleWeather } from '../conditions/scheduleWeather.js';
+import { differ } from '../differ.js';
 import { republish } from '../feed/republish.js';
 import { markAllStale, markStale } from '../series/stale.js';
 import { isDenseSource } from './denseIds.js';
@@ -13,8 +13,6 @@ import { summarise, SUMMARY_FIELDS } from './summary.js';
 
 const COMPENSATION_FIELDS = ['type', 'baseLengthMm', 'alphaPerC', 'refTempC'];
 const MOVEMENT_FIELDS = ['baseline', 'replacements'];
-
-const differ = (a, b, fields) => fields.some((field) => !isDeepStrictEqual(a[field], b[field]));
 
 async function writeReadings(work, gauges, changes, publish) {
   const [added, edited, erased] = [[], [], []];

@@ -1,16 +1,12 @@
-import { isDeepStrictEqual } from 'node:util';
 import { indexById } from '../../../domain/collections.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { afterRulesChanged } from '../alerts/judge.js';
-import { redoConditions, redoConditionsOfSite } from '../conditions/redo.js';
+import { redoConditionsAfterEdits } from '../conditions/redo.js';
 import { PURGED_ENTITIES, schedulePurge } from '../purge/purge.js';
 import { recordReadings } from '../readings/record.js';
 
 const PLAIN_ENTITIES = ['site', 'member', 'zone', 'reply', 'photo', 'threshold', 'alert'];
-
-const differs = ({ before, after }, ...fields) =>
-  before !== null && fields.some((field) => !isDeepStrictEqual(before[field], after[field]));
 
 /** Writes what a sync's changes did, and all that follows from it. */
 export async function commitDraft(work, draft) {
@@ -33,10 +29,5 @@ export async function commitDraft(work, draft) {
   for (const entity of PURGED_ENTITIES) {
     for (const { after } of draft.changed(entity)) if (after.deletedAt !== null) schedulePurge(work, entity, after);
   }
-  for (const change of gaugeChanges) {
-    if (differs(change, 'indoor', 'lat', 'lng')) await redoConditions(work, change.after.id);
-  }
-  for (const change of draft.changed('site')) {
-    if (differs(change, 'lat', 'lng')) await redoConditionsOfSite(work, change.after.id);
-  }
+  await redoConditionsAfterEdits(work, gaugeChanges, draft.changed('site'));
 }
