@@ -6,7 +6,7 @@ import { byTakenAt } from './time.js';
 //
 // A point is a judged reading, `{id, takenAt, value, state}`. The functions here change their `runs` in place.
 
-export const placeOf = ({ id, takenAt }) => ({ id, takenAt });
+const placeOf = ({ id, takenAt }) => ({ id, takenAt });
 
 const causeOf = ({ id, takenAt, value }) => ({ id, takenAt, value });
 const isOutside = ({ state }) => state === 'outside';

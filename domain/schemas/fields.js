@@ -39,6 +39,17 @@ export const longitude = numberBetween(-180, 180);
 export const temperature = numberBetween(-60, 100, '°C');
 export const humidity = numberBetween(0, 100, '%');
 
+// Millions of measurements pass through these, so they take a schema's limits and do not run it.
+function keptIfWithin({ minValue, maxValue }) {
+  return (input) => (typeof input === 'number' && input >= minValue && input <= maxValue ? input : null);
+}
+
+/** The figure, or null if it cannot be true. A broken thermistor must not cost the measurement. */
+export const plausibleTemperature = keptIfWithin(temperature);
+export const plausibleHumidity = keptIfWithin(humidity);
+
+export const scale = number.refine((factor) => factor !== 0, 'Cannot be 0');
+
 /** The first message for each field of a failed parse. */
 export function fieldErrors(zodError) {
   const errors = {};

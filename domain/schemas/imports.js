@@ -5,7 +5,7 @@ import * as field from './fields.js';
 // The options of an import arrive as the text fields of a form, where a blank stands for "not given".
 const optional = (schema) =>
   z.preprocess((text) => (text === '' || text === null ? undefined : text), schema.optional());
-const decimal = z.preprocess((text) => (typeof text === 'string' ? parseDecimal(text) : text), field.number);
+const decimal = (schema) => z.preprocess((text) => (typeof text === 'string' ? parseDecimal(text) : text), schema);
 const name = field.requiredText(300);
 
 /** What may be said about a file before its columns are chosen. */
@@ -19,7 +19,7 @@ export const importOptions = inspectOptions.extend({
   dateOrder: optional(field.oneOf(['dmy', 'mdy', 'ymd'])),
   decimalMark: optional(field.oneOf(['point', 'comma'])),
   fileGauge: optional(name),
-  offset: optional(decimal),
-  scale: optional(decimal.refine((scale) => scale !== 0, 'Cannot be 0')),
+  offset: optional(decimal(field.number)),
+  scale: optional(decimal(field.scale)),
   dryRun: optional(z.stringbool('Must be true or false')),
 });

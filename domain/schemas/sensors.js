@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SENSOR_PROTOCOLS } from '../sensors.js';
 import { toMs } from '../time.js';
-import { id, number, numberBetween, oneOf, requiredText, text, time } from './fields.js';
+import { id, number, numberBetween, oneOf, requiredText, scale, text, time } from './fields.js';
 import { takenAtError } from './records.js';
 
 export const DEFAULT_INTERVAL_MIN = 60;
@@ -31,7 +31,7 @@ const decodedField = text(120)
 export const settingsSchema = z
   .object({
     offset: number,
-    scale: number.refine((scale) => scale !== 0, 'Cannot be 0'),
+    scale,
     valueField: requiredText(120),
     tempField: decodedField,
     batteryField: decodedField,

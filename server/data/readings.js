@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { groupBy } from '../../domain/collections.js';
+import { byTakenAt } from '../../domain/time.js';
 import { tableOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
@@ -56,8 +58,9 @@ export function exportPage(db, gaugeId, page) {
   return pageQuery(counted(db.selectFrom('readings').select(columns)), gaugeId, page).execute();
 }
 
-/** For each `{gaugeId, at}`, the gauge's approved readings just before and just after that time. */
-export function readingsAround(db, targets) {
+/** The approved readings just before and just after each `{gaugeId, at}`, by gauge and in time order. */
+export async function readingsAround(db, targets) {
+  if (targets.length === 0) return new Map();
   const nearest = (comparison, direction) =>
     db
       .selectFrom(tableOf(db, 'target', { gaugeId: 'uuid', at: 'bigint' }, targets))
@@ -70,9 +73,10 @@ export function readingsAround(db, targets) {
           .limit(1)
           .as('id'),
       );
-  return db
+  const found = await db
     .selectFrom('readings')
     .select(['id', 'gaugeId', 'takenAt', 'value'])
     .where('id', 'in', nearest('<=', 'desc').unionAll(nearest('>', 'asc')))
     .execute();
+  return groupBy(found.sort(byTakenAt), ({ gaugeId }) => gaugeId);
 }

@@ -1,4 +1,4 @@
-import { humidity, temperature } from '../../domain/schemas/fields.js';
+import { plausibleHumidity, plausibleTemperature } from '../../domain/schemas/fields.js';
 import { HOUR, toIso } from '../../domain/time.js';
 
 const TIMEOUT_MS = 10_000;
@@ -40,8 +40,8 @@ export function createWeatherSource({ url, format }) {
         throw new Error(`The weather source answered ${response.status}: ${(await response.text()).slice(0, 200)}`);
       }
       const [tempC, humidityPct] = read(await response.json(), hourOf(time));
-      if (!temperature.safeParse(tempC).success) throw new Error('The weather source gave no temperature');
-      return { tempC, humidityPct: humidity.safeParse(humidityPct).data ?? null };
+      if (plausibleTemperature(tempC) === null) throw new Error('The weather source gave no temperature');
+      return { tempC, humidityPct: plausibleHumidity(humidityPct) };
     },
   };
 }

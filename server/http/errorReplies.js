@@ -1,10 +1,10 @@
-import { Refusal } from '../errors.js';
+import { badInput, Refusal, tooLarge } from '../errors.js';
 
 /** Any error as a Refusal whose message is safe to show. */
 export function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (error.code === 'FST_ERR_BAD_URL') return new Refusal(400, 'invalid', 'The address is malformed');
-  if (error.statusCode === 413) return new Refusal(413, 'too_large', error.message);
+  if (error.code === 'FST_ERR_BAD_URL') return badInput('The address is malformed');
+  if (error.statusCode === 413) return tooLarge(error.message);
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal(error.statusCode, 'invalid', error.message);
   request.log.error({ err: error, req: request }, 'a request failed');
   return new Refusal(500, 'internal', 'The server could not finish this. Try again.');

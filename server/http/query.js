@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { time } from '../../domain/schemas/fields.js';
+import { oneOf, time } from '../../domain/schemas/fields.js';
 import { DAY } from '../../domain/time.js';
 
 // In a query string, an offset's unescaped + arrives as a space.
@@ -23,3 +23,15 @@ export function queryCount(max, fallback) {
   const message = `Must be a whole number from 1 to ${max}`;
   return z.coerce.number(message).int(message).min(1, message).max(max, message).default(fallback);
 }
+
+const TIME_AND_ID = /-?\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/.source;
+const pageKey = (ending) =>
+  z.string().regex(new RegExp(`^${TIME_AND_ID}${ending}$`), 'Must be the next of an earlier page');
+
+/** The `next` of a page of readings. */
+export const readingKey = pageKey('');
+
+/** The `next` of a list that merges several kinds of item. */
+export const itemKey = pageKey('_\\w+');
+
+export const photoQuery = z.object({ size: oneOf(['thumb', 'full']).optional() });

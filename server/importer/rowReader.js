@@ -1,9 +1,9 @@
 import { GAUGE_TYPES, UNIT_SYMBOLS } from '../../domain/gauges.js';
 import { fileUnit } from '../../domain/importUnits.js';
 import { MAX_COMMENT_LENGTH } from '../../domain/limits.js';
-import { tidy } from '../../domain/numbers.js';
 import * as field from '../../domain/schemas/fields.js';
 import { takenAtError, valueError } from '../../domain/schemas/records.js';
+import { calibrate } from '../../domain/sensors.js';
 import { EARLIEST_TIME } from '../../domain/time.js';
 import { displayUnit } from '../../domain/units.js';
 import { isNumber, readNumber } from './cellNumbers.js';
@@ -14,17 +14,12 @@ import { quoted } from './problem.js';
 import { wallClockOf } from './zones.js';
 
 const fahrenheit = displayUnit('C', { C: 'F' });
-const isWithin = (number, { minValue, maxValue }) => number >= minValue && number <= maxValue;
-const [TEMPERATURES, HUMIDITIES] = [field.temperature, field.humidity].map(({ minValue, maxValue }) => ({
-  minValue,
-  maxValue,
-}));
 
 /**
  * Returns a function that turns each row, in file order, into `{reading, droppedTemperature}`, into `{reason}` for
  * skipping it (with `rawValue` if that is out of range), or into null for a unit row.
  */
-export function rowReader(plan, gauge, { offset = 0, scale, now }) {
+export function rowReader(plan, gauge, { offset = 0, scale = 1, now }) {
   const { table, value, decimalMark, fileGauges, own } = plan;
   const readTime = timeReader(plan, now);
   const shapeError = shapeChecker(table);
@@ -41,15 +36,15 @@ export function rowReader(plan, gauge, { offset = 0, scale, now }) {
 
     const { number, unit = cells[own?.unit] } = readNumber(cell, decimalMark);
     if (Number.isNaN(number)) return { reason: cell === '' ? 'No value' : `${quoted(cell)} is not a number` };
-    if (unit && fileUnit(gauge.unit, unit)?.scale !== (scale ?? 1)) {
-      const isCalibrated = scale !== undefined && scale !== 1 && !fileUnit(gauge.unit, unit) && !own;
+    if (unit && fileUnit(gauge.unit, unit)?.scale !== scale) {
+      const isCalibrated = scale !== 1 && !fileUnit(gauge.unit, unit) && !own;
       if (!isCalibrated) return { reason: `The value is in ${quoted(unit)}, which is not the unit being imported` };
     }
-    const converted = tidy((number - offset) * (scale ?? 1));
+    const converted = calibrate({ offset, scale }, number);
     if (valueError(gauge, converted)) return { reason: outOfRange(gauge, converted), rawValue: number };
 
     const measured = readTemperature(plan, cells);
-    const tempC = isWithin(measured, TEMPERATURES) ? measured : null;
+    const tempC = field.plausibleTemperature(measured);
     const reading = { takenAt, value: converted, tempC, ...(own && ownExtras(plan, cells, tempC)) };
     return { reading, droppedTemperature: tempC === null && !Number.isNaN(measured) };
   };
@@ -106,7 +101,7 @@ function ownExtras({ table, own, decimalMark }, cells, tempC) {
   const comment = field.text(MAX_COMMENT_LENGTH).safeParse(ownText(table, cells[own.comment]));
   return {
     tempOrigin: tempC !== null && ['typed', 'sensor', 'weather'].includes(origin) ? origin : undefined,
-    humidityPct: isWithin(humidity, HUMIDITIES) ? humidity : null,
+    humidityPct: field.plausibleHumidity(humidity),
     comment: comment.data || null,
   };
 }

@@ -5,7 +5,7 @@ import { searchText } from '../../domain/schemas/sharing.js';
 import { anyone } from '../http/access.js';
 import { asRefusal } from '../http/errorReplies.js';
 import { answerWithPages, sendPage, sendRefusal } from '../http/pages.js';
-import { queryCount } from '../http/query.js';
+import { photoQuery, queryCount, readingKey } from '../http/query.js';
 import { readParts } from '../http/upload.js';
 import { gaugePage, guestForm, guestReceipt, sitePage } from '../pages/render.js';
 import { STYLESHEET_PATH, stylesheet } from '../pages/stylesheet.js';
@@ -16,12 +16,8 @@ import { viewGauge, viewSite } from '../services/links/view.js';
 import { readPhoto } from '../services/photos/files.js';
 
 const byId = z.object({ token: z.string(), id });
-const readingKey = z
-  .string()
-  .regex(/^-?\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Not a page of this gauge');
 const siteQuery = z.object({ page: queryCount(1_000_000, 1), q: searchText.optional() });
 const gaugeQuery = z.object({ after: readingKey.optional(), only: z.literal('notes').optional() });
-const photoQuery = z.object({ size: z.enum(['thumb', 'full']).optional() });
 const guestUpload = {
   fields: z.object({ value: z.string(), name: z.string().optional(), comment: z.string().optional() }),
   file: 'photo',

@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { memberOf } from '../http/access.js';
-import { queryCount, queryTime, timeRange } from '../http/query.js';
+import { queryCount, queryTime, readingKey, timeRange } from '../http/query.js';
 import { conditionsAt } from '../services/conditions/lookUp.js';
 import { listReadings } from '../services/readings/list.js';
 import { chartSeries } from '../services/series/chart.js';
-
-const pageKey = z
-  .string()
-  .regex(/^-?\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Must be the next of an earlier page');
 
 export function register(http, app) {
   const get = (name, summary, querystring, service) =>
@@ -15,7 +11,7 @@ export function register(http, app) {
       service(app, request.record, request.query),
     );
 
-  const page = timeRange.safeExtend({ limit: queryCount(1000, 100), after: pageKey.optional() });
+  const page = timeRange.safeExtend({ limit: queryCount(1000, 100), after: readingKey.optional() });
   get('readings', "A page of a gauge's readings, newest first", page, listReadings);
   const chart = timeRange.safeExtend({ points: queryCount(10_000, 500) });
   get('series', "Chart buckets of a gauge's approved readings", chart, chartSeries);

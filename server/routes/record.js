@@ -2,16 +2,13 @@ import { z } from 'zod';
 import { id } from '../../domain/schemas/fields.js';
 import { searchText } from '../../domain/schemas/sharing.js';
 import { memberOf, ownerOf } from '../http/access.js';
-import { queryCount } from '../http/query.js';
+import { itemKey, queryCount } from '../http/query.js';
 import { siteActivity } from '../services/record/activity.js';
 import { readingHistory } from '../services/record/history.js';
 import { listDeleted, restoreGauge, restoreReading } from '../services/record/restore.js';
 import { searchSite } from '../services/record/search.js';
 
-const place = z
-  .string()
-  .regex(/^-?\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}_\w+$/, 'Must be the next of an earlier page');
-const page = z.object({ limit: queryCount(1000, 50), after: place.optional() });
+const page = z.object({ limit: queryCount(1000, 50), after: itemKey.optional() });
 
 export function register(http, app) {
   const get = (url, config, schema, service) =>

@@ -1,15 +1,17 @@
+import { toIso } from '../../../domain/time.js';
 import { members } from '../../data/members.js';
 import { lockUser, users } from '../../data/users.js';
 import { unauthorized } from '../../errors.js';
 import { transact } from '../work.js';
 
-export const presentUser = (user) => ({
-  ...pickIdentity(users.toWire(user)),
-  emailConfirmed: user.emailConfirmedAt != null,
-  hasPassword: user.passwordHash != null,
+export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedAt, passwordHash }) => ({
+  id,
+  email,
+  displayName,
+  createdAt: toIso(createdAt),
+  emailConfirmed: emailConfirmedAt != null,
+  hasPassword: passwordHash != null,
 });
-
-const pickIdentity = ({ id, email, displayName, createdAt }) => ({ id, email, displayName, createdAt });
 
 /** Holds the account for this transaction. It may have been deleted since the request was let in. */
 export async function holdUser(work, userId) {

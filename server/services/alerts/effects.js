@@ -2,8 +2,9 @@ import { anchorsAfter } from '../../../domain/movement.js';
 import { MIN_RATE_SPAN, RATE_PERIOD, rateReference } from '../../../domain/rate.js';
 import { RULE_SERIES } from '../../../domain/thresholds.js';
 import { byTakenAt } from '../../../domain/time.js';
+import { readingsAround } from '../../data/readings.js';
 import { isCounted } from '../readings/summary.js';
-import { bracket, readingsNear } from './points.js';
+import { bracket } from './points.js';
 import { readingsBetween } from './window.js';
 
 /**
@@ -35,7 +36,7 @@ export async function rateDependants(db, gauge, { arrived, revised }) {
   const changed = [...arrived, ...revised].sort(byTakenAt);
   const [first, last] = [changed[0].takenAt, changed.at(-1).takenAt];
   const targets = [first - 1, last].map((at) => ({ gaugeId: gauge.id, at }));
-  const neighbours = (await readingsNear(db, targets)).get(gauge.id) ?? [];
+  const neighbours = (await readingsAround(db, targets)).get(gauge.id) ?? [];
   // A reading is the reference only for times between its two neighbours.
   const before = neighbours.findLast(({ takenAt }) => takenAt < first);
   const after = neighbours.find(({ takenAt }) => takenAt > last);

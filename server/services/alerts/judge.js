@@ -1,13 +1,14 @@
 import { distinct, groupBy } from '../../../domain/collections.js';
 import { changesNothing } from '../../../domain/runs.js';
 import { byTakenAt } from '../../../domain/time.js';
+import { readingsAround } from '../../data/readings.js';
 import { thresholds } from '../../data/thresholds.js';
 import { differ } from '../differ.js';
 import { isCounted } from '../readings/summary.js';
 import { effectsOn } from './effects.js';
 import { openLedger, saveLedgers } from './ledger.js';
 import { showOptOuts } from './optOut.js';
-import { readingsNear, referenceTargets, toPoints } from './points.js';
+import { referenceTargets, toPoints } from './points.js';
 import { settleDisabled, settleEffects, settleErased, settleNewest } from './settle.js';
 
 const CONDITION_FIELDS = ['series', 'op', 'value', 'resetMargin', 'enabled'];
@@ -29,7 +30,7 @@ async function withoutQuiet(db, cases) {
   const targets = [...simple]
     .filter(({ rule }) => rule.series === 'rate')
     .flatMap(({ outcome, effects }) => referenceTargets(outcome.gauge, effects.arrived));
-  const references = await readingsNear(db, targets);
+  const references = await readingsAround(db, targets);
   const isQuiet = ({ rule, outcome: { gauge }, effects }) =>
     toPoints(rule, gauge, effects.arrived, references.get(gauge.id)).every((point) =>
       changesNothing(rule.openSince, point),

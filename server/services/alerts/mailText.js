@@ -1,11 +1,10 @@
 import { ALERT_TITLES } from '../../../domain/thresholds.js';
 import { toIso } from '../../../domain/time.js';
+import { oneLine } from '../oneLine.js';
 
 // A backlog can hold thousands of runs. The mail says how many it leaves to the inbox.
 const MOST_LISTED = 50;
 
-/** A user's text cannot start a line of its own, in a header or in the body. */
-const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
 const placeOf = ({ gauge, site }) => oneLine(`${gauge.label}, ${site.name}`);
 const utc = (time) => `${toIso(time).slice(0, 16).replace('T', ' ')} UTC`;
 

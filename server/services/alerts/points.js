@@ -1,7 +1,5 @@
-import { groupBy } from '../../../domain/collections.js';
 import { RATE_PERIOD, rateAt } from '../../../domain/rate.js';
 import { judge } from '../../../domain/thresholds.js';
-import { byTakenAt } from '../../../domain/time.js';
 import { readingsAround } from '../../data/readings.js';
 
 /** The two of these readings, which are in time order, on either side of a time. */
@@ -13,12 +11,6 @@ export function bracket(readings, time) {
     else high = middle;
   }
   return readings.slice(Math.max(low - 1, 0), low + 1);
-}
-
-/** In one query, for each gauge, the readings in time order that lie around the times of its `{gaugeId, at}`. */
-export async function readingsNear(db, targets) {
-  const found = targets.length > 0 ? await readingsAround(db, targets) : [];
-  return groupBy(found.sort(byTakenAt), ({ gaugeId }) => gaugeId);
 }
 
 /** Where to look for what these readings' rates are taken against. A gauge already has its latest reading's rate. */
@@ -42,6 +34,6 @@ export function toPoints(rule, gauge, readings, references = []) {
 
 /** As `toPoints`, looking up whatever the rule needs. */
 export async function loadPoints(db, rule, gauge, readings) {
-  const references = await readingsNear(db, rule.series === 'rate' ? referenceTargets(gauge, readings) : []);
+  const references = await readingsAround(db, rule.series === 'rate' ? referenceTargets(gauge, readings) : []);
   return toPoints(rule, gauge, readings, references.get(gauge.id));
 }

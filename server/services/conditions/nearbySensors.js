@@ -1,4 +1,4 @@
-import { groupBy } from '../../../domain/collections.js';
+import { distinct, groupBy } from '../../../domain/collections.js';
 import { HOUR } from '../../../domain/time.js';
 import { gaugesWithMeasurementsIn } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
@@ -9,7 +9,7 @@ const MEASUREMENTS_CONSIDERED = 200;
 
 /** For each zone of these gauges, the gauges in it that a sensor may have measured. */
 export async function sensorGaugesByZone(db, gauges) {
-  const zoneIds = [...new Set(gauges.map(({ zoneId }) => zoneId))].filter(Boolean);
+  const zoneIds = distinct(gauges, 'zoneId');
   return groupBy(zoneIds.length > 0 ? await gaugesWithMeasurementsIn(db, zoneIds) : [], ({ zoneId }) => zoneId);
 }
 

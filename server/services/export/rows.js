@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { groupBy } from '../../../domain/collections.js';
 import { compensate } from '../../../domain/compensation.js';
 import { UNIT_SYMBOLS } from '../../../domain/gauges.js';
@@ -52,7 +52,7 @@ export function exportRows(db, { from, to }) {
     let page = [];
     do {
       // SQLite answers without a turn of the event loop, so a fast download would otherwise starve other requests.
-      await letOthersRun();
+      await letRequestsIn();
       page = await exportPage(db, gauge.id, { from, to, after: page.at(-1), limit: PAGE_SIZE });
       if (page.length > 0) yield page.map((reading) => toRow(gauge, reading, attached.get(reading.id)));
     } while (page.length === PAGE_SIZE);

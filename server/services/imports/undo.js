@@ -1,14 +1,13 @@
 import { indexById } from '../../../domain/collections.js';
-import { anchorsAfter } from '../../../domain/movement.js';
 import { gauges } from '../../data/gauges.js';
 import { imports, liveReadingsBetweenIds } from '../../data/imports.js';
 import { readingEdits } from '../../data/readingEdits.js';
-import { readingsPage } from '../../data/readings.js';
 import { notFound } from '../../errors.js';
 import { schedulePurge } from '../purge/purge.js';
 import { denseIdRange } from '../readings/denseIds.js';
 import { differences, historyEntry } from '../readings/history.js';
 import { recordReadings } from '../readings/record.js';
+import { earliestAsBaseline } from '../readings/summary.js';
 import { writeSites } from '../work.js';
 import { presentImport } from './list.js';
 
@@ -60,8 +59,6 @@ async function undoStep(work, target) {
 
 /** A baseline that came from the import goes with it, to the earliest reading that is left. */
 async function rebase(work, before) {
-  const [earliest] = await readingsPage(work.db, before.id, { limit: 1 });
-  const after = { ...before, baseline: null, baselineReadingId: null };
-  if (earliest) Object.assign(after, anchorsAfter(after, earliest));
+  const after = { ...before, ...(await earliestAsBaseline(work.db, before)) };
   await recordReadings(work, indexById([after]), [], { gaugeChanges: [{ before, after }] });
 }

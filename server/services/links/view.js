@@ -1,5 +1,5 @@
-import { setImmediate as letOthersIn } from 'node:timers/promises';
-import { groupBy, indexById } from '../../../domain/collections.js';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { distinct, groupBy, indexById } from '../../../domain/collections.js';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
 import { compensate } from '../../../domain/compensation.js';
 import { movementOf } from '../../../domain/movement.js';
@@ -8,6 +8,7 @@ import { photos } from '../../data/photos.js';
 import { readingsPage } from '../../data/readings.js';
 import { annotatedPage, newestCountedPhotos } from '../../data/sharedReadings.js';
 import { analyseGauge } from '../analysis.js';
+import { cutPage, placeOfKey } from '../readings/paging.js';
 import { findGauges } from '../record/search.js';
 import { chartSeries } from '../series/chart.js';
 import { requireSharedGauge } from './access.js';
@@ -45,16 +46,12 @@ export async function viewSite(app, site, { page: asked, q }) {
   const pages = Math.max(1, Math.ceil(found.length / GAUGES_PER_PAGE));
   const page = Math.min(asked, pages);
   const listed = found.slice((page - 1) * GAUGES_PER_PAGE, page * GAUGES_PER_PAGE);
-  const rows = indexById(
-    await gauges.byIds(
-      app.db,
-      listed.map(({ id }) => id),
-    ),
-  );
+  const rows = indexById(await gauges.byIds(app.db, distinct(listed, 'id')));
+
   const entries = [];
   for (const { id, zone } of listed) {
     // SQLite answers without yielding, so other requests would wait for the whole page.
-    await letOthersIn();
+    await letRequestsIn();
     const gauge = rows.get(id);
     const readings = await readingsPage(app.db, id, { limit: ON_SITE_PAGE.readings, newestFirst: true });
     entries.push({
@@ -70,19 +67,10 @@ export async function viewSite(app, site, { page: asked, q }) {
 /** One gauge with a page of its readings, or of only those with a comment or a photo. */
 export async function viewGauge(app, site, gaugeId, { after, only }) {
   const gauge = await requireSharedGauge(app.db, site, gaugeId);
-  const [takenAt, id] = after?.split('_') ?? [];
-  const page = {
-    after: after && { takenAt: Number(takenAt), id },
-    limit: ON_GAUGE_PAGE.readings + 1,
-    newestFirst: true,
-  };
+  const page = { after: placeOfKey(after), limit: ON_GAUGE_PAGE.readings + 1, newestFirst: true };
   const rows = await (only ? annotatedPage : readingsPage)(app.db, gauge.id, page);
-  const shown = rows.slice(0, ON_GAUGE_PAGE.readings);
-  const attached = await photos.whereAny(
-    app.db,
-    'readingId',
-    shown.map((reading) => reading.id),
-  );
+  const { shown, next } = cutPage(rows, ON_GAUGE_PAGE.readings);
+  const attached = await photos.whereAny(app.db, 'readingId', distinct(shown, 'id'));
   const photosByReading = groupBy(
     attached.filter(({ deletedAt }) => deletedAt === null),
     (photo) => photo.readingId,
@@ -93,6 +81,6 @@ export async function viewGauge(app, site, gaugeId, { after, only }) {
       ...sharedReading(gauge, reading),
       photos: (photosByReading.get(reading.id) ?? []).map(sharedPhoto),
     })),
-    next: rows.length > shown.length ? `${shown.at(-1).takenAt}_${shown.at(-1).id}` : null,
+    next,
   };
 }

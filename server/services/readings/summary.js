@@ -1,4 +1,3 @@
-import { groupBy } from '../../../domain/collections.js';
 import { anchorsAfter } from '../../../domain/movement.js';
 import { MIN_RATE_SPAN, RATE_PERIOD, rateAt } from '../../../domain/rate.js';
 import { byTakenAt } from '../../../domain/time.js';
@@ -54,6 +53,13 @@ export async function summarise(db, outcomes) {
   const targets = gauges
     .filter(({ latest, firstTakenAt }) => latest && latest.takenAt - firstTakenAt >= MIN_RATE_SPAN)
     .map(({ id, latest }) => ({ gaugeId: id, at: latest.takenAt - RATE_PERIOD }));
-  const candidates = groupBy(targets.length > 0 ? await readingsAround(db, targets) : [], ({ gaugeId }) => gaugeId);
+  const candidates = await readingsAround(db, targets);
   for (const gauge of gauges) gauge.rate = rateAt(gauge, gauge.latest, candidates.get(gauge.id) ?? []);
+}
+
+/** The gauge's fields with its earliest reading as the baseline, optionally of those up to `to`; or with none. */
+export async function earliestAsBaseline(db, gauge, to) {
+  const [earliest] = await readingsPage(db, gauge.id, { to, limit: 1 });
+  const cleared = { baseline: null, baselineReadingId: null };
+  return { ...cleared, ...(earliest && anchorsAfter({ ...gauge, ...cleared }, earliest)) };
 }

@@ -57,5 +57,5 @@ export async function checkTimedHealth(work, linked) {
     sensor.checkAt = nextCheck(sensor);
     return due.map((alert) => ({ gauge, ...alert }));
   });
-  if (alerts.length > 0) await raiseAlerts(work, alerts);
+  await raiseAlerts(work, alerts);
 }

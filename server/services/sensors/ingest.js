@@ -98,7 +98,7 @@ async function ingestLocked(work, messages, rows) {
   }
 
   await recordReadings(work, gaugesById, changes);
-  if (alerts.length > 0) await raiseAlerts(work, alerts);
+  await raiseAlerts(work, alerts);
   await saveSensors(work, rows, originals, new Set(deliveries.map(({ sensor }) => sensor)));
   return answers;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { humidity, number, temperature, time } from '../../../domain/schemas/fields.js';
+import { number, plausibleHumidity, plausibleTemperature, time } from '../../../domain/schemas/fields.js';
 import { takenAtError, valueError } from '../../../domain/schemas/records.js';
 import { calibrate } from '../../../domain/sensors.js';
 import { EARLIEST_TIME } from '../../../domain/time.js';
@@ -9,15 +9,9 @@ import { placeAt } from './places.js';
 
 const firstProblem = (schema, input) => schema.safeParse(input).error?.issues[0].message;
 
-// Millions of measurements pass here, so the schemas lend their limits and are run only to word a refusal.
+// Millions of measurements pass here, so the schemas are run only to word a refusal.
 const ISO_TIME = z.regexes.datetime({ offset: true });
 const timeOf = (text) => (typeof text === 'string' && ISO_TIME.test(text) ? Date.parse(text) : NaN);
-
-/** A broken thermistor must not cost the measurement, so a condition that cannot be true is dropped. */
-function keptIfWithin({ minValue, maxValue }) {
-  return (input) => (typeof input === 'number' && input >= minValue && input <= maxValue ? input : null);
-}
-const [plausibleTemp, plausibleHumidity] = [temperature, humidity].map(keptIfWithin);
 
 const NO_GAUGE = { code: 'gone', message: 'It was taken on a gauge that has been deleted or handed over' };
 const invalid = (message) => ({ error: { code: 'invalid', message } });
@@ -42,7 +36,7 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
   const valueProblem = valueError(gauge, value);
   if (valueProblem) return outOfRange(givenValue, value, valueProblem);
 
-  const tempC = plausibleTemp(givenTemp);
+  const tempC = plausibleTemperature(givenTemp);
   const humidityPct = plausibleHumidity(givenHumidity);
   const reading = readings.build({
     id: denseId(sensor.id, takenAt),

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { distinct, indexById } from '../../../domain/collections.js';
-import { anchorsAfter } from '../../../domain/movement.js';
 import { gauges } from '../../data/gauges.js';
 import { readings, readingsPage } from '../../data/readings.js';
 import { sensors } from '../../data/sensors.js';
 import { weatherCleared } from '../conditions/origins.js';
 import { denseIdRange, isDenseId } from '../readings/denseIds.js';
 import { recordReadings } from '../readings/record.js';
+import { earliestAsBaseline } from '../readings/summary.js';
 import { writeSites } from '../work.js';
 import { placeAt, sitesOf } from './places.js';
 
@@ -22,13 +22,6 @@ function movedCopy(reading, place) {
   const measured = { value, takenAt, tempC, tempOrigin, humidityPct, humidityOrigin, source };
   const id = reading.seq === null ? reading.id : randomUUID();
   return readings.build({ id, ...measured, ...weatherCleared(reading), ...place });
-}
-
-/** A baseline measured elsewhere gives way to the gauge's first reading from before the sensor left, if it has one. */
-async function withdrawBaseline(db, gauge, leftAt) {
-  const [first] = await readingsPage(db, gauge.id, { to: leftAt - 1, limit: 1 });
-  Object.assign(gauge, { baseline: null, baselineReadingId: null });
-  if (first) Object.assign(gauge, anchorsAfter(gauge, first));
 }
 
 /**
@@ -51,7 +44,10 @@ export async function resettleReadings(work, sensor, { gaugeId, from, after }) {
 
   const gaugesById = indexById(await gauges.byIds(work.db, [gaugeId, ...distinct(arriving, 'gaugeId')]));
   const gauge = gaugesById.get(gaugeId);
-  if (leaving.some(({ before }) => before.id === gauge.baselineReadingId)) await withdrawBaseline(work.db, gauge, from);
+  // A baseline measured elsewhere gives way to the gauge's first reading from before the sensor left, if it has one.
+  if (leaving.some(({ before }) => before.id === gauge.baselineReadingId)) {
+    Object.assign(gauge, await earliestAsBaseline(work.db, gauge, from - 1));
+  }
   await recordReadings(work, gaugesById, leaving);
   const arrivals = arriving.map((reading) => ({ before: null, after: reading }));
   await recordReadings(work, gaugesById, arrivals);

@@ -8,6 +8,7 @@ import { sites } from '../../data/sites.js';
 import { users } from '../../data/users.js';
 import { gone, notFound, Refusal } from '../../errors.js';
 import { holdUser } from '../accounts/profile.js';
+import { oneLine } from '../oneLine.js';
 import { noteEvent } from '../record/events.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { throttle } from '../throttle.js';
@@ -29,8 +30,6 @@ async function mayMail(app, userId, email) {
     throw error;
   }
 }
-
-const oneLine = (text) => text.replace(/\s+/g, ' ');
 
 const invitationMail = ({ to, url, site, sender }) => ({
   to,
