@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-/** The same choices and ids for the same seed. */
+/** The same choices and ids for the same seed. From a hash: seeds share a server, and a 32-bit state could repeat ids. */
 export function createRandom(seed) {
   let count = 0;
   const digest = () => createHash('md5').update(`${seed} ${count++}`).digest();
