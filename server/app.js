@@ -9,6 +9,7 @@ import { createWorkers } from './gateways/workers.js';
 import { importFolder } from './importFolder.js';
 import { openEvents } from './services/events.js';
 import { createJobRunner } from './services/jobRunner.js';
+import { createAnalysisCache } from './services/links/analysisCache.js';
 
 /** Opens everything that services work with. `now` is the one clock that they read. */
 export async function openApp(config, { now = Date.now } = {}) {
@@ -27,6 +28,7 @@ export async function openApp(config, { now = Date.now } = {}) {
     mailer: createMailer(config, log),
     weather: config.weather ? createWeatherSource(config.weather) : null,
     workers: createWorkers(),
+    cachedAnalysis: createAnalysisCache(db),
     async close() {
       await app.jobs.stop();
       await app.events.close();

@@ -7,7 +7,6 @@ import { gauges } from '../../data/gauges.js';
 import { photos } from '../../data/photos.js';
 import { readingsPage } from '../../data/readings.js';
 import { annotatedPage, newestCountedPhotos } from '../../data/sharedReadings.js';
-import { analyseGauge } from '../analysis.js';
 import { cutPage, placeOfKey } from '../readings/paging.js';
 import { findGauges } from '../record/search.js';
 import { chartSeries } from '../series/chart.js';
@@ -36,7 +35,7 @@ async function describeGauge(app, gauge, points) {
     gauge: { id, label, type, model, unit, status, rate, readingCount, firstTakenAt },
     latest: latest && sharedReading(gauge, latest),
     buckets: (await chartSeries(app, gauge, { points })).buckets,
-    analysis: latest && hasVerdict(gauge) ? await analyseGauge(app.db, gauge) : null,
+    analysis: latest && hasVerdict(gauge) ? await app.cachedAnalysis(gauge) : null,
   };
 }
 

@@ -6,6 +6,7 @@ import { DAY, toIso } from '../../../domain/time.js';
 import { plainImage, plainJpeg } from '../../testing/images.js';
 import { startTestServer } from '../../testing/server.js';
 import { contributionLink, sendAsGuest, succeeds, viewLink } from '../../testing/sharing.js';
+import { viewGauge } from './view.js';
 
 let server, owner;
 before(async () => {
@@ -160,4 +161,17 @@ test("a gauge's page gives the verdict, the fit and the temperature plot, and pa
     assert.doesNotMatch(pages[0], /NaN|undefined/);
     assert.deepEqual(pages.join().match(/day-\d+/g), days.map((day) => `day-${day}`).reverse());
   }
+});
+
+test('a verdict is fitted once for many views, and again when a reading changes', async () => {
+  const gauge = await owner.createGauge();
+  const first = await owner.createReading(gauge, { value: 1, takenAt: toIso(server.now() - 9 * DAY) });
+  await owner.createReading(gauge, { value: 2 });
+  const analysis = async () => (await viewGauge(server.app, { id: gauge.siteId }, gauge.id, {})).analysis;
+  assert.equal(await analysis(), await analysis());
+  await owner.edit('reading', first.id, { value: 1.5 });
+  assert.deepEqual(
+    (await analysis()).points.map(({ value }) => value),
+    [1.5, 2],
+  );
 });
