@@ -27,6 +27,10 @@ export const storage = {
       await AsyncStorage.multiSet(entries);
       for (const [key] of entries) knownKeys.add(key);
     }),
+  /** A kill leaves no entry stored without those before it. */
+  async setInOrder(entries) {
+    for (const entry of entries) await storage.setMany([entry]);
+  },
   removeMany: (keys) =>
     changing(async () => {
       await AsyncStorage.multiRemove(keys);

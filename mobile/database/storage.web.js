@@ -8,6 +8,8 @@ const tabs = new BroadcastChannel('hairline');
 export const storage = {
   getMany: (keys) => read((store) => keys.map((key) => store.get(key))),
   setMany: (entries) => write((store) => entries.forEach(([key, text]) => store.put(text, key))),
+  // A transaction is all or nothing, so one wait for the disk keeps any order.
+  setInOrder: (entries) => storage.setMany(entries),
   removeMany: (keys) => write((store) => keys.forEach((key) => store.delete(key))),
   keys: async (prefix) => (await read((store) => [store.getAllKeys(startingWith(prefix))]))[0],
 

@@ -26,9 +26,10 @@ export function openTable(storage, prefix) {
   const readMany = (wanted) =>
     guarded('read what is stored', async () => (await texts(wanted)).map((text) => JSON.parse(text ?? 'null')));
 
+  const encoded = (entries) => entries.map(([key, value]) => [full(key), JSON.stringify(value)]);
+
   async function writeMany(entries) {
-    if (entries.length === 0) return;
-    await guarded('save', () => storage.setMany(entries.map(([key, value]) => [full(key), JSON.stringify(value)])));
+    if (entries.length > 0) await guarded('save', () => storage.setMany(encoded(entries)));
   }
 
   async function removeMany(unwanted) {
@@ -54,6 +55,7 @@ export function openTable(storage, prefix) {
     read: async (key) => (await readMany([key]))[0],
     readAll: async (start) => (await readMany(await keys(start))).filter((value) => value !== null),
     write: (key, value) => writeMany([[key, value]]),
+    writeInOrder: (entries) => guarded('save', () => storage.setInOrder(encoded(entries))),
     clear: async (start) => removeMany(await keys(start)),
   };
 }

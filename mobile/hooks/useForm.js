@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { fieldErrors } from '../../domain/schemas/fields.js';
+import { afterPaint } from '../utils/afterPaint.js';
 
 /** Turns a zod schema into a form's `check`. */
 export const checkWith = (schema) => (values) => {
@@ -28,6 +29,10 @@ export function useForm({ initial, check = (fields) => ({ fields }), onSubmit, s
   const edits = store?.values ?? inMemory;
   const values = { ...initial, ...edits };
   const changes = Object.fromEntries(Object.entries(edits).filter(([name, value]) => value !== initial[name]));
+
+  // A schema is built and compiled when it is first used, which is better done now than when Save is pressed.
+  const rehearse = useEffectEvent(() => check(values));
+  useEffect(() => void afterPaint(() => rehearse()), []);
 
   function set(patch) {
     (store?.setValues ?? setInMemory)((old) => ({ ...old, ...patch }));

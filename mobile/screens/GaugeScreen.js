@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { GAUGE_KINDS, GAUGE_TYPES } from '../../domain/gauges.js';
+import { GAUGE_KINDS, GAUGE_TYPES, supportsCameraRead } from '../../domain/gauges.js';
 import { GaugeAlerts } from '../components/Alerts/GaugeAlerts.js';
-import { CameraReadButton } from '../components/Camera/CameraReadButton.js';
+import { GaugeActions } from '../components/Gauge/GaugeActions.js';
 import { GaugeDetails } from '../components/Gauge/GaugeDetails.js';
 import { GaugeGate } from '../components/Gauge/GaugeGate.js';
 import { LatestCard } from '../components/Gauge/LatestCard.js';
 import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
-import { Banner, Button, Card, EmptyState, Inline, Screen, Text } from '../components/ui/index.js';
+import { Banner, Card, EmptyState, Screen, Text } from '../components/ui/index.js';
 import { PacedUpdates } from '../context/PacedUpdates.js';
 import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { useHeader } from '../hooks/useHeader.js';
@@ -14,15 +14,11 @@ import { useRecord } from '../hooks/useRecords.js';
 import { useSite } from '../hooks/useSites.js';
 import { afterPaint } from '../utils/afterPaint.js';
 
-export function GaugeScreen({ navigation, route }) {
-  return (
-    <GaugeGate gaugeId={route.params.gaugeId}>
-      {(gauge) => <Gauge key={gauge.id} gauge={gauge} navigation={navigation} />}
-    </GaugeGate>
-  );
+export function GaugeScreen({ route }) {
+  return <GaugeGate gaugeId={route.params.gaugeId}>{(gauge) => <Gauge key={gauge.id} gauge={gauge} />}</GaugeGate>;
 }
 
-function Gauge({ gauge, navigation }) {
+function Gauge({ gauge }) {
   const site = useSite(gauge.siteId);
   const zone = useRecord('zone', gauge.zoneId);
   const ids = useMemo(() => ({ siteId: gauge.siteId, gaugeId: gauge.id }), [gauge.siteId, gauge.id]);
@@ -32,19 +28,8 @@ function Gauge({ gauge, navigation }) {
 
   const archived = gauge.status === 'archived';
   const instrument = `${GAUGE_KINDS[gauge.kind]} ${GAUGE_TYPES[gauge.type].name.toLowerCase()} ${gauge.model}`;
-  const actions = !archived && (
-    <Inline gap="md">
-      <CameraReadButton gauge={gauge} />
-      <Button
-        grow
-        icon="add"
-        title="Add reading"
-        onPress={() => navigation.navigate('ReadingForm', { gaugeId: gauge.id })}
-      />
-    </Inline>
-  );
   return (
-    <Screen wide footer={actions}>
+    <Screen wide footer={!archived && <GaugeActions gaugeId={gauge.id} withCamera={supportsCameraRead(gauge)} />}>
       <Text variant="caption">{[site?.name, zone?.name, instrument].filter(Boolean).join(' · ')}</Text>
       <RefusalBanner record={gauge} />
       {archived && <Banner tone="neutral" icon="archive" message="This gauge is archived. Its history is kept." />}

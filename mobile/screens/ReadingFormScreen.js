@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { GAUGE_TYPES } from '../../domain/gauges.js';
+import { GAUGE_TYPES, supportsCameraRead } from '../../domain/gauges.js';
 import { CameraReadButton } from '../components/Camera/CameraReadButton.js';
 import { DateField, DecimalField, FormScreen, TextField } from '../components/Form/index.js';
 import { GaugeGate } from '../components/Gauge/GaugeGate.js';
@@ -95,11 +95,10 @@ function ReadingForm({ gauge, reading, navigation }) {
         {...form.field('comment')}
       />
       <DateField label="Taken at" withTime emptyText={reading ? undefined : 'Now'} {...form.field('takenAt')} />
-      {reading ? (
-        <DeleteReading reading={reading} />
-      ) : (
+      {reading && <DeleteReading reading={reading} />}
+      {!reading && supportsCameraRead(gauge) && (
         <Inline>
-          <CameraReadButton gauge={gauge} />
+          <CameraReadButton gaugeId={gauge.id} />
         </Inline>
       )}
     </FormScreen>

@@ -42,6 +42,7 @@ export function memoryDevice({ disk = createDisk(), browser = createBrowser(), b
         ([key]) => key,
         ([key, text]) => disk.values.set(key, text),
       ),
+    setInOrder: (entries) => storage.setMany(entries),
     removeMany: (keys) => each('remove', keys, String, (key) => disk.values.delete(key)),
     keys: (prefix) => step('list', prefix, () => under(disk.values, prefix)),
     exclusive: browser.exclusive,

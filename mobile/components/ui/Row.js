@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/theme.js';
 import { Text } from './Text.js';
 
 /** A label with its value at the right: `value` as text, or children such as a chip. */
-export function Row({ label, value, note, tone, children }) {
+export const Row = memo(function Row({ label, value, note, tone, children }) {
   return (
     <View style={styles.row}>
       <Text tone="secondary" style={styles.label}>
@@ -24,7 +25,7 @@ export function Row({ label, value, note, tone, children }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.md },

@@ -18,7 +18,7 @@ export function openQueue({ db, dispatch, newId, broadcast }) {
   let seenVersion;
 
   async function catchUp() {
-    const mark = (await db.meta.read('queue')) ?? FIRST_MARK;
+    const mark = (await db.queue.readMark()) ?? FIRST_MARK;
     if (mark.version !== seenVersion) {
       entries = await db.queue.readAll();
       seenVersion = mark.version;
@@ -30,10 +30,8 @@ export function openQueue({ db, dispatch, newId, broadcast }) {
   async function store({ add, put, remove }, nextSeq) {
     const version = newId();
     seenVersion = undefined;
-    await db.meta.write('queue', { version, nextSeq });
     try {
-      // One at a time and in order, so that a kill never leaves a photo without its reading.
-      for (const entry of add) await db.queue.put([entry]);
+      await db.queue.add({ version, nextSeq }, add);
       await db.queue.put(put);
     } catch (error) {
       // The user is told that nothing was saved, so no part of it may be sent.
