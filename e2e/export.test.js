@@ -1,19 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { after, afterEach, test } from 'node:test';
 import { csvRows, unzip, workbookSheets } from '../server/testing/archives.js';
 import { plainJpeg } from '../server/testing/images.js';
 import { startApp } from './support/app.js';
-import { button, choose, fill, goOffline, press, screenshot, see, seeNo } from './support/page.js';
+import { button, choose, download, fill, goOffline, press, screenshot, see, seeNo } from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());
 afterEach(() => app.closePages());
-
-async function download(page, buttonName = 'Export') {
-  const [file] = await Promise.all([page.waitForEvent('download'), press(page, buttonName)]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
-}
 
 async function openExport(options) {
   const owner = await app.server.signUp();
@@ -35,7 +29,7 @@ test('acceptance check 11: a ZIP export holds readings.csv and photos with times
   await choose(page, 'People and links');
   await press(page, /Export/);
   await choose(page, 'ZIP with photos');
-  const { name, bytes } = await download(page);
+  const { name, bytes } = await download(page, 'Export');
   await see(page, 'Exported Mill house.zip');
   await screenshot(page, 'export');
 
@@ -54,7 +48,7 @@ test('a gauge is exported alone from its own screen', async () => {
   await owner.createGauge({ siteId: gauge.siteId, label: 'Another' });
   const page = await app.open(owner, { path: `gauges/${gauge.id}` });
   await press(page, /Export/);
-  const { name, bytes } = await download(page);
+  const { name, bytes } = await download(page, 'Export');
   assert.equal(name, 'Mill house - North crack.xlsx');
   assert.deepEqual(await workbookSheets(bytes), [{ name: 'North crack', rows: [] }]);
 });
@@ -74,7 +68,7 @@ test("the range is whole days in the user's time zone, on a day of 25 hours too"
   await press(page, 'Export');
   await see(page, 'Must not be before the first day');
   await fill(page, { 'Last day': '2026-11-01' });
-  const values = csvRows((await download(page)).bytes).map((row) => row['Raw (mm)']);
+  const values = csvRows((await download(page, 'Export')).bytes).map((row) => row['Raw (mm)']);
   assert.deepEqual(values, ['3', '4']);
 });
 

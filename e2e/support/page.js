@@ -1,4 +1,5 @@
 // What a user does on a page. Screens lower in the stack stay in the page, so everything here looks only at the top one.
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 const SCREENSHOTS = fileURLToPath(new URL('../../screenshots/', import.meta.url));
@@ -36,6 +37,12 @@ export async function select(page, label, option) {
 export async function attach(page, name, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
   await chooser.setFiles(files);
+}
+
+/** Presses a button that saves a file, and gives its `name` and `bytes`. */
+export async function download(page, name) {
+  const [file] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 /** Signs in from the first screen, and waits for the first sync. */
