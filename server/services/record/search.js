@@ -17,12 +17,13 @@ const PRESENTERS = {
 const natural = new Intl.Collator('en', { numeric: true }).compare;
 const isArchived = ({ status }) => status === 'archived';
 
-/** A site's gauges that match `query`, or all of them, by zone and label, with archived ones last. */
+/** A site's gauges that match `query`, or all of them, by zone and label, then those with no zone, then the archived. */
 export async function findGauges(db, siteId, query) {
   const found = await gaugeLabels(db, siteId, query);
   return found.sort(
     (a, b) =>
       isArchived(a) - isArchived(b) ||
+      !a.zone - !b.zone ||
       natural(a.zone ?? '', b.zone ?? '') ||
       natural(a.label, b.label) ||
       natural(a.id, b.id),
