@@ -26,7 +26,7 @@ test('acceptance check 11: a ZIP export holds readings.csv and photos with times
   for (const width of [40, 50]) await owner.uploadPhoto(reading, await plainJpeg(width), { takenAt });
 
   const page = await app.open(owner, { path: `sites/${gauge.siteId}` });
-  await choose(page, 'People and links');
+  await choose(page, 'Tools');
   await press(page, /Export/);
   await choose(page, 'ZIP with photos');
   const { name, bytes } = await download(page, 'Export');

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import sharp from 'sharp';
 import { PASSWORD } from '../server/testing/client.js';
-import { plainJpeg } from '../server/testing/images.js';
 import { startApp } from './support/app.js';
 import {
   attach,
@@ -12,6 +11,7 @@ import {
   goBack,
   goOffline,
   goOnline,
+  photoFile,
   press,
   see,
   seeNo,
@@ -21,8 +21,6 @@ import {
 const app = await startApp();
 after(() => app.close());
 afterEach(() => app.closePages());
-
-const photoFile = async (...size) => ({ name: 'crack.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg(...size) });
 
 async function syncedReadings(page, owner) {
   await page.goto(app.urlOf());

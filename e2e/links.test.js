@@ -50,9 +50,9 @@ test("acceptance check 8: a guest's reading waits in the owner's queue, and is c
   await see(guest, 'Sent for approval');
 
   const chart = page.getByRole('img', { name: 'Chart of North crack' });
-  await see(page, '1 pending');
+  await see(page, '1 guest reading waits for you');
   assert.equal(await chart.count(), 0);
-  await press(page, /Approval queue/);
+  await press(page, 'Review');
   for (const words of ['Tess Tenant', '1.35 mm', 'By the door']) await see(page, words);
   await button(page, 'Open photo 1').locator('img').waitFor();
   await screenshot(page, 'approval-queue');

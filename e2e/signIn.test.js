@@ -3,18 +3,7 @@ import { after, afterEach, test } from 'node:test';
 import { PASSWORD } from '../server/testing/client.js';
 import { eventually } from '../server/testing/process.js';
 import { startApp } from './support/app.js';
-import {
-  field,
-  fill,
-  goBack,
-  goOffline,
-  goOnline,
-  openTab,
-  press,
-  see,
-  seeNo,
-  waitUntilSynced,
-} from './support/page.js';
+import { field, fill, goBack, goOffline, goOnline, openTab, press, see, waitUntilSynced } from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());
@@ -80,7 +69,7 @@ test('opening a magic link consumes nothing until its button is pressed', async 
   await see(scanner, 'That did not work');
 });
 
-test('the confirmation link asks for a sign-in first, and ends the prompt on Sites', async () => {
+test('the confirmation link asks for a sign-in first, and then confirms the address', async () => {
   const owner = await app.server.signUp();
   const page = await app.open(null);
   await page.goto((await lastMail(owner, 'confirm')).link);
@@ -89,7 +78,7 @@ test('the confirmation link asks for a sign-in first, and ends the prompt on Sit
   await press(page, 'Confirm my address');
   await press(page, 'Go to my sites');
   await see(page, 'Create your first site');
-  await seeNo(page, 'Confirm your e-mail address');
+  assert.equal((await owner.get('/account')).body.user.emailConfirmed, true);
 });
 
 test('an ended session keeps unsent work, and sends it after signing in again', async () => {

@@ -1,8 +1,21 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { DAY, MINUTE } from '../domain/time.js';
+import { plainJpeg } from '../server/testing/images.js';
 import { startApp } from './support/app.js';
-import { field, fill, goOffline, goOnline, openTab, press, see, select, waitUntilSynced } from './support/page.js';
+import {
+  attach,
+  field,
+  fill,
+  goOffline,
+  goOnline,
+  openTab,
+  photoFile,
+  press,
+  see,
+  select,
+  waitUntilSynced,
+} from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());
@@ -71,6 +84,45 @@ test('a site is kept offline on request', async () => {
   await press(page, /Keep sites offline/);
   await field(page, 'Mill house').click();
   await see(page, 'Downloaded just now');
+});
+
+test('a photo that the server refuses is shown with the reason, and can be sent again', async () => {
+  const owner = await app.server.signUp();
+  const gauge = await owner.createGauge();
+  const page = await app.open(owner, { path: `gauges/${gauge.id}/reading-form` });
+  // As a proxy in front of the server answers an upload that is over its limit.
+  await page.route('**/photos', (route) => route.fulfill({ status: 413 }));
+  await fill(page, { Value: '0.7' });
+  await attach(page, 'Choose photo', await photoFile());
+  await see(page, 'Photos (1 of 5)');
+  await press(page, 'Save');
+  await openTab(page, 'Sync');
+  await see(page, 'This is too large for the server.');
+
+  await page.unroute('**/photos');
+  await press(page, 'Retry');
+  await see(page, 'Everything is synced');
+  await owner.sync();
+  assert.equal(owner.all('photo').length, 1);
+});
+
+test('freeing space removes copies of photos, and keeps unsent work', async () => {
+  const { owner, other, page } = await readOffline('0.7');
+  await owner.uploadPhoto(await owner.createReading(other), await plainJpeg());
+  await goOnline(page);
+  await page.goto(app.urlOf(`gauges/${other.id}`));
+  await page.getByRole('img', { name: 'Photo' }).first().waitFor();
+  await goOffline(page);
+  await press(page, 'Add reading');
+  await fill(page, { Value: '0.6' });
+  await press(page, 'Save');
+  await see(page, 'not synced');
+
+  await page.goto(app.urlOf('sync'));
+  await press(page, 'Free up space');
+  await see(page, /^Freed/);
+  await see(page, /^Charts and thumbnails0 kB$/);
+  await see(page, '1 item to send');
 });
 
 // Last, because it moves the server's clock for good.

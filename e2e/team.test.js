@@ -108,12 +108,12 @@ test("a reading's page names a former member, shows its history, and takes a rep
 });
 
 test('a deleted reading is restored, found by search, and both show in the activity', async () => {
-  const { owner, colleague, gauge, people } = await sharedGauge();
+  const { owner, colleague, gauge } = await sharedGauge();
   const filler = () => colleague.change('reading', randomUUID(), { gaugeId: gauge.id, value: 1 });
   await colleague.sync(Array.from({ length: 50 }, filler));
   const reading = await colleague.createReading(gauge, { value: 3.3, comment: 'Crépi ÉCLATÉ' });
   await colleague.remove('reading', reading.id);
-  const page = await app.open(owner, { path: people });
+  const page = await app.open(owner, { path: `sites/${gauge.siteId}?part=tools` });
 
   await press(page, /Recently deleted/);
   await see(page, 'Max Member deleted it');

@@ -1,10 +1,8 @@
 // A new user's whole job, through the screens alone. Each stop on the way is checked and pictured in screenshots/.
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { MINUTE } from '../domain/time.js';
 import { csvRows, unzip } from '../server/testing/archives.js';
 import { PASSWORD } from '../server/testing/client.js';
-import { plainJpeg } from '../server/testing/images.js';
 import { eventually } from '../server/testing/process.js';
 import { newSerial } from '../server/testing/sensors.js';
 import { createSimulatedSensor } from '../standins/sensor.js';
@@ -13,7 +11,7 @@ import { DESKTOP, PHONE, startApp } from './support/app.js';
 import * as on from './support/page.js';
 
 const GAUGES = 12;
-const PHOTO = { name: 'crack.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg(400, 300, '#c9b79c') };
+const PHOTO = await on.photoFile(400, 300, '#c9b79c');
 
 const app = await startApp();
 afterEach(() => app.closePages());
@@ -77,11 +75,13 @@ async function readOffline({ page, look }) {
   await on.see(page, 'not synced');
   await look('site-offline');
   await on.goBack(page);
+  await on.see(page, 'not synced');
   await look('sites-offline');
   await on.openTab(page, 'Sync');
   await look('sync-offline');
   await on.goOnline(page);
   await on.see(page, 'Everything is synced');
+  await on.see(page, /^Unsent work0 kB$/);
   await look('sync');
   await on.openTab(page, 'Sites');
   await on.press(page, /^St Mary’s church/);
@@ -137,7 +137,7 @@ async function approveTenant(job) {
   await on.choose(page, 'Gauges');
   await on.press(page, /1 to approve/);
   await look('gauge-pending');
-  await on.press(page, /Approval queue|Review/);
+  await on.press(page, 'Review');
   await on.see(page, 'Tess Tenant');
   await look('approval');
   await on.press(page, 'Approve');
@@ -160,7 +160,7 @@ async function linkSensor({ page, look }) {
   await look('sensor-waiting');
 
   const sensor = createSimulatedSensor({ url: app.server.url, key, serial, batteryPct: 19 });
-  sensor.buffer.push({ takenAt: new Date(Date.now() + MINUTE).toISOString(), value: 2.345, tempC: 11 });
+  sensor.buffer.push({ takenAt: new Date().toISOString(), value: 2.345, tempC: 11 });
   await sensor.transmit();
   await on.see(page, '2.345 mm');
   await look('sensor');
@@ -189,8 +189,12 @@ async function shareAndExport(job) {
   const client = await open(await createLink(job, 'View link'));
   await look('people-and-links');
   for (const value of ['1.80 mm', '1.22 mm', '2.345 mm']) await on.see(client, value);
+  const rows = await client.getByRole('table').first().getByRole('link').allTextContents();
+  assert.deepEqual(rows, [...Array.from({ length: GAUGES }, (_, index) => `Pier ${index + 1}`), 'Tower']);
   await look('share-page', client);
 
+  await on.choose(page, 'Tools');
+  await look('site-tools');
   await on.press(page, /Export/);
   await on.choose(page, 'ZIP with photos');
   const files = await unzip((await on.download(page, 'Export')).bytes);

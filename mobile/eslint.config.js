@@ -1,6 +1,17 @@
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
+const VIEWS = 'screens|components|navigation';
+
+/** For each folder, those that it may not import. */
+const ABOVE = {
+  hooks: VIEWS,
+  context: `${VIEWS}|hooks`,
+  database: `${VIEWS}|hooks|context`,
+  api: `${VIEWS}|hooks|context|database`,
+  utils: `${VIEWS}|hooks|context|database|api`,
+};
+
 export default [
   { ignores: ['dist/', '.expo/', 'android/', 'ios/'] },
   ...expo,
@@ -13,6 +24,16 @@ export default [
   },
   { files: ['*.cjs', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
   { files: ['**/*.test.js', 'testing/**'], languageOptions: { globals: globals.jest } },
+  ...Object.entries(ABOVE).map(([folder, layers]) => ({
+    files: [`${folder}/**`],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: `^(\\.\\./)+(${layers})/`, message: 'Imports run one way.' }] },
+      ],
+    },
+  })),
   {
     files: ['screens/**', 'components/**'],
     ignores: ['**/*.test.js'],

@@ -1,6 +1,7 @@
 // What a user does on a page. Screens lower in the stack stay in the page, so everything here looks only at the top one.
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { plainJpeg } from '../../server/testing/images.js';
 
 const SCREENSHOTS = fileURLToPath(new URL('../../screenshots/', import.meta.url));
 
@@ -32,6 +33,12 @@ export async function select(page, label, option) {
   await field(page, label).last().click();
   await text(page, option).last().click();
 }
+
+export const photoFile = async (...look) => ({
+  name: 'crack.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await plainJpeg(...look),
+});
 
 /** Presses a button that opens the file chooser, and gives it Playwright's `files`. */
 export async function attach(page, name, files) {

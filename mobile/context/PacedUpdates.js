@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { Provider } from 'react-redux';
-import { useEngine } from '../hooks/useEngine.js';
+import { EngineContext } from './EngineContext.js';
 
 function paced(store, schedule) {
   function subscribe(listener) {
@@ -22,7 +22,7 @@ function paced(store, schedule) {
  * reason still reads the present state.
  */
 export function PacedUpdates({ schedule, children }) {
-  const { store } = useEngine();
+  const { store } = useContext(EngineContext);
   const pacedStore = useMemo(() => paced(store, schedule), [store, schedule]);
   return (
     <Provider store={pacedStore} stabilityCheck="never">

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { indexById } from '../../domain/collections.js';
 import { ALERT_TITLES, describeAlert } from '../../domain/thresholds.js';
 import { isOpenAlert } from '../context/store/selectors/records.js';
 import { useGauges } from './useGauges.js';
@@ -8,7 +9,6 @@ import { useSession } from './useSession.js';
 import { useSites } from './useSites.js';
 import { useUnits } from './useUnits.js';
 
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
 const timeOf = ({ takenAt, createdAt }) => takenAt ?? createdAt;
 
 const openThenNewest = (a, b) =>
@@ -38,7 +38,7 @@ export function useInbox() {
   const [gauges, sites] = [useGauges(), useSites()];
   const { choices } = useUnits();
   return useMemo(() => {
-    const [gaugesById, sitesById] = [byId(gauges), byId(sites)];
+    const [gaugesById, sitesById] = [indexById(gauges), indexById(sites)];
     const names = new Map(members.map(({ userId, displayName }) => [userId, displayName]));
     return alerts
       .filter(({ gaugeId }) => gaugesById.has(gaugeId))

@@ -1,12 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { EXPORT_FORMATS, exportFileName } from '../../domain/exportFiles.js';
-import { toIso } from '../../domain/time.js';
+import { endOfDay } from '../utils/days.js';
 import { shareFile } from '../utils/shareFile.js';
 import { useGauges } from './useGauges.js';
 import { useServer } from './useServer.js';
-
-/** The last instant of a day in the device's zone, where a day need not have 24 hours. */
-const endOfDay = (day) => toIso(new Date(day).setHours(24, 0, 0, 0) - 1);
 
 /**
  * Exports a site, or one gauge of it. `from` and `to` are the starts of the first and last day, or null. `received`

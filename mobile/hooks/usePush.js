@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { notifications } from '../api/push/notifications.js';
 import { pushChannel } from '../context/pushChannel.js';
-import { selectGauge } from '../context/store/selectors/gauges.js';
-import { selectSite } from '../context/store/selectors/sites.js';
+import { placeAlerts } from '../context/store/selectors/alerts.js';
 import { pushMessages } from '../utils/pushMessages.js';
 import { useEngine } from './useEngine.js';
 import { useNewAlerts } from './useNewAlerts.js';
@@ -27,11 +26,6 @@ export function usePush(onOpen) {
 
   useNewAlerts((alerts) => {
     const state = store.getState();
-    const placed = alerts.map((alert) => ({
-      ...alert,
-      gauge: selectGauge(state, alert.gaugeId),
-      site: selectSite(state, alert.siteId),
-    }));
-    pushChannel.deliver(pushMessages(placed, state.preferences)).catch(console.warn);
+    pushChannel.deliver(pushMessages(placeAlerts(state, alerts), state.preferences)).catch(console.warn);
   });
 }

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
+import { indexById } from '../../domain/collections.js';
 import { sensorHealth } from '../../domain/sensors.js';
 import { useGauge, useGauges } from './useGauges.js';
 import { useRecord, useRecords } from './useRecords.js';
 import { useSite, useSites } from './useSites.js';
-
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 /**
  * A sensor that has moved to a site that the user is not on leaves an old record behind, which its gauge disowns.
@@ -24,7 +23,7 @@ export function useSensor(sensorId) {
 export function useSensors(now) {
   const [sensors, gauges, sites] = [useRecords('sensor'), useGauges(), useSites()];
   return useMemo(() => {
-    const sitesById = byId(sites);
+    const sitesById = indexById(sites);
     const places = new Map(gauges.map(({ id }, place) => [id, place]));
     return sensors
       .map((sensor) => {

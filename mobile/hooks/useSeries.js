@@ -44,6 +44,5 @@ export function useSeries(gaugeId, { from, to, points } = {}) {
     buckets,
     loading: local.loading || (running && !data),
     error: local.error ?? error,
-    stale: Boolean(error && data),
   };
 }

@@ -14,10 +14,10 @@ export function useServerQuery(path, { params = {}, cache = true, refreshKey } =
     async (show) => {
       const slot = cache ? cacheSlot(account, path, query) : null;
       const stored = await slot?.read();
-      if (stored) show({ body: stored, isCopy: true });
+      if (stored) show(stored);
       const body = await account.client().call('GET', path, undefined, { params: JSON.parse(query) });
       slot?.write(body).catch(account.report);
-      return { body, isCopy: false };
+      return body;
     },
     [account, path, query, cache],
   );
@@ -26,10 +26,9 @@ export function useServerQuery(path, { params = {}, cache = true, refreshKey } =
 
   const refresh = useCallback(() => setRefreshes((count) => count + 1), []);
   return {
-    data: data?.body,
+    data,
     loading: running && !data,
     error,
-    stale: Boolean(data && (data.isCopy || error)),
     refresh,
   };
 }

@@ -6,11 +6,12 @@ import { useTask } from './useTask.js';
 
 export function useSpace() {
   const account = useOpenAccount();
-  const synced = useSelector(({ sync }) => sync.synced);
+  // Measuring reads all that is stored, so it waits for the end of the first download and of sending.
+  const settled = useSelector(({ sync, queue }) => sync.synced && queue.length === 0);
   const [measurements, setMeasurements] = useState(0);
   const refresh = useCallback(() => setMeasurements((count) => count + 1), []);
   const measure = useCallback(() => measureSpace(account), [account]);
-  const { data, error } = useTask(account && measure, `${measurements}:${synced}`);
+  const { data, error } = useTask(account && measure, `${measurements}:${settled}`);
 
   const free = useCallback(async () => {
     const before = await measure();
@@ -20,5 +21,5 @@ export function useSpace() {
     return Math.max(0, before.total - after.total);
   }, [account, measure, refresh]);
 
-  return { usage: data ?? null, error, free, refresh };
+  return { usage: data ?? null, error, free };
 }

@@ -44,6 +44,7 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.secondary,
         // As in the systems' own tab bars: five larger labels would not fit.
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TYPE.small,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}

@@ -1,7 +1,6 @@
+import { accountScreens } from './groups/account.js';
 import { alertsScreens } from './groups/alerts.js';
-import { cameraScreens } from './groups/camera.js';
-import { coreScreens } from './groups/core.js';
-import { extrasScreens } from './groups/extras.js';
+import { fieldWorkScreens } from './groups/fieldWork.js';
 import { historyScreens } from './groups/history.js';
 import { sensorsScreens } from './groups/sensors.js';
 import { sharingScreens } from './groups/sharing.js';
@@ -12,13 +11,12 @@ import { TABS } from './tabs.js';
  * and `options` go to the navigator.
  */
 export const SCREENS = [
-  ...coreScreens,
-  ...cameraScreens,
+  ...fieldWorkScreens,
   ...historyScreens,
   ...sharingScreens,
   ...sensorsScreens,
   ...alertsScreens,
-  ...extrasScreens,
+  ...accountScreens,
 ];
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));

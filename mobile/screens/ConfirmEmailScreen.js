@@ -1,4 +1,5 @@
 import { magicCodeSchema } from '../../domain/schemas/accounts.js';
+import { MailNotice } from '../components/Account/MailNotice.js';
 import { SignInPanel } from '../components/Account/SignInPanel.js';
 import { FormFooter, TextField } from '../components/Form/index.js';
 import { Banner, Button, Card, EmptyState, Screen, Text } from '../components/ui/index.js';
@@ -48,6 +49,7 @@ export function ConfirmEmailScreen({ navigation }) {
         ) : (
           <>
             <Text>We sent a link and a code to {user.email}. Open the link, or type the code here.</Text>
+            <MailNotice so="Ask its operator for your code." />
             <TextField label="Code" kind="code" onSubmitEditing={() => form.submit()} {...form.field('code')} />
             <FormFooter form={form} saveTitle="Confirm my address" />
           </>

@@ -92,8 +92,8 @@ function ExportForm({ site, gauge }) {
       {unsentCount > 0 && <Banner tone="warning" {...unsent} />}
       <Card title={gauge ? `${gauge.label}, ${site.name}` : `${site.name}, ${plural(gauges.length, 'gauge')}`}>
         <ChoiceField label="Format" options={FORMATS} hint={CONTENTS[form.values.format]} {...form.field('format')} />
-        <DateField label="First day" emptyText="From the first reading" {...form.field('from')} />
-        <DateField label="Last day" emptyText="To the latest reading" {...form.field('to')} />
+        <DateField label="First day" emptyText="From the start" {...form.field('from')} />
+        <DateField label="Last day" emptyText="Until now" {...form.field('to')} />
       </Card>
       <Text variant="caption">
         Both days are included, in your time zone. The file holds approved readings, in metric units and UTC.

@@ -56,7 +56,7 @@ function GaugeCopies({ gauge, navigation }) {
       {zones.length > 0 && <SelectField label="Zone" options={zoneOptions(zones)} {...form.field('zoneId')} />}
       {thresholds.length > 0 && (
         <SwitchField
-          label={`Copy its ${plural(thresholds.length, 'threshold')}`}
+          label={thresholds.length > 1 ? `Copy its ${thresholds.length} thresholds` : 'Copy its threshold'}
           hint="With the same limits and recipients."
           {...form.field('withThresholds')}
         />

@@ -5,11 +5,12 @@ import { GaugeActions } from '../components/Gauge/GaugeActions.js';
 import { GaugeDetails } from '../components/Gauge/GaugeDetails.js';
 import { GaugeGate } from '../components/Gauge/GaugeGate.js';
 import { LatestCard } from '../components/Gauge/LatestCard.js';
+import { ApprovalBanner } from '../components/Sharing/ApprovalBanner.js';
 import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
 import { Banner, Card, EmptyState, Screen, Text } from '../components/ui/index.js';
 import { PacedUpdates } from '../context/PacedUpdates.js';
 import { useAfterPaint } from '../hooks/useAfterPaint.js';
-import { useHeader } from '../hooks/useHeader.js';
+import { useHeader } from '../navigation/useHeader.js';
 import { useRecord } from '../hooks/useRecords.js';
 import { useSite } from '../hooks/useSites.js';
 import { afterPaint } from '../utils/afterPaint.js';
@@ -34,6 +35,7 @@ function Gauge({ gauge }) {
       <RefusalBanner record={gauge} />
       {archived && <Banner tone="neutral" icon="archive" message="This gauge is archived. Its history is kept." />}
       <GaugeAlerts gauge={gauge} />
+      {gauge.pendingCount > 0 && <ApprovalBanner gauge={gauge} />}
       {gauge.latest ? (
         <LatestCard gauge={gauge} />
       ) : (

@@ -9,13 +9,12 @@ import { Card, EmptyState, List, Loading, Screen, Stack, Text, Touchable } from 
 import { usePhotoTimeline } from '../hooks/usePhotoTimeline.js';
 import { useUnits } from '../hooks/useUnits.js';
 import { RADIUS, SPACE, THUMBNAIL } from '../styles/theme.js';
-import { formatDate, formatDateTime, timeFormat } from '../utils/format.js';
+import { formatDate, formatDateTime, formatMonth } from '../utils/format.js';
 
 const SIDES = [
   { value: 'left', label: 'Left' },
   { value: 'right', label: 'Right' },
 ];
-const formatMonth = timeFormat({ month: 'long', year: 'numeric' });
 const monthOf = ({ reading }) => formatMonth(reading.takenAt);
 
 export function PhotoTimelineScreen({ route }) {

@@ -12,7 +12,7 @@ import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
 import { SyncChip } from '../components/Sync/SyncChip.js';
 import { Banner, Card, Loading, Row, Screen, Text } from '../components/ui/index.js';
 import { useActor } from '../hooks/useActor.js';
-import { useHeader } from '../hooks/useHeader.js';
+import { useHeader } from '../navigation/useHeader.js';
 import { useNames } from '../hooks/useNames.js';
 import { useReading } from '../hooks/useReadings.js';
 import { useUnits } from '../hooks/useUnits.js';

@@ -1,11 +1,10 @@
 import { GaugeGate } from '../components/Gauge/GaugeGate.js';
 import { ReadingRow } from '../components/Reading/ReadingRow.js';
 import { Banner, EmptyState, List, Loading, Screen } from '../components/ui/index.js';
-import { useHeader } from '../hooks/useHeader.js';
+import { useHeader } from '../navigation/useHeader.js';
 import { useReadings } from '../hooks/useReadings.js';
-import { timeFormat } from '../utils/format.js';
+import { formatMonth } from '../utils/format.js';
 
-const formatMonth = timeFormat({ month: 'long', year: 'numeric' });
 const monthOf = (reading) => formatMonth(reading.takenAt);
 
 export function ReadingsScreen({ route }) {

@@ -8,7 +8,7 @@ import { RefusalsCard } from '../components/Sensor/RefusalsCard.js';
 import { SensorGate } from '../components/Sensor/SensorGate.js';
 import { SubscriptionCard } from '../components/Sensor/SubscriptionCard.js';
 import { Banner, Card, ListItem, Screen } from '../components/ui/index.js';
-import { useHeader } from '../hooks/useHeader.js';
+import { useHeader } from '../navigation/useHeader.js';
 import { useNow } from '../hooks/useNow.js';
 import { SENSOR_PROBLEMS } from '../utils/sensorWording.js';
 

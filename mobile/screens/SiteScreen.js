@@ -1,17 +1,19 @@
 import { useMemo } from 'react';
-import { ExportAction } from '../components/Export/ExportAction.js';
 import { ChoiceField } from '../components/Form/index.js';
 import { GaugeRow } from '../components/Gauge/GaugeRow.js';
-import { SiteSharing } from '../components/Sharing/SiteSharing.js';
+import { LinksCard } from '../components/Sharing/LinksCard.js';
+import { TeamCard } from '../components/Sharing/TeamCard.js';
 import { SiteGate } from '../components/Site/SiteGate.js';
+import { SiteTools } from '../components/Site/SiteTools.js';
 import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
-import { Button, Card, EmptyState, Inline, List, Screen, Text } from '../components/ui/index.js';
-import { useHeader } from '../hooks/useHeader.js';
+import { Button, EmptyState, Inline, List, Screen, Text } from '../components/ui/index.js';
+import { useHeader } from '../navigation/useHeader.js';
 import { useRound } from '../hooks/useRound.js';
 
 const PARTS = [
   { value: 'gauges', label: 'Gauges' },
   { value: 'people', label: 'People and links' },
+  { value: 'tools', label: 'Tools' },
 ];
 
 export function SiteScreen({ navigation, route }) {
@@ -31,7 +33,6 @@ function Site({ site, part, navigation }) {
       {site.address ? <Text variant="caption">{site.address}</Text> : null}
       <ChoiceField
         bare
-        columns={2}
         label="Show"
         options={PARTS}
         value={part}
@@ -44,10 +45,16 @@ function Site({ site, part, navigation }) {
     return (
       <Screen>
         {header}
-        <SiteSharing site={site} />
-        <Card>
-          <ExportAction site={site} />
-        </Card>
+        <TeamCard site={site} />
+        {isOwner && <LinksCard site={site} />}
+      </Screen>
+    );
+  }
+  if (part === 'tools') {
+    return (
+      <Screen>
+        {header}
+        <SiteTools site={site} />
       </Screen>
     );
   }

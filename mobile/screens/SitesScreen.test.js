@@ -1,5 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { sessionChanged } from '../context/store/slices/session.js';
+import { syncChanged } from '../context/store/slices/sync.js';
 import { aGauge, aSite, fill, openApp, press, see } from '../testing/app.js';
+import { TEST_USER } from '../testing/engine.js';
 
 test('a signed-out user is asked for what is missing before anything is sent', async () => {
   await openApp({ user: null });
@@ -37,4 +40,18 @@ test('sites that need attention come first, and search ignores accents', async (
   await fill({ 'Search sites': 'chateau' });
   await waitFor(() => expect(screen.queryByText('Abbey')).toBeNull());
   expect(screen.getByText('Château')).toBeOnTheScreen();
+});
+
+test('an unconfirmed address is asked to be confirmed only where mail goes out', async () => {
+  const { store } = await openApp({ user: { ...TEST_USER, emailConfirmed: false }, config: { mail: true } });
+  await see(/Confirm your e-mail address/);
+  act(() => store.dispatch(sessionChanged({ config: { mail: false, known: true } })));
+  expect(screen.queryByText(/Confirm your e-mail address/)).toBeNull();
+});
+
+test('a long first download shows how far it has come', async () => {
+  const { store } = await openApp({ records: [aSite()] });
+  act(() => store.dispatch(syncChanged({ progress: { received: 200, remaining: 600 } })));
+  await see(/200 of about 800 records/);
+  expect(screen.getByText('Mill house')).toBeOnTheScreen();
 });

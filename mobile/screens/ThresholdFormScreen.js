@@ -8,7 +8,7 @@ import {
   SHORT_SPAN_DAYS,
   whyUnjudged,
 } from '../../domain/thresholds.js';
-import { MailNotice } from '../components/Alerts/MailNotice.js';
+import { MailNotice } from '../components/Account/MailNotice.js';
 import { RecipientsField } from '../components/Alerts/RecipientsField.js';
 import { ChoiceField, DecimalField, FormScreen, SwitchField } from '../components/Form/index.js';
 import { GaugeGate } from '../components/Gauge/GaugeGate.js';
@@ -82,7 +82,7 @@ function Form({ gauge, rule, leave }) {
         {...form.field('resetMargin')}
       />
       <RecipientsField form={form} audience={audience} />
-      <MailNotice />
+      <MailNotice so="Alerts show only in the app." />
       {rule && <SwitchField label="Switched on" {...form.field('enabled')} />}
       {rule && <DeleteThreshold rule={rule} draft={form.draft} onDeleted={leave} />}
     </FormScreen>

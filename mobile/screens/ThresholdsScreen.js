@@ -1,4 +1,4 @@
-import { MailNotice } from '../components/Alerts/MailNotice.js';
+import { MailNotice } from '../components/Account/MailNotice.js';
 import { NotificationPermission } from '../components/Alerts/NotificationPermission.js';
 import { ThresholdCard } from '../components/Alerts/ThresholdCard.js';
 import { GaugeGate } from '../components/Gauge/GaugeGate.js';
@@ -22,7 +22,7 @@ function Thresholds({ gauge, navigation }) {
   return (
     <Screen footer={isOwner && <Button icon="add" title="Add threshold" onPress={() => openForm()} />}>
       <Text variant="caption">{isOwner ? gauge.label : `${gauge.label} · Only the site’s owner sets thresholds.`}</Text>
-      <MailNotice />
+      <MailNotice so="Alerts show only in the app." />
       {rules.length === 0 ? (
         <EmptyState
           icon="notifications-outline"

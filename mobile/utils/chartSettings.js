@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { number } from '../../domain/schemas/fields.js';
-import { DAY, toIso } from '../../domain/time.js';
+import { DAY } from '../../domain/time.js';
+import { endOfDay, startOfDay } from './days.js';
 
 export const RANGES = [
   { value: 'week', label: 'Week', days: 7 },
@@ -40,8 +41,7 @@ export const chartSettingsSchema = z.looseObject({}).check(({ value: settings, i
 
 /** The `from` and `to` of a range. It starts at a midnight, so that it is the same all day and can be cached. */
 export function periodOf({ range, from, to }, now) {
-  const endOfDay = (day) => new Date(day).setHours(23, 59, 59, 999);
-  if (range === 'dates') return { from: from ?? undefined, to: to ? toIso(endOfDay(to)) : undefined };
+  if (range === 'dates') return { from: from ?? undefined, to: to ? endOfDay(to) : undefined };
   const { days } = RANGES.find(({ value }) => value === range);
-  return days ? { from: toIso(new Date(now - days * DAY).setHours(0, 0, 0, 0)) } : {};
+  return days ? { from: startOfDay(now - days * DAY) } : {};
 }

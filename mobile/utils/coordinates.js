@@ -7,3 +7,6 @@ export function parseCoordinates(text) {
   const signed = (degrees, side) => (/[SW]/i.test(side ?? '') ? -Math.abs(degrees) : Number(degrees));
   return { lat: signed(lat, northing), lng: signed(lng, easting) };
 }
+
+/** A position to store. Six decimals are about 10 cm. */
+export const roundedPosition = (lat, lng) => ({ lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) });

@@ -10,6 +10,7 @@ export function timeFormat(options) {
 }
 
 export const formatDate = timeFormat(DATE);
+export const formatMonth = timeFormat({ month: 'long', year: 'numeric' });
 export const formatClock = timeFormat(CLOCK);
 export const formatDateTime = timeFormat({ ...DATE, ...CLOCK });
 

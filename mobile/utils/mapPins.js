@@ -1,3 +1,5 @@
+import { indexById } from '../../domain/collections.js';
+
 /** Most urgent first. A group of pins takes the first state that any of them has. */
 const PIN_STATES = [
   { name: 'open alert', tone: 'danger', icon: 'alert', applies: ({ openAlerts }) => openAlerts > 0 },
@@ -21,7 +23,7 @@ function pinOf(record, details) {
 
 /** A pin for each site, and for each gauge that has a position of its own. `route` is what a tap opens. */
 export function pinsOf(sites, gauges) {
-  const sitesById = new Map(sites.map((site) => [site.id, site]));
+  const sitesById = indexById(sites);
   const placed = gauges.filter(({ lat, lng, siteId }) => lat != null && lng != null && sitesById.has(siteId));
   return [
     ...sites.map((site) => pinOf(site, { label: site.name, icon: 'business', route: ['Site', { siteId: site.id }] })),

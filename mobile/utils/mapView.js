@@ -1,3 +1,5 @@
+import { roundedPosition } from './coordinates.js';
+
 // A view is `{lat, lng, zoom}`. Positions are projected as Mapbox does: Web Mercator, with the world 512 points wide
 // at zoom 0.
 
@@ -63,8 +65,5 @@ export function groupPins(pins, view, size) {
   return groups.map((group) => group.pins);
 }
 
-/** A tap on the map as a position to store: six decimals are about 10 cm, and the map repeats past 180°. */
-export function tappedPosition([lng, lat]) {
-  const rounded = (degrees) => Number(degrees.toFixed(6));
-  return { lat: rounded(lat), lng: rounded(lng - 360 * Math.round(lng / 360)) };
-}
+/** A tap on the map, which repeats past 180°, as a position to store. */
+export const tappedPosition = ([lng, lat]) => roundedPosition(lat, lng - 360 * Math.round(lng / 360));

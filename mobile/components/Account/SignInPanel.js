@@ -1,6 +1,7 @@
 import { useSignInForm } from '../../hooks/useSignInForm.js';
 import { ChoiceField, TextField } from '../Form/index.js';
 import { Banner, Button, Card, Stack, Text } from '../ui/index.js';
+import { MailNotice } from './MailNotice.js';
 import { ServerAddress } from './ServerAddress.js';
 
 const WAYS_IN = [
@@ -22,6 +23,7 @@ export function SignInPanel({ returning }) {
           <ChoiceField bare columns={2} label="Account" options={WAYS_IN} value={step} onChange={goTo} />
         )}
         {step === 'askLink' && <Text>We will mail you a link and a code. Either signs you in, with no password.</Text>}
+        {!byPassword && <MailNotice so="Ask its operator for your code." />}
         {step === 'signUp' && (
           <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
         )}

@@ -4,6 +4,9 @@ import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { Field } from './Field.js';
 
+/** A least width, so that an option whose words need more takes a line of its own. The rest is room for the gaps. */
+const shareOf = (columns) => ({ minWidth: `${(100 - 8 * (columns - 1)) / columns}%` });
+
 /** A few `options` (`{value, label}`), all in view. `bare` hides the label from all but screen readers. */
 export function ChoiceField({ label, options, value, onChange, error, hint, bare, columns, disabled }) {
   const styles = useStyles();
@@ -18,7 +21,7 @@ export function ChoiceField({ label, options, value, onChange, error, hint, bare
             aria-checked={chosen}
             disabled={disabled && !chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.option, columns && { flexBasis: `${80 / columns}%` }, chosen && styles.chosen]}
+            style={[styles.option, columns && shareOf(columns), chosen && styles.chosen]}
           >
             <Text variant={chosen ? 'label' : 'caption'} tone={chosen ? 'accent' : 'ink'} style={styles.label}>
               {option.label}
@@ -42,6 +45,7 @@ const useStyles = themed((colors) => ({
     flexGrow: 1,
     minHeight: TOUCH,
     minWidth: TOUCH,
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { toIso, toMs } from '../../../domain/time.js';
+import { toMs } from '../../../domain/time.js';
+import { startOfDay } from '../../utils/days.js';
 import { IconButton } from '../ui/IconButton.js';
 import { DateInput } from './DateInput.js';
 import { Field, useBoxStyles } from './Field.js';
@@ -10,10 +11,7 @@ import { Field, useBoxStyles } from './Field.js';
  */
 export function DateField({ label, value, onChange, withTime, emptyText, error, hint, style }) {
   const box = useBoxStyles();
-  function pick(date) {
-    if (date && !withTime) date.setHours(0, 0, 0, 0);
-    onChange(toIso(date?.getTime()));
-  }
+  const pick = (date) => onChange(date && (withTime ? date.toISOString() : startOfDay(date)));
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <View style={[box.box, error && box.invalid]}>

@@ -27,7 +27,7 @@ export function DateInput({ label, date, withTime, emptyText, onPick }) {
       })}
       {!date && !focused && emptyText ? (
         <View style={styles.empty}>
-          <Text>{emptyText}</Text>
+          <Text numberOfLines={1}>{emptyText}</Text>
         </View>
       ) : null}
     </View>

@@ -7,7 +7,7 @@ import { VerdictCard } from '../Analysis/VerdictCard.js';
 import { GaugeChart } from '../Chart/GaugeChart.js';
 import { ExportAction } from '../Export/ExportAction.js';
 import { SensorCard } from '../Sensor/SensorCard.js';
-import { GaugeSharing } from '../Sharing/GaugeSharing.js';
+import { PhotoTimelineLink } from '../Sharing/PhotoTimelineLink.js';
 import { Card, ListItem } from '../ui/index.js';
 import { RecentReadings } from './RecentReadings.js';
 
@@ -21,7 +21,7 @@ export const GaugeDetails = memo(function GaugeDetails({ gauge }) {
       <ThresholdsLink gauge={gauge} />
       <VerdictCard gauge={gauge} />
       <SensorCard gauge={gauge} />
-      <GaugeSharing gauge={gauge} />
+      <PhotoTimelineLink gauge={gauge} />
       <RecentReadings gauge={gauge} />
       {site && (
         <Card title="Tools">

@@ -28,7 +28,7 @@ export function EntryPreview({ gauge, values }) {
       <Figure
         label="Movement"
         value={unit.formatChange(typed ? movementOf(gauge, entry) : null)}
-        note={gauge.baseline ? 'from baseline' : 'sets the baseline'}
+        note={gauge.baseline ? 'from baseline' : 'first reading'}
       />
       {GAUGE_TYPES[gauge.type].compensated && (
         <Figure
@@ -62,5 +62,5 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.card,
   },
-  figure: { flexGrow: 1, flexBasis: 96 },
+  figure: { flexGrow: 1, minWidth: '28%' },
 }));

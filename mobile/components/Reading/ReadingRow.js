@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useUnits } from '../../hooks/useUnits.js';
 import { RADIUS, SPACE, TOUCH } from '../../styles/theme.js';
 import { formatDateTime, plural } from '../../utils/format.js';
 import { PhotoImage } from '../Photo/PhotoImage.js';
 import { SyncChip } from '../Sync/SyncChip.js';
-import { Card, Chip, Inline, Text } from '../ui/index.js';
+import { Beside, Card, Chip, Inline, Text } from '../ui/index.js';
 import { ORIGINS } from './ReadingFacts.js';
+import { ReadingFigures } from './ReadingFigures.js';
 
 const MARKS = {
   pending: { label: 'pending approval', tone: 'warning', icon: 'hourglass-outline' },
@@ -31,19 +32,13 @@ export const ReadingRow = memo(function ReadingRow({ gauge, reading, onPress }) 
   const open = () => navigation.navigate('Reading', { gaugeId: gauge.id, readingId: reading.id });
   return (
     <Card onPress={onPress ?? open} style={styles.card}>
-      <View style={styles.columns}>
-        <View style={styles.when}>
-          <Text variant="label">{formatDateTime(reading.takenAt)}</Text>
-          <Text variant="caption">
-            {tempC == null ? 'No temperature' : `${unit('C').format(tempC)} ${ORIGINS[reading.tempOrigin] ?? ''}`}
-          </Text>
-          {compensatedValue != null && <Text variant="caption">compensated {measure.format(compensatedValue)}</Text>}
-        </View>
-        <View style={styles.figures}>
-          <Text variant="heading">{measure.format(reading.value)}</Text>
-          {reading.movement != null && <Text variant="caption">moved {measure.formatChange(reading.movement)}</Text>}
-        </View>
-      </View>
+      <Beside aside={<ReadingFigures reading={reading} unit={measure} />}>
+        <Text variant="label">{formatDateTime(reading.takenAt)}</Text>
+        <Text variant="caption">
+          {tempC == null ? 'No temperature' : `${unit('C').format(tempC)} ${ORIGINS[reading.tempOrigin] ?? ''}`}
+        </Text>
+        {compensatedValue != null && <Text variant="caption">compensated {measure.format(compensatedValue)}</Text>}
+      </Beside>
       {reading.comment ? <Text numberOfLines={2}>{reading.comment}</Text> : null}
       {photos.length > 0 && (
         <Inline>
@@ -67,8 +62,5 @@ export const ReadingRow = memo(function ReadingRow({ gauge, reading, onPress }) 
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
-  columns: { flexDirection: 'row', gap: SPACE.md },
-  when: { flex: 1 },
-  figures: { alignItems: 'flex-end', maxWidth: '50%' },
   thumbnail: { width: TOUCH + SPACE.sm, height: TOUCH + SPACE.sm, borderRadius: RADIUS.field },
 });

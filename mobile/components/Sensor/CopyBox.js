@@ -1,17 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Platform, View } from 'react-native';
-import { useToast } from '../../hooks/useFeedback.js';
+import { useCopy } from '../../hooks/useCopy.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { IconButton, Stack, Text } from '../ui/index.js';
 
 /** A text that goes into another system letter for letter. */
 export function CopyBox({ label, text }) {
   const styles = useStyles();
-  const toast = useToast();
-  async function copy() {
-    if (!(await setStringAsync(text))) throw new Error('It could not be copied. Select the text and copy it by hand.');
-    toast(`${label} copied`);
-  }
+  const copy = useCopy();
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>
@@ -19,7 +14,7 @@ export function CopyBox({ label, text }) {
         <Text selectable style={styles.text}>
           {text}
         </Text>
-        <IconButton icon="copy-outline" label={`Copy: ${label}`} onPress={copy} />
+        <IconButton icon="copy-outline" label={`Copy: ${label}`} onPress={() => copy(label, text)} />
       </View>
     </Stack>
   );

@@ -17,7 +17,10 @@ export function LiveCard({ sensor, gauge, now }) {
   // A sensor that measures ahead of its schedule has missed nothing.
   const expected = Math.max(expectedMeasurements(sensor, now), sensor.receivedCount);
   return (
-    <Card title="Latest value" action={online ? !sensor.offline && <Chip {...LIVE} /> : <Chip {...PAUSED} />}>
+    <Card
+      title="Latest value"
+      action={online ? sensor.lastSeenAt && !sensor.offline && <Chip {...LIVE} /> : <Chip {...PAUSED} />}
+    >
       {latest ? (
         <View>
           <Text variant="figure">{unit(gauge.unit).format(latest.value)}</Text>
@@ -32,11 +35,13 @@ export function LiveCard({ sensor, gauge, now }) {
       <Row label="Last contact" value={formatContact(sensor, now)} />
       <Row label="Battery" value={formatBattery(sensor)} tone={BATTERY_TONES[batteryStage(sensor)]} />
       <Row label="Signal" value={formatSignal(sensor)} />
-      <Row
-        label="Received"
-        value={`${formatCount(sensor.receivedCount)} of ${formatCount(expected)} expected`}
-        note={`since ${formatDate(sensor.installedAt)}`}
-      />
+      {expected > 0 && (
+        <Row
+          label="Received"
+          value={`${formatCount(sensor.receivedCount)} of ${formatCount(expected)} expected`}
+          note={`since ${formatDate(sensor.installedAt)}`}
+        />
+      )}
     </Card>
   );
 }

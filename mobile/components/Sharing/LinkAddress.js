@@ -1,22 +1,17 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
-import { useToast } from '../../hooks/useFeedback.js';
+import { useCopy } from '../../hooks/useCopy.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { Button, Inline, Text } from '../ui/index.js';
 
 export function LinkAddress({ url }) {
-  const toast = useToast();
-  async function copy() {
-    if (!(await setStringAsync(url))) throw new Error('The link could not be copied. Select it and copy it by hand.');
-    toast('Link copied');
-  }
+  const copy = useCopy();
   return (
     <>
       <Text selectable variant="caption" tone="ink" style={useStyles().address}>
         {url}
       </Text>
       <Inline gap="md">
-        <Button grow icon="copy-outline" title="Copy link" onPress={copy} />
+        <Button grow icon="copy-outline" title="Copy link" onPress={() => copy('Link', url)} />
         {Platform.OS !== 'web' && (
           <Button
             grow

@@ -6,7 +6,8 @@ const CHIPS = {
   synced: { label: 'synced', tone: 'success', icon: 'checkmark' },
 };
 
-/** Says nothing of a synced record, unless `always`. */
-export function SyncChip({ record: { syncState = 'synced' }, always }) {
-  return syncState !== 'synced' || always ? <Chip {...CHIPS[syncState]} /> : null;
+/** Says nothing of a synced record, unless `always`. A site or gauge is not synced while anything on it is unsent. */
+export function SyncChip({ record: { syncState = 'synced', unsentCount }, always }) {
+  const state = syncState === 'synced' && unsentCount > 0 ? 'local' : syncState;
+  return state !== 'synced' || always ? <Chip {...CHIPS[state]} /> : null;
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction.js';
 import { SPACE, TOUCH } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
+import { Beside } from './layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -12,13 +13,12 @@ export function ListItem({ icon, title, subtitle, tone, right, onPress, chevron 
   return (
     <Frame style={styles.item} {...(onPress && { onPress: press })}>
       {icon ? <Icon name={icon} tone={tone} /> : null}
-      <View style={styles.texts}>
+      <Beside aside={right} style={styles.texts}>
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </View>
-      {right}
+      </Beside>
       {chevron && <Icon name="chevron-forward" tone="placeholder" size={18} />}
     </Frame>
   );

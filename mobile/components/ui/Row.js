@@ -3,33 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/theme.js';
 import { Text } from './Text.js';
 
-/** A label with its value at the right: `value` as text, or children such as a chip. */
-export const Row = memo(function Row({ label, value, note, tone, children }) {
+/** A label with its value at the right, or below it where both do not fit, and any `note` under the value. */
+export const Row = memo(function Row({ label, value, note, tone }) {
   return (
     <View style={styles.row}>
       <Text tone="secondary" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.value}>
-        {value != null && (
-          <Text variant="strong" tone={tone} style={styles.right}>
-            {value}
-          </Text>
-        )}
-        {children}
-        {note ? (
-          <Text variant="caption" style={styles.right}>
-            {note}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="strong" tone={tone} style={styles.value}>
+        {value}
+      </Text>
+      {note ? (
+        <Text variant="caption" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.md },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, alignItems: 'flex-end' },
-  right: { textAlign: 'right', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
+  note: { width: '100%', textAlign: 'right' },
 });

@@ -10,6 +10,19 @@ export function Inline({ gap = 'sm', style, ...props }) {
   return <View style={[styles.inline, { gap: SPACE[gap] }, style]} {...props} />;
 }
 
+/** Texts, with an `aside` at their right that drops below them where large text leaves no room. */
+export function Beside({ aside, style, children }) {
+  return (
+    <View style={[styles.beside, style]}>
+      <View style={styles.texts}>{children}</View>
+      {aside ? <View style={styles.aside}>{aside}</View> : null}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  aside: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -1,6 +1,7 @@
 import { ActivityScreen } from '../../screens/ActivityScreen.js';
 import { ApprovalScreen } from '../../screens/ApprovalScreen.js';
 import { DeletedScreen } from '../../screens/DeletedScreen.js';
+import { ExportScreen } from '../../screens/ExportScreen.js';
 import { InviteScreen } from '../../screens/InviteScreen.js';
 import { PhotoTimelineScreen } from '../../screens/PhotoTimelineScreen.js';
 import { ReadingScreen } from '../../screens/ReadingScreen.js';
@@ -13,5 +14,6 @@ export const sharingScreens = [
   { name: 'Activity', component: ActivityScreen, title: 'Activity', path: 'sites/:siteId/activity' },
   { name: 'SiteSearch', component: SiteSearchScreen, title: 'Search', path: 'sites/:siteId/search' },
   { name: 'Deleted', component: DeletedScreen, title: 'Recently deleted', path: 'sites/:siteId/deleted' },
+  { name: 'Export', component: ExportScreen, title: 'Export', path: 'sites/:siteId/export' },
   { name: 'Invite', component: InviteScreen, title: 'Invitation', path: 'invite', anyone: true },
 ];

@@ -1,3 +1,4 @@
+import { indexById } from '../../../../domain/collections.js';
 import { compensate } from '../../../../domain/compensation.js';
 import { anchorsAfter, movementOf } from '../../../../domain/movement.js';
 import { rateAt } from '../../../../domain/rate.js';
@@ -19,7 +20,7 @@ export const withDerived = (gauge, reading) => ({
 /** Works out on the phone what the server will say once it has the queued readings. */
 function withQueuedReadings(gauge, { readings, stored }, entries) {
   const approved = readings.filter(counts);
-  const byId = new Map(readings.map((reading) => [reading.id, reading]));
+  const byId = indexById(readings);
   const shown = { ...gauge, latest: approved[0] ?? null };
 
   for (const id of new Set(entries.filter(({ entity }) => entity === 'reading').map(({ recordId }) => recordId))) {

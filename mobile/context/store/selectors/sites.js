@@ -1,13 +1,19 @@
-import { createMemo } from './memo.js';
+import { groupBy } from '../../../../domain/collections.js';
+import { isUnsent } from '../queue/entries.js';
+import { createMemo, NONE } from './memo.js';
 import { selectActor, selectGroup, selectOpenAlertCount, selectRecord, selectRecords } from './records.js';
 
 const rememberSite = createMemo();
+const rememberUnsent = createMemo();
 const rememberList = createMemo();
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 /** "Crack 2" before "Crack 10". */
 export const byText = (field) => (a, b) => collator.compare(a[field], b[field]);
+
+const selectUnsentBySite = ({ queue }) =>
+  rememberUnsent(queue, NONE, () => groupBy(queue.filter(isUnsent), ({ siteId }) => siteId));
 
 export function selectSite(state, siteId) {
   const site = selectRecord(state, 'site', siteId);
@@ -16,19 +22,21 @@ export function selectSite(state, siteId) {
   const gauges = selectGroup(state, 'gauge', 'siteId', siteId);
   const openAlerts = selectOpenAlertCount(state, 'siteId', siteId);
   const pendingCount = gauges.reduce((sum, gauge) => sum + gauge.pendingCount, 0);
-  return rememberSite(site, [role, gauges.length, openAlerts, pendingCount], () => ({
+  const unsentCount = selectUnsentBySite(state).get(siteId)?.length ?? 0;
+  return rememberSite(site, [role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
     ...site,
     role,
     gaugeCount: gauges.length,
     openAlerts,
     pendingCount,
+    unsentCount,
     attention: openAlerts > 0 || (role === 'owner' && pendingCount > 0) || site.syncState === 'refused',
   }));
 }
 
 export function selectSites(state) {
   const sites = selectRecords(state, 'site');
-  return rememberList(sites, [selectRecords(state, 'gauge'), selectRecords(state, 'alert')], () =>
+  return rememberList(sites, [selectRecords(state, 'gauge'), selectRecords(state, 'alert'), state.queue], () =>
     [...sites.keys()]
       .map((id) => selectSite(state, id))
       .sort((a, b) => b.attention - a.attention || byText('name')(a, b)),

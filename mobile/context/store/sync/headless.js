@@ -1,5 +1,4 @@
-import { selectGauge } from '../selectors/gauges.js';
-import { selectSite } from '../selectors/sites.js';
+import { placeAlerts } from '../selectors/alerts.js';
 import { syncRound } from './round.js';
 
 /** Syncs once, and returns the new alerts unless a screen is there to announce them. */
@@ -16,10 +15,5 @@ export async function syncHeadless(engine) {
     stopCollecting?.();
   }
   const state = engine.store.getState();
-  const withPlace = (alert) => ({
-    ...alert,
-    gauge: selectGauge(state, alert.gaugeId),
-    site: selectSite(state, alert.siteId),
-  });
-  return { alerts: arrived.map(withPlace), preferences: state.preferences };
+  return { alerts: placeAlerts(state, arrived), preferences: state.preferences };
 }

@@ -1,13 +1,11 @@
+import { CameraReadScreen } from '../../screens/CameraReadScreen.js';
 import { ChartSettingsScreen } from '../../screens/ChartSettingsScreen.js';
-import { ConfirmEmailScreen } from '../../screens/ConfirmEmailScreen.js';
 import { GaugeCopiesScreen } from '../../screens/GaugeCopiesScreen.js';
 import { GaugeFormScreen } from '../../screens/GaugeFormScreen.js';
 import { GaugeScreen } from '../../screens/GaugeScreen.js';
-import { MagicLinkScreen } from '../../screens/MagicLinkScreen.js';
 import { OfflineSitesScreen } from '../../screens/OfflineSitesScreen.js';
 import { ReadingFormScreen } from '../../screens/ReadingFormScreen.js';
 import { ReadingsScreen } from '../../screens/ReadingsScreen.js';
-import { ResumeSessionScreen } from '../../screens/ResumeSessionScreen.js';
 import { SiteFormScreen } from '../../screens/SiteFormScreen.js';
 import { SiteScreen } from '../../screens/SiteScreen.js';
 
@@ -15,7 +13,7 @@ const titled =
   (noun, idParam, verb = 'New') =>
   ({ route }) => ({ title: `${route.params?.[idParam] ? 'Edit' : verb} ${noun}` });
 
-export const coreScreens = [
+export const fieldWorkScreens = [
   { name: 'Site', component: SiteScreen, title: 'Site', path: 'sites/:siteId' },
   { name: 'SiteForm', component: SiteFormScreen, options: titled('site', 'siteId'), path: 'site-form' },
   { name: 'Gauge', component: GaugeScreen, title: 'Gauge', path: 'gauges/:gaugeId' },
@@ -34,8 +32,6 @@ export const coreScreens = [
     options: titled('reading', 'readingId', 'Add'),
     path: 'gauges/:gaugeId/reading-form',
   },
+  { name: 'CameraRead', component: CameraReadScreen, title: 'Camera read', path: 'gauges/:gaugeId/camera' },
   { name: 'OfflineSites', component: OfflineSitesScreen, title: 'Keep sites offline', path: 'sync/sites' },
-  { name: 'ResumeSession', component: ResumeSessionScreen, title: 'Sign in again', path: 'resume' },
-  { name: 'MagicLink', component: MagicLinkScreen, title: 'Sign in', path: 'magic', anyone: true },
-  { name: 'ConfirmEmail', component: ConfirmEmailScreen, title: 'Confirm your e-mail', path: 'confirm', anyone: true },
 ];

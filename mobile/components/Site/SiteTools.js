@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { RETENTION_DAYS } from '../../../domain/limits.js';
+import { ExportAction } from '../Export/ExportAction.js';
+import { Card, ListItem } from '../ui/index.js';
+
+export function SiteTools({ site }) {
+  const navigation = useNavigation();
+  const opens = (route) => () => navigation.navigate(route, { siteId: site.id });
+  return (
+    <Card>
+      <ExportAction site={site} />
+      <ListItem icon="time-outline" title="Activity" subtitle="Who did what, and when" onPress={opens('Activity')} />
+      <ListItem icon="search" title="Search" subtitle="Labels, comments and replies" onPress={opens('SiteSearch')} />
+      {site.role === 'owner' && (
+        <ListItem
+          icon="trash-outline"
+          title="Recently deleted"
+          subtitle={`Can be restored for ${RETENTION_DAYS} days`}
+          onPress={opens('Deleted')}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import { ConfirmEmailScreen } from '../../screens/ConfirmEmailScreen.js';
+import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen.js';
+import { MagicLinkScreen } from '../../screens/MagicLinkScreen.js';
+import { PasswordScreen } from '../../screens/PasswordScreen.js';
+import { ResumeSessionScreen } from '../../screens/ResumeSessionScreen.js';
+import { SessionsScreen } from '../../screens/SessionsScreen.js';
+
+export const accountScreens = [
+  { name: 'ResumeSession', component: ResumeSessionScreen, title: 'Sign in again', path: 'resume' },
+  { name: 'MagicLink', component: MagicLinkScreen, title: 'Sign in', path: 'magic', anyone: true },
+  { name: 'ConfirmEmail', component: ConfirmEmailScreen, title: 'Confirm your e-mail', path: 'confirm', anyone: true },
+  { name: 'Password', component: PasswordScreen, title: 'Password', path: 'settings/password' },
+  { name: 'Sessions', component: SessionsScreen, title: 'Signed-in devices', path: 'settings/devices' },
+  { name: 'DeleteAccount', component: DeleteAccountScreen, title: 'Delete account', path: 'settings/delete-account' },
+];
