@@ -18,8 +18,8 @@ export function useAction(action) {
     } catch (error) {
       notify({ title: 'That did not work', message: error.message });
     } finally {
+      if (running.current) setBusy(false);
       running.current = false;
-      setBusy(false);
     }
   }
 

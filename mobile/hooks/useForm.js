@@ -55,7 +55,7 @@ export function useForm({ initial, check = (fields) => ({ fields }), onSubmit, s
     if (errors) return refuse(errors);
     submitting.current = true;
     const slow = setTimeout(() => setBusy(true), SPINNER_DELAY);
-    setProblem(NO_PROBLEM);
+    if (problem !== NO_PROBLEM) setProblem(NO_PROBLEM);
     try {
       await onSubmit(fields, { changes, intent });
     } catch (error) {

@@ -79,7 +79,7 @@ export function useReadingForm({ gauge, reading, onSaved }) {
         checked.takenAt && !reading ? { ...photo, takenAt: checked.takenAt } : photo,
       );
       await saveReading({ gaugeId: gauge.id, id, fields, photos });
-      onSaved(intent, checked.value);
+      await onSaved(intent, checked.value);
       await draft.clear();
     },
   });

@@ -1,52 +1,46 @@
 import { useMemo } from 'react';
-import { GAUGE_KINDS, GAUGE_TYPES, supportsCameraRead } from '../../domain/gauges.js';
-import { GaugeAlerts } from '../components/Alerts/GaugeAlerts.js';
-import { GaugeActions } from '../components/Gauge/GaugeActions.js';
-import { GaugeDetails } from '../components/Gauge/GaugeDetails.js';
-import { GaugeGate } from '../components/Gauge/GaugeGate.js';
-import { LatestCard } from '../components/Gauge/LatestCard.js';
-import { ApprovalBanner } from '../components/Sharing/ApprovalBanner.js';
+import { GAUGE_KINDS, GAUGE_TYPES } from '../../domain/gauges.js';
+import { CameraReadButton } from '../components/Camera/CameraReadButton.js';
+import { GaugeState } from '../components/Gauge/GaugeState.js';
+import { Missing } from '../components/Sync/Missing.js';
 import { RefusalBanner } from '../components/Sync/RefusalBanner.js';
-import { Banner, Card, EmptyState, Screen, Text } from '../components/ui/index.js';
-import { PacedUpdates } from '../context/PacedUpdates.js';
-import { useAfterPaint } from '../hooks/useAfterPaint.js';
-import { useHeader } from '../navigation/useHeader.js';
+import { Banner, Button, Inline, Screen, Text } from '../components/ui/index.js';
+import { useActor } from '../hooks/useActor.js';
 import { useRecord } from '../hooks/useRecords.js';
-import { useSite } from '../hooks/useSites.js';
-import { afterPaint } from '../utils/afterPaint.js';
+import { useHeader } from '../navigation/useHeader.js';
 
-export function GaugeScreen({ route }) {
-  return <GaugeGate gaugeId={route.params.gaugeId}>{(gauge) => <Gauge key={gauge.id} gauge={gauge} />}</GaugeGate>;
+/** The frame follows the gauge's own record, which saving a reading leaves as it is. */
+export function GaugeScreen({ navigation, route }) {
+  const gauge = useRecord('gauge', route.params.gaugeId);
+  return gauge ? <Gauge key={gauge.id} gauge={gauge} navigation={navigation} /> : <Missing noun="gauge" />;
 }
 
-function Gauge({ gauge }) {
-  const site = useSite(gauge.siteId);
+function Gauge({ gauge, navigation }) {
+  const site = useRecord('site', gauge.siteId);
   const zone = useRecord('zone', gauge.zoneId);
+  const { isOwner } = useActor(gauge.siteId);
   const ids = useMemo(() => ({ siteId: gauge.siteId, gaugeId: gauge.id }), [gauge.siteId, gauge.id]);
-  useHeader(gauge.label, 'Edit gauge', site?.role === 'owner' && 'GaugeForm', ids);
-  // The latest value is drawn at once, and the chart and the rest a moment later.
-  const settled = useAfterPaint(gauge);
+  useHeader(gauge.label, 'Edit gauge', isOwner && 'GaugeForm', ids);
 
   const archived = gauge.status === 'archived';
   const instrument = `${GAUGE_KINDS[gauge.kind]} ${GAUGE_TYPES[gauge.type].name.toLowerCase()} ${gauge.model}`;
+  const actions = !archived && (
+    <Inline gap="md">
+      <CameraReadButton gauge={gauge} />
+      <Button
+        grow
+        icon="add"
+        title="Add reading"
+        onPress={() => navigation.navigate('ReadingForm', { gaugeId: gauge.id })}
+      />
+    </Inline>
+  );
   return (
-    <Screen wide footer={!archived && <GaugeActions gaugeId={gauge.id} withCamera={supportsCameraRead(gauge)} />}>
+    <Screen wide footer={actions}>
       <Text variant="caption">{[site?.name, zone?.name, instrument].filter(Boolean).join(' · ')}</Text>
       <RefusalBanner record={gauge} />
       {archived && <Banner tone="neutral" icon="archive" message="This gauge is archived. Its history is kept." />}
-      <GaugeAlerts gauge={gauge} />
-      {gauge.pendingCount > 0 && <ApprovalBanner gauge={gauge} />}
-      {gauge.latest ? (
-        <LatestCard gauge={gauge} />
-      ) : (
-        <Card>
-          <EmptyState
-            title="No readings yet"
-            message="The first reading becomes the baseline, from which movement is measured."
-          />
-        </Card>
-      )}
-      <PacedUpdates schedule={afterPaint}>{settled && <GaugeDetails gauge={settled} />}</PacedUpdates>
+      <GaugeState gaugeId={gauge.id} />
     </Screen>
   );
 }

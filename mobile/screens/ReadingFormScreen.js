@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { GAUGE_TYPES, supportsCameraRead } from '../../domain/gauges.js';
+import { GAUGE_TYPES } from '../../domain/gauges.js';
 import { CameraReadButton } from '../components/Camera/CameraReadButton.js';
 import { DateField, DecimalField, FormScreen, TextField } from '../components/Form/index.js';
 import { GaugeGate } from '../components/Gauge/GaugeGate.js';
@@ -16,6 +16,7 @@ import { useReadingForm } from '../hooks/useReadingForm.js';
 import { useReading } from '../hooks/useReadings.js';
 import { useRound } from '../hooks/useRound.js';
 import { useUnits } from '../hooks/useUnits.js';
+import { goBackAtOnce } from '../navigation/goBackAtOnce.js';
 import { buzzSaved } from '../utils/haptics.js';
 
 export function ReadingFormScreen({ navigation, route }) {
@@ -41,11 +42,11 @@ function ReadingForm({ gauge, reading, navigation }) {
   const stop = reading ? -1 : stops.findIndex(({ id }) => id === gauge.id);
   const next = stop >= 0 && stops[stop + 1];
 
-  function onSaved(intent, value) {
+  async function onSaved(intent, value) {
+    if (intent === 'next') navigation.setParams({ gaugeId: next.id });
+    else if (navigation.isFocused()) await goBackAtOnce(navigation);
     buzzSaved();
     toast(`Saved ${unit.format(value)} on ${gauge.label}`);
-    if (intent === 'next') navigation.setParams({ gaugeId: next.id });
-    else navigation.goBack();
   }
 
   const { form, conditions, photos, setValue, removePhoto } = useReadingForm({ gauge, reading, onSaved });
@@ -95,10 +96,11 @@ function ReadingForm({ gauge, reading, navigation }) {
         {...form.field('comment')}
       />
       <DateField label="Taken at" withTime emptyText={reading ? undefined : 'Now'} {...form.field('takenAt')} />
-      {reading && <DeleteReading reading={reading} />}
-      {!reading && supportsCameraRead(gauge) && (
+      {reading ? (
+        <DeleteReading reading={reading} />
+      ) : (
         <Inline>
-          <CameraReadButton gaugeId={gauge.id} />
+          <CameraReadButton gauge={gauge} />
         </Inline>
       )}
     </FormScreen>

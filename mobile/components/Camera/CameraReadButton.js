@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { supportsCameraRead } from '../../../domain/gauges.js';
 import { Button } from '../ui/index.js';
 
-export function CameraReadButton({ gaugeId }) {
+export function CameraReadButton({ gauge }) {
   const navigation = useNavigation();
-  const open = () => navigation.navigate('CameraRead', { gaugeId });
+  if (!supportsCameraRead(gauge)) return null;
+  const open = () => navigation.navigate('CameraRead', { gaugeId: gauge.id });
   return <Button title="Camera read" icon="scan-outline" variant="secondary" grow onPress={open} />;
 }

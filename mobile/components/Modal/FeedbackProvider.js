@@ -1,6 +1,5 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
 import { FeedbackContext } from '../../hooks/useFeedback.js';
-import { afterPaint } from '../../utils/afterPaint.js';
 import { Dialog } from './Dialog.js';
 import { Toast } from './Toast.js';
 
@@ -29,9 +28,7 @@ export function FeedbackProvider({ children }) {
       return (await choose({ ...question, options: [yes] })) === true;
     };
     const notify = (question) => choose({ ...question, options: [], cancelTitle: 'OK' });
-    // What has worked is drawn first, and the note about it in the next frame.
-    const toast = (message) => void afterPaint(() => setNote({ message }));
-    return { dialog: { choose, confirm, notify }, toast };
+    return { dialog: { choose, confirm, notify }, toast: (message) => setNote({ message }) };
   }, []);
 
   return (

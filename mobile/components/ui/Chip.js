@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, useColors } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 /** A state in a word. `tone` is neutral, accent, success, warning or danger. */
-export const Chip = memo(function Chip({ label, tone = 'neutral', icon }) {
+export function Chip({ label, tone = 'neutral', icon }) {
   return (
     <View style={[styles.chip, { backgroundColor: useColors()[`${tone}Tint`] }]}>
       {icon ? <Icon name={icon} tone={tone} size={14} /> : null}
@@ -14,7 +13,7 @@ export const Chip = memo(function Chip({ label, tone = 'neutral', icon }) {
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chip: {

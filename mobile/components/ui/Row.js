@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/theme.js';
 import { Text } from './Text.js';
 
 /** A label with its value at the right, or below it where both do not fit, and any `note` under the value. */
-export const Row = memo(function Row({ label, value, note, tone }) {
+export function Row({ label, value, note, tone }) {
   return (
     <View style={styles.row}>
       <Text tone="secondary" style={styles.label}>
@@ -20,7 +19,7 @@ export const Row = memo(function Row({ label, value, note, tone }) {
       ) : null}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },

@@ -1,0 +1,33 @@
+import { PacedUpdates } from '../../context/PacedUpdates.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint.js';
+import { useGauge } from '../../hooks/useGauges.js';
+import { afterPaint } from '../../utils/afterPaint.js';
+import { GaugeAlerts } from '../Alerts/GaugeAlerts.js';
+import { ApprovalBanner } from '../Sharing/ApprovalBanner.js';
+import { Card, EmptyState } from '../ui/index.js';
+import { GaugeDetails } from './GaugeDetails.js';
+import { LatestCard } from './LatestCard.js';
+
+/** The part of a gauge's screen that a new reading changes: the latest value at once, and the rest a moment later. */
+export function GaugeState({ gaugeId }) {
+  const gauge = useGauge(gaugeId);
+  const settled = useAfterPaint(gauge);
+  if (!gauge) return null;
+  return (
+    <>
+      <GaugeAlerts gauge={gauge} />
+      {gauge.pendingCount > 0 && <ApprovalBanner gauge={gauge} />}
+      {gauge.latest ? (
+        <LatestCard gauge={gauge} />
+      ) : (
+        <Card>
+          <EmptyState
+            title="No readings yet"
+            message="The first reading becomes the baseline, from which movement is measured."
+          />
+        </Card>
+      )}
+      <PacedUpdates schedule={afterPaint}>{settled && <GaugeDetails gauge={settled} />}</PacedUpdates>
+    </>
+  );
+}
