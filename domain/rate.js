@@ -14,8 +14,9 @@ export const MIN_RATE_SPAN = DAY;
 export function rateReference(reading, candidates) {
   let reference = null;
   let span = Infinity;
+  const takenAt = toMs(reading.takenAt);
   for (const candidate of candidates) {
-    const age = toMs(reading.takenAt) - toMs(candidate.takenAt);
+    const age = takenAt - toMs(candidate.takenAt);
     const closerBy = Math.abs(span - RATE_PERIOD) - Math.abs(age - RATE_PERIOD);
     const winsTie = closerBy === 0 && (age > span || (age === span && candidate.id > reference.id));
     if (age >= MIN_RATE_SPAN && (closerBy > 0 || winsTie)) [reference, span] = [candidate, age];

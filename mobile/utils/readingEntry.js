@@ -20,8 +20,12 @@ export function withOrigins(fields, typed, origin) {
 
 /** The approved reading, other than this one, that is nearest to it in time. */
 export function nearestReading(readings, { id, takenAt }) {
-  const distance = (other) => Math.abs(toMs(other.takenAt) - toMs(takenAt));
-  return readings
-    .filter((other) => other && other.id !== id && other.approval === 'approved')
-    .reduce((nearest, other) => (nearest && distance(nearest) <= distance(other) ? nearest : other), null);
+  const time = toMs(takenAt);
+  let [nearest, least] = [null, Infinity];
+  for (const other of readings) {
+    if (!other || other.id === id || other.approval !== 'approved') continue;
+    const distance = Math.abs(toMs(other.takenAt) - time);
+    if (distance < least) [nearest, least] = [other, distance];
+  }
+  return nearest;
 }

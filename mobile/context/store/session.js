@@ -1,4 +1,10 @@
-import * as schemas from '../../../domain/schemas/accounts.js';
+import {
+  magicCodeSchema,
+  magicRequestSchema,
+  profileSchema,
+  signInSchema,
+  signUpSchema,
+} from '../../../domain/schemas/accounts.js';
 import { fieldErrors } from '../../../domain/schemas/fields.js';
 import { createClient } from '../../api/client.js';
 import { AppError, invalidError, offlineError } from '../../api/errors.js';
@@ -64,19 +70,18 @@ export function sessionOperations({ platform, device, store, follow, currentAcco
       await changeSession(() => device.writeSession({ server, user: null }));
     },
 
-    signUp: async (given) => void (await enter('/auth/signup', parse(schemas.signUpSchema, given))),
-    signIn: async (given) => void (await enter('/auth/login', parse(schemas.signInSchema, given))),
-    requestMagic: async (given) =>
-      anonymously('/auth/magic', parse(schemas.magicRequestSchema, given), session().server),
+    signUp: async (given) => void (await enter('/auth/signup', parse(signUpSchema, given))),
+    signIn: async (given) => void (await enter('/auth/login', parse(signInSchema, given))),
+    requestMagic: async (given) => anonymously('/auth/magic', parse(magicRequestSchema, given), session().server),
     async confirmMagic(given) {
-      const body = given.token ? { token: given.token } : parse(schemas.magicCodeSchema, given);
+      const body = given.token ? { token: given.token } : parse(magicCodeSchema, given);
       const { passwordCleared } = await enter('/auth/magic/confirm', body);
       return { passwordCleared };
     },
 
     confirmEmail: (proof) => updateUser('POST', '/account/confirm', proof),
     resendConfirmation: async () => signedIn('POST', '/account/confirmation'),
-    updateProfile: async (given) => updateUser('PATCH', '/account', parse(schemas.profileSchema, given)),
+    updateProfile: async (given) => updateUser('PATCH', '/account', parse(profileSchema, given)),
     refreshUser: () => updateUser('GET', '/account'),
 
     async signOut() {

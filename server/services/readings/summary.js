@@ -54,7 +54,7 @@ export async function summarise(db, outcomes) {
     .filter(({ latest, firstTakenAt }) => latest && latest.takenAt - firstTakenAt >= MIN_RATE_SPAN)
     .map(({ id, latest }) => ({ gaugeId: id, at: latest.takenAt - RATE_PERIOD }));
   const candidates = await readingsAround(db, targets);
-  for (const gauge of gauges) gauge.rate = rateAt(gauge, gauge.latest, candidates.get(gauge.id) ?? []);
+  for (const gauge of gauges) gauge.rate = gauge.latest && rateAt(gauge, gauge.latest, candidates.get(gauge.id) ?? []);
 }
 
 /** The gauge's fields with its earliest reading as the baseline, optionally of those up to `to`; or with none. */

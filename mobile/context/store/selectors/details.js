@@ -1,11 +1,18 @@
 import { groupBy } from '../../../../domain/collections.js';
-import { byTakenAt } from '../../../../domain/time.js';
+import { byTakenAt, toMs } from '../../../../domain/time.js';
 import { isGaugeDetail } from '../../../database/records.js';
 import { createMemo, NONE } from './memo.js';
 import { overlaid } from './overlay.js';
 
 const rememberEntries = createMemo();
 const rememberDetails = createMemo();
+
+// Each time is parsed once, and not at every comparison.
+const newestFirst = (readings) =>
+  readings
+    .map((reading) => ({ reading, id: reading.id, takenAt: toMs(reading.takenAt) }))
+    .sort((a, b) => byTakenAt(b, a))
+    .map(({ reading }) => reading);
 
 /** The queued readings, replies and photos of a gauge. */
 export function selectDetailEntries({ queue }, gaugeId) {
@@ -25,7 +32,7 @@ export function selectDetails(state, gauge) {
     const byEntity = groupBy(shown.values(), ({ entity = 'reading' }) => entity);
     return {
       stored,
-      readings: (byEntity.get('reading') ?? []).sort((a, b) => byTakenAt(b, a)),
+      readings: newestFirst(byEntity.get('reading') ?? NONE),
       replies: byEntity.get('reply') ?? NONE,
       photos: byEntity.get('photo') ?? NONE,
     };
