@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { SAMPLE_GAUGE, SAMPLE_SITE } from '../../domain/fixtures/samples.js';
 import { randomUUID } from 'node:crypto';
 import { HOUR, toIso } from '../../domain/time.js';
 import { saveMany } from '../../mobile/context/store/queue/save.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { noAnswer } from './support/network.js';
-import { GAUGE, openPhone, Phone, SITE } from './support/phone.js';
+import { openPhone, Phone } from './support/phone.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -13,7 +14,7 @@ after(() => server.close());
 // Enough for several requests of changes, pages of the feed, and pages of storage.
 const { user } = await server.signUp();
 const writer = await openPhone(server, user);
-const siteId = await writer.save('site', SITE);
+const siteId = await writer.save('site', SAMPLE_SITE);
 const gaugeIds = Array.from({ length: 150 }, () => randomUUID());
 const readingsOf = (gaugeId) =>
   Array.from({ length: gaugeId === gaugeIds[0] ? 1000 : 30 }, (_, age) => ({
@@ -21,7 +22,7 @@ const readingsOf = (gaugeId) =>
     fields: { gaugeId, value: 1, takenAt: toIso(server.now() - (age + 1) * HOUR) },
   }));
 await saveMany(writer.account, [
-  ...gaugeIds.map((id) => ({ entity: 'gauge', id, fields: { ...GAUGE, siteId } })),
+  ...gaugeIds.map((id) => ({ entity: 'gauge', id, fields: { ...SAMPLE_GAUGE, siteId } })),
   ...gaugeIds.flatMap(readingsOf),
 ]);
 await writer.sync();

@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { SAMPLE_GAUGE } from '../../domain/fixtures/samples.js';
 import { App } from '../App.js';
 import { signedInEngine, TEST_USER } from './engine.js';
 
@@ -16,12 +17,7 @@ export const SITE = aSite();
 export const aGauge = record('gauge', {
   siteId: SITE.id,
   zoneId: null,
-  type: 'crack',
-  kind: 'mechanical',
-  model: 'G1',
-  label: 'North crack',
-  unit: 'mm',
-  baseLengthMm: 100,
+  ...SAMPLE_GAUGE,
   alphaPerC: 1.2e-5,
   refTempC: 20,
   indoor: false,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { SAMPLE_GAUGE, SAMPLE_SITE } from '../../domain/fixtures/samples.js';
 
 export const PASSWORD = 'a long enough password';
 
@@ -85,13 +86,12 @@ export function createDevice(baseUrl, { token, user }, now = Date.now) {
       return device.records.get(id);
     },
 
-    createSite: (fields) => device.create('site', { name: 'Mill house', lat: 48.8566, lng: 2.3522, ...fields }),
+    createSite: (fields) => device.create('site', { ...SAMPLE_SITE, ...fields }),
 
     /** A crack gauge of 100 mm, on a new site unless `siteId` is given. */
     async createGauge(fields = {}) {
       const siteId = fields.siteId ?? (await device.createSite()).id;
-      const gauge = { type: 'crack', kind: 'mechanical', model: 'G1', label: 'North crack', unit: 'mm' };
-      return device.create('gauge', { ...gauge, baseLengthMm: 100, ...fields, siteId });
+      return device.create('gauge', { ...SAMPLE_GAUGE, ...fields, siteId });
     },
     createReading: (gauge, fields) => device.create('reading', { gaugeId: gauge.id, value: 0.5, ...fields }),
     uploadPhoto: (reading, file, fields) =>

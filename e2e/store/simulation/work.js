@@ -1,3 +1,4 @@
+import { SAMPLE_GAUGE, SAMPLE_SITE } from '../../../domain/fixtures/samples.js';
 import { mayEdit } from '../../../domain/permissions.js';
 import { toIso } from '../../../domain/time.js';
 import { AppError } from '../../../mobile/api/errors.js';
@@ -6,7 +7,6 @@ import { photoIdOf } from '../../../mobile/context/store/queue/save.js';
 import { selectActor } from '../../../mobile/context/store/selectors/records.js';
 import { freeSpace } from '../../../mobile/context/store/space.js';
 import { plainJpeg } from '../../../server/testing/images.js';
-import { GAUGE, SITE } from '../support/phone.js';
 
 // What users do. Each function takes `(world, phone)`, and records what the app told the user.
 
@@ -55,11 +55,11 @@ async function remove(world, phone, entity, record) {
   world.deletions.push({ id: record.id, phone, outcome: await outcomeOf(phone, () => phone.remove(entity, record)) });
 }
 
-export const addSite = (world, phone) => make(world, phone, 'site', null, SITE);
+export const addSite = (world, phone) => make(world, phone, 'site', null, SAMPLE_SITE);
 
 export async function addGauge(world, phone) {
   const site = world.random.pick(phone.all('site'));
-  if (site) await make(world, phone, 'gauge', site.id, { ...GAUGE, siteId: site.id });
+  if (site) await make(world, phone, 'gauge', site.id, { ...SAMPLE_GAUGE, siteId: site.id });
 }
 
 export async function editGauge(world, phone) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { loadGauges } from '../../../mobile/context/store/details.js';
+import { SAMPLE_GAUGE, SAMPLE_SITE } from '../../../domain/fixtures/samples.js';
 import { createEngine } from '../../../mobile/context/store/engine.js';
 import { removeRecord, saveMany } from '../../../mobile/context/store/queue/save.js';
 import { selectGauge } from '../../../mobile/context/store/selectors/gauges.js';
@@ -10,16 +11,6 @@ import { syncRound } from '../../../mobile/context/store/sync/round.js';
 import { createBrowser, createDisk, memoryDevice } from '../../../mobile/testing/memoryDevice.js';
 import { PASSWORD } from '../../../server/testing/client.js';
 import { adapterFor, noAnswer, overHttp } from './network.js';
-
-export const SITE = { name: 'Mill house', lat: 48.8566, lng: 2.3522 };
-export const GAUGE = {
-  type: 'crack',
-  kind: 'mechanical',
-  model: 'G1',
-  label: 'North crack',
-  unit: 'mm',
-  baseLengthMm: 100,
-};
 
 /**
  * The app's real data layer on a device whose surroundings a test controls:
@@ -112,7 +103,11 @@ export class Phone {
 
   /** A gauge, on a new site unless `siteId` is given. */
   async addGauge(fields = {}) {
-    return this.save('gauge', { ...GAUGE, ...fields, siteId: fields.siteId ?? (await this.save('site', SITE)) });
+    return this.save('gauge', {
+      ...SAMPLE_GAUGE,
+      ...fields,
+      siteId: fields.siteId ?? (await this.save('site', SAMPLE_SITE)),
+    });
   }
 }
 

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
     borderWidth: 1,
   },
-  // With large text, the action drops to a line of its own.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
+  // With large text or on a narrow screen, the action drops to a line of its own.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
   action: { marginVertical: -SPACE.md, marginRight: -SPACE.xs, marginLeft: 'auto' },
 });
