@@ -137,7 +137,7 @@ test('paging reaches every gauge in natural order, and the search narrows them',
   const labels = Array.from({ length: 45 }, (_, index) => `Pier ${index + 1}`);
   for (const label of labels) await owner.createGauge({ siteId: site.id, label });
   const link = await viewLink(owner, site.id);
-  const labelsAt = async (url) => (await allPages(url)).join().match(/(?<=>)Pier \d+/g);
+  const labelsAt = async (url) => (await allPages(url)).join().match(/(?<=>)Pier \d+(?=<\/a>\s*<\/h2>)/g);
   assert.deepEqual(await labelsAt(link.url), labels);
   assert.deepEqual(await labelsAt(`${link.url}?q=PIER+45`), ['Pier 45']);
 });
