@@ -18,14 +18,15 @@ export function withOrigins(fields, typed, origin) {
   return { ...fields, ...Object.fromEntries(origins) };
 }
 
-/** The approved reading, other than this one, that is nearest to it in time. */
+/** The approved reading, other than this one, that is nearest to it in time. `readings` are newest first. */
 export function nearestReading(readings, { id, takenAt }) {
   const time = toMs(takenAt);
   let [nearest, least] = [null, Infinity];
   for (const other of readings) {
     if (!other || other.id === id || other.approval !== 'approved') continue;
-    const distance = Math.abs(toMs(other.takenAt) - time);
-    if (distance < least) [nearest, least] = [other, distance];
+    const lead = toMs(other.takenAt) - time;
+    if (Math.abs(lead) < least) [nearest, least] = [other, Math.abs(lead)];
+    if (lead <= 0) break;
   }
   return nearest;
 }

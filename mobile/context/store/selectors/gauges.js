@@ -1,7 +1,7 @@
-import { indexById } from '../../../../domain/collections.js';
 import { compensate } from '../../../../domain/compensation.js';
 import { anchorsAfter, movementOf } from '../../../../domain/movement.js';
-import { rateAt } from '../../../../domain/rate.js';
+import { RATE_PERIOD, rateAt } from '../../../../domain/rate.js';
+import { toMs } from '../../../../domain/time.js';
 import { isUnsent } from '../queue/entries.js';
 import { counts, selectDetailEntries, selectDetails } from './details.js';
 import { createMemo } from './memo.js';
@@ -17,14 +17,20 @@ export const withDerived = (gauge, reading) => ({
   movement: movementOf(gauge, reading),
 });
 
+/** The rate at the first of `approved`, which are newest first. None beyond the first that is a period older can count. */
+function latestRate(gauge, approved) {
+  const periodStart = toMs(approved[0].takenAt) - RATE_PERIOD;
+  const last = approved.findIndex(({ takenAt }) => toMs(takenAt) <= periodStart);
+  return rateAt(gauge, approved[0], last < 0 ? approved : approved.slice(0, last + 1));
+}
+
 /** Works out on the phone what the server will say once it has the queued readings. */
-function withQueuedReadings(gauge, { readings, stored }, entries) {
+function withQueuedReadings(gauge, { readings, stored, queued }, entries) {
   const approved = readings.filter(counts);
-  const byId = indexById(readings);
   const shown = { ...gauge, latest: approved[0] ?? null };
 
   for (const id of new Set(entries.filter(({ entity }) => entity === 'reading').map(({ recordId }) => recordId))) {
-    const [before, after] = [stored[id], byId.get(id)];
+    const [before, after] = [stored[id], queued.get(id)];
     const isCounted = Boolean(after && counts(after));
     shown.readingCount += isCounted - (before?.approval === 'approved');
     shown.pendingCount += (after?.approval === 'pending') - (before?.approval === 'pending');
@@ -33,7 +39,7 @@ function withQueuedReadings(gauge, { readings, stored }, entries) {
 
   // The phone holds only part of a dense series, so the server's rate stands while its reading is the latest.
   const serverKnowsBest = gauge.denseCount > 0 && shown.latest?.id === gauge.latest?.id;
-  return serverKnowsBest ? shown : { ...shown, rate: shown.latest && rateAt(shown, shown.latest, approved) };
+  return serverKnowsBest ? shown : { ...shown, rate: shown.latest && latestRate(shown, approved) };
 }
 
 export function selectGauge(state, gaugeId) {
