@@ -5,6 +5,7 @@ import { PASSWORD } from '../server/testing/client.js';
 import { startApp } from './support/app.js';
 import {
   attach,
+  button,
   choose,
   field,
   fill,
@@ -153,4 +154,32 @@ test('a round goes from gauge to gauge with the value field ready', async () => 
   const readings = await syncedReadings(page, owner);
   const byLabel = readings.map(({ gaugeId, value }) => [owner.records.get(gaugeId).label, value]);
   assert.deepEqual(Object.fromEntries(byLabel), { 'Pier 2': 1.1, 'Pier 10': 2.2 });
+});
+
+test('a finger saves once as it lifts, and not at all if it has slid off the button', async () => {
+  const owner = await app.server.signUp();
+  const { id, siteId } = await owner.createGauge({ label: 'Pier 1' });
+  await owner.createGauge({ siteId, label: 'Pier 2' });
+  const page = await app.open(owner, { path: `gauges/${id}`, hasTouch: true, isMobile: true });
+  await button(page, 'Add reading').tap();
+  await fill(page, { Value: '9.9' });
+
+  const { x, y } = await button(page, 'Save').boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + 20, y: y + 20 });
+  await touch('touchMove', { x: x + 20, y: y - 200 });
+  await touch('touchEnd');
+
+  await fill(page, { Value: '1.1' });
+  await page.evaluate(() => addEventListener('click', () => (window.clicked = true), { capture: true }));
+  await button(page, 'Save and next gauge').tap();
+  await see(page, 'gauge 2 of 2');
+  await fill(page, { Value: '2.2' });
+  await button(page, 'Save').tap();
+  await see(page, 'Latest reading');
+  assert.equal(await page.evaluate(() => window.clicked), undefined, 'no click reaches the screen below');
+
+  const readings = await syncedReadings(page, owner);
+  assert.deepEqual(readings.map(({ value }) => value).sort(), [1.1, 2.2]);
 });

@@ -61,6 +61,7 @@ function ReadingForm({ gauge, reading, navigation }) {
     .join(' · ');
   const onward = next && (
     <Button
+      pinned
       variant="secondary"
       icon="play-skip-forward-outline"
       title="Save and next gauge"

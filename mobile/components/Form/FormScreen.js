@@ -37,7 +37,7 @@ export function FormScreen({ form, saveTitle, footer, children }) {
   return (
     <Screen
       footer={
-        <FormFooter form={form} saveTitle={saveTitle} onCancel={cancel}>
+        <FormFooter pinned form={form} saveTitle={saveTitle} onCancel={cancel}>
           {footer}
         </FormFooter>
       }

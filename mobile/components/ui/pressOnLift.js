@@ -1,0 +1,2 @@
+/** A phone shows a press when the finger lands, and acts when it lifts. */
+export const pressOnLift = () => null;
