@@ -3,14 +3,17 @@ import { isAnyOf, updateRows, writeRows } from './dialect.js';
 
 /**
  * The queries that every table with an `id` needs. `columns` maps each name to how it is kept: `plain`, `time`
- * (epoch milliseconds), `flag` (0 or 1) or `json` (text). The `hidden` ones never go to a client.
+ * (epoch milliseconds), `flag` (0 or 1) or `json` (text). The `hidden` ones never go to a client,
+ * and `toWire` adds `labels` to every record.
  */
-export function defineTable(name, columns, { hidden = [] } = {}) {
+export function defineTable(name, columns, { hidden = [], labels } = {}) {
   const names = Object.keys(columns);
   const ofKind = (kind) => names.filter((column) => columns[column] === kind);
   const [flags, documents] = [ofKind('flag'), ofKind('json')];
   const shown = names.filter((column) => !hidden.includes(column));
   const blank = Object.fromEntries(names.map((column) => [column, null]));
+  // A copy of a whole shape is filled several times faster than an empty object.
+  const blankRecord = Object.fromEntries([...Object.entries(labels ?? {}), ...shown.map((column) => [column, null])]);
 
   function encodeValue(value, kind) {
     if (value == null) return null;
@@ -59,7 +62,7 @@ export function defineTable(name, columns, { hidden = [] } = {}) {
         .where(isAnyOf(db, column, values))
         .execute(),
     toWire(row) {
-      const record = {};
+      const record = { ...blankRecord };
       for (const column of shown) record[column] = columns[column] === 'time' ? toIso(row[column]) : row[column];
       return record;
     },
@@ -73,7 +76,7 @@ export function defineFeedTable(entity, name, columns, { hidden = [] } = {}) {
   const table = defineTable(
     name,
     { id: 'plain', siteId: 'plain', ...columns, ...FEED_COLUMNS },
-    { hidden: [...hidden, ...Object.keys(FEED_COLUMNS)] },
+    { hidden: [...hidden, ...Object.keys(FEED_COLUMNS)], labels: { entity } },
   );
   return { ...table, entity };
 }

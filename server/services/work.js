@@ -11,7 +11,8 @@ const ATTEMPTS = 4;
  */
 class Work {
   #heads = new Map();
-  #changedSites = new Set();
+  #changedSites = new Map();
+  #published = new Map();
   #jobs = new Map();
   #endedStreams = new Set();
 
@@ -36,28 +37,41 @@ class Work {
   }
 
   /** Gives a row the next place in its site's feed. Places follow commit order, because the site is locked. */
-  publish(row) {
-    row.seq = this.headOf(row.siteId) + 1;
-    this.#heads.set(row.siteId, row.seq);
-    this.#changedSites.add(row.siteId);
-    return row;
+  publish(table, row) {
+    const { siteId } = row;
+    const head = this.headOf(siteId);
+    row.seq = head + 1;
+    this.#heads.set(siteId, row.seq);
+    if (!this.#changedSites.has(siteId)) this.#changedSites.set(siteId, head);
+    if (!this.#published.has(table)) this.#published.set(table, new Map());
+    this.#published.get(table).set(row.id, row);
+  }
+
+  /** Whether this transaction gave out exactly these places of a site's feed. */
+  filled({ siteId, after, upTo }) {
+    return this.#changedSites.get(siteId) === after && this.#heads.get(siteId) === upTo;
+  }
+
+  /** The rows of a table that this transaction put in the feed, each as last written. */
+  publishedIn(table) {
+    return [...(this.#published.get(table)?.values() ?? [])];
   }
 
   /** Writes new whole rows of a feed table, and sends them to phones. */
   insert(table, rows) {
-    for (const row of rows) this.publish(row);
+    for (const row of rows) this.publish(table, row);
     return table.insert(this.db, rows);
   }
 
   /** As `insert`, for whole rows that may exist. */
   save(table, rows) {
-    for (const row of rows) this.publish(row);
+    for (const row of rows) this.publish(table, row);
     return table.upsert(this.db, rows);
   }
 
   /** As `save`, and cheaper, for existing rows in which only these columns changed. */
   update(table, rows, columns) {
-    for (const row of rows) this.publish(row);
+    for (const row of rows) this.publish(table, row);
     return table.update(this.db, rows, [...columns, 'seq']);
   }
 
@@ -74,7 +88,7 @@ class Work {
   }
 
   async beforeCommit() {
-    const heads = [...this.#changedSites].map((siteId) => [siteId, this.#heads.get(siteId)]);
+    const heads = [...this.#changedSites.keys()].map((siteId) => [siteId, this.#heads.get(siteId)]);
     await saveHeads(this.db, heads);
     const version = randomUUID();
     const jobs = [...this.#jobs.keys()].sort().map((id) => ({ ...this.#jobs.get(id), version }));
@@ -82,7 +96,7 @@ class Work {
   }
 
   afterCommit() {
-    this.app.events.announce([...this.#changedSites], [...this.#endedStreams]);
+    this.app.events.announce([...this.#changedSites.keys()], [...this.#endedStreams]);
     if ([...this.#jobs.values()].some(({ dueAt }) => dueAt <= this.now)) this.app.jobs.wake();
   }
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { randomUUID } from 'node:crypto';
+import { SAMPLE_GAUGE } from '../../../domain/fixtures/samples.js';
 import { listenToEvents } from '../../testing/events.js';
 import { eventually } from '../../testing/process.js';
 import { startTestServer } from '../../testing/server.js';
@@ -41,6 +42,29 @@ test('joining a site brings its whole history in pages, gauges first, whatever t
   const { records } = await colleague.sync();
   assert.equal(records.filter(({ entity }) => entity === 'reading').length, 7000);
   assert.equal(colleague.all('reading').length, 7000);
+});
+
+test("the reply to a push holds the same records as a colleague's pull", async () => {
+  const owner = await server.signUp();
+  const gauge = await owner.createGauge();
+  const colleague = await server.addMember(gauge.siteId);
+  const [first, second] = newReadings(owner, gauge, 2);
+  const copy = { ...SAMPLE_GAUGE, siteId: gauge.siteId };
+  const pushes = [
+    [first, second, owner.change('gauge', randomUUID(), copy)],
+    [owner.change('reading', first.recordId, { tempC: 30, comment: 'Damp' }), ...newReadings(owner, gauge, 1)],
+    // Sends every reading again, one of which this push has already written.
+    [...newReadings(owner, gauge, 1), owner.change('gauge', gauge.id, { baseLengthMm: 250, indoor: true })],
+    [{ ...owner.change('reading', second.recordId), deleted: true }],
+    [...newReadings(owner, gauge, 1), { ...owner.change('gauge', gauge.id), deleted: true }],
+  ];
+  const inOrder = ({ records }) => records.toSorted((a, b) => a.id.localeCompare(b.id));
+  await Promise.all([owner.sync(), colleague.sync()]);
+  for (const changes of pushes) {
+    const reply = await owner.sync(changes);
+    assert.ok(reply.results.every(({ status }) => status === 'applied'));
+    assert.deepEqual(inOrder(reply), inOrder(await colleague.sync()));
+  }
 });
 
 test("live events name a site to its members only, and end with the user's session", async () => {

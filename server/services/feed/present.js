@@ -29,8 +29,6 @@ export const presentReading = (gauge, reading) => ({
   edited: Boolean(reading.edited),
 });
 
-const presentPlainly = (table, row) => ({ entity: table.entity, ...table.toWire(row) });
-
 const tombstone = ({ entity }, { id, siteId, gaugeId, readingId }) => ({
   entity,
   id,
@@ -42,26 +40,25 @@ const tombstone = ({ entity }, { id, siteId, gaugeId, readingId }) => ({
 
 // For entities whose record is more than their row: `(app, rows)` gives the function that presents one.
 const PRESENTERS = {
-  gauge: () => (gauge) => ({
-    ...presentPlainly(gauges, gauge),
-    latest: gauge.latest && presentReading(gauge, gauge.latest),
-  }),
+  gauge: () => (gauge) =>
+    Object.assign(gauges.toWire(gauge), { latest: gauge.latest && presentReading(gauge, gauge.latest) }),
   link: (app) => (link) => presentLink(app, link),
   async member({ db }, rows, table) {
     const people = indexById(await users.byIds(db, distinct(rows, 'userId')));
     return (member) => {
       const { displayName = null, email = null } = people.get(member.userId) ?? {};
-      return { ...presentPlainly(table, member), displayName, email };
+      return { ...table.toWire(member), displayName, email };
     };
   },
 };
 
 /** Rows of one feed table as the records that clients get. What is under a deleted gauge is left out. */
-export async function presentRows(app, table, rows) {
+export async function presentRows(app, table, rows, gaugesAtHand) {
   let shown = rows;
-  let present = (await PRESENTERS[table.entity]?.(app, rows, table)) ?? ((row) => presentPlainly(table, row));
+  let present = (await PRESENTERS[table.entity]?.(app, rows, table)) ?? table.toWire;
   if (UNDER_A_GAUGE.has(table.entity)) {
-    const parents = indexById(await gauges.byIds(app.db, distinct(rows, 'gaugeId')));
+    const missing = distinct(rows, 'gaugeId').filter((id) => !gaugesAtHand.has(id));
+    const parents = indexById([...gaugesAtHand.values(), ...(await gauges.byIds(app.db, missing))]);
     shown = rows.filter(({ gaugeId }) => parents.get(gaugeId)?.deletedAt === null);
     if (table.entity === 'reading') present = (reading) => presentReading(parents.get(reading.gaugeId), reading);
   }

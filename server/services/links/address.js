@@ -5,7 +5,6 @@ export const LINK_PATHS = { view: '/view', contribute: '/contribute' };
 export const linkPath = ({ kind, token }) => `${LINK_PATHS[kind]}/${token}`;
 
 export const presentLink = ({ config }, link) => ({
-  entity: 'link',
   ...links.toWire(link),
   url: config.publicUrl + linkPath(link),
 });

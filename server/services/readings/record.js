@@ -23,7 +23,7 @@ async function writeReadings(work, gauges, changes, publish) {
     }
     const inFeed = publish || after.seq != null || !isDenseSource(after.source);
     after.siteId = inFeed ? gauges.get(after.gaugeId).siteId : null;
-    if (inFeed) work.publish(after);
+    if (inFeed) work.publish(readings, after);
     (before ? edited : added).push(after);
   }
   await readings.insert(work.db, added);

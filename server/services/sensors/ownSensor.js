@@ -5,8 +5,6 @@ import { requireRecord } from '../access.js';
 import { writeSites } from '../work.js';
 import { checkTimedHealth } from './health.js';
 
-export const presentSensor = (sensor) => ({ entity: 'sensor', ...sensors.toWire(sensor) });
-
 /** Runs `task(work, sensor)` with the sensor's site and `otherSiteIds` locked, if the user still owns the sensor. */
 export function withOwnSensor(app, { userId, record }, task, otherSiteIds = []) {
   return writeSites(app, [record.siteId, ...otherSiteIds], async (work) => {
@@ -21,7 +19,7 @@ export async function saveSensor(work, sensor) {
   const gauge = await gauges.byId(work.db, sensor.gaugeId);
   if (gauge.deletedAt === null) await checkTimedHealth(work, [{ sensor, gauge }]);
   await work.save(sensors, [sensor]);
-  return presentSensor(sensor);
+  return sensors.toWire(sensor);
 }
 
 /** The gauge, if the user owns it and it has no sensor. */

@@ -1,14 +1,15 @@
 import { reassignmentTimes } from '../../../domain/schemas/sensors.js';
 import { gauges } from '../../data/gauges.js';
+import { sensors } from '../../data/sensors.js';
 import { invalidFields } from '../../errors.js';
 import { requireRecord } from '../access.js';
-import { presentSensor, releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './ownSensor.js';
+import { releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './ownSensor.js';
 import { installedOn, removedFrom, sitesOf, withSensor } from './places.js';
 import { resettleReadings } from './resettle.js';
 
 async function move(work, userId, sensor, given) {
   // A retry after a lost reply finds the work done.
-  if (sensor.gaugeId === given.gaugeId && sensor.moved) return presentSensor(sensor);
+  if (sensor.gaugeId === given.gaugeId && sensor.moved) return sensors.toWire(sensor);
   const gauge = await requireFreeGauge(work.db, userId, given.gaugeId);
   const { unit } = await gauges.byId(work.db, sensor.gaugeId);
   if (gauge.unit !== unit) throw invalidFields({ gaugeId: 'Must measure in the same unit as the present gauge' });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, toMs } from '../../../domain/time.js';
+import { sensors } from '../../data/sensors.js';
 import { conflict } from '../../errors.js';
 import { lookUpDevice, renewDevice } from '../../gateways/sensorNetwork.js';
 import { networkRefusal } from './network.js';
-import { presentSensor, saveSensor, withOwnSensor } from './ownSensor.js';
+import { saveSensor, withOwnSensor } from './ownSensor.js';
 
 // A request this soon after a renewal is taken for a repeat of it, unless it names the date that it renews from.
 const REPEAT_WINDOW = HOUR;
@@ -41,7 +42,7 @@ async function buyYear(app, { serial, subscriptionEnd }, { key, startedAt }) {
 /** Renews for one year. `from` is the end of the subscription as the caller last saw it. */
 export async function renewSubscription(app, caller, { from }) {
   const { sensor, renewal } = await withOwnSensor(app, caller, (work, current) => beginRenewal(work, current, from));
-  if (!renewal) return { sensor: presentSensor(sensor) };
+  if (!renewal) return { sensor: sensors.toWire(sensor) };
 
   const conclude = (fields) =>
     withOwnSensor(app, caller, (work, current) =>

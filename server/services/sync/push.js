@@ -66,6 +66,6 @@ export async function pushChanges(app, userId, request) {
     await commitDraft(work, draft);
     await rememberApplied(work.db, [...applied]);
     const deletedSites = draft.changed('site').filter(({ after }) => after.deletedAt !== null);
-    return { results, deletedSiteIds: deletedSites.map(({ after }) => after.id) };
+    return { results, work, deletedSiteIds: deletedSites.map(({ after }) => after.id) };
   });
 }

@@ -9,7 +9,7 @@ export async function synchronise(app, userId, request) {
   const known = readCursor(request.cursor, epoch);
   // A device that names an old epoch has not heard of the restore, and must first send again what came before these.
   const missedRestore = request.epoch != null && request.epoch !== epoch;
-  const { results, deletedSiteIds } = missedRestore ? { results: [] } : await pushChanges(app, userId, request);
-  const { sites, ...page } = await pullRecords(app, userId, known, deletedSiteIds);
+  const { results, ...pushed } = missedRestore ? { results: [] } : await pushChanges(app, userId, request);
+  const { sites, ...page } = await pullRecords(app, userId, known, pushed);
   return { results, ...page, cursor: writeCursor(sites, epoch), epoch, serverTime: toIso(app.now()) };
 }
