@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import sharp from 'sharp';
 import { PASSWORD } from '../server/testing/client.js';
+import { eventually } from '../server/testing/process.js';
 import { startApp } from './support/app.js';
 import {
   attach,
@@ -182,4 +183,17 @@ test('a finger saves once as it lifts, and not at all if it has slid off the but
 
   const readings = await syncedReadings(page, owner);
   assert.deepEqual(readings.map(({ value }) => value).sort(), [1.1, 2.2]);
+});
+
+test('the gauge behind the reading form takes no focus until the form is left', async () => {
+  const owner = await app.server.signUp();
+  const { id } = await owner.createGauge();
+  const page = await app.open(owner, { path: `gauges/${id}` });
+  const takesFocus = () =>
+    page.locator('[aria-label="Add reading"]').evaluate((add) => (add.focus(), document.activeElement === add));
+  await press(page, 'Add reading');
+  await field(page, 'Value').waitFor();
+  assert.equal(await takesFocus(), false);
+  await press(page, 'Cancel');
+  await eventually(takesFocus);
 });

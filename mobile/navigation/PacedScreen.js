@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { PacedUpdates } from '../context/PacedUpdates.js';
-import { routeInView } from './goBackAtOnce.js';
+import { routeInView } from './useGoBackAtOnce.js';
 
 /**
  * Screens lower in the stack stay mounted, and a save would draw them all again before it showed. So the screen in view

@@ -16,7 +16,7 @@ import { useReadingForm } from '../hooks/useReadingForm.js';
 import { useReading } from '../hooks/useReadings.js';
 import { useRound } from '../hooks/useRound.js';
 import { useUnits } from '../hooks/useUnits.js';
-import { goBackAtOnce } from '../navigation/goBackAtOnce.js';
+import { useGoBackAtOnce } from '../navigation/useGoBackAtOnce.js';
 import { buzzSaved } from '../utils/haptics.js';
 
 export function ReadingFormScreen({ navigation, route }) {
@@ -38,13 +38,14 @@ function EditReading({ gauge, readingId, navigation }) {
 function ReadingForm({ gauge, reading, navigation }) {
   const unit = useUnits().unit(gauge.unit);
   const toast = useToast();
+  const goBackAtOnce = useGoBackAtOnce(navigation);
   const { stops, zoneOf } = useRound(gauge.siteId);
   const stop = reading ? -1 : stops.findIndex(({ id }) => id === gauge.id);
   const next = stop >= 0 && stops[stop + 1];
 
   async function onSaved(intent, value) {
     if (intent === 'next') navigation.setParams({ gaugeId: next.id });
-    else if (navigation.isFocused()) await goBackAtOnce(navigation);
+    else if (navigation.isFocused()) await goBackAtOnce();
     buzzSaved();
     toast(`Saved ${unit.format(value)} on ${gauge.label}`);
   }
