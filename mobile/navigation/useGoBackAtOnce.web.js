@@ -13,6 +13,8 @@ function drawScreenBelow() {
   const below = screenBelow();
   below.inert = true;
   below.style.contentVisibility = 'visible';
+  // On a layer of its own, this screen is hidden without painting either again.
+  below.nextElementSibling.style.willChange = 'opacity';
   return () => {
     below.inert = false;
     below.style.contentVisibility = '';
