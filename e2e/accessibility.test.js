@@ -48,7 +48,11 @@ const PAGE_URLS = [
   `${app.server.url}/view/revoked`,
 ];
 
-const nameOf = (url) => new URL(url).pathname.replace(/\/[\w-]{32,}/g, '').slice(1).replaceAll('/', '-');
+const nameOf = (url) =>
+  new URL(url).pathname
+    .replace(/\/[\w-]{32,}/g, '')
+    .slice(1)
+    .replaceAll('/', '-');
 
 /** What `check(page, name)` finds on the sign-in screen, on every other screen and on every shared page. */
 async function findEverywhere(options, check) {

@@ -7,9 +7,10 @@ const VIEWS = 'screens|components|navigation';
 const ABOVE = {
   hooks: VIEWS,
   context: `${VIEWS}|hooks`,
-  database: `${VIEWS}|hooks|context`,
-  api: `${VIEWS}|hooks|context|database`,
-  utils: `${VIEWS}|hooks|context|database|api`,
+  engine: `${VIEWS}|hooks`,
+  database: `${VIEWS}|hooks|context|engine`,
+  api: `${VIEWS}|hooks|context|engine|database`,
+  utils: `${VIEWS}|hooks|context|engine|database|api`,
 };
 
 export default [
@@ -44,7 +45,12 @@ export default [
           paths: [
             { name: 'react-native', importNames: ['Alert'], message: 'It does nothing in a browser: use useDialog.' },
           ],
-          patterns: [{ group: ['axios', '**/database/**', '**/context/store/**'], message: 'Go through a hook.' }],
+          patterns: [
+            {
+              group: ['axios', '**/database/**', '**/engine/**', '**/context/store/**'],
+              message: 'Go through a hook.',
+            },
+          ],
         },
       ],
     },

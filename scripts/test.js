@@ -11,23 +11,27 @@ const testsIn = (folder) =>
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => path.join(folder, file));
 
-function nodeTests(folders, { postgresUrl = '', atOnce = os.availableParallelism() } = {}) {
-  const args = ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...folders.flatMap(testsIn)];
+function nodeTests(files, { postgresUrl = '', atOnce = os.availableParallelism() } = {}) {
+  const args = ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...files];
   return run(process.execPath, args, { env: { TEST_DATABASE_URL: postgresUrl } });
 }
 
+const ENGINE_TESTS = testsIn('e2e/engine');
+const BROWSER_TESTS = testsIn('e2e').filter((file) => !ENGINE_TESTS.includes(file));
+
 const CHECKS = {
   lint: () => run('npm', ['run', 'lint']),
-  server: () => nodeTests(['domain', 'server', 'standins']),
+  server: () => nodeTests(['domain', 'server', 'standins'].flatMap(testsIn)),
   postgres() {
     const postgresUrl = process.env.TEST_DATABASE_URL;
-    if (postgresUrl) return nodeTests(['server'], { postgresUrl });
+    if (postgresUrl) return nodeTests(testsIn('server'), { postgresUrl });
     console.log('Skipped: set TEST_DATABASE_URL to run the server tests on PostgreSQL too.');
     return true;
   },
+  engine: () => nodeTests(ENGINE_TESTS),
   app: () => run('npm', ['test'], { cwd: MOBILE }),
   // A browser and its server keep about two cores busy.
-  browser: () => ensureChromium() && nodeTests(['e2e'], { atOnce: Math.ceil(os.availableParallelism() / 2) }),
+  browser: () => ensureChromium() && nodeTests(BROWSER_TESTS, { atOnce: Math.ceil(os.availableParallelism() / 2) }),
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);

@@ -6,7 +6,7 @@ import { createMailer } from './gateways/mail.js';
 import { openPhotoStore } from './gateways/photoStore.js';
 import { createWeatherSource } from './gateways/weather.js';
 import { createWorkers } from './gateways/workers.js';
-import { importFolder } from './importFolder.js';
+import { JOB_KINDS } from './jobs.js';
 import { openEvents } from './services/events.js';
 import { createJobRunner } from './services/jobRunner.js';
 import { createAnalysisCache } from './services/links/analysisCache.js';
@@ -14,7 +14,6 @@ import { createAnalysisCache } from './services/links/analysisCache.js';
 /** Opens everything that services work with. `now` is the one clock that they read. */
 export async function openApp(config, { now = Date.now } = {}) {
   const log = pino({ level: config.logLevel });
-  const jobKinds = await importFolder(new URL('./jobs/', import.meta.url));
   const photoStore = await openPhotoStore(config);
   const db = await openDatabase(config, log);
   await writeFact(db, 'epoch', randomUUID(), { keepExisting: true });
@@ -37,6 +36,6 @@ export async function openApp(config, { now = Date.now } = {}) {
     },
   };
   app.events = await openEvents(app);
-  app.jobs = createJobRunner(app, jobKinds);
+  app.jobs = createJobRunner(app, JOB_KINDS);
   return app;
 }

@@ -50,6 +50,15 @@ export const plausibleHumidity = keptIfWithin(humidity);
 
 export const scale = number.refine((factor) => factor !== 0, 'Cannot be 0');
 
+/**
+ * A record's schema. Add `check(fields, context)` to it for what needs more than the field itself: that gives a message
+ * or nothing per field.
+ */
+export function writable(required, optional = {}, defaults = {}) {
+  const edit = z.object({ ...required, ...optional }).partial();
+  return { create: edit.extend(required), edit, defaults };
+}
+
 /** The first message for each field of a failed parse. */
 export function fieldErrors(zodError) {
   const errors = {};

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { SENSOR_PROTOCOLS } from '../sensors.js';
 import { toMs } from '../time.js';
 import { id, number, numberBetween, oneOf, requiredText, scale, text, time } from './fields.js';
-import { takenAtError } from './records.js';
+import { takenAtError } from './gauges.js';
 
 export const DEFAULT_INTERVAL_MIN = 60;
 

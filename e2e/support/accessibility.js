@@ -65,10 +65,13 @@ function findFaults() {
     if (own.right > window.innerWidth + 1 && !scrollsSideways(element)) return 'leaves the screen';
     const control = element.parentElement.closest('button, [role="button"], [role="radio"]')?.getBoundingClientRect();
     const pokesOut = (side, sign) => sign * (own[side] - control[side]) > 1;
-    if (control && (pokesOut('left', -1) || pokesOut('right', 1) || pokesOut('bottom', 1))) return 'overruns its control';
+    if (control && (pokesOut('left', -1) || pokesOut('right', 1) || pokesOut('bottom', 1)))
+      return 'overruns its control';
     const isSplit = (node, { 0: word, index }) =>
       new Set(boxesOf(node, index, index + word.length).map(({ top }) => top)).size > 1;
-    return nodes.some((node) => [...node.data.matchAll(WORDS)].some((word) => isSplit(node, word))) && 'breaks in a word';
+    return (
+      nodes.some((node) => [...node.data.matchAll(WORDS)].some((word) => isSplit(node, word))) && 'breaks in a word'
+    );
   }
 
   return [...document.querySelectorAll('[data-doubled]')]

@@ -6,7 +6,7 @@ import { DEFAULT_SERVER } from '../api/defaultServer';
 import { files } from '../database/files';
 import { secret } from '../database/secret';
 import { storage } from '../database/storage';
-import { createEngine } from './store/engine.js';
+import { createEngine } from '../engine/engine.js';
 
 /** The engine on this device's own storage and network. The screens and the background task share it. */
 export const appEngine = createEngine({

@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import { DARK } from '../../domain/palette.js';
 import { AlertNotifier } from '../components/Alerts/AlertNotifier.js';
 import { CrashBoundary } from '../components/ui/CrashBoundary.js';
-import { useSessionStatus } from '../hooks/useSession.js';
-import { SignInScreen } from '../screens/SignInScreen.js';
+import { useSessionStatus } from '../hooks/Account/useSession.js';
+import { SignInScreen } from '../screens/Account/SignInScreen.js';
 import { FONT, useColors } from '../styles/theme.js';
 import { PacedScreen } from './PacedScreen.js';
 import { LINKING, SCREENS } from './routes.js';
@@ -19,8 +19,8 @@ const SCREEN_OPTIONS = {
 };
 const DOCUMENT_TITLE = { formatter: (options, route) => `${options?.title ?? route?.name} · Hairline` };
 
-const pacedLayout = ({ navigation, route, children }) => (
-  <PacedScreen navigation={navigation} routeKey={route.key}>
+const pacedLayout = ({ navigation, children }) => (
+  <PacedScreen navigation={navigation}>
     <CrashBoundary>{children}</CrashBoundary>
   </PacedScreen>
 );

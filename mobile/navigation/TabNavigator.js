@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { Icon } from '../components/ui/index.js';
-import { useSites } from '../hooks/useSites.js';
-import { useSyncSummary } from '../hooks/useSyncStatus.js';
+import { useSites } from '../hooks/Site/useSites.js';
+import { useSyncSummary } from '../hooks/Sync/useSyncStatus.js';
 import { FONT, TYPE, useColors } from '../styles/theme.js';
 import { TABS } from './tabs.js';
 

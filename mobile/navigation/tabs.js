@@ -1,8 +1,8 @@
-import { AlertsScreen } from '../screens/AlertsScreen.js';
-import { SensorsScreen } from '../screens/SensorsScreen.js';
-import { SettingsScreen } from '../screens/SettingsScreen.js';
-import { SitesScreen } from '../screens/SitesScreen.js';
-import { SyncScreen } from '../screens/SyncScreen.js';
+import { AlertsScreen } from '../screens/Alerts/AlertsScreen.js';
+import { SensorsScreen } from '../screens/Sensor/SensorsScreen.js';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen.js';
+import { SitesScreen } from '../screens/Site/SitesScreen.js';
+import { SyncScreen } from '../screens/Sync/SyncScreen.js';
 
 export const TABS = [
   { name: 'Sites', component: SitesScreen, icon: 'business', path: '' },

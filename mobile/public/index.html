@@ -21,13 +21,6 @@
       #root {
         display: flex;
       }
-      /* The navigator hides a covered screen by display: none, and going back would lay all of it out again. */
-      @supports (content-visibility: hidden) {
-        [aria-hidden='true'][style*='display: none'] {
-          display: flex !important;
-          content-visibility: hidden;
-        }
-      }
     </style>
   </head>
   <body>

@@ -26,6 +26,16 @@ export async function createTable(db, name, columns, { key = ['id'], clustered =
   await (clustered && isSqlite(db) ? table.modifyEnd(sql`without rowid`) : table).execute();
 }
 
+/** Adds columns that may be null, named and typed as for `createTable`. */
+export async function addColumns(db, table, columns) {
+  for (const [column, type] of Object.entries(columns)) {
+    await db.schema
+      .alterTable(table)
+      .addColumn(column, TYPES[type][isSqlite(db) ? 0 : 1])
+      .execute();
+  }
+}
+
 /** A `sparse` index leaves out the rows whose last column is null. */
 export async function createIndex(db, table, columns, { unique = false, sparse = false } = {}) {
   let index = db.schema

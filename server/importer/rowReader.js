@@ -2,7 +2,7 @@ import { GAUGE_TYPES, UNIT_SYMBOLS } from '../../domain/gauges.js';
 import { fileUnit } from '../../domain/importUnits.js';
 import { MAX_COMMENT_LENGTH } from '../../domain/limits.js';
 import * as field from '../../domain/schemas/fields.js';
-import { takenAtError, valueError } from '../../domain/schemas/records.js';
+import { takenAtError, valueError } from '../../domain/schemas/gauges.js';
 import { calibrate } from '../../domain/sensors.js';
 import { EARLIEST_TIME } from '../../domain/time.js';
 import { displayUnit } from '../../domain/units.js';

@@ -33,7 +33,7 @@ test('typed readings get the verdict that a phone works out, and the gauge keeps
   assert.equal(await storedVerdict(gauge), 'too-early');
 });
 
-test('a dense series is judged on daily means, through a replacement in the middle of a day', async () => {
+test('a logged series is judged on daily means, through a replacement in the middle of a day', async () => {
   const gauge = await owner.createGauge();
   const days = simulatedCrack({ everyDays: 1 });
   const readings = days.flatMap((day) => [0, 2, 4].map((hours) => ({ ...day, takenAt: day.takenAt + hours * HOUR })));

@@ -1,5 +1,5 @@
 import { MAX_CHANGES_PER_SYNC } from '../../domain/limits.js';
-import { changeSchema, syncRequestSchema } from '../../domain/schemas/sync.js';
+import { changeSchema, syncRequestSchema } from '../../domain/sync/protocol.js';
 import { tooLarge } from '../errors.js';
 import { signedIn } from '../http/access.js';
 import { synchronise } from '../services/sync/synchronise.js';

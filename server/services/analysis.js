@@ -4,7 +4,7 @@ import { DAY, HOUR, toMs } from '../../domain/time.js';
 import { gauges } from '../data/gauges.js';
 import { badInput } from '../errors.js';
 import { totalsIn } from './series/totals.js';
-import { writeSites } from './work.js';
+import { writeSites } from './transaction.js';
 
 // Lets a sync or an import finish first. A sensor barely moves a fit of daily means, so it asks once a day, and waits.
 const VERDICT_DELAY = 2000;
@@ -37,13 +37,13 @@ export async function analyseGauge(db, gauge) {
 }
 
 /** Called in the transaction that changed a gauge or its readings. */
-export function scheduleVerdict(work, { gauge, was, changes, recomputed }) {
+export function scheduleVerdict(transaction, { gauge, was, changes, recomputed }) {
   if (changes.length === 0 && !recomputed) return;
   if (gauge.verdict === null && (!hasVerdict(gauge) || gauge.readingCount < 3)) return;
   const onlySensor = !recomputed && changes.every(({ before, after }) => !before && after.source === 'sensor');
   const isRoutine = onlySensor && gauge.verdict !== null;
   if (isRoutine && was.latest && changes.every(({ after }) => dayOf(after) === dayOf(was.latest))) return;
-  work.schedule(
+  transaction.schedule(
     'verdict',
     { gaugeId: gauge.id },
     { key: gauge.id, delay: isRoutine ? SENSOR_VERDICT_DELAY : VERDICT_DELAY },
@@ -56,8 +56,8 @@ export async function storeVerdict(app, { gaugeId }) {
   if (!gauge) return;
   const verdict = hasVerdict(gauge) && gauge.latest ? (await analyseGauge(app.db, gauge)).verdict : null;
   if (verdict === gauge.verdict) return;
-  await writeSites(app, [gauge.siteId], async (work) => {
-    const current = await gauges.byId(work.db, gaugeId);
-    if (current) await work.save(gauges, [{ ...current, verdict }]);
+  await writeSites(app, [gauge.siteId], async (transaction) => {
+    const current = await gauges.byId(transaction.db, gaugeId);
+    if (current) await transaction.save(gauges, [{ ...current, verdict }]);
   });
 }

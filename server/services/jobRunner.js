@@ -8,10 +8,7 @@ const HOLD_MS = 30_000;
 
 const backOff = (failures) => Math.min(2000 * 2 ** failures, 30 * MINUTE);
 
-/**
- * Runs due work. Each file in jobs/ is a kind, and exports `run(app, payload)`, which must be safe to repeat. It may
- * also export `every` (it recurs), `retryDelays` (else it is retried for ever), `concurrency` and `onStart(app)`.
- */
+/** Runs due work of these `kinds`, which server/jobs.js describes. */
 export function createJobRunner(app, kinds) {
   const { db, log } = app;
   const lanes = new Map(Object.keys(kinds).map((kind) => [kind, new Set()]));

@@ -6,7 +6,7 @@ import { simpleParser } from 'mailparser';
 import { readConfig } from '../config.js';
 import { members } from '../data/members.js';
 import { serve } from '../serve.js';
-import { writeSites } from '../services/work.js';
+import { writeSites } from '../services/transaction.js';
 import { createCaller, signUpAt } from './client.js';
 import { createPostgresDatabase, POSTGRES_URL } from './databases.js';
 
@@ -67,7 +67,7 @@ export async function startTestServer({ env = {}, runJobs = false, postgresUrl }
     async addMember(siteId, fields) {
       const colleague = await server.signUp(fields);
       const row = { id: randomUUID(), siteId, userId: colleague.user.id, role: 'member', createdAt: now() };
-      await writeSites(running.app, [siteId], (work) => work.insert(members, [members.build(row)]));
+      await writeSites(running.app, [siteId], (transaction) => transaction.insert(members, [members.build(row)]));
       return colleague;
     },
 

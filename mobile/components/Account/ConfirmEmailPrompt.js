@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useServerConfig } from '../../hooks/useServerConfig.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useSession } from '../../hooks/Account/useSession.js';
 import { Banner } from '../ui/index.js';
 
 export function ConfirmEmailPrompt() {

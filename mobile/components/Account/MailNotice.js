@@ -1,4 +1,4 @@
-import { useServerConfig } from '../../hooks/useServerConfig.js';
+import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 import { Banner } from '../ui/index.js';
 
 /** Says that this server sends no mail, if so, and what follows from that. */

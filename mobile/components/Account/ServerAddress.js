@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useForm } from '../../hooks/useForm.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useForm } from '../../hooks/Form/useForm.js';
+import { useSession } from '../../hooks/Account/useSession.js';
 import { FormFooter, TextField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 import { Button, ListItem } from '../ui/index.js';

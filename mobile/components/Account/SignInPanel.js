@@ -1,4 +1,4 @@
-import { useSignInForm } from '../../hooks/useSignInForm.js';
+import { useSignInForm } from '../../hooks/Account/useSignInForm.js';
 import { ChoiceField, TextField } from '../Form/index.js';
 import { Banner, Button, Card, Stack, Text } from '../ui/index.js';
 import { MailNotice } from './MailNotice.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePush } from '../../hooks/usePush.js';
+import { usePush } from '../../hooks/Alerts/usePush.js';
 
 /** Raises notifications for new alerts, and opens the inbox when one is tapped. */
 export function AlertNotifier() {

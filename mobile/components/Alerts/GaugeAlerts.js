@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeRule, whyUnjudged } from '../../../domain/thresholds.js';
-import { useAcknowledge, useOpenAlerts } from '../../hooks/useAlerts.js';
-import { useThresholds } from '../../hooks/useThresholds.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useAcknowledge, useOpenAlerts } from '../../hooks/Alerts/useAlerts.js';
+import { useThresholds } from '../../hooks/Alerts/useThresholds.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatDateTime, plural } from '../../utils/format.js';
 import { Banner, Button, Text } from '../ui/index.js';
 

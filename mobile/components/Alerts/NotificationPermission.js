@@ -1,4 +1,4 @@
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useNotificationPermission } from '../../hooks/Alerts/useNotificationPermission.js';
 import { Banner } from '../ui/index.js';
 
 const STILL_LISTED = 'The Alerts tab still lists every alert.';

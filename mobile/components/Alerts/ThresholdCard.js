@@ -1,5 +1,5 @@
 import { describeRule, formatSeriesValue, judgeLatest, whyUnjudged } from '../../../domain/thresholds.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { SyncChip } from '../Sync/SyncChip.js';
 import { Card, Chip, Icon, Inline, Row, Text } from '../ui/index.js';
 

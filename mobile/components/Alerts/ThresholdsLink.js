@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { describeRule } from '../../../domain/thresholds.js';
-import { useThresholds } from '../../hooks/useThresholds.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useThresholds } from '../../hooks/Alerts/useThresholds.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { SPACE } from '../../styles/theme.js';
 import { plural } from '../../utils/format.js';
 import { Card, ListItem } from '../ui/index.js';

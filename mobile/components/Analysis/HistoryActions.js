@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
-import { useActor } from '../../hooks/useActor.js';
+import { useActor } from '../../hooks/Sharing/useActor.js';
 import { ListItem } from '../ui/index.js';
 
 export function HistoryActions({ gauge }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
-import { useAnalysis } from '../../hooks/useAnalysis.js';
+import { useAnalysis } from '../../hooks/Analysis/useAnalysis.js';
 import { ListItem } from '../ui/index.js';
 import { VerdictSummary } from './VerdictSummary.js';
 

@@ -1,5 +1,5 @@
 import { VERDICT_CAUTION, verdictDetails, verdictSentence } from '../../../domain/analysis/wording.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { Banner, Card, Loading, Row, Text } from '../ui/index.js';
 import { VerdictLabel } from './VerdictChip.js';
 

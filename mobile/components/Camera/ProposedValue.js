@@ -1,4 +1,4 @@
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatAgo } from '../../utils/format.js';
 import { Card, Row, Text } from '../ui/index.js';
 import { MarkedScale } from './MarkedScale.js';

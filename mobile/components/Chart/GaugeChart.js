@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useChartSettings } from '../../hooks/useChartSettings.js';
-import { useFittedLines } from '../../hooks/useFittedLines.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import { useSeries } from '../../hooks/useSeries.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useChartSettings } from '../../hooks/Chart/useChartSettings.js';
+import { useFittedLines } from '../../hooks/Chart/useFittedLines.js';
+import { useRecords } from '../../hooks/Sync/useRecords.js';
+import { useSeries } from '../../hooks/Chart/useSeries.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { gaugeLines, limitLines } from '../../utils/chartLines.js';
 import { periodOf, RANGES } from '../../utils/chartSettings.js';
 import { ChoiceField } from '../Form/index.js';

@@ -4,7 +4,7 @@ import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';
 
 /** Why the form was not saved, if it was not, over Cancel and Save. Children stand between the two. */
-export function FormFooter({ form, saveTitle = 'Save', onCancel, pinned, children }) {
+export function FormFooter({ form, saveTitle = 'Save', onCancel, children }) {
   return (
     <View style={styles.footer}>
       {form.message ? <Banner tone="danger" message={form.message} /> : null}
@@ -13,7 +13,7 @@ export function FormFooter({ form, saveTitle = 'Save', onCancel, pinned, childre
         {onCancel && <Button variant="neutral" title="Cancel" onPress={onCancel} style={styles.button} />}
         <Button
           title={saveTitle}
-          pinned={pinned}
+
           busy={form.busy}
           onPress={() => void form.submit()}
           style={styles.button}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useDialog } from '../../hooks/useFeedback.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { Banner } from '../ui/Banner.js';
 import { Stack } from '../ui/layout.js';
 import { Loading } from '../ui/Loading.js';
@@ -37,7 +37,7 @@ export function FormScreen({ form, saveTitle, footer, children }) {
   return (
     <Screen
       footer={
-        <FormFooter pinned form={form} saveTitle={saveTitle} onCancel={cancel}>
+        <FormFooter form={form} saveTitle={saveTitle} onCancel={cancel}>
           {footer}
         </FormFooter>
       }

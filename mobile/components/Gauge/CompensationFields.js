@@ -1,6 +1,6 @@
 import { MATERIALS } from '../../../domain/gauges.js';
 import { tidy } from '../../../domain/numbers.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { DecimalField, SelectField } from '../Form/index.js';
 import { Card } from '../ui/index.js';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useSite } from '../../hooks/useSites.js';
+import { useSite } from '../../hooks/Site/useSites.js';
 import { ThresholdsLink } from '../Alerts/ThresholdsLink.js';
 import { HistoryActions } from '../Analysis/HistoryActions.js';
 import { VerdictCard } from '../Analysis/VerdictCard.js';
 import { GaugeChart } from '../Chart/GaugeChart.js';
 import { ExportAction } from '../Export/ExportAction.js';
 import { SensorCard } from '../Sensor/SensorCard.js';
-import { PhotoTimelineLink } from '../Sharing/PhotoTimelineLink.js';
+import { PhotoTimelineLink } from '../Photo/PhotoTimelineLink.js';
 import { Card, ListItem } from '../ui/index.js';
 import { RecentReadings } from './RecentReadings.js';
 

@@ -1,4 +1,4 @@
-import { useGauge } from '../../hooks/useGauges.js';
+import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { Missing } from '../Sync/Missing.js';
 
 /** Renders `children(gauge)` for as long as the gauge is on this device. */

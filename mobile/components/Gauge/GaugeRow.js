@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatAgo } from '../../utils/format.js';
 import { VerdictChip } from '../Analysis/VerdictChip.js';
 import { ReadingFigures } from '../Reading/ReadingFigures.js';

@@ -1,7 +1,5 @@
-import { PacedUpdates } from '../../context/PacedUpdates.js';
-import { useAfterPaint } from '../../hooks/useAfterPaint.js';
-import { useGauge } from '../../hooks/useGauges.js';
-import { afterPaint } from '../../utils/afterPaint.js';
+import { useDeferredValue } from 'react';
+import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { GaugeAlerts } from '../Alerts/GaugeAlerts.js';
 import { ApprovalBanner } from '../Sharing/ApprovalBanner.js';
 import { Card, EmptyState } from '../ui/index.js';
@@ -11,7 +9,7 @@ import { LatestCard } from './LatestCard.js';
 /** The part of a gauge's screen that a new reading changes: the latest value at once, and the rest a moment later. */
 export function GaugeState({ gaugeId }) {
   const gauge = useGauge(gaugeId);
-  const settled = useAfterPaint(gauge);
+  const deferred = useDeferredValue(gauge, null);
   if (!gauge) return null;
   return (
     <>
@@ -27,7 +25,7 @@ export function GaugeState({ gaugeId }) {
           />
         </Card>
       )}
-      <PacedUpdates schedule={afterPaint}>{settled && <GaugeDetails gauge={settled} />}</PacedUpdates>
+      {deferred && <GaugeDetails gauge={deferred} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { GAUGE_KINDS, GAUGE_TYPES, KNOWN_MODELS } from '../../../domain/gauges.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { ChoiceField, TextField } from '../Form/index.js';
 import { SerialField } from '../Sensor/SerialField.js';
 import { Card, Row } from '../ui/index.js';

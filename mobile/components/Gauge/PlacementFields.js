@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { NEW_ZONE } from '../../hooks/useGaugeForm.js';
-import { useSite } from '../../hooks/useSites.js';
-import { useZones } from '../../hooks/useZones.js';
+import { NEW_ZONE } from '../../hooks/Gauge/useGaugeForm.js';
+import { useSite } from '../../hooks/Site/useSites.js';
+import { useZones } from '../../hooks/Site/useZones.js';
 import { SelectField, SwitchField, TextField } from '../Form/index.js';
 import { PositionFields } from '../Site/PositionFields.js';
 import { Card } from '../ui/index.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useReadings } from '../../hooks/useReadings.js';
+import { useReadings } from '../../hooks/Reading/useReadings.js';
 import { plural } from '../../utils/format.js';
 import { ReadingRow } from '../Reading/ReadingRow.js';
 import { Banner, Button, Stack, Text } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { useDialog } from '../../hooks/useFeedback.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { formatDate, plural } from '../../utils/format.js';
 import { Button, Card, Chip, ListItem } from '../ui/index.js';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { isSurprising } from '../../../domain/plausibility.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { SPACE } from '../../styles/theme.js';
 import { gaugeLines } from '../../utils/chartLines.js';
 import { formatCount, formatDateTime, plural } from '../../utils/format.js';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from '../../hooks/useForm.js';
+import { useForm } from '../../hooks/Form/useForm.js';
 import { checkImport, proposedValues } from '../../utils/importForm.js';
 import { FormFooter } from '../Form/index.js';
 import { Button, Inline, Screen, Stack, Text } from '../ui/index.js';

@@ -1,6 +1,6 @@
 import { Component, useEffect, useState } from 'react';
-import { useOnline } from '../../hooks/useOnline.js';
-import { useServerConfig } from '../../hooks/useServerConfig.js';
+import { useOnline } from '../../hooks/Sync/useOnline.js';
+import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 import { Banner, Loading } from '../ui/index.js';
 import { hasMapbox, loadMapbox } from './loadMapbox.js';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSites } from '../../hooks/useSites.js';
+import { useSites } from '../../hooks/Site/useSites.js';
 import { RADIUS } from '../../styles/theme.js';
 import { STREET_ZOOM, tappedPosition } from '../../utils/mapView.js';
 import { Stack, Text } from '../ui/index.js';

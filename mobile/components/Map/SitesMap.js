@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useDevicePosition } from '../../hooks/useDevicePosition.js';
-import { useGauges } from '../../hooks/useGauges.js';
-import { useSites } from '../../hooks/useSites.js';
+import { useDevicePosition } from '../../hooks/Map/useDevicePosition.js';
+import { useGauges } from '../../hooks/Gauge/useGauges.js';
+import { useSites } from '../../hooks/Site/useSites.js';
 import { COLUMN, RADIUS, SHADOW, SPACE, themed } from '../../styles/theme.js';
 import { mostUrgent, pinsOf } from '../../utils/mapPins.js';
 import { groupPins, STREET_ZOOM, viewAround, WALL_ZOOM } from '../../utils/mapView.js';

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
-import { FeedbackContext } from '../../hooks/useFeedback.js';
+import { FeedbackContext } from '../../hooks/Modal/useFeedback.js';
 import { Dialog } from './Dialog.js';
 import { Toast } from './Toast.js';
 

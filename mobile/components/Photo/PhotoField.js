@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { MAX_PHOTOS_PER_READING } from '../../../domain/limits.js';
-import { useAction } from '../../hooks/useAction.js';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
+import { useAction } from '../../hooks/ui/useAction.js';
+import { usePhotoPicker } from '../../hooks/Photo/usePhotoPicker.js';
 import { RADIUS, SPACE, themed, THUMBNAIL } from '../../styles/theme.js';
 import { Field } from '../Form/Field.js';
 import { Icon } from '../ui/Icon.js';

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { ActivityIndicator, View } from 'react-native';
-import { usePhotoSource } from '../../hooks/usePhotoSource.js';
+import { usePhotoSource } from '../../hooks/Photo/usePhotoSource.js';
 import { themed } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 

@@ -1,5 +1,5 @@
-import { useServerConfig } from '../../hooks/useServerConfig.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { DecimalField, FieldPair } from '../Form/index.js';
 import { Stack, Text } from '../ui/index.js';
 import { ORIGINS } from './ReadingFacts.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { RETENTION_DAYS } from '../../../domain/limits.js';
-import { useDialog, useToast } from '../../hooks/useFeedback.js';
-import { useSave } from '../../hooks/useSave.js';
+import { useDialog, useToast } from '../../hooks/Modal/useFeedback.js';
+import { useSave } from '../../hooks/Sync/useSave.js';
 import { Button } from '../ui/index.js';
 
 const QUESTION = {

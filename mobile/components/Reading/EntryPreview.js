@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { compensate } from '../../../domain/compensation.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
 import { movementOf } from '../../../domain/movement.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { formatAgo } from '../../utils/format.js';
 import { Text } from '../ui/index.js';

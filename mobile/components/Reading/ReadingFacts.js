@@ -1,6 +1,6 @@
 import { expansionPerDegree } from '../../../domain/compensation.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { Row } from '../ui/index.js';
 
 export const ORIGINS = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { RADIUS, SPACE, TOUCH } from '../../styles/theme.js';
 import { formatDateTime, plural } from '../../utils/format.js';
 import { PhotoImage } from '../Photo/PhotoImage.js';

@@ -1,5 +1,5 @@
 import { Platform, View } from 'react-native';
-import { useCopy } from '../../hooks/useCopy.js';
+import { useCopy } from '../../hooks/ui/useCopy.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { IconButton, Stack, Text } from '../ui/index.js';
 

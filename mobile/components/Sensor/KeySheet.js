@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { usesWebhook } from '../../../domain/sensors.js';
-import { forgetSensorKey, useSensorKey } from '../../hooks/useSensorKey.js';
-import { useSession } from '../../hooks/useSession.js';
+import { forgetSensorKey, useSensorKey } from '../../hooks/Sensor/useSensorKey.js';
+import { useSession } from '../../hooks/Account/useSession.js';
 import { exampleCall, exampleMeasurement, messageAddress } from '../../utils/sensorWording.js';
 import { Sheet } from '../Modal/index.js';
 import { Banner, Button, Text } from '../ui/index.js';

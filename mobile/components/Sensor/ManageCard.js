@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { usesWebhook } from '../../../domain/sensors.js';
-import { useDialog, useToast } from '../../hooks/useFeedback.js';
-import { useSensorActions } from '../../hooks/useSensorActions.js';
+import { useDialog, useToast } from '../../hooks/Modal/useFeedback.js';
+import { useSensorActions } from '../../hooks/Sensor/useSensorActions.js';
 import { Card, ListItem } from '../ui/index.js';
 
 const REPLACE_KEY = {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { sensorHealth } from '../../../domain/sensors.js';
-import { useActor } from '../../hooks/useActor.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useActor } from '../../hooks/Sharing/useActor.js';
+import { useNow } from '../../hooks/ui/useNow.js';
+import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { formatBattery, formatContact } from '../../utils/sensorWording.js';
 import { Button, Card, Inline, Row, Text } from '../ui/index.js';
 import { HealthChips } from './HealthChips.js';

@@ -1,4 +1,4 @@
-import { useSensor } from '../../hooks/useSensors.js';
+import { useSensor } from '../../hooks/Sensor/useSensors.js';
 import { Missing } from '../Sync/Missing.js';
 
 /** Renders `children({sensor, gauge, site})` for as long as the sensor is on this device. */

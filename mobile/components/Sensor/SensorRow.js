@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatBattery, formatContact } from '../../utils/sensorWording.js';
 import { ReadingFigures } from '../Reading/ReadingFigures.js';
 import { Chip, SummaryCard } from '../ui/index.js';

@@ -1,5 +1,5 @@
-import { useServerConfig } from '../../hooks/useServerConfig.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { TextField } from '../Form/index.js';
 import { Row } from '../ui/index.js';
 

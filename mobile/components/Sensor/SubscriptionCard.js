@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { subscriptionStage } from '../../../domain/sensors.js';
-import { useDialog, useToast } from '../../hooks/useFeedback.js';
-import { useSensorActions } from '../../hooks/useSensorActions.js';
+import { useDialog, useToast } from '../../hooks/Modal/useFeedback.js';
+import { useSensorActions } from '../../hooks/Sensor/useSensorActions.js';
 import { formatSubscriptionEnd } from '../../utils/sensorWording.js';
 import { Banner, Button, Card, Row, Text } from '../ui/index.js';
 

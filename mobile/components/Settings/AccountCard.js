@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { profileSchema } from '../../../domain/schemas/accounts.js';
-import { checkWith, useForm } from '../../hooks/useForm.js';
-import { useSession } from '../../hooks/useSession.js';
+import { checkWith, useForm } from '../../hooks/Form/useForm.js';
+import { useSession } from '../../hooks/Account/useSession.js';
 import { FormFooter, TextField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 import { Card, ListItem } from '../ui/index.js';

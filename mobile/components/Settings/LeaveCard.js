@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDialog } from '../../hooks/useFeedback.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
+import { useSession } from '../../hooks/Account/useSession.js';
 import { plural } from '../../utils/format.js';
 import { Card, ListItem } from '../ui/index.js';
 

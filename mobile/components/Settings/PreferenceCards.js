@@ -1,7 +1,7 @@
 import { ALERT_TITLES } from '../../../domain/thresholds.js';
-import { useDialog } from '../../hooks/useFeedback.js';
-import { useNotificationChoices } from '../../hooks/useNotificationChoices.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
+import { useNotificationChoices } from '../../hooks/Alerts/useNotificationChoices.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { wantsNotification } from '../../utils/notificationChoices.js';
 import { NotificationPermission } from '../Alerts/NotificationPermission.js';
 import { ChoiceField, SwitchField } from '../Form/index.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useApproval } from '../../hooks/useApproval.js';
+import { useApproval } from '../../hooks/Sharing/useApproval.js';
 import { plural } from '../../utils/format.js';
 import { Banner } from '../ui/index.js';
 

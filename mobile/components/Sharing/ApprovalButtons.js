@@ -1,5 +1,5 @@
-import { useApproval } from '../../hooks/useApproval.js';
-import { useToast } from '../../hooks/useFeedback.js';
+import { useApproval } from '../../hooks/Sharing/useApproval.js';
+import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { Button, Inline } from '../ui/index.js';
 
 /** For the owner, on a guest's reading. A decision can be changed later from the reading's page. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { INVITE_DAYS } from '../../../domain/links.js';
 import { inviteSchema } from '../../../domain/schemas/sharing.js';
-import { checkWith, useForm } from '../../hooks/useForm.js';
-import { useServerConfig } from '../../hooks/useServerConfig.js';
+import { checkWith, useForm } from '../../hooks/Form/useForm.js';
+import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 import { blankToNull } from '../../utils/records.js';
 import { FormFooter, TextField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';

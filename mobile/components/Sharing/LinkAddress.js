@@ -1,5 +1,5 @@
 import { Platform, Share } from 'react-native';
-import { useCopy } from '../../hooks/useCopy.js';
+import { useCopy } from '../../hooks/ui/useCopy.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { Button, Inline, Text } from '../ui/index.js';
 

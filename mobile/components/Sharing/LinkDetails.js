@@ -1,5 +1,5 @@
-import { useDialog } from '../../hooks/useFeedback.js';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
+import { useLinks } from '../../hooks/Sharing/useLinks.js';
 import { Button, Text } from '../ui/index.js';
 import { LinkAddress } from './LinkAddress.js';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useGauge } from '../../hooks/useGauges.js';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useGauge } from '../../hooks/Gauge/useGauges.js';
+import { useLinks } from '../../hooks/Sharing/useLinks.js';
 import { formatDate, plural } from '../../utils/format.js';
 import { Sheet } from '../Modal/index.js';
 import { Banner, Button, Card, Chip, ListItem, Text } from '../ui/index.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useGauge } from '../../hooks/useGauges.js';
+import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { SPACE } from '../../styles/theme.js';
 import { Card, Icon, Text } from '../ui/index.js';
 

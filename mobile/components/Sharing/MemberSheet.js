@@ -1,4 +1,4 @@
-import { useDialog } from '../../hooks/useFeedback.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { Sheet } from '../Modal/index.js';
 import { ListItem, Text } from '../ui/index.js';
 

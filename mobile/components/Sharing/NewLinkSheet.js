@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { linkSchema } from '../../../domain/schemas/sharing.js';
 import { DAY, toIso } from '../../../domain/time.js';
-import { checkWith, useForm } from '../../hooks/useForm.js';
-import { useGauges } from '../../hooks/useGauges.js';
-import { useLinks } from '../../hooks/useLinks.js';
+import { checkWith, useForm } from '../../hooks/Form/useForm.js';
+import { useGauges } from '../../hooks/Gauge/useGauges.js';
+import { useLinks } from '../../hooks/Sharing/useLinks.js';
 import { ChoiceField, FormFooter, SelectField, TextField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 import { LINK_KINDS, LinkDetails, linkTitle } from './LinkDetails.js';

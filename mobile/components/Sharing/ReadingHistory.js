@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useReadingHistory } from '../../hooks/useReadingHistory.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useReadingHistory } from '../../hooks/Sharing/useReadingHistory.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatDateTime } from '../../utils/format.js';
 import { describeEdit } from '../../utils/historyWords.js';
 import { Card, Text } from '../ui/index.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useDialog } from '../../hooks/useFeedback.js';
-import { useReplies } from '../../hooks/useReplies.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
+import { useReplies } from '../../hooks/Sharing/useReplies.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { formatDateTime } from '../../utils/format.js';
 import { TextField } from '../Form/index.js';

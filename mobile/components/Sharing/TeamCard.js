@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useActor } from '../../hooks/useActor.js';
-import { useDialog } from '../../hooks/useFeedback.js';
-import { useTeam } from '../../hooks/useTeam.js';
+import { useActor } from '../../hooks/Sharing/useActor.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
+import { useTeam } from '../../hooks/Sharing/useTeam.js';
 import { goHome } from '../../navigation/goHome.js';
 import { formatDate } from '../../utils/format.js';
 import { Banner, Button, Card, Chip, ListItem } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { useDevicePosition } from '../../hooks/useDevicePosition.js';
+import { useDevicePosition } from '../../hooks/Map/useDevicePosition.js';
 import { parseCoordinates } from '../../utils/coordinates.js';
 import { DecimalField } from '../Form/index.js';
 import { MapPicker } from '../Map/MapPicker.js';

@@ -1,4 +1,4 @@
-import { useSite } from '../../hooks/useSites.js';
+import { useSite } from '../../hooks/Site/useSites.js';
 import { Missing } from '../Sync/Missing.js';
 
 /** Renders `children(site)` for as long as the site is on this device. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { checkFields } from '../../../domain/schemas/records.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useGauges } from '../../hooks/useGauges.js';
-import { useSave } from '../../hooks/useSave.js';
-import { useZones } from '../../hooks/useZones.js';
+import { useForm } from '../../hooks/Form/useForm.js';
+import { useGauges } from '../../hooks/Gauge/useGauges.js';
+import { useSave } from '../../hooks/Sync/useSave.js';
+import { useZones } from '../../hooks/Site/useZones.js';
 import { plural } from '../../utils/format.js';
 import { FormFooter, TextField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';

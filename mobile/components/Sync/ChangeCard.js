@@ -1,4 +1,4 @@
-import { useUnits } from '../../hooks/useUnits.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatAgo } from '../../utils/format.js';
 import { Banner, Button, Card, Chip, Inline, ListItem, Row } from '../ui/index.js';
 import { typedFieldsOf } from './changeFields.js';

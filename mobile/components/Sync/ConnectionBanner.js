@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSyncSummary } from '../../hooks/useSyncStatus.js';
+import { useSyncSummary } from '../../hooks/Sync/useSyncStatus.js';
 import { formatCount } from '../../utils/format.js';
 import { Banner, ProgressBar } from '../ui/index.js';
 

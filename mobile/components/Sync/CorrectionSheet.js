@@ -1,5 +1,5 @@
-import { useForm } from '../../hooks/useForm.js';
-import { useUnits } from '../../hooks/useUnits.js';
+import { useForm } from '../../hooks/Form/useForm.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { FormFooter } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 import { Banner } from '../ui/index.js';

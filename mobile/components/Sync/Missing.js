@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSyncSummary } from '../../hooks/useSyncStatus.js';
+import { useSyncSummary } from '../../hooks/Sync/useSyncStatus.js';
 import { goHome } from '../../navigation/goHome.js';
 import { EmptyState, Loading, Screen } from '../ui/index.js';
 

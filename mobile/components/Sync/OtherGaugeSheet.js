@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useForm } from '../../hooks/useForm.js';
-import { useGauges } from '../../hooks/useGauges.js';
-import { useSites } from '../../hooks/useSites.js';
+import { useForm } from '../../hooks/Form/useForm.js';
+import { useGauges } from '../../hooks/Gauge/useGauges.js';
+import { useSites } from '../../hooks/Site/useSites.js';
 import { FormFooter, SelectField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { RETENTION_DAYS } from '../../../domain/limits.js';
-import { useToast } from '../../hooks/useFeedback.js';
-import { useSpace } from '../../hooks/useSpace.js';
+import { useToast } from '../../hooks/Modal/useFeedback.js';
+import { useSpace } from '../../hooks/Sync/useSpace.js';
 import { formatBytes } from '../../utils/format.js';
 import { Banner, Button, Card, ListItem, Row, Text } from '../ui/index.js';
 

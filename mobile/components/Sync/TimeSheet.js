@@ -1,4 +1,4 @@
-import { useForm } from '../../hooks/useForm.js';
+import { useForm } from '../../hooks/Form/useForm.js';
 import { DateField, FormFooter } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 

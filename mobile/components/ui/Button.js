@@ -1,26 +1,14 @@
 import { ActivityIndicator } from 'react-native';
-import { useAction } from '../../hooks/useAction.js';
+import { useAction } from '../../hooks/ui/useAction.js';
 import { RADIUS, SPACE, themed, TOUCH, useColors } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
-import { pressOnLift } from './pressOnLift.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const TEXT_TONES = { secondary: 'accent', text: 'accent', dangerText: 'danger' };
 
-/** If `onPress` returns a promise, the button waits for it and shows why it failed. A `pinned` one never scrolls. */
-export function Button({
-  title,
-  label = title,
-  icon,
-  variant = 'primary',
-  onPress,
-  busy,
-  disabled,
-  grow,
-  pinned,
-  style,
-}) {
+/** If `onPress` returns a promise, the button waits for it and shows why it failed. */
+export function Button({ title, label = title, icon, variant = 'primary', onPress, busy, disabled, grow, style }) {
   const styles = useStyles();
   const colors = useColors();
   const [press, pending] = useAction(onPress);
@@ -32,7 +20,6 @@ export function Button({
       aria-busy={waiting}
       disabled={disabled}
       onPress={press}
-      {...(pinned && !disabled && pressOnLift(press))}
       style={[styles.button, styles[variant], grow && styles.grow, style]}
     >
       {waiting ? (

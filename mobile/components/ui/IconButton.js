@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useAction } from '../../hooks/useAction.js';
+import { useAction } from '../../hooks/ui/useAction.js';
 import { TOUCH } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '../../hooks/useAction.js';
+import { useAction } from '../../hooks/ui/useAction.js';
 import { SPACE, TOUCH } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Beside } from './layout.js';

@@ -1,9 +1,9 @@
-import { ConfirmEmailScreen } from '../../screens/ConfirmEmailScreen.js';
-import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen.js';
-import { MagicLinkScreen } from '../../screens/MagicLinkScreen.js';
-import { PasswordScreen } from '../../screens/PasswordScreen.js';
-import { ResumeSessionScreen } from '../../screens/ResumeSessionScreen.js';
-import { SessionsScreen } from '../../screens/SessionsScreen.js';
+import { ConfirmEmailScreen } from '../../screens/Account/ConfirmEmailScreen.js';
+import { DeleteAccountScreen } from '../../screens/Account/DeleteAccountScreen.js';
+import { MagicLinkScreen } from '../../screens/Account/MagicLinkScreen.js';
+import { PasswordScreen } from '../../screens/Account/PasswordScreen.js';
+import { ResumeSessionScreen } from '../../screens/Account/ResumeSessionScreen.js';
+import { SessionsScreen } from '../../screens/Account/SessionsScreen.js';
 
 export const accountScreens = [
   { name: 'ResumeSession', component: ResumeSessionScreen, title: 'Sign in again', path: 'resume' },

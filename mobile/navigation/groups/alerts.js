@@ -1,5 +1,5 @@
-import { ThresholdFormScreen } from '../../screens/ThresholdFormScreen.js';
-import { ThresholdsScreen } from '../../screens/ThresholdsScreen.js';
+import { ThresholdFormScreen } from '../../screens/Alerts/ThresholdFormScreen.js';
+import { ThresholdsScreen } from '../../screens/Alerts/ThresholdsScreen.js';
 
 export const alertsScreens = [
   { name: 'Thresholds', component: ThresholdsScreen, title: 'Thresholds', path: 'gauges/:gaugeId/thresholds' },

@@ -1,13 +1,13 @@
-import { CameraReadScreen } from '../../screens/CameraReadScreen.js';
-import { ChartSettingsScreen } from '../../screens/ChartSettingsScreen.js';
-import { GaugeCopiesScreen } from '../../screens/GaugeCopiesScreen.js';
-import { GaugeFormScreen } from '../../screens/GaugeFormScreen.js';
-import { GaugeScreen } from '../../screens/GaugeScreen.js';
-import { OfflineSitesScreen } from '../../screens/OfflineSitesScreen.js';
-import { ReadingFormScreen } from '../../screens/ReadingFormScreen.js';
-import { ReadingsScreen } from '../../screens/ReadingsScreen.js';
-import { SiteFormScreen } from '../../screens/SiteFormScreen.js';
-import { SiteScreen } from '../../screens/SiteScreen.js';
+import { CameraReadScreen } from '../../screens/Camera/CameraReadScreen.js';
+import { ChartSettingsScreen } from '../../screens/Chart/ChartSettingsScreen.js';
+import { GaugeCopiesScreen } from '../../screens/Gauge/GaugeCopiesScreen.js';
+import { GaugeFormScreen } from '../../screens/Gauge/GaugeFormScreen.js';
+import { GaugeScreen } from '../../screens/Gauge/GaugeScreen.js';
+import { OfflineSitesScreen } from '../../screens/Sync/OfflineSitesScreen.js';
+import { ReadingFormScreen } from '../../screens/Reading/ReadingFormScreen.js';
+import { ReadingsScreen } from '../../screens/Reading/ReadingsScreen.js';
+import { SiteFormScreen } from '../../screens/Site/SiteFormScreen.js';
+import { SiteScreen } from '../../screens/Site/SiteScreen.js';
 
 const titled =
   (noun, idParam, verb = 'New') =>

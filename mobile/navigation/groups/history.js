@@ -1,6 +1,6 @@
-import { AnalysisScreen } from '../../screens/AnalysisScreen.js';
-import { ImportScreen } from '../../screens/ImportScreen.js';
-import { ReplaceGaugeScreen } from '../../screens/ReplaceGaugeScreen.js';
+import { AnalysisScreen } from '../../screens/Analysis/AnalysisScreen.js';
+import { ImportScreen } from '../../screens/Import/ImportScreen.js';
+import { ReplaceGaugeScreen } from '../../screens/Gauge/ReplaceGaugeScreen.js';
 
 export const historyScreens = [
   { name: 'Analysis', component: AnalysisScreen, title: 'Analysis', path: 'gauges/:gaugeId/analysis' },

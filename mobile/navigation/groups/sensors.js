@@ -1,8 +1,8 @@
-import { SensorIntervalsScreen } from '../../screens/SensorIntervalsScreen.js';
-import { SensorLinkScreen } from '../../screens/SensorLinkScreen.js';
-import { SensorReassignScreen } from '../../screens/SensorReassignScreen.js';
-import { SensorScreen } from '../../screens/SensorScreen.js';
-import { SensorSettingsScreen } from '../../screens/SensorSettingsScreen.js';
+import { SensorIntervalsScreen } from '../../screens/Sensor/SensorIntervalsScreen.js';
+import { SensorLinkScreen } from '../../screens/Sensor/SensorLinkScreen.js';
+import { SensorReassignScreen } from '../../screens/Sensor/SensorReassignScreen.js';
+import { SensorScreen } from '../../screens/Sensor/SensorScreen.js';
+import { SensorSettingsScreen } from '../../screens/Sensor/SensorSettingsScreen.js';
 
 export const sensorsScreens = [
   { name: 'SensorLink', component: SensorLinkScreen, title: 'Link a sensor', path: 'gauges/:gaugeId/link-sensor' },

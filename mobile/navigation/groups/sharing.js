@@ -1,11 +1,11 @@
-import { ActivityScreen } from '../../screens/ActivityScreen.js';
-import { ApprovalScreen } from '../../screens/ApprovalScreen.js';
-import { DeletedScreen } from '../../screens/DeletedScreen.js';
-import { ExportScreen } from '../../screens/ExportScreen.js';
-import { InviteScreen } from '../../screens/InviteScreen.js';
-import { PhotoTimelineScreen } from '../../screens/PhotoTimelineScreen.js';
-import { ReadingScreen } from '../../screens/ReadingScreen.js';
-import { SiteSearchScreen } from '../../screens/SiteSearchScreen.js';
+import { ActivityScreen } from '../../screens/Sharing/ActivityScreen.js';
+import { ApprovalScreen } from '../../screens/Sharing/ApprovalScreen.js';
+import { DeletedScreen } from '../../screens/Sharing/DeletedScreen.js';
+import { ExportScreen } from '../../screens/Export/ExportScreen.js';
+import { InviteScreen } from '../../screens/Account/InviteScreen.js';
+import { PhotoTimelineScreen } from '../../screens/Photo/PhotoTimelineScreen.js';
+import { ReadingScreen } from '../../screens/Reading/ReadingScreen.js';
+import { SiteSearchScreen } from '../../screens/Sharing/SiteSearchScreen.js';
 
 export const sharingScreens = [
   { name: 'Reading', component: ReadingScreen, title: 'Reading', path: 'gauges/:gaugeId/readings/:readingId' },

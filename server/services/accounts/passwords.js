@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '../../../domain/time.js';
 import { userByEmail, users } from '../../data/users.js';
 import { invalidFields, Refusal, unauthorized } from '../../errors.js';
 import { throttle } from '../throttle.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 import { holdUser, presentUser } from './profile.js';
 import { scheduleProof } from './proofs.js';
 import { endSessions, startSession } from './sessions.js';
@@ -32,15 +32,15 @@ async function passwordMatches(app, { email, passwordHash }, password, address) 
 export async function signUp(app, { email, password, displayName }, caller) {
   await throttle(app, SIGN_UPS, caller.address);
   const passwordHash = await hashPassword(password);
-  return transact(app, async (work) => {
-    if (await userByEmail(work.db, email)) {
+  return transact(app, async (transaction) => {
+    if (await userByEmail(transaction.db, email)) {
       const message = 'An account with this address exists. Sign in, or ask for a sign-in link.';
       throw new Refusal(400, 'email_taken', message, { fields: { email: message } });
     }
-    const user = users.build({ id: randomUUID(), email, displayName, passwordHash, createdAt: work.now });
-    await users.insert(work.db, [user]);
-    scheduleProof(work, 'confirm', email);
-    return startSession(work, user, caller);
+    const user = users.build({ id: randomUUID(), email, displayName, passwordHash, createdAt: transaction.now });
+    await users.insert(transaction.db, [user]);
+    scheduleProof(transaction, 'confirm', email);
+    return startSession(transaction, user, caller);
   });
 }
 
@@ -48,10 +48,10 @@ export async function signIn(app, { email, password }, caller) {
   const refusal = unauthorized('Wrong e-mail address or password');
   const checked = (await userByEmail(app.db, email)) ?? { email };
   if (!(await passwordMatches(app, checked, password, caller.address))) throw refusal;
-  return transact(app, async (work) => {
-    const user = await holdUser(work, checked.id);
+  return transact(app, async (transaction) => {
+    const user = await holdUser(transaction, checked.id);
     if (user.passwordHash !== checked.passwordHash) throw refusal;
-    return startSession(work, user, caller);
+    return startSession(transaction, user, caller);
   });
 }
 
@@ -65,12 +65,12 @@ export async function changePassword(app, session, { currentPassword, password }
     if (!matches) throw invalidFields({ currentPassword: 'Wrong password' });
   }
   const passwordHash = await hashPassword(password);
-  return transact(app, async (work) => {
-    const current = await holdUser(work, session.userId);
+  return transact(app, async (transaction) => {
+    const current = await holdUser(transaction, session.userId);
     if (current.passwordHash !== checked.passwordHash) throw unauthorized();
     const user = { ...current, passwordHash };
-    await users.upsert(work.db, [user]);
-    await endSessions(work, user.id, ({ id }) => id !== session.id);
+    await users.upsert(transaction.db, [user]);
+    await endSessions(transaction, user.id, ({ id }) => id !== session.id);
     return { user: presentUser(user) };
   });
 }

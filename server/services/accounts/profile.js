@@ -2,7 +2,7 @@ import { toIso } from '../../../domain/time.js';
 import { members } from '../../data/members.js';
 import { lockUser, users } from '../../data/users.js';
 import { unauthorized } from '../../errors.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 
 export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedAt, passwordHash }) => ({
   id,
@@ -14,8 +14,8 @@ export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedA
 });
 
 /** Holds the account for this transaction. It may have been deleted since the request was let in. */
-export async function holdUser(work, userId) {
-  const user = await lockUser(work.db, userId);
+export async function holdUser(transaction, userId) {
+  const user = await lockUser(transaction.db, userId);
   if (!user) throw unauthorized();
   return user;
 }
@@ -23,13 +23,13 @@ export async function holdUser(work, userId) {
 export const readProfile = async (app, userId) => ({ user: presentUser(await users.byId(app.db, userId)) });
 
 export function rename(app, userId, { displayName }) {
-  return transact(app, async (work) => {
-    const user = { ...(await holdUser(work, userId)), displayName };
-    await users.upsert(work.db, [user]);
+  return transact(app, async (transaction) => {
+    const user = { ...(await holdUser(transaction, userId)), displayName };
+    await users.upsert(transaction.db, [user]);
     // Colleagues see the name on the member records.
-    const memberships = () => members.whereAny(work.db, 'userId', [userId]);
-    await work.lockSites((await memberships()).map(({ siteId }) => siteId));
-    await work.save(members, await memberships());
+    const memberships = () => members.whereAny(transaction.db, 'userId', [userId]);
+    await transaction.lockSites((await memberships()).map(({ siteId }) => siteId));
+    await transaction.save(members, await memberships());
     return { user: presentUser(user) };
   });
 }

@@ -4,7 +4,7 @@ import { lockProof, proofs } from '../../data/proofs.js';
 import { Refusal } from '../../errors.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { throttle } from '../throttle.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 
 const TRIES_PER_CODE = 5;
 // Without this, asking for code after code would give unlimited guesses. The link still works.
@@ -17,7 +17,7 @@ const PURPOSES = {
 
 const proofId = (purpose, email) => hashSecret(`${purpose} ${email}`);
 
-export const scheduleProof = (work, purpose, email) => work.schedule('proofMail', { purpose, to: email });
+export const scheduleProof = (transaction, purpose, email) => transaction.schedule('proofMail', { purpose, to: email });
 
 /** The secrets are made only as the mail goes out, so the database never holds more than their hashes. */
 export async function mailProof(app, { purpose, to }) {
@@ -43,19 +43,20 @@ export async function mailProof(app, { purpose, to }) {
   await app.mailer.send({ to, subject, text });
 }
 
-/** Uses up the proof given as `{token}` or `{email, code}`, and runs `grant(work, email)` in the same transaction. */
+/** Uses up the proof given as `{token}` or `{email, code}`, and runs `grant(transaction, email)` in the same transaction. */
 export async function redeemProof(app, purpose, { token, email, code }, grant) {
   const takeBack = token ? null : await throttle(app, WRONG_CODES, email);
-  const granted = await transact(app, async (work) => {
+  const granted = await transact(app, async (transaction) => {
     const key = token ? ['tokenHash', hashSecret(token)] : ['id', proofId(purpose, email)];
-    const proof = await lockProof(work.db, ...key);
-    if (proof?.purpose !== purpose || proof.expiresAt <= work.now || (email && proof.email !== email)) return null;
+    const proof = await lockProof(transaction.db, ...key);
+    if (proof?.purpose !== purpose || proof.expiresAt <= transaction.now || (email && proof.email !== email))
+      return null;
     if (!token && (proof.tries >= TRIES_PER_CODE || proof.codeHash !== hashSecret(code))) {
-      await proofs.upsert(work.db, [{ ...proof, tries: proof.tries + 1 }]);
+      await proofs.upsert(transaction.db, [{ ...proof, tries: proof.tries + 1 }]);
       return null;
     }
-    await proofs.deleteWhere(work.db, 'id', [proof.id]);
-    return grant(work, proof.email);
+    await proofs.deleteWhere(transaction.db, 'id', [proof.id]);
+    return grant(transaction, proof.email);
   });
   if (!granted) {
     const message = `This ${token ? 'link' : 'code'} is wrong, used or out of date. Ask for a new one.`;

@@ -3,25 +3,25 @@ import { DAY, HOUR, toIso } from '../../../domain/time.js';
 import { sessionByToken, sessions, touchSession } from '../../data/sessions.js';
 import { notFound, unauthorized } from '../../errors.js';
 import { hashSecret, newSecret } from '../secrets.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 import { presentUser } from './profile.js';
 
 /** Long enough for a phone that is only used on half-yearly rounds. */
 export const SESSION_IDLE_LIMIT = 200 * DAY;
 
 /** `proved` marks a sign-in through the mailbox, which may set a password without knowing the old one. */
-export async function startSession(work, user, { device }, { proved = false } = {}) {
+export async function startSession(transaction, user, { device }, { proved = false } = {}) {
   const token = newSecret();
   const session = {
     id: randomUUID(),
     userId: user.id,
     tokenHash: hashSecret(token),
     device,
-    provedAt: proved ? work.now : null,
-    createdAt: work.now,
-    lastUsedAt: work.now,
+    provedAt: proved ? transaction.now : null,
+    createdAt: transaction.now,
+    lastUsedAt: transaction.now,
   };
-  await sessions.insert(work.db, [session]);
+  await sessions.insert(transaction.db, [session]);
   return { token, user: presentUser(user) };
 }
 
@@ -48,14 +48,14 @@ export async function listSessions({ db }, current) {
 }
 
 /** Ends those of the user's sessions that `matches` picks, by default all. Returns how many. */
-export async function endSessions(work, userId, matches = () => true) {
-  const ids = (await sessions.whereAny(work.db, 'userId', [userId])).filter(matches).map(({ id }) => id);
-  await sessions.deleteWhere(work.db, 'id', ids);
-  work.endStreams(userId);
+export async function endSessions(transaction, userId, matches = () => true) {
+  const ids = (await sessions.whereAny(transaction.db, 'userId', [userId])).filter(matches).map(({ id }) => id);
+  await sessions.deleteWhere(transaction.db, 'id', ids);
+  transaction.endStreams(userId);
   return ids.length;
 }
 
 export async function endSession(app, userId, sessionId) {
-  const ended = await transact(app, (work) => endSessions(work, userId, ({ id }) => id === sessionId));
+  const ended = await transact(app, (transaction) => endSessions(transaction, userId, ({ id }) => id === sessionId));
   if (ended === 0) throw notFound('session');
 }

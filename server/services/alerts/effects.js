@@ -3,7 +3,7 @@ import { MIN_RATE_SPAN, RATE_PERIOD, rateReference } from '../../../domain/rate.
 import { RULE_SERIES } from '../../../domain/thresholds.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { readingsAround } from '../../data/readings.js';
-import { isCounted } from '../readings/summary.js';
+import { isCounted } from '../../../domain/readings.js';
 import { bracket } from './points.js';
 import { readingsBetween } from './window.js';
 

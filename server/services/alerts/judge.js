@@ -4,7 +4,7 @@ import { byTakenAt } from '../../../domain/time.js';
 import { readingsAround } from '../../data/readings.js';
 import { thresholds } from '../../data/thresholds.js';
 import { differ } from '../differ.js';
-import { isCounted } from '../readings/summary.js';
+import { isCounted } from '../../../domain/readings.js';
 import { effectsOn } from './effects.js';
 import { openLedger, saveLedgers } from './ledger.js';
 import { showOptOuts } from './optOut.js';
@@ -59,11 +59,11 @@ async function settleCase(db, item, latestOnly) {
 }
 
 /** Called in the transaction that wrote the readings, once their gauges are up to date. */
-export async function judgeReadings(work, outcomes, { latestOnly = false, ruleChanges = [] } = {}) {
+export async function judgeReadings(transaction, outcomes, { latestOnly = false, ruleChanges = [] } = {}) {
   const live = outcomes.filter(({ gauge }) => gauge.deletedAt === null);
   const relevant = live.filter(({ changes, recomputed }) => changes.length > 0 || recomputed || latestOnly);
   const gaugeIds = relevant.map(({ gauge }) => gauge.id);
-  const stored = await thresholds.whereAny(work.db, 'gaugeId', gaugeIds);
+  const stored = await thresholds.whereAny(transaction.db, 'gaugeId', gaugeIds);
   const active = stored.filter(({ enabled, deletedAt }) => enabled && deletedAt === null);
   const rules = groupBy(active, ({ gaugeId }) => gaugeId);
   const steps = new Map(ruleChanges.filter(changesCondition).map(({ after, step }) => [after.id, step]));
@@ -77,27 +77,27 @@ export async function judgeReadings(work, outcomes, { latestOnly = false, ruleCh
     })),
   );
   const ledgers = [];
-  for (const item of latestOnly ? cases : await withoutQuiet(work.db, cases)) {
-    ledgers.push(await settleCase(work.db, item, latestOnly));
+  for (const item of latestOnly ? cases : await withoutQuiet(transaction.db, cases)) {
+    ledgers.push(await settleCase(transaction.db, item, latestOnly));
   }
-  await saveLedgers(work, ledgers);
+  await saveLedgers(transaction, ledgers);
 }
 
 /** Called in the transaction that created, edited or deleted thresholds, after they and any readings are written. */
-export async function afterRulesChanged(work, gauges, ruleChanges) {
+export async function afterRulesChanged(transaction, gauges, ruleChanges) {
   const live = ruleChanges.filter(
     ({ after }) => after.deletedAt === null && gauges.get(after.gaugeId).deletedAt === null,
   );
   const ids = live.filter(changesCondition).map(({ after }) => after.id);
   const ledgers = [];
-  for (const rule of await thresholds.byIds(work.db, ids)) {
-    const ledger = await openLedger(work.db, rule, gauges.get(rule.gaugeId));
-    if (rule.enabled) await settleNewest(work.db, ledger, [ledger.gauge.latest]);
+  for (const rule of await thresholds.byIds(transaction.db, ids)) {
+    const ledger = await openLedger(transaction.db, rule, gauges.get(rule.gaugeId));
+    if (rule.enabled) await settleNewest(transaction.db, ledger, [ledger.gauge.latest]);
     else settleDisabled(ledger);
     ledgers.push(ledger);
   }
-  await saveLedgers(work, ledgers);
+  await saveLedgers(transaction, ledgers);
 
   const created = live.filter(({ before }) => before === null).map(({ after }) => after);
-  for (const siteId of distinct(created, 'siteId')) await showOptOuts(work, siteId);
+  for (const siteId of distinct(created, 'siteId')) await showOptOuts(transaction, siteId);
 }

@@ -34,7 +34,7 @@ function newAlert({ rule: { id, series, op, value, recipients }, gauge }, run) {
 }
 
 /** Writes only what has changed, and sends phones only what they can see. */
-export async function saveLedgers(work, ledgers) {
+export async function saveLedgers(transaction, ledgers) {
   const [raised, shown, hidden, rules] = [[], [], [], []];
   for (const ledger of ledgers) {
     const { rule, gauge, runs } = ledger;
@@ -44,7 +44,7 @@ export async function saveLedgers(work, ledgers) {
         raised.push(newAlert(ledger, run));
         continue;
       }
-      const withdrawnAt = run.withdrawn ? work.now : null;
+      const withdrawnAt = run.withdrawn ? transaction.now : null;
       const seen = { ...alert, ...causeColumns(gauge, alert.rule, run.cause), withdrawnAt };
       if (!isDeepStrictEqual(seen, alert)) shown.push({ ...seen, run: spanOf(run) });
       else if (!isDeepStrictEqual(spanOf(run), alert.run)) hidden.push({ ...alert, run: spanOf(run) });
@@ -52,8 +52,8 @@ export async function saveLedgers(work, ledgers) {
     const openSince = openRunOf(runs)?.first ?? null;
     if (!isDeepStrictEqual(openSince, rule.openSince)) rules.push({ ...rule, openSince });
   }
-  await thresholds.upsert(work.db, rules);
-  await alerts.upsert(work.db, hidden);
-  await work.save(alerts, shown);
-  await raiseAlerts(work, raised.sort(byTakenAt));
+  await thresholds.upsert(transaction.db, rules);
+  await alerts.upsert(transaction.db, hidden);
+  await transaction.save(alerts, shown);
+  await raiseAlerts(transaction, raised.sort(byTakenAt));
 }

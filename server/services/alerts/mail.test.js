@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 import { HOUR } from '../../../domain/time.js';
 import { startTestServer } from '../../testing/server.js';
 import { everythingStored } from '../../testing/stored.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { watchedGauge } from './fixtures/watchedGauge.js';
 import { dropRecipient } from './recipients.js';
 
@@ -117,8 +117,8 @@ test('a dropped recipient leaves no trace, and gets none of the mail that was wa
   await owner.remove('threshold', deleted.ruleId);
   await g.add([2, 0], [3, 1.2]);
 
-  await writeSites(server.app, [g.gauge.siteId], async (work) => {
-    for (const email of leaving) await dropRecipient(work, g.gauge.siteId, email);
+  await writeSites(server.app, [g.gauge.siteId], async (transaction) => {
+    for (const email of leaving) await dropRecipient(transaction, g.gauge.siteId, email);
   });
   assert.doesNotMatch(await everythingStored(server), /opted-out@|waiting@/);
   assert.deepEqual(await addressees(), ['z@example.org']);

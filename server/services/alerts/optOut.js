@@ -3,18 +3,18 @@ import { alertRecipients } from '../../data/alertRecipients.js';
 import { sites } from '../../data/sites.js';
 import { thresholds, thresholdsOnSite } from '../../data/thresholds.js';
 import { gone } from '../../errors.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 
 export const OPT_OUT_PATH = '/stop';
 
 /** Puts the addresses that have stopped a site's mail on its rules, where the owner sees them. */
-export async function showOptOuts(work, siteId) {
-  const recipients = await alertRecipients.whereAny(work.db, 'siteId', [siteId]);
+export async function showOptOuts(transaction, siteId) {
+  const recipients = await alertRecipients.whereAny(transaction.db, 'siteId', [siteId]);
   const optedOut = recipients.flatMap(({ email, optedOutAt }) => (optedOutAt === null ? [] : email)).sort();
-  const behind = (await thresholdsOnSite(work.db, siteId))
+  const behind = (await thresholdsOnSite(transaction.db, siteId))
     .filter((rule) => rule.deletedAt === null && !isDeepStrictEqual(rule.optedOut ?? [], optedOut))
     .map((rule) => ({ ...rule, optedOut }));
-  await work.save(thresholds, behind);
+  await transaction.save(thresholds, behind);
 }
 
 async function requireRecipient(db, token) {
@@ -33,10 +33,10 @@ export async function requireSubscription(db, token) {
 /** Stops or resumes a site's alert mail to the holder of the link. Gives the subscription as it then is. */
 export async function setMailStopped(app, token, stopped) {
   const { site } = await requireRecipient(app.db, token);
-  return writeSites(app, [site.id], async (work) => {
-    const { recipient } = await requireRecipient(work.db, token);
-    await alertRecipients.upsert(work.db, [{ ...recipient, optedOutAt: stopped ? work.now : null }]);
-    await showOptOuts(work, site.id);
-    return requireSubscription(work.db, token);
+  return writeSites(app, [site.id], async (transaction) => {
+    const { recipient } = await requireRecipient(transaction.db, token);
+    await alertRecipients.upsert(transaction.db, [{ ...recipient, optedOutAt: stopped ? transaction.now : null }]);
+    await showOptOuts(transaction, site.id);
+    return requireSubscription(transaction.db, token);
   });
 }

@@ -5,14 +5,14 @@ import { recipientsOf } from './recipients.js';
 /** For each transaction, the mail that each address is to get. */
 const outboxes = new WeakMap();
 
-function addToMail(work, recipient, alert) {
-  if (!outboxes.has(work)) outboxes.set(work, new Map());
-  const outbox = outboxes.get(work);
+function addToMail(transaction, recipient, alert) {
+  if (!outboxes.has(transaction)) outboxes.set(transaction, new Map());
+  const outbox = outboxes.get(transaction);
   if (!outbox.has(recipient.email)) {
     const mail = { id: randomUUID(), items: [] };
     outbox.set(recipient.email, mail);
     // The payload is written at the commit, with all that has been added by then.
-    work.schedule('alertMail', mail);
+    transaction.schedule('alertMail', mail);
   }
   outbox.get(recipient.email).items.push({ alertId: alert.id, recipientId: recipient.id });
 }
@@ -22,15 +22,16 @@ function addToMail(work, recipient, alert) {
  * value, message}`, where `message` is one sentence that does not name the gauge. It may have `recipients` (else the
  * site's owner is mailed) and other columns of an alert. A transaction's alerts share one mail per address.
  */
-export async function raiseAlerts(work, raised) {
+export async function raiseAlerts(transaction, raised) {
   if (raised.length === 0) return;
   const rows = raised.map(({ gauge, recipients, ...fields }) =>
-    alerts.build({ id: randomUUID(), siteId: gauge.siteId, gaugeId: gauge.id, createdAt: work.now, ...fields }),
+    alerts.build({ id: randomUUID(), siteId: gauge.siteId, gaugeId: gauge.id, createdAt: transaction.now, ...fields }),
   );
-  await work.insert(alerts, rows);
+  await transaction.insert(alerts, rows);
 
   const audiences = raised.map(({ gauge, recipients = [] }) => ({ siteId: gauge.siteId, emails: recipients }));
-  for (const [index, recipients] of (await recipientsOf(work, audiences)).entries()) {
-    for (const recipient of recipients) if (recipient.optedOutAt === null) addToMail(work, recipient, rows[index]);
+  for (const [index, recipients] of (await recipientsOf(transaction, audiences)).entries()) {
+    for (const recipient of recipients)
+      if (recipient.optedOutAt === null) addToMail(transaction, recipient, rows[index]);
   }
 }

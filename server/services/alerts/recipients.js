@@ -12,10 +12,10 @@ async function ownerAddresses(db, siteIds) {
 }
 
 /** For each `{siteId, emails}`, the rows of those addresses, made where missing. No address means the site's owner. */
-export async function recipientsOf(work, audiences) {
+export async function recipientsOf(transaction, audiences) {
   const ownersOnly = audiences.filter(({ emails }) => emails.length === 0);
-  const owners = await ownerAddresses(work.db, distinct(ownersOnly, 'siteId'));
-  const stored = await alertRecipients.whereAny(work.db, 'siteId', distinct(audiences, 'siteId'));
+  const owners = await ownerAddresses(transaction.db, distinct(ownersOnly, 'siteId'));
+  const stored = await alertRecipients.whereAny(transaction.db, 'siteId', distinct(audiences, 'siteId'));
   const known = new Map(stored.map((row) => [row.siteId + row.email, row]));
   const added = [];
 
@@ -30,7 +30,7 @@ export async function recipientsOf(work, audiences) {
   const found = audiences.map(({ siteId, emails }) =>
     [...new Set(emails.length > 0 ? emails : owners.get(siteId))].map((email) => rowOf(siteId, email)),
   );
-  await alertRecipients.insert(work.db, added);
+  await alertRecipients.insert(transaction.db, added);
   return found;
 }
 
@@ -38,11 +38,11 @@ export async function recipientsOf(work, audiences) {
  * Takes an address off a locked site's rules, deleted ones included, and forgets its opt-out. Mail that is waiting
  * names its recipient only by the row that this deletes, so it is never sent.
  */
-export async function dropRecipient(work, siteId, email) {
+export async function dropRecipient(transaction, siteId, email) {
   const without = (addresses) => (addresses ?? []).filter((address) => address !== email);
-  const changed = (await thresholdsOnSite(work.db, siteId))
+  const changed = (await thresholdsOnSite(transaction.db, siteId))
     .filter(({ recipients, optedOut }) => recipients.includes(email) || optedOut?.includes(email))
     .map((rule) => ({ ...rule, recipients: without(rule.recipients), optedOut: without(rule.optedOut) }));
-  await work.save(thresholds, changed);
-  await deleteRecipient(work.db, siteId, email);
+  await transaction.save(thresholds, changed);
+  await deleteRecipient(transaction.db, siteId, email);
 }

@@ -2,7 +2,7 @@ import { distinct } from '../../../domain/collections.js';
 import { closeRun, openRunOf, settleLatest, settleRuns } from '../../../domain/runs.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { readings } from '../../data/readings.js';
-import { isCounted } from '../readings/summary.js';
+import { isCounted } from '../../../domain/readings.js';
 import { correctsAnchor, rateDependants } from './effects.js';
 import { loadPoints } from './points.js';
 import { loadWindow } from './window.js';

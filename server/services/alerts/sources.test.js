@@ -11,7 +11,7 @@ import { linkTestSensor } from '../../testing/sensors.js';
 import { startTestServer } from '../../testing/server.js';
 import { contributionLink, sendAsGuest, succeeds } from '../../testing/sharing.js';
 import { recordReadings } from '../readings/record.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { dayToIso, watchedGauge } from './fixtures/watchedGauge.js';
 
 let weather;
@@ -89,10 +89,10 @@ async function costOfJudging({ gauge }, entries) {
       const fields = { id: randomUUID(), gaugeId: gauge.id, takenAt: toMs(dayToIso(day)), value, tempC: 20 };
       return { before: null, after: readings.build({ ...fields, source: 'sensor', approval: 'approved' }) };
     });
-    const counting = writeSites(server.app, [gauge.siteId], async (work) => {
-      const rows = indexById(await gauges.byIds(work.db, [gauge.id]));
-      work.db = work.db.withPlugin(counter);
-      await recordReadings(work, rows, changes, { judge });
+    const counting = writeSites(server.app, [gauge.siteId], async (transaction) => {
+      const rows = indexById(await gauges.byIds(transaction.db, [gauge.id]));
+      transaction.db = transaction.db.withPlugin(counter);
+      await recordReadings(transaction, rows, changes, { judge });
       throw rolledBack;
     });
     await assert.rejects(counting, rolledBack);

@@ -1,4 +1,4 @@
-import { takenAtError } from '../../../domain/schemas/records.js';
+import { takenAtError } from '../../../domain/schemas/gauges.js';
 import { sites } from '../../data/sites.js';
 import { sensorConditions, sensorGaugesByZone } from './nearbySensors.js';
 import { placeOf, weatherAt } from './weather.js';

@@ -2,7 +2,7 @@ import { distinct, groupBy } from '../../../domain/collections.js';
 import { HOUR } from '../../../domain/time.js';
 import { gaugesWithMeasurementsIn } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
-import { isDenseSource } from '../readings/denseIds.js';
+import { isLoggedSource } from '../../../domain/readings.js';
 import { blanksFilled } from './origins.js';
 
 const MEASUREMENTS_CONSIDERED = 200;
@@ -32,7 +32,7 @@ export async function sensorConditions(db, gauge, byZone, time) {
 export async function borrowFromSensors({ db }, gauges, changes) {
   const blank = changes
     .map(({ after }) => after)
-    .filter((reading) => reading && reading.tempC == null && !isDenseSource(reading.source));
+    .filter((reading) => reading && reading.tempC == null && !isLoggedSource(reading.source));
   if (blank.length === 0) return;
   const byZone = await sensorGaugesByZone(db, [...gauges.values()]);
   for (const reading of blank) {

@@ -1,4 +1,4 @@
-import { isDenseSource } from '../readings/denseIds.js';
+import { isLoggedSource } from '../../../domain/readings.js';
 
 export const CONDITIONS = [
   { value: 'tempC', origin: 'tempOrigin' },
@@ -8,7 +8,7 @@ export const CONDITIONS = [
 /** Whether a look-up has anything to add. A sensor that measures temperature but no humidity is left as it is. */
 export const lacksConditions = (reading) =>
   reading.deletedAt == null &&
-  (reading.tempC == null || (reading.humidityPct == null && !isDenseSource(reading.source)));
+  (reading.tempC == null || (reading.humidityPct == null && !isLoggedSource(reading.source)));
 
 /** The fields that fill a reading's blanks from `found`. What it already has is never overwritten. */
 export function blanksFilled(reading, found, foundOrigin) {

@@ -6,7 +6,7 @@ import { sites } from '../../data/sites.js';
 import { differ } from '../differ.js';
 import { recordReadings } from '../readings/record.js';
 import { hashSecret } from '../secrets.js';
-import { transact, writeSites } from '../work.js';
+import { transact, writeSites } from '../transaction.js';
 import { changesOf, weatherCleared } from './origins.js';
 import { scheduleWeather } from './scheduleWeather.js';
 import { hasOwnPosition, isSameWeather, positionOf } from './weather.js';
@@ -18,27 +18,28 @@ const GAUGES_PER_STEP = 1000;
  * Drops the weather that a gauge's readings took, unless `keepWeather`, and looks it up again where the gauge takes
  * any. The newest are done now, and the rest as due work.
  */
-export async function redoConditions(work, gaugeId, { keepWeather = false, after } = {}) {
-  const gauge = await gauges.byId(work.db, gaugeId);
+export async function redoConditions(transaction, gaugeId, { keepWeather = false, after } = {}) {
+  const gauge = await gauges.byId(transaction.db, gaugeId);
   if (!gauge || gauge.deletedAt !== null) return;
   const page = { after, limit: READINGS_PER_STEP, newestFirst: true, anyApproval: true };
-  const rows = await readingsPage(work.db, gaugeId, page);
+  const rows = await readingsPage(transaction.db, gaugeId, page);
   // With no source to ask again, an outdoor gauge keeps the weather that it has.
-  if (!keepWeather && (gauge.indoor || work.app.weather)) {
-    await recordReadings(work, indexById([gauge]), changesOf(rows, weatherCleared), { latestOnly: true });
+  if (!keepWeather && (gauge.indoor || transaction.app.weather)) {
+    await recordReadings(transaction, indexById([gauge]), changesOf(rows, weatherCleared), { latestOnly: true });
   }
-  scheduleWeather(work, gauge, rows);
+  scheduleWeather(transaction, gauge, rows);
   if (rows.length < READINGS_PER_STEP) return;
   const { id, takenAt } = rows.at(-1);
-  work.schedule('redoConditions', { gaugeId, siteId: gauge.siteId, keepWeather, after: { id, takenAt } });
+  transaction.schedule('redoConditions', { gaugeId, siteId: gauge.siteId, keepWeather, after: { id, takenAt } });
 }
 
 export const continueRedoing = (app, { gaugeId, siteId, ...options }) =>
-  writeSites(app, [siteId], (work) => redoConditions(work, gaugeId, options));
+  writeSites(app, [siteId], (transaction) => redoConditions(transaction, gaugeId, options));
 
-function scheduleRedo(work, rows, keepWeather) {
+function scheduleRedo(transaction, rows, keepWeather) {
   for (const { id, siteId, indoor } of rows) {
-    if (!indoor) work.schedule('redoConditions', { gaugeId: id, siteId, keepWeather }, { key: `${id}:${keepWeather}` });
+    if (!indoor)
+      transaction.schedule('redoConditions', { gaugeId: id, siteId, keepWeather }, { key: `${id}:${keepWeather}` });
   }
 }
 
@@ -48,17 +49,17 @@ const edited = (changes, fields) => changes.filter(({ before, after }) => before
  * Follows edits, as `{before, after}`, that moved gauges or sites, or took a gauge indoors or out. A pin that is only
  * put right keeps the weather, because the source may no longer reach back to the older readings.
  */
-export async function redoConditionsAfterEdits(work, gaugeChanges, siteChanges) {
+export async function redoConditionsAfterEdits(transaction, gaugeChanges, siteChanges) {
   for (const { before, after } of edited(gaugeChanges, ['indoor', 'lat', 'lng'])) {
-    const site = await sites.byId(work.db, after.siteId);
+    const site = await sites.byId(transaction.db, after.siteId);
     const siteBefore = siteChanges.find((change) => change.after.id === site.id)?.before ?? site;
     const stayed = isSameWeather(positionOf(before, siteBefore), positionOf(after, site));
-    await redoConditions(work, after.id, { keepWeather: stayed && before.indoor === after.indoor });
+    await redoConditions(transaction, after.id, { keepWeather: stayed && before.indoor === after.indoor });
   }
-  if (!work.app.weather) return;
+  if (!transaction.app.weather) return;
   for (const { before, after } of edited(siteChanges, ['lat', 'lng'])) {
-    const placedBySite = (await gaugesOnSites(work.db, [after.id])).filter((gauge) => !hasOwnPosition(gauge));
-    scheduleRedo(work, placedBySite, isSameWeather(before, after));
+    const placedBySite = (await gaugesOnSites(transaction.db, [after.id])).filter((gauge) => !hasOwnPosition(gauge));
+    scheduleRedo(transaction, placedBySite, isSameWeather(before, after));
   }
 }
 
@@ -68,7 +69,7 @@ export async function fillBlanksFromNewSource(app) {
   if ((await readFact(app.db, 'weatherSource')) === source) return;
   let page = app.weather ? await gaugesAfter(app.db, null, GAUGES_PER_STEP) : [];
   while (page.length > 0) {
-    await transact(app, (work) => scheduleRedo(work, page, true));
+    await transact(app, (transaction) => scheduleRedo(transaction, page, true));
     page = await gaugesAfter(app.db, page.at(-1).id, GAUGES_PER_STEP);
   }
   await writeFact(app.db, 'weatherSource', source);

@@ -4,7 +4,7 @@ import { gauges } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
 import { sites } from '../../data/sites.js';
 import { recordReadings } from '../readings/record.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { blanksFilled, changesOf, lacksConditions } from './origins.js';
 import { placeAndHour, placeOf, weatherAt } from './weather.js';
 
@@ -24,16 +24,16 @@ export async function fillFromWeather(app, { gaugeId, time }) {
   const found = await weatherAt(app, asked.place, time);
   const answered = placeAndHour(app, asked.place, time);
 
-  await writeSites(app, [asked.gauge.siteId], async (work) => {
+  await writeSites(app, [asked.gauge.siteId], async (transaction) => {
     // The gauge may have moved, or gone indoors, while the source was answering.
-    const current = await outdoorGauge(work.db, gaugeId);
+    const current = await outdoorGauge(transaction.db, gaugeId);
     if (!current) return;
     const window = { from: time - HOUR, to: time + HOUR, limit: READINGS_AROUND, anyApproval: true };
-    const blank = (await readingsPage(work.db, gaugeId, window)).filter(
+    const blank = (await readingsPage(transaction.db, gaugeId, window)).filter(
       (reading) => lacksConditions(reading) && placeAndHour(app, current.place, reading.takenAt) === answered,
     );
     const changes = changesOf(blank, (reading) => blanksFilled(reading, found, 'weather'));
     const latestOnly = blank.every(({ source }) => source === 'import');
-    await recordReadings(work, indexById([current.gauge]), changes, { latestOnly });
+    await recordReadings(transaction, indexById([current.gauge]), changes, { latestOnly });
   });
 }

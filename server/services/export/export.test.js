@@ -5,7 +5,7 @@ import { after, before, test } from 'node:test';
 import { gauges } from '../../data/gauges.js';
 import { csvRows, unzip, workbookSheets } from '../../testing/archives.js';
 import { formOf } from '../../testing/client.js';
-import { addDenseReadings } from '../../testing/denseReadings.js';
+import { addLoggedReadings } from '../../testing/loggedReadings.js';
 import { plainJpeg } from '../../testing/images.js';
 import { startTestServer } from '../../testing/server.js';
 import { exportRows } from './rows.js';
@@ -86,8 +86,8 @@ test('only approved readings in the range are exported, both ends included', asy
   const made = [];
   for (const value of [1, 2, 3, 4, 5]) made.push(await owner.createReading(gauge, { value, takenAt: day(value) }));
   await owner.remove('reading', made[2].id);
-  await addDenseReadings(server.app, gauge, 1, { approval: 'pending' });
-  await addDenseReadings(server.app, gauge, 1, { approval: 'rejected' });
+  await addLoggedReadings(server.app, gauge, 1, { approval: 'pending' });
+  await addLoggedReadings(server.app, gauge, 1, { approval: 'rejected' });
 
   assert.deepEqual(await valuesOf(gauge), ['1', '2', '4', '5']);
   assert.deepEqual(await valuesOf(gauge, { from: day(2), to: day(4) }), ['2', '4']);
@@ -141,7 +141,7 @@ test('a workbook has one sheet per gauge, even an empty one, and no other', asyn
 
 test('a gauge with more rows than a sheet holds continues on another, and loses none', async () => {
   const gauge = await owner.createGauge();
-  await addDenseReadings(server.app, gauge, 2400);
+  await addLoggedReadings(server.app, gauge, 2400);
   async function sheetsOf(lines) {
     const entries = workbookEntries(
       await gauges.byIds(server.app.db, [gauge.id]),

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { after, before, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
-import { addDenseReadings } from '../../testing/denseReadings.js';
+import { addLoggedReadings } from '../../testing/loggedReadings.js';
 import { startTestServer } from '../../testing/server.js';
 import { PAGE_SIZE } from './rows.js';
 
@@ -17,7 +17,7 @@ before(async () => {
   server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
   owner = await server.signUp();
   gauge = await owner.createGauge();
-  await addDenseReadings(server.app, gauge, PAGES * PAGE_SIZE, {
+  await addLoggedReadings(server.app, gauge, PAGES * PAGE_SIZE, {
     get comment() {
       return randomBytes(COMMENT_BYTES).toString('base64');
     },

@@ -17,19 +17,22 @@ function startingPlaces({ role, head }, known) {
 }
 
 /** Most of a reply is the readings that its own push wrote, and their gauges. Those are not read back. */
-async function rowsSince(db, table, windows, work) {
-  const own = work && (table === readings || table === gauges) ? windows.filter((window) => work.filled(window)) : [];
+async function rowsSince(db, table, windows, transaction) {
+  const own =
+    transaction && (table === readings || table === gauges)
+      ? windows.filter((window) => transaction.filled(window))
+      : [];
   if (own.length === 0) return rowsInWindows(db, table, windows);
   const ownSiteIds = new Set(own.map(({ siteId }) => siteId));
   const others = windows.filter(({ siteId }) => !ownSiteIds.has(siteId));
-  const written = work.publishedIn(table).filter(({ siteId }) => ownSiteIds.has(siteId));
+  const written = transaction.publishedIn(table).filter(({ siteId }) => ownSiteIds.has(siteId));
   return others.length > 0 ? written.concat(await rowsInWindows(db, table, others)) : written;
 }
 
 /** Reads these sites up to their heads with one query a table. Each place is one record at most, so they fit. */
-async function readWholeSites(db, lane, sites, rowsByTable, work) {
+async function readWholeSites(db, lane, sites, rowsByTable, transaction) {
   const windows = sites.map(({ siteId, lanes, head }) => ({ siteId, after: lanes[lane], upTo: head }));
-  for (const table of LANES[lane]) rowsByTable.get(table).push(await rowsSince(db, table, windows, work));
+  for (const table of LANES[lane]) rowsByTable.get(table).push(await rowsSince(db, table, windows, transaction));
   for (const site of sites) site.lanes[lane] = site.head;
 }
 
@@ -46,7 +49,7 @@ async function readPartOfSite(db, lane, site, room, rowsByTable) {
   site.lanes[lane] = window.upTo;
 }
 
-async function readPage(db, sites, work) {
+async function readPage(db, sites, transaction) {
   const rowsByTable = new Map(LANES.flat().map((table) => [table, []]));
   const room = () => [...rowsByTable.values()].flat().reduce((left, rows) => left - rows.length, PAGE_SIZE);
   for (const lane of LANES.keys()) {
@@ -57,7 +60,13 @@ async function readPage(db, sites, work) {
       const overflowsAt = behind.findIndex((site) => (budget -= backlog(site)) < 0);
       if (overflowsAt === 0) await readPartOfSite(db, lane, behind.shift(), room(), rowsByTable);
       else
-        await readWholeSites(db, lane, behind.splice(0, overflowsAt < 0 ? Infinity : overflowsAt), rowsByTable, work);
+        await readWholeSites(
+          db,
+          lane,
+          behind.splice(0, overflowsAt < 0 ? Infinity : overflowsAt),
+          rowsByTable,
+          transaction,
+        );
     }
   }
   return rowsByTable;
@@ -66,16 +75,16 @@ async function readPage(db, sites, work) {
 /**
  * The next page of records after `known`, the places of a cursor, with the `sites` at their new places. Heads are read
  * first: all up to a head is committed, and a record that changes meanwhile moves past it and comes next time.
- * `work` is the committed transaction of the same request's push, if it had one.
+ * `transaction` is the committed transaction of the same request's push, if it had one.
  */
-export async function pullRecords(app, userId, known, { work, deletedSiteIds = [] }) {
+export async function pullRecords(app, userId, known, { transaction, deletedSiteIds = [] }) {
   const visible = await visibleSites(app.db, userId);
   const sites = visible.map((site) => ({ ...site, lanes: startingPlaces(site, known.get(site.siteId)) }));
   const roles = new Map(sites.map(({ siteId, role }) => [siteId, role]));
 
   const lost = [...new Set([...known.keys(), ...deletedSiteIds])].filter((siteId) => !roles.has(siteId));
   const parts = [lost.map((id) => ({ entity: 'site', id, deleted: true }))];
-  const page = await readPage(app.db, sites, work);
+  const page = await readPage(app.db, sites, transaction);
   const gaugesAtHand = indexById(page.get(gauges).flat());
   for (const [table, batches] of page) {
     const rows = batches.flat().filter(({ siteId }) => table.entity !== 'link' || roles.get(siteId) === 'owner');

@@ -4,33 +4,34 @@ import { imports, liveReadingsBetweenIds } from '../../data/imports.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { notFound } from '../../errors.js';
 import { schedulePurge } from '../purge/purge.js';
-import { denseIdRange } from '../readings/denseIds.js';
+import { loggedIdRange } from '../loggedIds.js';
 import { differences, historyEntry } from '../readings/history.js';
 import { recordReadings } from '../readings/record.js';
 import { earliestAsBaseline } from '../readings/summary.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { presentImport } from './list.js';
 
 const READINGS_PER_STEP = 2000;
 
 /** Removes what an import added: the first readings now, and any more as due work. */
 export function undoImport(app, userId, { id: gaugeId, siteId }, importId) {
-  return writeSites(app, [siteId], async (work) => {
-    const entry = await undoStep(work, { importId, gaugeId, siteId, userId });
+  return writeSites(app, [siteId], async (transaction) => {
+    const entry = await undoStep(transaction, { importId, gaugeId, siteId, userId });
     if (!entry) throw notFound('import');
     return { import: presentImport(app, entry) };
   });
 }
 
-export const continueUndoing = (app, target) => writeSites(app, [target.siteId], (work) => undoStep(work, target));
+export const continueUndoing = (app, target) =>
+  writeSites(app, [target.siteId], (transaction) => undoStep(transaction, target));
 
-async function undoStep(work, target) {
-  const { db, now } = work;
+async function undoStep(transaction, target) {
+  const { db, now } = transaction;
   const [entry, gauge] = [await imports.byId(db, target.importId), await gauges.byId(db, target.gaugeId)];
   if (!gauge || entry?.gaugeId !== gauge.id) return null;
   if (entry.status === 'undone') return entry;
 
-  const idRange = denseIdRange(entry.id);
+  const idRange = loggedIdRange(entry.id);
   const found = await liveReadingsBetweenIds(db, idRange, READINGS_PER_STEP + 1);
   const isLast = found.length <= READINGS_PER_STEP;
   // One that was edited or commented on has reached phones. It is deleted as a typed one is, and can be restored.
@@ -38,7 +39,7 @@ async function undoStep(work, target) {
     before,
     after: before.seq === null ? null : { ...before, deletedAt: now, deletedBy: target.userId },
   }));
-  await recordReadings(work, indexById([gauge]), changes, { latestOnly: true, judge: isLast });
+  await recordReadings(transaction, indexById([gauge]), changes, { latestOnly: true, judge: isLast });
   const deleted = changes.map(({ after }) => after).filter(Boolean);
   const deletion = (reading) =>
     historyEntry(reading, {
@@ -48,17 +49,18 @@ async function undoStep(work, target) {
       now,
     });
   await readingEdits.insert(db, deleted.map(deletion));
-  for (const reading of deleted) schedulePurge(work, 'reading', reading);
+  for (const reading of deleted) schedulePurge(transaction, 'reading', reading);
 
-  if (!isLast) work.schedule('undoImport', target, { key: entry.id });
-  else if (gauge.baselineReadingId >= idRange[0] && gauge.baselineReadingId <= idRange[1]) await rebase(work, gauge);
+  if (!isLast) transaction.schedule('undoImport', target, { key: entry.id });
+  else if (gauge.baselineReadingId >= idRange[0] && gauge.baselineReadingId <= idRange[1])
+    await rebase(transaction, gauge);
   const updated = { ...entry, status: isLast ? 'undone' : 'undoing', updatedAt: now };
   await imports.upsert(db, [updated]);
   return updated;
 }
 
 /** A baseline that came from the import goes with it, to the earliest reading that is left. */
-async function rebase(work, before) {
-  const after = { ...before, ...(await earliestAsBaseline(work.db, before)) };
-  await recordReadings(work, indexById([after]), [], { gaugeChanges: [{ before, after }] });
+async function rebase(transaction, before) {
+  const after = { ...before, ...(await earliestAsBaseline(transaction.db, before)) };
+  await recordReadings(transaction, indexById([after]), [], { gaugeChanges: [{ before, after }] });
 }

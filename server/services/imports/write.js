@@ -5,9 +5,9 @@ import { gauges } from '../../data/gauges.js';
 import { imports, refreshReadingStatistics, timesTaken } from '../../data/imports.js';
 import { readings } from '../../data/readings.js';
 import { conflict, notFound } from '../../errors.js';
-import { denseId } from '../readings/denseIds.js';
+import { loggedId } from '../loggedIds.js';
 import { recordReadings } from '../readings/record.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { runOnFile } from './uploadedFile.js';
 
 const STATISTICS_AFTER_BATCHES = new Set([4, 16, 64, 256]);
@@ -19,7 +19,8 @@ const STATISTICS_AFTER_BATCHES = new Set([4, 16, 64, 256]);
 export async function importFile(app, gauge, upload) {
   const { batches, earliest, latest, readable, ...report } = await runOnFile(app, 'spool', gauge, upload);
   const entry = newImport(app, gauge, upload, { ...report, readable });
-  const write = (found, step) => writeSites(app, [gauge.siteId], (work) => writeStep(work, gauge, entry, found, step));
+  const write = (found, step) =>
+    writeSites(app, [gauge.siteId], (transaction) => writeStep(transaction, gauge, entry, found, step));
 
   let imported = 0;
   for (const [index, path] of batches.entries()) {
@@ -56,8 +57,8 @@ function newImport(app, gauge, upload, { readable, skippedCount, readAs }) {
 }
 
 /** Returns how many readings the import has added so far. */
-async function writeStep(work, gaugeAtStart, newEntry, found, { size, isLast }) {
-  const { db } = work;
+async function writeStep(transaction, gaugeAtStart, newEntry, found, { size, isLast }) {
+  const { db } = transaction;
   const gauge = await gauges.byId(db, gaugeAtStart.id);
   if (gauge?.deletedAt !== null) throw notFound('gauge');
   if (gauge.unit !== gaugeAtStart.unit) throw conflict('The gauge was changed during the import. Try again.');
@@ -69,10 +70,10 @@ async function writeStep(work, gaugeAtStart, newEntry, found, { size, isLast }) 
   const changes = found
     .filter(({ takenAt }) => !taken.has(takenAt) && taken.add(takenAt))
     .map((reading) => ({ before: null, after: rowOf(reading, gauge, entry) }));
-  await recordReadings(work, indexById([gauge]), changes, { latestOnly: true, judge: isLast });
+  await recordReadings(transaction, indexById([gauge]), changes, { latestOnly: true, judge: isLast });
 
   const imported = entry.imported + changes.length;
-  const progress = { imported, processed: entry.processed + size, updatedAt: work.now };
+  const progress = { imported, processed: entry.processed + size, updatedAt: transaction.now };
   if (isLast && imported === 0) await imports.deleteWhere(db, 'id', [entry.id]);
   else await imports.upsert(db, [{ ...entry, ...progress, status: isLast ? 'done' : 'running' }]);
   return imported;
@@ -82,7 +83,7 @@ async function writeStep(work, gaugeAtStart, newEntry, found, { size, isLast }) 
 function rowOf({ takenAt, value, tempC, tempOrigin = 'import', humidityPct = null, comment = null }, gauge, entry) {
   const hasTemperature = tempC !== null && !(gauge.indoor && tempOrigin === 'weather');
   return readings.build({
-    id: denseId(entry.id, takenAt),
+    id: loggedId(entry.id, takenAt),
     gaugeId: gauge.id,
     takenAt,
     value,

@@ -5,7 +5,7 @@ import { photos } from '../../data/photos.js';
 import { readings } from '../../data/readings.js';
 import { sites } from '../../data/sites.js';
 import { gone, Refusal } from '../../errors.js';
-import { isCounted } from '../readings/summary.js';
+import { isCounted } from '../../../domain/readings.js';
 
 // What the holder of a link may reach. For signed-in users, see ../access.js.
 

@@ -12,7 +12,7 @@ import { readings } from '../../data/readings.js';
 import { invalidFields, Refusal, tooOften } from '../../errors.js';
 import { storePhotoFiles } from '../photos/files.js';
 import { recordReadings } from '../readings/record.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { requireLink } from './access.js';
 
 const refusedPhoto = ({ status, code, message }) => new Refusal(status, code, message, { fields: { photo: message } });
@@ -68,15 +68,15 @@ export async function contribute(app, { link: opened, gauge }, upload) {
   const stored = await storePhotoFiles(app, photoId, upload.file).catch((error) => {
     throw error instanceof Refusal ? refusedPhoto(error) : error;
   });
-  await writeSites(app, [gauge.siteId], async (work) => {
-    const admitted = await admit(work.db, work.now);
+  await writeSites(app, [gauge.siteId], async (transaction) => {
+    const admitted = await admit(transaction.db, transaction.now);
     if (!admitted) return;
     const { link, uses } = admitted;
-    const common = { siteId: link.siteId, gaugeId: gauge.id, takenAt: work.now, createdAt: work.now };
+    const common = { siteId: link.siteId, gaugeId: gauge.id, takenAt: transaction.now, createdAt: transaction.now };
     const reading = readings.build({ ...fields, ...common, id, source: 'guest', approval: 'pending' });
-    await recordReadings(work, indexById([admitted.gauge]), [{ before: null, after: reading }]);
-    await work.insert(photos, [photos.build({ ...common, ...stored, id: photoId, readingId: id })]);
-    await links.upsert(work.db, [{ ...link, recentUses: [...uses, work.now] }]);
+    await recordReadings(transaction, indexById([admitted.gauge]), [{ before: null, after: reading }]);
+    await transaction.insert(photos, [photos.build({ ...common, ...stored, id: photoId, readingId: id })]);
+    await links.upsert(transaction.db, [{ ...link, recentUses: [...uses, transaction.now] }]);
   });
   return fields;
 }

@@ -8,9 +8,9 @@ import { writeAsOwner } from '../team/asOwner.js';
 import { presentLink } from './address.js';
 
 export function createLink(app, userId, site, { kind, gaugeId = null, note, expiresAt = null }) {
-  return writeAsOwner(app, userId, site.id, async (work) => {
-    if (expiresAt && toMs(expiresAt) <= work.now) throw invalidFields({ expiresAt: 'Must be in the future' });
-    const gauge = gaugeId && (await gauges.byId(work.db, gaugeId));
+  return writeAsOwner(app, userId, site.id, async (transaction) => {
+    if (expiresAt && toMs(expiresAt) <= transaction.now) throw invalidFields({ expiresAt: 'Must be in the future' });
+    const gauge = gaugeId && (await gauges.byId(transaction.db, gaugeId));
     if (gaugeId && (gauge?.siteId !== site.id || gauge.deletedAt !== null)) throw notFound('gauge');
     const link = links.build({
       id: randomUUID(),
@@ -21,17 +21,17 @@ export function createLink(app, userId, site, { kind, gaugeId = null, note, expi
       note: note || null,
       expiresAt: toMs(expiresAt),
       paused: false,
-      createdAt: work.now,
+      createdAt: transaction.now,
     });
-    await work.insert(links, [link]);
+    await transaction.insert(links, [link]);
     return presentLink(app, link);
   });
 }
 
 function changeLink(app, userId, { id, siteId }, change) {
-  return writeAsOwner(app, userId, siteId, async (work) => {
-    const link = await links.byId(work.db, id);
-    await work.save(links, [{ ...link, ...change(link, work.now) }]);
+  return writeAsOwner(app, userId, siteId, async (transaction) => {
+    const link = await links.byId(transaction.db, id);
+    await transaction.save(links, [{ ...link, ...change(link, transaction.now) }]);
     return {};
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY } from '../../../domain/time.js';
 import { photos } from '../../data/photos.js';
 import { notFound } from '../../errors.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 import { normalisePhoto } from './normalise.js';
 
 const fileName = (storageKey, size) => (size === 'thumb' ? `${storageKey}.thumb.jpg` : `${storageKey}.jpg`);
@@ -16,7 +16,9 @@ export const fileNamesOf = (storageKey) => ['full', 'thumb'].map((size) => fileN
 export async function storePhotoFiles(app, photoId, bytes) {
   const { width, height, ...sizes } = await normalisePhoto(app, bytes);
   const storageKey = randomUUID();
-  await transact(app, (work) => work.schedule('removePhotoFiles', { photoId, storageKey }, { delay: DAY }));
+  await transact(app, (transaction) =>
+    transaction.schedule('removePhotoFiles', { photoId, storageKey }, { delay: DAY }),
+  );
   await Promise.all(Object.entries(sizes).map(([size, jpeg]) => app.photoStore.put(fileName(storageKey, size), jpeg)));
   return { storageKey, width, height };
 }

@@ -6,8 +6,8 @@ import { photos } from '../../data/photos.js';
 import { readings } from '../../data/readings.js';
 import { badInput, conflict } from '../../errors.js';
 import { requireRecord } from '../access.js';
-import { isDenseId } from '../readings/denseIds.js';
-import { writeSites } from '../work.js';
+import { isLoggedId } from '../loggedIds.js';
+import { writeSites } from '../transaction.js';
 import { storePhotoFiles } from './files.js';
 
 /** Returns the reading and, if this upload is a repeat, its photo. */
@@ -16,7 +16,7 @@ async function checkUpload(db, userId, { id, readingId }) {
   const attached = await photos.whereAny(db, 'readingId', [readingId]);
   const repeated = attached.find((photo) => photo.id === id);
   if (repeated) return { reading, repeated };
-  if (isDenseId(id) || (await locate(db, Object.values(FEED_TABLES), [id])).length > 0) {
+  if (isLoggedId(id) || (await locate(db, Object.values(FEED_TABLES), [id])).length > 0) {
     throw conflict('This id belongs to another record');
   }
   if (attached.filter(({ deletedAt }) => deletedAt === null).length >= MAX_PHOTOS_PER_READING) {
@@ -25,8 +25,8 @@ async function checkUpload(db, userId, { id, readingId }) {
   return { reading };
 }
 
-async function addPhoto(work, userId, upload, stored) {
-  const { reading, repeated } = await checkUpload(work.db, userId, upload);
+async function addPhoto(transaction, userId, upload, stored) {
+  const { reading, repeated } = await checkUpload(transaction.db, userId, upload);
   if (repeated) return repeated;
   const photo = photos.build({
     id: upload.id,
@@ -34,13 +34,13 @@ async function addPhoto(work, userId, upload, stored) {
     gaugeId: reading.gaugeId,
     readingId: reading.id,
     authorId: userId,
-    takenAt: upload.takenAt ? Math.min(Date.parse(upload.takenAt), work.now) : reading.takenAt,
-    createdAt: work.now,
+    takenAt: upload.takenAt ? Math.min(Date.parse(upload.takenAt), transaction.now) : reading.takenAt,
+    createdAt: transaction.now,
     ...stored,
   });
   // A sensor's or imported reading joins the feed with its first photo.
-  if (reading.seq === null) await work.save(readings, [reading]);
-  await work.insert(photos, [photo]);
+  if (reading.seq === null) await transaction.save(readings, [reading]);
+  await transaction.insert(photos, [photo]);
   return photo;
 }
 
@@ -49,6 +49,8 @@ export async function uploadPhoto(app, userId, { id = randomUUID(), file, ...fie
   const { reading, repeated } = await checkUpload(app.db, userId, upload);
   if (repeated) return { id, storageKey: repeated.storageKey };
   const stored = await storePhotoFiles(app, id, file);
-  const { storageKey } = await writeSites(app, [reading.siteId], (work) => addPhoto(work, userId, upload, stored));
+  const { storageKey } = await writeSites(app, [reading.siteId], (transaction) =>
+    addPhoto(transaction, userId, upload, stored),
+  );
   return { id, storageKey };
 }

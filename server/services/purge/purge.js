@@ -7,7 +7,7 @@ import { gauges } from '../../data/gauges.js';
 import { photos, somePhotosOfGauge } from '../../data/photos.js';
 import { readings } from '../../data/readings.js';
 import { replies } from '../../data/replies.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 
 // What was deleted is kept for 30 days and then purged. Short of a whole site, an empty row stays behind: it tells a
 // phone that comes back late of the deletion, and keeps that phone's edits from bringing the record back.
@@ -19,21 +19,22 @@ const KEPT_WITH_A_GAUGE = ['replies', 'reading_edits', 'thresholds', 'alerts', '
 
 export const isPastRetention = ({ deletedAt }, now) => deletedAt !== null && deletedAt + RETENTION <= now;
 
-function removeFiles(work, rows) {
-  for (const { id, storageKey } of rows) if (storageKey) work.schedule('removePhotoFiles', { photoId: id, storageKey });
+function removeFiles(transaction, rows) {
+  for (const { id, storageKey } of rows)
+    if (storageKey) transaction.schedule('removePhotoFiles', { photoId: id, storageKey });
 }
 
-async function erasePhotos(work, rows) {
-  removeFiles(work, rows);
+async function erasePhotos(transaction, rows) {
+  removeFiles(transaction, rows);
   const ids = rows.map(({ id }) => id);
-  await photos.deleteWhere(work.db, 'id', ids);
+  await photos.deleteWhere(transaction.db, 'id', ids);
 }
 
 /** Returns whether there is more to do, as do the purges below. */
-async function emptyGauge(work, { id: gaugeId, siteId }) {
-  const { db } = work;
+async function emptyGauge(transaction, { id: gaugeId, siteId }) {
+  const { db } = transaction;
   const somePhotos = await somePhotosOfGauge(db, gaugeId, ROWS_PER_STEP);
-  await erasePhotos(work, somePhotos);
+  await erasePhotos(transaction, somePhotos);
   if (somePhotos.length === ROWS_PER_STEP || (await deleteSome(db, 'readings', { gaugeId }, ROWS_PER_STEP)))
     return true;
   for (const { name, columns } of await listTables(db)) {
@@ -44,11 +45,11 @@ async function emptyGauge(work, { id: gaugeId, siteId }) {
 }
 
 const PURGES = {
-  async site(work, { id: siteId }) {
-    const { db } = work;
+  async site(transaction, { id: siteId }) {
+    const { db } = transaction;
     const someGauges = await someRowsOfSite(db, gauges, { siteId }, GAUGES_PER_STEP);
     for (const gauge of someGauges) {
-      if (await emptyGauge(work, gauge)) return true;
+      if (await emptyGauge(transaction, gauge)) return true;
       await gauges.deleteWhere(db, 'id', [gauge.id]);
     }
     if (someGauges.length > 0) return true;
@@ -58,38 +59,38 @@ const PURGES = {
     await deleteMatching(db, 'feed_heads', { id: siteId });
     return false;
   },
-  async gauge(work, gauge) {
+  async gauge(transaction, gauge) {
     const blank = { label: '', latest: null, baseline: null, rate: null, stale: null, lat: null, lng: null };
-    await gauges.upsert(work.db, [{ ...gauge, ...blank }]);
-    return emptyGauge(work, gauge);
+    await gauges.upsert(transaction.db, [{ ...gauge, ...blank }]);
+    return emptyGauge(transaction, gauge);
   },
-  async reading(work, { id, siteId, gaugeId, takenAt, source, approval, authorId, changeId, seq, deletedAt }) {
-    await erasePhotos(work, await photos.whereAny(work.db, 'readingId', [id]));
-    for (const table of ['replies', 'reading_edits']) await deleteMatching(work.db, table, { readingId: id });
-    await readings.upsert(work.db, [
+  async reading(transaction, { id, siteId, gaugeId, takenAt, source, approval, authorId, changeId, seq, deletedAt }) {
+    await erasePhotos(transaction, await photos.whereAny(transaction.db, 'readingId', [id]));
+    for (const table of ['replies', 'reading_edits']) await deleteMatching(transaction.db, table, { readingId: id });
+    await readings.upsert(transaction.db, [
       { id, siteId, gaugeId, takenAt, source, approval, authorId, changeId, seq, deletedAt, value: 0 },
     ]);
   },
-  async reply(work, reply) {
-    await replies.upsert(work.db, [{ ...reply, text: '' }]);
+  async reply(transaction, reply) {
+    await replies.upsert(transaction.db, [{ ...reply, text: '' }]);
   },
-  async photo(work, photo) {
-    removeFiles(work, [photo]);
-    await photos.upsert(work.db, [{ ...photo, storageKey: null }]);
+  async photo(transaction, photo) {
+    removeFiles(transaction, [photo]);
+    await photos.upsert(transaction.db, [{ ...photo, storageKey: null }]);
   },
 };
 
 export const PURGED_ENTITIES = Object.keys(PURGES);
 
 /** `deletedAt` names the deletion, so a record that was restored meanwhile is left alone. */
-export function schedulePurge(work, entity, { id, siteId, deletedAt }, delay = RETENTION) {
-  work.schedule('purge', { entity, id, siteId, deletedAt }, { delay });
+export function schedulePurge(transaction, entity, { id, siteId, deletedAt }, delay = RETENTION) {
+  transaction.schedule('purge', { entity, id, siteId, deletedAt }, { delay });
 }
 
 export function purge(app, target) {
-  return writeSites(app, [target.siteId], async (work) => {
-    const row = await FEED_TABLES[target.entity].byId(work.db, target.id);
+  return writeSites(app, [target.siteId], async (transaction) => {
+    const row = await FEED_TABLES[target.entity].byId(transaction.db, target.id);
     if (row?.deletedAt !== target.deletedAt) return;
-    if (await PURGES[target.entity](work, row)) work.schedule('purge', target);
+    if (await PURGES[target.entity](transaction, row)) transaction.schedule('purge', target);
   });
 }

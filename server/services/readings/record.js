@@ -8,35 +8,35 @@ import { scheduleWeather } from '../conditions/scheduleWeather.js';
 import { differ } from '../differ.js';
 import { republish } from '../feed/republish.js';
 import { markAllStale, markStale } from '../series/stale.js';
-import { isDenseSource } from './denseIds.js';
+import { isLoggedSource } from '../../../domain/readings.js';
 import { summarise, SUMMARY_FIELDS } from './summary.js';
 
 const COMPENSATION_FIELDS = ['type', 'baseLengthMm', 'alphaPerC', 'refTempC'];
 const MOVEMENT_FIELDS = ['baseline', 'replacements'];
 
-async function writeReadings(work, gauges, changes, publish) {
+async function writeReadings(transaction, gauges, changes, publish) {
   const [added, edited, erased] = [[], [], []];
   for (const { before, after } of changes) {
     if (!after) {
       erased.push(before.id);
       continue;
     }
-    const inFeed = publish || after.seq != null || !isDenseSource(after.source);
+    const inFeed = publish || after.seq != null || !isLoggedSource(after.source);
     after.siteId = inFeed ? gauges.get(after.gaugeId).siteId : null;
-    if (inFeed) work.publish(readings, after);
+    if (inFeed) transaction.publish(readings, after);
     (before ? edited : added).push(after);
   }
-  await readings.insert(work.db, added);
-  await readings.upsert(work.db, edited);
-  if (erased.length > 0) await readings.deleteWhere(work.db, 'id', erased);
+  await readings.insert(transaction.db, added);
+  await readings.upsert(transaction.db, edited);
+  if (erased.length > 0) await readings.deleteWhere(transaction.db, 'id', erased);
 }
 
-async function saveGauges(work, outcomes, edits) {
+async function saveGauges(transaction, outcomes, edits) {
   const [added, edited, summarised] = [[], [], []];
   for (const { gauge, was } of outcomes) (!was ? added : edits.has(gauge.id) ? edited : summarised).push(gauge);
-  await work.insert(gaugeTable, added);
-  await work.save(gaugeTable, edited);
-  await work.update(gaugeTable, summarised, [...SUMMARY_FIELDS, 'stale']);
+  await transaction.insert(gaugeTable, added);
+  await transaction.save(gaugeTable, edited);
+  await transaction.update(gaugeTable, summarised, [...SUMMARY_FIELDS, 'stale']);
 }
 
 /**
@@ -50,7 +50,7 @@ async function saveGauges(work, outcomes, edits) {
  * `judge: false` leaves them for the last step of a bulk write. `ruleChanges` are a sync's changes to thresholds.
  */
 export async function recordReadings(
-  work,
+  transaction,
   gauges,
   changes,
   { gaugeChanges = [], ruleChanges, publish, latestOnly, judge = true } = {},
@@ -64,22 +64,22 @@ export async function recordReadings(
   }));
   if (outcomes.length === 0) return;
 
-  await borrowFromSensors(work, gauges, changes);
-  await writeReadings(work, gauges, changes, publish);
-  await summarise(work.db, outcomes);
+  await borrowFromSensors(transaction, gauges, changes);
+  await writeReadings(transaction, gauges, changes, publish);
+  await summarise(transaction.db, outcomes);
 
   for (const outcome of outcomes) {
     const { gauge, was } = outcome;
     const hadReadings = was !== null && was.readingCount + was.pendingCount > 0;
     outcome.recomputed = hadReadings && differ(was, gauge, [...COMPENSATION_FIELDS, ...MOVEMENT_FIELDS]);
-    if (hadReadings && differ(was, gauge, COMPENSATION_FIELDS)) markAllStale(work, gauge);
-    markStale(work, gauge, outcome.changes);
+    if (hadReadings && differ(was, gauge, COMPENSATION_FIELDS)) markAllStale(transaction, gauge);
+    markStale(transaction, gauge, outcome.changes);
     const written = outcome.changes.map(({ after }) => after);
-    scheduleWeather(work, gauge, written);
-    scheduleVerdict(work, outcome);
-    if (outcome.recomputed) await republish(work, gauge, 'reading');
+    scheduleWeather(transaction, gauge, written);
+    scheduleVerdict(transaction, outcome);
+    if (outcome.recomputed) await republish(transaction, gauge, 'reading');
   }
-  await saveGauges(work, outcomes, edits);
+  await saveGauges(transaction, outcomes, edits);
 
-  if (judge) await judgeReadings(work, outcomes, { latestOnly, ruleChanges });
+  if (judge) await judgeReadings(transaction, outcomes, { latestOnly, ruleChanges });
 }

@@ -1,8 +1,8 @@
 import { anchorsAfter } from '../../../domain/movement.js';
 import { MIN_RATE_SPAN, RATE_PERIOD, rateAt } from '../../../domain/rate.js';
+import { isCounted, isLoggedSource, isLive } from '../../../domain/readings.js';
 import { byTakenAt } from '../../../domain/time.js';
 import { readingsAround, readingsPage } from '../../data/readings.js';
-import { isDenseSource } from './denseIds.js';
 
 /** The fields of a gauge that follow from its readings. */
 export const SUMMARY_FIELDS = [
@@ -10,16 +10,11 @@ export const SUMMARY_FIELDS = [
   ...['readingCount', 'pendingCount', 'denseCount'],
 ];
 
-const isLive = (reading) => reading != null && reading.deletedAt == null;
-
-/** Whether a reading counts: in charts, latest values, rates, alerts and exports. */
-export const isCounted = (reading) => isLive(reading) && reading.approval === 'approved';
-
 function tally(gauge, reading, sign) {
   if (!isLive(reading)) return;
   if (reading.approval === 'approved') gauge.readingCount += sign;
   if (reading.approval === 'pending') gauge.pendingCount += sign;
-  if (isDenseSource(reading.source)) gauge.denseCount += sign;
+  if (isLoggedSource(reading.source)) gauge.denseCount += sign;
 }
 
 const NOT_KEPT = new Set(['siteId', 'gaugeId', 'seq', 'clocks', 'changeId', 'createdAt']);

@@ -48,35 +48,37 @@ function needsRestoring(record, siteId, now, thing) {
 }
 
 export function restoreReading(app, userId, site, readingId) {
-  return writeAsOwner(app, userId, site.id, async (work) => {
-    const before = await readings.byId(work.db, readingId);
-    if (!needsRestoring(before, site.id, work.now, 'reading')) return {};
-    const gauge = await gauges.byId(work.db, before.gaugeId);
+  return writeAsOwner(app, userId, site.id, async (transaction) => {
+    const before = await readings.byId(transaction.db, readingId);
+    if (!needsRestoring(before, site.id, transaction.now, 'reading')) return {};
+    const gauge = await gauges.byId(transaction.db, before.gaugeId);
     if (gauge.deletedAt !== null) throw conflict("Restore this reading's gauge first");
 
-    await recordReadings(work, indexById([gauge]), [{ before, after: { ...before, ...UNDELETED } }]);
-    await readingEdits.insert(work.db, [historyEntry(before, { userId, action: 'restored', now: work.now })]);
+    await recordReadings(transaction, indexById([gauge]), [{ before, after: { ...before, ...UNDELETED } }]);
+    await readingEdits.insert(transaction.db, [
+      historyEntry(before, { userId, action: 'restored', now: transaction.now }),
+    ]);
     // Phones dropped these with the reading.
     for (const table of [replies, photos])
-      await work.save(table, await table.whereAny(work.db, 'readingId', [readingId]));
+      await transaction.save(table, await table.whereAny(transaction.db, 'readingId', [readingId]));
     return {};
   });
 }
 
 export function restoreGauge(app, userId, site, gaugeId) {
-  return writeAsOwner(app, userId, site.id, async (work) => {
-    const before = await gauges.byId(work.db, gaugeId);
-    if (!needsRestoring(before, site.id, work.now, 'gauge')) return {};
-    const zone = before.zoneId && (await zones.byId(work.db, before.zoneId));
+  return writeAsOwner(app, userId, site.id, async (transaction) => {
+    const before = await gauges.byId(transaction.db, gaugeId);
+    if (!needsRestoring(before, site.id, transaction.now, 'gauge')) return {};
+    const zone = before.zoneId && (await zones.byId(transaction.db, before.zoneId));
     const after = { ...before, ...UNDELETED, zoneId: zone?.deletedAt === null ? zone.id : null };
 
-    await recordReadings(work, indexById([after]), [], { gaugeChanges: [{ before, after }] });
-    for (const entity of UNDER_A_GAUGE) await republish(work, after, entity);
-    await redoConditions(work, gaugeId, { keepWeather: true });
+    await recordReadings(transaction, indexById([after]), [], { gaugeChanges: [{ before, after }] });
+    for (const entity of UNDER_A_GAUGE) await republish(transaction, after, entity);
+    await redoConditions(transaction, gaugeId, { keepWeather: true });
     // The gauge's row no longer tells of its deletion, so the activity keeps it.
     const event = { siteId: site.id, gaugeId };
-    await noteEvent(work, { ...event, action: 'gauge-deleted', doneBy: before.deletedBy, at: before.deletedAt });
-    await noteEvent(work, { ...event, action: 'gauge-restored', doneBy: userId });
+    await noteEvent(transaction, { ...event, action: 'gauge-deleted', doneBy: before.deletedBy, at: before.deletedAt });
+    await noteEvent(transaction, { ...event, action: 'gauge-restored', doneBy: userId });
     return {};
   });
 }

@@ -14,13 +14,15 @@ export const intervalsApplied = (sensor, { measureIntervalMin, transmitIntervalM
 
 /** New intervals wait for the sensor's acknowledgement. Those of a LoRaWAN sensor are only declared, and hold at once. */
 export const setIntervals = (app, caller, intervals) =>
-  withOwnSensor(app, caller, async (work, sensor) => {
+  withOwnSensor(app, caller, async (transaction, sensor) => {
     const fields = usesWebhook(sensor)
-      ? intervalsApplied(sensor, intervals, work.now)
-      : { pendingConfig: { id: randomUUID(), ...intervals, requestedAt: toIso(work.now) } };
-    return { sensor: await saveSensor(work, { ...sensor, ...fields }) };
+      ? intervalsApplied(sensor, intervals, transaction.now)
+      : { pendingConfig: { id: randomUUID(), ...intervals, requestedAt: toIso(transaction.now) } };
+    return { sensor: await saveSensor(transaction, { ...sensor, ...fields }) };
   });
 
 /** Applies to measurements that arrive from now on. */
 export const changeSettings = (app, caller, settings) =>
-  withOwnSensor(app, caller, async (work, sensor) => ({ sensor: await saveSensor(work, { ...sensor, ...settings }) }));
+  withOwnSensor(app, caller, async (transaction, sensor) => ({
+    sensor: await saveSensor(transaction, { ...sensor, ...settings }),
+  }));

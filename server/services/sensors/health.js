@@ -51,11 +51,11 @@ function checkSilence(sensor, now) {
 }
 
 /** Raises the alerts that time has made due for each `{sensor, gauge}`. The caller saves the sensors. */
-export async function checkTimedHealth(work, linked) {
+export async function checkTimedHealth(transaction, linked) {
   const alerts = linked.flatMap(({ sensor, gauge }) => {
-    const due = [checkSubscription(sensor, work.now), checkSilence(sensor, work.now)].filter(Boolean);
+    const due = [checkSubscription(sensor, transaction.now), checkSilence(sensor, transaction.now)].filter(Boolean);
     sensor.checkAt = nextCheck(sensor);
     return due.map((alert) => ({ gauge, ...alert }));
   });
-  await raiseAlerts(work, alerts);
+  await raiseAlerts(transaction, alerts);
 }

@@ -4,7 +4,7 @@ import { CONTACT_FIELDS, sensors, sensorsCalled, sitesOfSensorsCalled, storedRea
 import { sites } from '../../data/sites.js';
 import { raiseAlerts } from '../alerts/raise.js';
 import { recordReadings } from '../readings/record.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { admit } from './admit.js';
 import { callersOf, matchCallers, refuseStranger } from './callers.js';
 import { noteContact, noteRefusal } from './contact.js';
@@ -64,18 +64,18 @@ function keepNew({ sensor, readings, refused }, known, changes) {
   return { stored, duplicates: readings.length - stored, refused };
 }
 
-async function saveSensors(work, rows, originals, heard) {
+async function saveSensors(transaction, rows, originals, heard) {
   const changed = new Set(
     rows.filter((row, index) => RARELY_CHANGED.some((name) => row[name] !== originals[index][name])),
   );
   for (const sensor of changed) sensor.checkAt = nextCheck(sensor);
-  await work.save(sensors, [...changed]);
+  await transaction.save(sensors, [...changed]);
   const onlyHeard = [...heard].filter((sensor) => !changed.has(sensor));
-  await work.update(sensors, onlyHeard, CONTACT_FIELDS);
+  await transaction.update(sensors, onlyHeard, CONTACT_FIELDS);
 }
 
-async function ingestLocked(work, messages, rows) {
-  const { db, now } = work;
+async function ingestLocked(transaction, messages, rows) {
+  const { db, now } = transaction;
   const originals = rows.map((sensor) => ({ ...sensor }));
   const { gaugesById, gaugeFor } = await loadGauges(db, rows);
   const candidatesFor = matchCallers(rows);
@@ -97,9 +97,9 @@ async function ingestLocked(work, messages, rows) {
     if (alert) alerts.push({ gauge: gaugesById.get(sensor.gaugeId), ...alert });
   }
 
-  await recordReadings(work, gaugesById, changes);
-  await raiseAlerts(work, alerts);
-  await saveSensors(work, rows, originals, new Set(deliveries.map(({ sensor }) => sensor)));
+  await recordReadings(transaction, gaugesById, changes);
+  await raiseAlerts(transaction, alerts);
+  await saveSensors(transaction, rows, originals, new Set(deliveries.map(({ sensor }) => sensor)));
   return answers;
 }
 
@@ -112,10 +112,10 @@ export async function ingest(app, messages) {
   const siteIds = new Set(await sitesOfSensorsCalled(app.db, callers));
   if (siteIds.size === 0) return messages.map(refuseStranger);
 
-  const answers = await writeSites(app, [...siteIds], async (work) => {
-    const rows = await sensorsCalled(work.db, callers);
+  const answers = await writeSites(app, [...siteIds], async (transaction) => {
+    const rows = await sensorsCalled(transaction.db, callers);
     const allLocked = rows.every((sensor) => sitesOf(sensor).every((siteId) => siteIds.has(siteId)));
-    return allLocked && ingestLocked(work, messages, rows);
+    return allLocked && ingestLocked(transaction, messages, rows);
   });
   // A sensor moved to another site between the look-up and the lock.
   return answers || ingest(app, messages);

@@ -7,7 +7,7 @@ import { invalidFields, Refusal } from '../../errors.js';
 import { lookUpDevice } from '../../gateways/sensorNetwork.js';
 import { requireRecord } from '../access.js';
 import { hashSecret, newSecret } from '../secrets.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 import { networkRefusal } from './network.js';
 import { releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './ownSensor.js';
 import { installedOn, removedFrom, withSensor } from './places.js';
@@ -44,9 +44,9 @@ export async function checkSerial(app, userId, { serial }) {
   return { serial, subscriptionEnd };
 }
 
-async function takeOff(work, sensor, deletedAt) {
-  await releaseGauge(work, sensor);
-  await work.save(sensors, [Object.assign(sensor, { deletedAt, keyHash: null, checkAt: null })]);
+async function takeOff(transaction, sensor, deletedAt) {
+  await releaseGauge(transaction, sensor);
+  await transaction.save(sensors, [Object.assign(sensor, { deletedAt, keyHash: null, checkAt: null })]);
 }
 
 /** A sensor that is linked again keeps its identity and past, so that what it repeats is still known as a repeat. */
@@ -63,40 +63,40 @@ export async function linkSensor(app, userId, given) {
   const key = newSecret();
   const rivalsIn = (db) => rivalsFor(db, userId, given.serial, subscriptionEnd);
 
-  const record = await transact(app, async (work) => {
-    await lockSerials(work.db);
-    await work.lockSites([target, ...(await rivalsIn(work.db))].map(({ siteId }) => siteId));
-    const rivals = await rivalsIn(work.db);
+  const record = await transact(app, async (transaction) => {
+    await lockSerials(transaction.db);
+    await transaction.lockSites([target, ...(await rivalsIn(transaction.db))].map(({ siteId }) => siteId));
+    const rivals = await rivalsIn(transaction.db);
     // One that is still linked is on a deleted gauge, and gives way.
-    for (const rival of rivals) if (rival.deletedAt === null) await takeOff(work, rival, rival.gaugeDeletedAt);
-    const gauge = await requireFreeGauge(work.db, userId, given.gaugeId);
+    for (const rival of rivals) if (rival.deletedAt === null) await takeOff(transaction, rival, rival.gaugeDeletedAt);
+    const gauge = await requireFreeGauge(transaction.db, userId, given.gaugeId);
     const earlier = rivals.find(({ ownerId }) => ownerId === userId);
     const sensor = sensors.build({
       ...DEFAULT_SETTINGS,
       ...given,
-      ...pastOf(earlier, gauge, work.now),
-      ...installedOn(gauge, work.now, work.now),
+      ...pastOf(earlier, gauge, transaction.now),
+      ...installedOn(gauge, transaction.now, transaction.now),
       serialKey: serialKeyOf(given.serial),
       keyHash: hashSecret(key),
       subscriptionEnd,
       subscriptionAlerted: 0,
       batteryAlerted: 0,
     });
-    await work.save(gauges, [withSensor(gauge, sensor)]);
-    return saveSensor(work, sensor);
+    await transaction.save(gauges, [withSensor(gauge, sensor)]);
+    return saveSensor(transaction, sensor);
   });
   return { sensor: record, key };
 }
 
 /** The gauge keeps its readings, the key stops working, and the serial is free. */
 export const unlinkSensor = (app, caller) =>
-  withOwnSensor(app, caller, async (work, sensor) => {
-    await takeOff(work, sensor, work.now);
+  withOwnSensor(app, caller, async (transaction, sensor) => {
+    await takeOff(transaction, sensor, transaction.now);
     return {};
   });
 
 export const replaceKey = (app, caller) =>
-  withOwnSensor(app, caller, async (work, sensor) => {
+  withOwnSensor(app, caller, async (transaction, sensor) => {
     const key = newSecret();
-    return { sensor: await saveSensor(work, { ...sensor, keyHash: hashSecret(key) }), key };
+    return { sensor: await saveSensor(transaction, { ...sensor, keyHash: hashSecret(key) }), key };
   });

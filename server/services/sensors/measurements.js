@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { number, plausibleHumidity, plausibleTemperature, time } from '../../../domain/schemas/fields.js';
-import { takenAtError, valueError } from '../../../domain/schemas/records.js';
+import { takenAtError, valueError } from '../../../domain/schemas/gauges.js';
 import { calibrate } from '../../../domain/sensors.js';
 import { EARLIEST_TIME } from '../../../domain/time.js';
 import { readings } from '../../data/readings.js';
-import { denseId } from '../readings/denseIds.js';
+import { loggedId } from '../loggedIds.js';
 import { placeAt } from './places.js';
 
 const firstProblem = (schema, input) => schema.safeParse(input).error?.issues[0].message;
@@ -39,7 +39,7 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
   const tempC = plausibleTemperature(givenTemp);
   const humidityPct = plausibleHumidity(givenHumidity);
   const reading = readings.build({
-    id: denseId(sensor.id, takenAt),
+    id: loggedId(sensor.id, takenAt),
     gaugeId,
     takenAt,
     value,

@@ -2,23 +2,23 @@ import { gauges } from '../../data/gauges.js';
 import { sensors } from '../../data/sensors.js';
 import { conflict } from '../../errors.js';
 import { requireRecord } from '../access.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { checkTimedHealth } from './health.js';
 
-/** Runs `task(work, sensor)` with the sensor's site and `otherSiteIds` locked, if the user still owns the sensor. */
+/** Runs `task(transaction, sensor)` with the sensor's site and `otherSiteIds` locked, if the user still owns the sensor. */
 export function withOwnSensor(app, { userId, record }, task, otherSiteIds = []) {
-  return writeSites(app, [record.siteId, ...otherSiteIds], async (work) => {
-    const { record: sensor } = await requireRecord(work.db, userId, 'sensor', record.id, 'owner');
+  return writeSites(app, [record.siteId, ...otherSiteIds], async (transaction) => {
+    const { record: sensor } = await requireRecord(transaction.db, userId, 'sensor', record.id, 'owner');
     if (sensor.siteId !== record.siteId) throw conflict('This sensor has just been moved. Try again.');
-    return task(work, sensor);
+    return task(transaction, sensor);
   });
 }
 
 /** Saves a sensor that its owner changed, with any alert that the change makes due, and gives its record. */
-export async function saveSensor(work, sensor) {
-  const gauge = await gauges.byId(work.db, sensor.gaugeId);
-  if (gauge.deletedAt === null) await checkTimedHealth(work, [{ sensor, gauge }]);
-  await work.save(sensors, [sensor]);
+export async function saveSensor(transaction, sensor) {
+  const gauge = await gauges.byId(transaction.db, sensor.gaugeId);
+  if (gauge.deletedAt === null) await checkTimedHealth(transaction, [{ sensor, gauge }]);
+  await transaction.save(sensors, [sensor]);
   return sensors.toWire(sensor);
 }
 
@@ -30,7 +30,7 @@ export async function requireFreeGauge(db, userId, gaugeId) {
 }
 
 /** Takes a sensor off the gauge that it is on. */
-export async function releaseGauge(work, sensor, fields) {
-  const gauge = await gauges.byId(work.db, sensor.gaugeId);
-  if (gauge.sensorId === sensor.id) await work.save(gauges, [{ ...gauge, sensorId: null, ...fields }]);
+export async function releaseGauge(transaction, sensor, fields) {
+  const gauge = await gauges.byId(transaction.db, sensor.gaugeId);
+  if (gauge.sensorId === sensor.id) await transaction.save(gauges, [{ ...gauge, sensorId: null, ...fields }]);
 }

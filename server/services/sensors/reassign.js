@@ -7,29 +7,29 @@ import { releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './own
 import { installedOn, removedFrom, sitesOf, withSensor } from './places.js';
 import { resettleReadings } from './resettle.js';
 
-async function move(work, userId, sensor, given) {
+async function move(transaction, userId, sensor, given) {
   // A retry after a lost reply finds the work done.
   if (sensor.gaugeId === given.gaugeId && sensor.moved) return sensors.toWire(sensor);
-  const gauge = await requireFreeGauge(work.db, userId, given.gaugeId);
-  const { unit } = await gauges.byId(work.db, sensor.gaugeId);
+  const gauge = await requireFreeGauge(transaction.db, userId, given.gaugeId);
+  const { unit } = await gauges.byId(transaction.db, sensor.gaugeId);
   if (gauge.unit !== unit) throw invalidFields({ gaugeId: 'Must measure in the same unit as the present gauge' });
-  const { errors, removedAt, installedAt } = reassignmentTimes(sensor, given, work.now);
+  const { errors, removedAt, installedAt } = reassignmentTimes(sensor, given, transaction.now);
   if (errors) throw invalidFields(errors);
 
   const moved = {
     ...sensor,
     ...removedFrom(sensor, removedAt, installedAt),
-    ...installedOn(gauge, installedAt, work.now),
+    ...installedOn(gauge, installedAt, transaction.now),
   };
-  await releaseGauge(work, sensor, { status: 'archived' });
-  await work.save(gauges, [withSensor(gauge, sensor)]);
-  await resettleReadings(work, moved, { gaugeId: sensor.gaugeId, from: removedAt });
-  return saveSensor(work, moved);
+  await releaseGauge(transaction, sensor, { status: 'archived' });
+  await transaction.save(gauges, [withSensor(gauge, sensor)]);
+  await resettleReadings(transaction, moved, { gaugeId: sensor.gaugeId, from: removedAt });
+  return saveSensor(transaction, moved);
 }
 
 /** Moves a sensor to another of the user's gauges, on any of their sites, and archives the one that it leaves. */
 export async function reassignSensor(app, caller, given) {
   const { record: target } = await requireRecord(app.db, caller.userId, 'gauge', given.gaugeId, 'owner');
-  const task = (work, sensor) => move(work, caller.userId, sensor, given);
+  const task = (transaction, sensor) => move(transaction, caller.userId, sensor, given);
   return { sensor: await withOwnSensor(app, caller, task, [target.siteId, ...sitesOf(caller.record)]) };
 }

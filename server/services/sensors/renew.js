@@ -17,13 +17,13 @@ function isRepeat({ subscriptionEnd, renewedAt }, from, now) {
 }
 
 /** The key is committed before the network is called, so that every retry and every other process sends the same one. */
-async function beginRenewal(work, sensor, from) {
-  if (!work.app.config.sensorNetwork || !sensor.subscriptionEnd) {
+async function beginRenewal(transaction, sensor, from) {
+  if (!transaction.app.config.sensorNetwork || !sensor.subscriptionEnd) {
     throw conflict('This sensor has no subscription to renew: it does not report through a sensor network.');
   }
-  if (isRepeat(sensor, from, work.now)) return { sensor };
-  const renewal = sensor.renewal ?? { key: randomUUID(), startedAt: work.now };
-  await saveSensor(work, { ...sensor, renewal });
+  if (isRepeat(sensor, from, transaction.now)) return { sensor };
+  const renewal = sensor.renewal ?? { key: randomUUID(), startedAt: transaction.now };
+  await saveSensor(transaction, { ...sensor, renewal });
   return { sensor, renewal };
 }
 
@@ -41,12 +41,17 @@ async function buyYear(app, { serial, subscriptionEnd }, { key, startedAt }) {
 
 /** Renews for one year. `from` is the end of the subscription as the caller last saw it. */
 export async function renewSubscription(app, caller, { from }) {
-  const { sensor, renewal } = await withOwnSensor(app, caller, (work, current) => beginRenewal(work, current, from));
+  const { sensor, renewal } = await withOwnSensor(app, caller, (transaction, current) =>
+    beginRenewal(transaction, current, from),
+  );
   if (!renewal) return { sensor: sensors.toWire(sensor) };
 
   const conclude = (fields) =>
-    withOwnSensor(app, caller, (work, current) =>
-      saveSensor(work, current.renewal?.key === renewal.key ? { ...current, renewal: null, ...fields } : current),
+    withOwnSensor(app, caller, (transaction, current) =>
+      saveSensor(
+        transaction,
+        current.renewal?.key === renewal.key ? { ...current, renewal: null, ...fields } : current,
+      ),
     );
   try {
     const subscriptionEnd = await buyYear(app, sensor, renewal);

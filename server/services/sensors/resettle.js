@@ -4,17 +4,17 @@ import { gauges } from '../../data/gauges.js';
 import { readings, readingsPage } from '../../data/readings.js';
 import { sensors } from '../../data/sensors.js';
 import { weatherCleared } from '../conditions/origins.js';
-import { denseIdRange, isDenseId } from '../readings/denseIds.js';
+import { loggedIdRange, isLoggedId } from '../loggedIds.js';
 import { recordReadings } from '../readings/record.js';
 import { earliestAsBaseline } from '../readings/summary.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { placeAt, sitesOf } from './places.js';
 
 const READINGS_PER_STEP = 5000;
 
 function measuredBy(sensor) {
-  const [lowest, highest] = denseIdRange(sensor.id);
-  return ({ id, source }) => source === 'sensor' && (!isDenseId(id) || (id >= lowest && id <= highest));
+  const [lowest, highest] = loggedIdRange(sensor.id);
+  return ({ id, source }) => source === 'sensor' && (!isLoggedId(id) || (id >= lowest && id <= highest));
 }
 
 function movedCopy(reading, place) {
@@ -29,8 +29,13 @@ function movedCopy(reading, place) {
  * that people have edited or discussed also stays on that gauge, as rejected, with all that they added. The first are
  * done now, and any more as due work. The caller saves the sensor.
  */
-export async function resettleReadings(work, sensor, { gaugeId, from, after }) {
-  const page = await readingsPage(work.db, gaugeId, { from, after, limit: READINGS_PER_STEP, anyApproval: true });
+export async function resettleReadings(transaction, sensor, { gaugeId, from, after }) {
+  const page = await readingsPage(transaction.db, gaugeId, {
+    from,
+    after,
+    limit: READINGS_PER_STEP,
+    anyApproval: true,
+  });
   const [leaving, arriving] = [[], []];
   for (const before of page.filter(measuredBy(sensor))) {
     const place = placeAt(sensor, before.takenAt);
@@ -42,28 +47,28 @@ export async function resettleReadings(work, sensor, { gaugeId, from, after }) {
     } else if (place.approval === 'rejected') leaving.push(rejected);
   }
 
-  const gaugesById = indexById(await gauges.byIds(work.db, [gaugeId, ...distinct(arriving, 'gaugeId')]));
+  const gaugesById = indexById(await gauges.byIds(transaction.db, [gaugeId, ...distinct(arriving, 'gaugeId')]));
   const gauge = gaugesById.get(gaugeId);
   // A baseline measured elsewhere gives way to the gauge's first reading from before the sensor left, if it has one.
   if (leaving.some(({ before }) => before.id === gauge.baselineReadingId)) {
-    Object.assign(gauge, await earliestAsBaseline(work.db, gauge, from - 1));
+    Object.assign(gauge, await earliestAsBaseline(transaction.db, gauge, from - 1));
   }
-  await recordReadings(work, gaugesById, leaving);
+  await recordReadings(transaction, gaugesById, leaving);
   const arrivals = arriving.map((reading) => ({ before: null, after: reading }));
-  await recordReadings(work, gaugesById, arrivals);
+  await recordReadings(transaction, gaugesById, arrivals);
   sensor.receivedCount += arriving.filter((reading) => reading.takenAt >= sensor.installedAt).length;
 
   if (page.length < READINGS_PER_STEP) return;
   const { id, takenAt } = page.at(-1);
-  work.schedule('resettleReadings', { sensorId: sensor.id, gaugeId, from, after: { id, takenAt } });
+  transaction.schedule('resettleReadings', { sensorId: sensor.id, gaugeId, from, after: { id, takenAt } });
 }
 
 export async function continueResettling(app, { sensorId, ...step }) {
   const known = await sensors.byId(app.db, sensorId);
   if (!known) return;
-  await writeSites(app, sitesOf(known), async (work) => {
-    const sensor = await sensors.byId(work.db, sensorId);
-    await resettleReadings(work, sensor, step);
-    await work.save(sensors, [sensor]);
+  await writeSites(app, sitesOf(known), async (transaction) => {
+    const sensor = await sensors.byId(transaction.db, sensorId);
+    await resettleReadings(transaction, sensor, step);
+    await transaction.save(sensors, [sensor]);
   });
 }

@@ -2,7 +2,7 @@ import { createSlots } from '../../../domain/totals.js';
 import { gauges, setStale } from '../../data/gauges.js';
 import { pointsPage } from '../../data/readings.js';
 import { replaceRollups, rollupsIn } from '../../data/rollups.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 import { alignSpan, subtractSpans } from './spans.js';
 import { ROLLUP_WIDTHS } from './stale.js';
 import { addReadingsIn } from './totals.js';
@@ -21,8 +21,8 @@ async function readFinest(db, gauge, [from, to]) {
   return { slots, span };
 }
 
-async function rollUpStep(work, { gaugeId, siteId }) {
-  const { db } = work;
+async function rollUpStep(transaction, { gaugeId, siteId }) {
+  const { db } = transaction;
   const gauge = await gauges.byId(db, gaugeId);
   if (!gauge?.stale) return;
   const [first, ...others] = gauge.stale.spans;
@@ -38,8 +38,9 @@ async function rollUpStep(work, { gaugeId, siteId }) {
 
   const spans = [...subtractSpans(first, [span]), ...others];
   await setStale(db, gaugeId, spans.length > 0 ? { ...gauge.stale, spans } : null);
-  if (spans.length > 0) work.schedule('rollUp', { gaugeId, siteId }, { key: gaugeId });
+  if (spans.length > 0) transaction.schedule('rollUp', { gaugeId, siteId }, { key: gaugeId });
 }
 
 /** Rebuilds a gauge's stale rollups, one short transaction at a time. */
-export const rollUp = (app, target) => writeSites(app, [target.siteId], (work) => rollUpStep(work, target));
+export const rollUp = (app, target) =>
+  writeSites(app, [target.siteId], (transaction) => rollUpStep(transaction, target));

@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '../../../domain/time.js';
-import { isCounted } from '../readings/summary.js';
+import { isCounted } from '../../../domain/readings.js';
 import { alignSpan, limitSpans, mergeSpans } from './spans.js';
 
 // A write does not touch rollups. It notes on its gauge which spans they no longer describe, and charts read those
@@ -15,28 +15,32 @@ const WRITES_PER_REBUILD = 200;
 // Lets a burst of writes finish first.
 const REBUILD_DELAY = 3000;
 
-function addStale(work, gauge, added, addedWrites) {
+function addStale(transaction, gauge, added, addedWrites) {
   const spans = limitSpans(mergeSpans([...(gauge.stale?.spans ?? []), ...added]), MAX_SPANS);
   const writes = (gauge.stale?.writes ?? 0) + addedWrites;
   const wasScheduled = Boolean(gauge.stale?.scheduled);
   const isDue = gauge.readingCount > WORTH_ROLLING_UP && (writes >= WRITES_PER_REBUILD || spans.length === MAX_SPANS);
   gauge.stale = { spans, writes, scheduled: wasScheduled || isDue };
   if (isDue && !wasScheduled) {
-    work.schedule('rollUp', { gaugeId: gauge.id, siteId: gauge.siteId }, { key: gauge.id, delay: REBUILD_DELAY });
+    transaction.schedule(
+      'rollUp',
+      { gaugeId: gauge.id, siteId: gauge.siteId },
+      { key: gauge.id, delay: REBUILD_DELAY },
+    );
   }
 }
 
-export function markStale(work, gauge, changes) {
+export function markStale(transaction, gauge, changes) {
   const days = new Set();
   for (const { before, after } of changes) {
     if (isCounted(before)) days.add(Math.floor(before.takenAt / DAY));
     if (isCounted(after)) days.add(Math.floor(after.takenAt / DAY));
   }
   const spans = [...days].map((day) => alignSpan([day * DAY, day * DAY], DAY));
-  if (spans.length > 0) addStale(work, gauge, spans, changes.length);
+  if (spans.length > 0) addStale(transaction, gauge, spans, changes.length);
 }
 
-export function markAllStale(work, gauge) {
+export function markAllStale(transaction, gauge) {
   if (!gauge.latest) return;
-  addStale(work, gauge, [alignSpan([gauge.firstTakenAt, gauge.latest.takenAt], DAY)], gauge.readingCount);
+  addStale(transaction, gauge, [alignSpan([gauge.firstTakenAt, gauge.latest.takenAt], DAY)], gauge.readingCount);
 }

@@ -1,9 +1,9 @@
-import { creationClocks, mergeFields } from '../../../domain/merge.js';
+import { creationClocks, mergeFields } from '../../../domain/sync/merge.js';
 import { mayCreate, mayDelete, mayEdit } from '../../../domain/permissions.js';
 import { checkFields } from '../../../domain/schemas/records.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { badInput, conflict, forbidden, invalidFields, notFound } from '../../errors.js';
-import { isDenseId } from '../readings/denseIds.js';
+import { isLoggedId } from '../loggedIds.js';
 import { ENTITY_RULES } from './entityRules.js';
 
 const FIXED_FIELDS = ['siteId', 'gaugeId', 'readingId'];
@@ -32,7 +32,7 @@ function findParent(draft, { entity, fields = {} }) {
 function create(draft, change) {
   const { entity, recordId } = change;
   const rules = ENTITY_RULES[entity];
-  if (change.deleted || !rules.create || isDenseId(recordId)) throw notFound(entity);
+  if (change.deleted || !rules.create || isLoggedId(recordId)) throw notFound(entity);
   const parent = rules.parent && findParent(draft, change);
   if (draft.isTaken(recordId)) throw parent ? conflict('This id belongs to another record') : notFound(entity);
 

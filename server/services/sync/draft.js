@@ -13,8 +13,8 @@ class Draft {
   #steps = 0;
   history = [];
 
-  constructor(work, userId, roles, found) {
-    Object.assign(this, { now: work.now, userId, roles, found: indexById(found) });
+  constructor(transaction, userId, roles, found) {
+    Object.assign(this, { now: transaction.now, userId, roles, found: indexById(found) });
   }
 
   /** Whether this is the very change that made its reading, earlier or in this sync. */
@@ -66,14 +66,14 @@ function idsNamedBy(changes) {
 }
 
 /** Locks the user's sites that these changes touch, and loads all that applying them needs. */
-export async function loadDraft(work, userId, changes) {
-  const { db } = work;
+export async function loadDraft(transaction, userId, changes) {
+  const { db } = transaction;
   const found = await locate(db, Object.values(FEED_TABLES), idsNamedBy(changes));
   const ownSiteIds = [...(await rolesBySite(db, userId, distinct(found, 'siteId'))).keys()];
-  await work.lockSites(ownSiteIds);
+  await transaction.lockSites(ownSiteIds);
   // Read again under the lock: the user may have been removed while waiting for it.
   const roles = await rolesBySite(db, userId, ownSiteIds);
-  const draft = new Draft(work, userId, roles, found);
+  const draft = new Draft(transaction, userId, roles, found);
 
   const reachable = found.filter(({ siteId }) => roles.has(siteId));
   const siteOf = new Map(reachable.map(({ id, siteId }) => [id, siteId]));

@@ -1,12 +1,12 @@
-import { clockShift } from '../../../domain/merge.js';
+import { clockShift } from '../../../domain/sync/merge.js';
 import { fieldErrors } from '../../../domain/schemas/fields.js';
-import { changeSchema } from '../../../domain/schemas/sync.js';
+import { changeSchema } from '../../../domain/sync/protocol.js';
 import { EARLIEST_TIME } from '../../../domain/time.js';
 import { appliedAmong, rememberApplied } from '../../data/appliedChanges.js';
 import { invalidFields, Refusal } from '../../errors.js';
 import { holdUser } from '../accounts/profile.js';
 import { hashSecret } from '../secrets.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 import { applyChange } from './applyChange.js';
 import { commitDraft } from './commitDraft.js';
 import { loadDraft } from './draft.js';
@@ -41,13 +41,13 @@ export async function pushChanges(app, userId, request) {
   const parsed = parseChanges(userId, request, app.now());
   const wellFormed = parsed.filter((change) => !(change instanceof Refusal));
 
-  return transact(app, async (work) => {
+  return transact(app, async (transaction) => {
     // One user's syncs take turns, so a change sent twenty times at once is seen as applied by nineteen.
-    await holdUser(work, userId);
+    await holdUser(transaction, userId);
     const ids = wellFormed.map(({ id }) => id);
-    const appliedBefore = await appliedAmong(work.db, ids);
+    const appliedBefore = await appliedAmong(transaction.db, ids);
     const fresh = wellFormed.filter(({ id }) => !appliedBefore.has(id));
-    const draft = await loadDraft(work, userId, fresh);
+    const draft = await loadDraft(transaction, userId, fresh);
 
     const applied = new Set();
     function applyOnce(change) {
@@ -63,9 +63,9 @@ export async function pushChanges(app, userId, request) {
       return refusal ? { id, status: 'refused', error: refusal.toJSON() } : { id, status: 'applied' };
     });
 
-    await commitDraft(work, draft);
-    await rememberApplied(work.db, [...applied]);
+    await commitDraft(transaction, draft);
+    await rememberApplied(transaction.db, [...applied]);
     const deletedSites = draft.changed('site').filter(({ after }) => after.deletedAt !== null);
-    return { results, work, deletedSiteIds: deletedSites.map(({ after }) => after.id) };
+    return { results, transaction, deletedSiteIds: deletedSites.map(({ after }) => after.id) };
   });
 }

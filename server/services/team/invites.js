@@ -12,7 +12,7 @@ import { oneLine } from '../oneLine.js';
 import { noteEvent } from '../record/events.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { throttle } from '../throttle.js';
-import { transact } from '../work.js';
+import { transact } from '../transaction.js';
 import { writeAsOwner } from './asOwner.js';
 
 // Counted apart from sign-in mail, so that invitations cannot use up someone's magic links.
@@ -47,19 +47,22 @@ export async function createInvite(app, userId, site, { email }) {
   const token = newSecret();
   const url = `${app.config.publicUrl}/app/invite#token=${token}`;
   const mailed = Boolean(email) && (await mayMail(app, userId, email));
-  return writeAsOwner(app, userId, site.id, async (work) => {
+  return writeAsOwner(app, userId, site.id, async (transaction) => {
     const invite = invites.build({
       id: randomUUID(),
       siteId: site.id,
       tokenHash: hashSecret(token),
       email: email ?? null,
       createdBy: userId,
-      createdAt: work.now,
-      expiresAt: work.now + INVITE_DAYS * DAY,
+      createdAt: transaction.now,
+      expiresAt: transaction.now + INVITE_DAYS * DAY,
     });
-    await invites.insert(work.db, [invite]);
+    await invites.insert(transaction.db, [invite]);
     if (mailed)
-      work.schedule('mail', invitationMail({ to: email, url, site, sender: await users.byId(work.db, userId) }));
+      transaction.schedule(
+        'mail',
+        invitationMail({ to: email, url, site, sender: await users.byId(transaction.db, userId) }),
+      );
     return { ...invites.toWire(invite), token, url, mailed };
   });
 }
@@ -69,18 +72,18 @@ export const listInvites = async (app, site) => ({
 });
 
 export function withdrawInvite(app, userId, site, inviteId) {
-  return writeAsOwner(app, userId, site.id, async (work) => {
-    if ((await invites.byId(work.db, inviteId))?.siteId !== site.id) throw notFound('invitation');
-    await invites.deleteWhere(work.db, 'id', [inviteId]);
+  return writeAsOwner(app, userId, site.id, async (transaction) => {
+    if ((await invites.byId(transaction.db, inviteId))?.siteId !== site.id) throw notFound('invitation');
+    await invites.deleteWhere(transaction.db, 'id', [inviteId]);
     return {};
   });
 }
 
 /** Ends the invitations that would let a user back in: those sent to them, and those that they made as owner. */
-export async function withdrawInvitesOf(work, siteId, user) {
-  const open = await openInvites(work.db, siteId, work.now);
+export async function withdrawInvitesOf(transaction, siteId, user) {
+  const open = await openInvites(transaction.db, siteId, transaction.now);
   const ids = open.filter(({ email, createdBy }) => email === user.email || createdBy === user.id).map(({ id }) => id);
-  await invites.deleteWhere(work.db, 'id', ids);
+  await invites.deleteWhere(transaction.db, 'id', ids);
 }
 
 async function requireInvite(db, token, now) {
@@ -99,21 +102,27 @@ export async function describeInvite({ db, now }, token) {
 }
 
 export function acceptInvite(app, userId, token) {
-  return transact(app, async (work) => {
-    const user = await holdUser(work, userId);
-    const { site } = await requireInvite(work.db, token, work.now);
-    await work.lockSites([site.id]);
+  return transact(app, async (transaction) => {
+    const user = await holdUser(transaction, userId);
+    const { site } = await requireInvite(transaction.db, token, transaction.now);
+    await transaction.lockSites([site.id]);
     // Someone else may have used it while this waited for the lock.
-    const { invite } = await requireInvite(work.db, token, work.now);
-    const known = await membership(work.db, site.id, userId);
+    const { invite } = await requireInvite(transaction.db, token, transaction.now);
+    const known = await membership(transaction.db, site.id, userId);
     // An owner who tries their own link does not use it up.
     if (known?.role === 'owner') return { siteId: site.id };
 
-    await invites.deleteWhere(work.db, 'id', [invite.id]);
+    await invites.deleteWhere(transaction.db, 'id', [invite.id]);
     if (known?.deletedAt !== null || known.paused) {
-      const row = { id: known?.id ?? randomUUID(), siteId: site.id, userId, role: 'member', createdAt: work.now };
-      await work.save(members, [members.build(row)]);
-      await noteEvent(work, { siteId: site.id, action: 'joined', doneBy: user.id });
+      const row = {
+        id: known?.id ?? randomUUID(),
+        siteId: site.id,
+        userId,
+        role: 'member',
+        createdAt: transaction.now,
+      };
+      await transaction.save(members, [members.build(row)]);
+      await noteEvent(transaction, { siteId: site.id, action: 'joined', doneBy: user.id });
     }
     return { siteId: site.id };
   });

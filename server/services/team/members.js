@@ -5,7 +5,7 @@ import { conflict, notFound } from '../../errors.js';
 import { requireRole } from '../access.js';
 import { dropRecipient } from '../alerts/recipients.js';
 import { noteEvent } from '../record/events.js';
-import { transact, writeSites } from '../work.js';
+import { transact, writeSites } from '../transaction.js';
 import { writeAsOwner } from './asOwner.js';
 import { withdrawInvitesOf } from './invites.js';
 
@@ -21,45 +21,45 @@ export const listPeople = async ({ db }, site) => ({ people: await peopleOf(db, 
 /** The owner removes anyone else, and a member only themselves. Their readings stay. */
 export function removeMember(app, actorId, { id: siteId }, userId) {
   const leaving = actorId === userId;
-  return writeSites(app, [siteId], async (work) => {
-    await requireRole(work.db, actorId, siteId, leaving ? 'member' : 'owner');
-    const member = await requireMember(work.db, siteId, userId);
+  return writeSites(app, [siteId], async (transaction) => {
+    await requireRole(transaction.db, actorId, siteId, leaving ? 'member' : 'owner');
+    const member = await requireMember(transaction.db, siteId, userId);
     if (member.role === 'owner') throw conflict('Hand the site over to a member before you leave it');
-    const user = await users.byId(work.db, userId);
-    await work.save(members, [{ ...member, deletedAt: work.now, deletedBy: actorId }]);
-    await dropRecipient(work, siteId, user.email);
-    await withdrawInvitesOf(work, siteId, user);
-    await noteEvent(work, { siteId, action: leaving ? 'left' : 'removed', userId, doneBy: actorId });
-    work.endStreams(userId, siteId);
+    const user = await users.byId(transaction.db, userId);
+    await transaction.save(members, [{ ...member, deletedAt: transaction.now, deletedBy: actorId }]);
+    await dropRecipient(transaction, siteId, user.email);
+    await withdrawInvitesOf(transaction, siteId, user);
+    await noteEvent(transaction, { siteId, action: leaving ? 'left' : 'removed', userId, doneBy: actorId });
+    transaction.endStreams(userId, siteId);
     return {};
   });
 }
 
 /** Gives access back to a member whom a restore of the server paused. */
 export function confirmMember(app, ownerId, { id: siteId }, userId) {
-  return writeAsOwner(app, ownerId, siteId, async (work) => {
-    await work.save(members, [{ ...(await requireMember(work.db, siteId, userId)), paused: false }]);
+  return writeAsOwner(app, ownerId, siteId, async (transaction) => {
+    await transaction.save(members, [{ ...(await requireMember(transaction.db, siteId, userId)), paused: false }]);
     return {};
   });
 }
 
 /** Makes a member the owner. The former owner stays as a member. */
 export function handOver(app, ownerId, { id: siteId }, userId) {
-  return transact(app, async (work) => {
+  return transact(app, async (transaction) => {
     // Held so that the site cannot pass to an account that is being deleted.
-    await lockUser(work.db, userId);
-    await work.lockSites([siteId]);
-    await requireRole(work.db, ownerId, siteId, 'owner');
-    const heir = await requireMember(work.db, siteId, userId);
+    await lockUser(transaction.db, userId);
+    await transaction.lockSites([siteId]);
+    await requireRole(transaction.db, ownerId, siteId, 'owner');
+    const heir = await requireMember(transaction.db, siteId, userId);
     if (userId === ownerId) throw conflict('You already own this site');
     if (heir.paused) throw conflict('Confirm this member first');
-    const former = await requireMember(work.db, siteId, ownerId);
-    await work.save(members, [
+    const former = await requireMember(transaction.db, siteId, ownerId);
+    await transaction.save(members, [
       { ...former, role: 'member' },
       { ...heir, role: 'owner' },
     ]);
-    await work.save(sites, [{ ...(await sites.byId(work.db, siteId)), ownerId: userId }]);
-    await noteEvent(work, { siteId, action: 'handed-over', userId, doneBy: ownerId });
+    await transaction.save(sites, [{ ...(await sites.byId(transaction.db, siteId)), ownerId: userId }]);
+    await noteEvent(transaction, { siteId, action: 'handed-over', userId, doneBy: ownerId });
     return {};
   });
 }

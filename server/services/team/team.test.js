@@ -7,7 +7,7 @@ import { members, membership } from '../../data/members.js';
 import { plainJpeg } from '../../testing/images.js';
 import { startTestServer } from '../../testing/server.js';
 import { succeeds, viewLink } from '../../testing/sharing.js';
-import { writeSites } from '../work.js';
+import { writeSites } from '../transaction.js';
 
 let server, owner;
 before(async () => {
@@ -148,9 +148,11 @@ test('an owner leaves only after handing over, and the new owner gets the links'
 test('a paused member or link grants nothing until the owner confirms it', async () => {
   const site = await owner.createSite();
   const [colleague, link] = [await server.addMember(site.id), await viewLink(owner, site.id)];
-  await writeSites(server.app, [site.id], async (work) => {
-    await work.save(members, [{ ...(await membership(work.db, site.id, colleague.user.id)), paused: true }]);
-    await work.save(links, [{ ...(await links.byId(work.db, link.id)), paused: true }]);
+  await writeSites(server.app, [site.id], async (transaction) => {
+    await transaction.save(members, [
+      { ...(await membership(transaction.db, site.id, colleague.user.id)), paused: true },
+    ]);
+    await transaction.save(links, [{ ...(await links.byId(transaction.db, link.id)), paused: true }]);
   });
   assert.deepEqual((await colleague.sync()).records, []);
   assert.equal((await server.anonymous.get(link.url)).status, 410);

@@ -37,9 +37,9 @@ const byEntity = (records) => groupBy(records.values(), ({ entity = 'reading' })
 /** What the server has said of a gauge's details. A save leaves this as it is, so a long history is not sorted again. */
 function selectStoredDetails(state, gauge) {
   const loaded = state.records.details[gauge.id];
-  const dense = gauge.denseCount > 0 ? state.records.dense[gauge.id] : undefined;
-  return rememberStored(gauge, [loaded, dense], () => {
-    const outsideFeed = [...(dense?.readings ?? NONE), ...(gauge.latest ? [gauge.latest] : NONE)];
+  const logged = gauge.denseCount > 0 ? state.records.logged[gauge.id] : undefined;
+  return rememberStored(gauge, [loaded, logged], () => {
+    const outsideFeed = [...(logged?.readings ?? NONE), ...(gauge.latest ? [gauge.latest] : NONE)];
     const stored = { ...Object.fromEntries(outsideFeed.map((reading) => [reading.id, reading])), ...loaded };
     const lists = byEntity(overlaid(Object.values(stored), NONE));
     return { stored, lists: lists.set('reading', newestFirst(lists.get('reading') ?? NONE)) };

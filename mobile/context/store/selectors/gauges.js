@@ -2,7 +2,7 @@ import { compensate } from '../../../../domain/compensation.js';
 import { anchorsAfter, movementOf } from '../../../../domain/movement.js';
 import { RATE_PERIOD, rateAt } from '../../../../domain/rate.js';
 import { toMs } from '../../../../domain/time.js';
-import { isUnsent } from '../queue/entries.js';
+import { isUnsent } from '../../../engine/queue/entries.js';
 import { counts, selectDetailEntries, selectDetails } from './details.js';
 import { createMemo } from './memo.js';
 import { selectGroup, selectOpenAlertCount, selectRecord } from './records.js';
@@ -37,7 +37,7 @@ function withQueuedReadings(gauge, { readings, stored, queued }, entries) {
     if (isCounted) Object.assign(shown, anchorsAfter(shown, after));
   }
 
-  // The phone holds only part of a dense series, so the server's rate stands while its reading is the latest.
+  // The phone holds only part of a logged series, so the server's rate stands while its reading is the latest.
   const serverKnowsBest = gauge.denseCount > 0 && shown.latest?.id === gauge.latest?.id;
   return serverKnowsBest ? shown : { ...shown, rate: shown.latest && latestRate(shown, approved) };
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../../../../domain/collections.js';
 import { RECORD_SCHEMAS } from '../../../../domain/schemas/records.js';
 import { toIso } from '../../../../domain/time.js';
-import { creates, isRefused, isUnsent } from '../queue/entries.js';
+import { creates, isRefused, isUnsent } from '../../../engine/queue/entries.js';
 import { createMemo, NONE } from './memo.js';
 
 // What the user sees is the server's records with the queue laid over them. Neither is changed to get it.

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { toIso } from '../../../../domain/time.js';
-import { blockedEntries, isRefused, isStuck, isUnsent, isUpload } from '../queue/entries.js';
+import { blockedEntries, isRefused, isStuck, isUnsent, isUpload } from '../../../engine/queue/entries.js';
 
 const NOUNS = { site: 'Site', zone: 'Zone', gauge: 'Gauge' };
 const NOUNS_ON_A_GAUGE = { reading: 'Reading', reply: 'Reply', photo: 'Photo', threshold: 'Threshold', alert: 'Alert' };

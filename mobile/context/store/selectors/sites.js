@@ -1,5 +1,5 @@
 import { groupBy } from '../../../../domain/collections.js';
-import { isUnsent } from '../queue/entries.js';
+import { isUnsent } from '../../../engine/queue/entries.js';
 import { createMemo, NONE } from './memo.js';
 import { selectActor, selectGroup, selectOpenAlertCount, selectRecord, selectRecords } from './records.js';
 

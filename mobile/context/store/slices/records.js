@@ -8,7 +8,7 @@ import { accountClosed } from './session.js';
 export const recordsArrived = createAction('recordsArrived');
 export const sitesRemoved = createAction('sitesRemoved');
 export const gaugesLoaded = createAction('gaugesLoaded');
-export const densePageArrived = createAction('densePageArrived');
+export const loggedPageArrived = createAction('loggedPageArrived');
 
 const initialState = {
   /** Entity → id → record. */
@@ -16,7 +16,7 @@ const initialState = {
   /** Gauge id → id → reading, reply or photo, for the gauges that have been opened. */
   details: {},
   /** Gauge id → `{readings, next, total}`: the pages fetched of readings that the feed does not carry. */
-  dense: {},
+  logged: {},
   /** Site or gauge id → how many syncs have brought something for it. */
   revisions: {},
 };
@@ -36,7 +36,7 @@ const filtered = (byId, keep) => Object.fromEntries(Object.entries(byId).filter(
 function withoutGauges(state, gone) {
   if (gone.size === 0) return state;
   const stays = (value, gaugeId) => !gone.has(gaugeId);
-  return { ...state, details: filtered(state.details, stays), dense: filtered(state.dense, stays) };
+  return { ...state, details: filtered(state.details, stays), logged: filtered(state.logged, stays) };
 }
 
 function arrive(state, records) {
@@ -47,10 +47,10 @@ function arrive(state, records) {
 
   for (const [gaugeId, arrived] of groupBy(kinds.get('detail') ?? [], (record) => record.gaugeId)) {
     if (state.details[gaugeId]) next.details = { ...next.details, [gaugeId]: merged(state.details[gaugeId], arrived) };
-    if (state.dense[gaugeId]) {
+    if (state.logged[gaugeId]) {
       const inFeed = new Set(arrived.map(({ id }) => id));
-      const readings = state.dense[gaugeId].readings.filter(({ id }) => !inFeed.has(id));
-      next.dense = { ...next.dense, [gaugeId]: { ...state.dense[gaugeId], readings } };
+      const readings = state.logged[gaugeId].readings.filter(({ id }) => !inFeed.has(id));
+      next.logged = { ...next.logged, [gaugeId]: { ...state.logged[gaugeId], readings } };
     }
   }
 
@@ -83,8 +83,8 @@ export function recordsReducer(state = initialState, { type, payload }) {
       const loaded = payload.map(([gaugeId, records]) => [gaugeId, merged({}, records)]);
       return { ...state, details: { ...state.details, ...Object.fromEntries(loaded) } };
     }
-    case densePageArrived.type:
-      return { ...state, dense: { ...state.dense, [payload.gaugeId]: payload.pages } };
+    case loggedPageArrived.type:
+      return { ...state, logged: { ...state.logged, [payload.gaugeId]: payload.pages } };
     case accountClosed.type:
       return initialState;
     default:

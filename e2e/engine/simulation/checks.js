@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { CLOCK_TOLERANCE, toMs } from '../../../domain/time.js';
+import { discardChange, discardPhoto } from '../../../mobile/engine/queue/repairs.js';
+import { serverView } from './serverView.js';
+
+const isQueued = (phone, id) => phone.state.queue.some(({ recordId }) => recordId === id);
+
+function mayBeDeleted(world, id) {
+  if (!id) return false;
+  const asked = world.deletions.some((deletion) => deletion.id === id && deletion.outcome !== 'failed');
+  return asked || mayBeDeleted(world, world.made.get(id)?.parentId);
+}
+
+function checkNothingWaits(phone) {
+  const { waiting, refused, timesToConfirm, photos } = phone.lists;
+  const behindRefusal = ({ readingId }) => isQueued(phone, readingId);
+  const stuck = [
+    ...waiting.filter(({ blocked }) => !blocked),
+    ...timesToConfirm,
+    ...photos.waiting.filter((photo) => !behindRefusal(photo)),
+  ];
+  assert.deepEqual(stuck, [], `${phone.name} has changes that never go`);
+  const unjustly = refused.filter(
+    ({ entity, action, gaugeId }) => entity === 'reading' && action === 'create' && phone.gauge(gaugeId),
+  );
+  assert.deepEqual(unjustly, [], `${phone.name} shows a reading as refused that the server would take`);
+}
+
+function checkRecords(world, held) {
+  for (const [id, { entity, phone, outcome, at }] of world.made) {
+    const about = `${entity} ${id} of ${phone.name}`;
+    if (outcome === 'failed') assert.ok(!held.has(id), `${about} was not saved, and is on the server`);
+    if (outcome === 'saved' && !mayBeDeleted(world, id))
+      assert.ok(held.has(id) || isQueued(phone, id), `${about} is lost`);
+    // A clock that goes wrong and is put right again between two syncs can leave no trace.
+    if (entity === 'reading' && held.has(id) && phone.clockChanges < 2) {
+      assert.ok(Math.abs(toMs(held.get(id).takenAt) - at) <= CLOCK_TOLERANCE, `${about} has the wrong time`);
+    }
+  }
+  for (const { entity, id } of held.values()) {
+    if (['reading', 'photo', 'reply'].includes(entity)) assert.ok(world.made.has(id), `${entity} ${id} is doubled`);
+  }
+  for (const { id, phone, outcome } of world.deletions) {
+    if (outcome === 'saved' && !isQueued(phone, id)) assert.ok(!held.has(id), `${id} was deleted, and is back`);
+  }
+}
+
+/** A comment must give way to a later one from its own device, and from any device if neither clock was changed. */
+function checkLastWriters(world, held) {
+  for (const { entity, id, comment } of held.values()) {
+    if (entity !== 'reading') continue;
+    const edits = world.comments.filter(({ readingId }) => readingId === id);
+    const index = edits.findIndex(({ text }) => text === comment);
+    const winner = edits[index]?.phone;
+    const beats = ({ phone }) => !winner || phone === winner || phone.clockChanges + winner.clockChanges === 0;
+    const wronged = edits
+      .slice(index + 1)
+      .find((edit) => edit.outcome === 'saved' && !isQueued(edit.phone, id) && beats(edit));
+    assert.equal(wronged?.text, undefined, `reading ${id} says "${comment}", and not the later "${wronged?.text}"`);
+  }
+}
+
+async function checkPhotoFiles({ server }, phone, held) {
+  const headers = { authorization: `Bearer ${phone.account.token}` };
+  for (const { entity, id } of held.values()) {
+    if (entity !== 'photo') continue;
+    const reply = await phone.send({ method: 'GET', url: `${server.url}/photos/${id}`, headers });
+    assert.equal(reply.headers['content-type'], 'image/jpeg', `photo ${id} has no file`);
+  }
+}
+
+async function checkAgreement(phone, held) {
+  const readings = (await Promise.all(phone.all('gauge').map(({ id }) => phone.readings(id)))).flat();
+  const attached = readings.flatMap(({ photos, replies }) => [...photos, ...replies]);
+  const shown = [...['site', 'member', 'gauge'].flatMap((entity) => phone.all(entity)), ...readings, ...attached];
+  assert.deepEqual(
+    shown.map(({ id }) => id).sort(),
+    [...held.keys()].sort(),
+    `${phone.name} shows other records than the server`,
+  );
+  for (const record of shown) {
+    const expected = { ...record, ...held.get(record.id), syncState: 'synced' };
+    assert.deepEqual(record, expected, `${phone.name} disagrees with the server`);
+  }
+}
+
+async function discardRefusals(phone) {
+  while (phone.lists.refused.length > 0) await discardChange(phone.account, phone.lists.refused[0].id);
+  for (const { id } of phone.lists.photos.failed) await discardPhoto(phone.account, id);
+}
+
+/** What must hold once the faults have stopped and every device has synced. */
+export async function checkWorld(world) {
+  const views = new Map();
+  for (const phone of world.phones) views.set(phone, await serverView(world, phone));
+  const held = new Map([...views.values()].flatMap((view) => [...view]));
+  world.phones.forEach(checkNothingWaits);
+  checkRecords(world, held);
+  checkLastWriters(world, held);
+
+  for (const [phone, visible] of views) {
+    await checkPhotoFiles(world, phone, visible);
+    if (phone.state.queue.length > 0) world.note(phone, 'ends with a refusal shown');
+    await discardRefusals(phone);
+    // First what is in memory, then what is in storage.
+    await checkAgreement(phone, visible);
+    await checkAgreement(await phone.start(), visible);
+  }
+}

@@ -1,0 +1,58 @@
+import { siteIdOf } from '../../database/records.js';
+import { isRefused, needsAnyOf, waitingAgain } from '../queue/entries.js';
+import { isOpenAlert } from '../../context/store/selectors/records.js';
+import { recordsArrived } from '../../context/store/slices/records.js';
+import { removeUncoveredSites, writePlace } from './place.js';
+
+/** A record that has moved to another site, as a sensor can, is taken off the pages of its old one. */
+function departures(state, records) {
+  return records.flatMap(({ entity, id, siteId, deleted }) => {
+    const before = state.records.entities[entity]?.[id];
+    return before && !deleted && before.siteId !== siteId ? [{ entity, id, siteId: before.siteId, deleted: true }] : [];
+  });
+}
+
+/** A change that was refused for want of its gauge or site goes again when that turns up, as after a restore. */
+const retryWhatNeeded = (account, addedIds) =>
+  account.queue.update((queue) => ({
+    put: queue.filter((entry) => isRefused(entry) && needsAnyOf(entry, addedIds)).map(waitingAgain),
+  }));
+
+/** Sites whose history is arriving, so that their alerts are old news. A site made on this phone has no history. */
+function arrivingSites(account, place, siteIds) {
+  const made = account.getState().queue.filter(({ action, replayed }) => action === 'create' && !replayed);
+  const known = new Set([...place.siteIds, ...made.map(({ recordId }) => recordId)]);
+  return [...place.arriving, ...siteIds.filter((id) => !known.has(id))];
+}
+
+/** Stores a reply's records, and only then its cursor. Returns the ids of new records, and of the user's sites. */
+export async function takePage(account, place, reply) {
+  await removeUncoveredSites(account, place);
+
+  const lost = new Set(reply.records.filter(({ entity, deleted }) => entity === 'site' && deleted).map(({ id }) => id));
+  const records = reply.records.filter((record) => !lost.has(siteIdOf(record)));
+  const changed = [...departures(account.getState(), records), ...records];
+
+  const { addedIds, write } = await account.db.records.plan(changed);
+  if (addedIds.size > 0) await retryWhatNeeded(account, addedIds);
+  if (changed.length > 0) {
+    await account.db.lock('records', async () => {
+      await write();
+      account.publish(recordsArrived(changed));
+    });
+  }
+
+  const siteIds = [...new Set([...place.siteIds, ...records.map(siteIdOf)])].filter((id) => !lost.has(id));
+  const arriving = arrivingSites(account, place, siteIds);
+  const received = (place.progress?.received ?? 0) + reply.records.length;
+  const next = { ...place, cursor: reply.cursor, epoch: reply.epoch, siteIds };
+  if (reply.more) Object.assign(next, { arriving, progress: { received, remaining: reply.remaining } });
+  else Object.assign(next, { arriving: [], progress: null, synced: true, lastSyncAt: reply.serverTime });
+  await writePlace(account, next);
+  if (lost.size > 0) await removeUncoveredSites(account, next);
+
+  const isNews = (record) => record.entity === 'alert' && addedIds.has(record.id) && !arriving.includes(record.siteId);
+  const alerts = records.filter((record) => isNews(record) && isOpenAlert(record));
+  if (alerts.length > 0) account.announce(alerts);
+  return { addedIds, siteIds };
+}

@@ -1,0 +1,42 @@
+import { sitesRemoved } from '../../context/store/slices/records.js';
+import { syncChanged } from '../../context/store/slices/sync.js';
+import { forgetCached } from '../cache.js';
+
+/**
+ * A place says how far this phone has synced. `siteIds` are the sites that the cursor covers, and `arriving` those
+ * whose history is still coming.
+ */
+export const NOWHERE = { cursor: null, siteIds: [], arriving: [], progress: null, synced: false };
+
+export async function readPlace({ db, newId }) {
+  const stored = await db.meta.read('place');
+  if (stored) return stored;
+  const place = { ...NOWHERE, deviceId: newId(), epoch: null, anchor: null, lastSyncAt: null };
+  await db.meta.write('place', place);
+  return place;
+}
+
+export const placeShown = ({ progress, synced, lastSyncAt }) => syncChanged({ progress, synced, lastSyncAt });
+
+export async function writePlace(account, place) {
+  await account.db.meta.write('place', { ...place, anchor: account.anchor });
+  account.publish(placeShown(place));
+}
+
+/**
+ * Removes the sites that the cursor does not cover: lost ones, and those stored just before a kill. The feed will
+ * either bring them whole or never mention them again.
+ */
+export function removeUncoveredSites(account, place) {
+  return account.db.lock('records', async () => {
+    const covered = new Set(place.siteIds);
+    const shown = Object.keys(account.getState().records.entities.site ?? {});
+    const uncovered = [...new Set([...(await account.db.records.storedSiteIds()), ...shown])].filter(
+      (id) => !covered.has(id),
+    );
+    if (uncovered.length === 0) return;
+    await forgetCached(account, uncovered);
+    for (const siteId of uncovered) await account.db.records.removeSite(siteId);
+    account.publish(sitesRemoved(uncovered));
+  });
+}

@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { notifications } from '../../api/push/notifications.js';
+import { pushChannel } from '../../context/pushChannel.js';
+import { placeAlerts } from '../../context/store/selectors/alerts.js';
+import { pushMessages } from '../../utils/pushMessages.js';
+import { useEngine } from '../Sync/useEngine.js';
+import { useNewAlerts } from './useNewAlerts.js';
+
+/** Keeps the push channel registered and fed while someone is signed in. `onOpen` is for a tap on a notification. */
+export function usePush(onOpen) {
+  const { store } = useEngine();
+  const opened = useEffectEvent(onOpen);
+
+  useEffect(() => {
+    pushChannel.register().catch(console.warn);
+    const stopOpening = notifications.onOpen(() => opened());
+    const stopAnnouncing = pushChannel.onMessage(({ title }) => AccessibilityInfo.announceForAccessibility(title));
+    return () => {
+      stopOpening();
+      stopAnnouncing();
+      // Android also unmounts the screens when the app is closed, which is when the channel is needed most.
+      if (store.getState().session.status === 'signedOut') pushChannel.unregister().catch(console.warn);
+    };
+  }, [store]);
+
+  useNewAlerts((alerts) => {
+    const state = store.getState();
+    pushChannel.deliver(pushMessages(placeAlerts(state, alerts), state.preferences)).catch(console.warn);
+  });
+}

@@ -1,0 +1,47 @@
+import { useEffect, useRef, useState } from 'react';
+import { useOnline } from '../Sync/useOnline.js';
+import { useServer } from '../Sync/useServer.js';
+
+/**
+ * Sends a frame to the server's reader. `attempt` is null, or `{photo, status}` with a status of `reading`,
+ * `proposed` or `refused` (both with the server's `result`), `offline`, or `failed` (with a `message`).
+ */
+export function useCameraRead(gauge) {
+  const server = useServer();
+  const online = useOnline();
+  const [attempt, setAttempt] = useState(null);
+  const upload = useRef(null);
+
+  useEffect(() => () => upload.current?.abort(), []);
+
+  async function outcomeOf(photo, signal) {
+    try {
+      const result = await server.upload(`/gauges/${gauge.id}/recognize`, {
+        file: { uri: photo.uri, name: 'frame.jpg', type: 'image/jpeg' },
+        // The queue goes first only if the server may not know this gauge, or its model, yet.
+        sync: gauge.syncState !== 'synced',
+        signal,
+      });
+      return { status: result.value === null ? 'refused' : 'proposed', result };
+    } catch ({ code, message }) {
+      return { status: code === 'offline' ? 'offline' : 'failed', message };
+    }
+  }
+
+  async function read(photo) {
+    if (!online) return setAttempt({ photo, status: 'offline' });
+    upload.current = new AbortController();
+    const { signal } = upload.current;
+    setAttempt({ photo, status: 'reading' });
+    const outcome = await outcomeOf(photo, signal);
+    // The answer for a discarded frame must never be shown on the next one.
+    if (!signal.aborted) setAttempt({ photo, ...outcome });
+  }
+
+  function discard() {
+    upload.current?.abort();
+    setAttempt(null);
+  }
+
+  return { attempt, read, discard };
+}

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { useReadings } from '../Reading/useReadings.js';
+
+/** Every photo of a gauge's approved readings, newest first, each with its `reading`. All are known offline. */
+export function usePhotoTimeline(gaugeId) {
+  const { readings, loading } = useReadings(gaugeId);
+  const photos = useMemo(
+    () =>
+      readings
+        .filter(({ approval }) => approval === 'approved')
+        .flatMap((reading) => reading.photos.map((photo) => ({ ...photo, reading }))),
+    [readings],
+  );
+  return { photos, loading };
+}

@@ -1,0 +1,11 @@
+import { useActor } from './useActor.js';
+import { useSave } from '../Sync/useSave.js';
+
+/** Approving and rejecting are edits like any other, so they work offline. */
+export function useApproval(gauge) {
+  const { save } = useSave();
+  return {
+    mayDecide: useActor(gauge.siteId).isOwner,
+    decide: (reading, approval) => save('reading', { gaugeId: gauge.id, approval }, reading.id),
+  };
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { removeRecord, saveMany } from '../../engine/queue/save.js';
+import { useOpenAccount } from './useEngine.js';
+
+/** Every function resolves only once the change is stored on the phone. It is then sent by itself. */
+export function useSave() {
+  const account = useOpenAccount();
+  return useMemo(() => {
+    const saveOne = async (write) => (await saveMany(account, [write]))[0];
+    const saveReading = ({ gaugeId, id, fields, photos }) =>
+      saveOne({ entity: 'reading', id, fields: { ...fields, gaugeId }, photos });
+    return {
+      save: (entity, fields, id) => saveOne({ entity, fields, id }),
+      saveMany: (writes) => saveMany(account, writes),
+      saveReading,
+      addPhotos: ({ id, gaugeId }, photos) => saveReading({ id, gaugeId, photos }),
+      remove: (entity, record) => removeRecord(account, entity, record),
+      newId: () => account.newId(),
+    };
+  }, [account]);
+}

@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+import { cacheSlot } from '../../engine/cache.js';
+import { useOpenAccount } from './useEngine.js';
+import { useReconnections } from './useOnline.js';
+import { useTask } from '../ui/useTask.js';
+
+/** A `GET` that shows its stored copy at once. It is fetched again on reconnection and when `refreshKey` changes. */
+export function useServerQuery(path, { params = {}, cache = true, refreshKey } = {}) {
+  const account = useOpenAccount();
+  const query = JSON.stringify(params);
+  const [refreshes, setRefreshes] = useState(0);
+
+  const load = useCallback(
+    async (show) => {
+      const slot = cache ? cacheSlot(account, path, query) : null;
+      const stored = await slot?.read();
+      if (stored) show(stored);
+      const body = await account.client().call('GET', path, undefined, { params: JSON.parse(query) });
+      slot?.write(body).catch(account.report);
+      return body;
+    },
+    [account, path, query, cache],
+  );
+  const again = JSON.stringify([refreshKey, refreshes, useReconnections()]);
+  const { data, error, running } = useTask(path && account ? load : null, again);
+
+  const refresh = useCallback(() => setRefreshes((count) => count + 1), []);
+  return {
+    data,
+    loading: running && !data,
+    error,
+    refresh,
+  };
+}

@@ -1,8 +1,0 @@
-import { useMemo } from 'react';
-import { serverCalls } from '../context/store/server.js';
-import { useOpenAccount } from './useEngine.js';
-
-export function useServer() {
-  const account = useOpenAccount();
-  return useMemo(() => serverCalls(account), [account]);
-}

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Logo } from '../../components/Account/Logo.js';
+import { SignInPanel } from '../../components/Account/SignInPanel.js';
+import { Screen, Stack, Text } from '../../components/ui/index.js';
+import { SPACE } from '../../styles/theme.js';
+
+export function SignInScreen() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Screen>
+      <Stack gap="xl" style={[styles.page, { paddingTop: top + SPACE.lg }]}>
+        <Stack gap="xs" style={styles.brand}>
+          <Logo size={72} />
+          <Text variant="figure" role="heading">
+            Hairline
+          </Text>
+          <Text tone="secondary" style={styles.centred}>
+            Watch cracks in buildings, with or without signal. Free, with no limit on gauges or people.
+          </Text>
+        </Stack>
+        <SignInPanel />
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', width: '100%', maxWidth: 420, alignSelf: 'center' },
+  brand: { alignItems: 'center' },
+  centred: { textAlign: 'center' },
+});

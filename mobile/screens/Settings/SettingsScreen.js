@@ -1,0 +1,15 @@
+import { AccountCard } from '../../components/Settings/AccountCard.js';
+import { LeaveCard } from '../../components/Settings/LeaveCard.js';
+import { NotificationsCard, UnitsCard } from '../../components/Settings/PreferenceCards.js';
+import { Screen } from '../../components/ui/index.js';
+
+export function SettingsScreen() {
+  return (
+    <Screen>
+      <UnitsCard />
+      <NotificationsCard />
+      <AccountCard />
+      <LeaveCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useMemo } from 'react';
+import { ChoiceField } from '../../components/Form/index.js';
+import { GaugeRow } from '../../components/Gauge/GaugeRow.js';
+import { LinksCard } from '../../components/Sharing/LinksCard.js';
+import { TeamCard } from '../../components/Sharing/TeamCard.js';
+import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteTools } from '../../components/Site/SiteTools.js';
+import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
+import { Button, EmptyState, Inline, List, Screen, Text } from '../../components/ui/index.js';
+import { useHeader } from '../../navigation/useHeader.js';
+import { useRound } from '../../hooks/Reading/useRound.js';
+
+const PARTS = [
+  { value: 'gauges', label: 'Gauges' },
+  { value: 'people', label: 'People and links' },
+  { value: 'tools', label: 'Tools' },
+];
+
+export function SiteScreen({ navigation, route }) {
+  const { siteId, part = 'gauges' } = route.params;
+  return <SiteGate siteId={siteId}>{(site) => <Site site={site} part={part} navigation={navigation} />}</SiteGate>;
+}
+
+function Site({ site, part, navigation }) {
+  const isOwner = site.role === 'owner';
+  const ids = useMemo(() => ({ siteId: site.id }), [site.id]);
+  const { gauges, stops, zoneOf } = useRound(site.id);
+  useHeader(site.name, 'Edit site', isOwner && 'SiteForm', ids);
+
+  const header = (
+    <>
+      <RefusalBanner record={site} />
+      {site.address ? <Text variant="caption">{site.address}</Text> : null}
+      <ChoiceField
+        bare
+        label="Show"
+        options={PARTS}
+        value={part}
+        onChange={(next) => navigation.setParams({ part: next })}
+      />
+    </>
+  );
+
+  if (part === 'people') {
+    return (
+      <Screen>
+        {header}
+        <TeamCard site={site} />
+        {isOwner && <LinksCard site={site} />}
+      </Screen>
+    );
+  }
+  if (part === 'tools') {
+    return (
+      <Screen>
+        {header}
+        <SiteTools site={site} />
+      </Screen>
+    );
+  }
+
+  const actions = (isOwner || stops.length > 1) && (
+    <Inline gap="md">
+      {isOwner && (
+        <Button
+          grow
+          icon="add"
+          title="Add gauge"
+          variant={stops.length > 1 ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('GaugeForm', ids)}
+        />
+      )}
+      {stops.length > 1 && (
+        <Button
+          grow
+          icon="walk"
+          title="Start a round"
+          onPress={() => navigation.navigate('ReadingForm', { gaugeId: stops[0].id })}
+        />
+      )}
+    </Inline>
+  );
+  const noZone = gauges.some(zoneOf) ? 'No zone' : null;
+  return (
+    <Screen scroll={false} footer={actions}>
+      <List
+        items={gauges}
+        renderItem={(gauge) => <GaugeRow gauge={gauge} />}
+        sectionOf={(gauge) => (gauge.status === 'archived' ? 'Archived' : (zoneOf(gauge) ?? noZone))}
+        search={{ label: 'Search gauges', textOf: (gauge) => `${gauge.label} ${gauge.model} ${zoneOf(gauge) ?? ''}` }}
+        header={header}
+        empty={
+          <EmptyState
+            icon="speedometer-outline"
+            title="No gauges yet"
+            message={
+              isOwner
+                ? 'Add a gauge for each crack or point that you watch here.'
+                : 'They appear here when the owner adds them.'
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}

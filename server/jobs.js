@@ -1,0 +1,45 @@
+import { DAY, HOUR, MINUTE } from '../domain/time.js';
+import { mailProof } from './services/accounts/proofs.js';
+import { sendAlertMail } from './services/alerts/mail.js';
+import { storeVerdict } from './services/analysis.js';
+import { continueRedoing, fillBlanksFromNewSource } from './services/conditions/redo.js';
+import { fillFromWeather } from './services/conditions/weatherFill.js';
+import { forgetExpired } from './services/expiry.js';
+import { continueRepublishing } from './services/feed/republish.js';
+import { continueUndoing } from './services/imports/undo.js';
+import { removeUnusedFiles } from './services/photos/files.js';
+import { forgetUserOnSite } from './services/purge/forgetUser.js';
+import { purge } from './services/purge/purge.js';
+import { continueResettling } from './services/sensors/resettle.js';
+import { excuseDowntime, WATCH_EVERY, watchSensors } from './services/sensors/watch.js';
+import { rollUp } from './services/series/rollUp.js';
+import { forgetExpiredInvites } from './services/team/invites.js';
+
+/**
+ * Each kind of due work. `run(app, payload)` must be safe to repeat. A kind may also have `every` (it recurs),
+ * `retryDelays` (else it is retried for ever), `concurrency` and `onStart(app)`. The names are stored with waiting jobs.
+ */
+export const JOB_KINDS = {
+  alertMail: { run: sendAlertMail, concurrency: 2 },
+  // Someone is waiting for this mail, and will ask again long before an hour has passed.
+  proofMail: { run: mailProof, retryDelays: [2000, 10_000, MINUTE, 5 * MINUTE, 30 * MINUTE], concurrency: 2 },
+  mail: { run: (app, mail) => app.mailer.send(mail), concurrency: 2 },
+
+  // Three retries, the last an hour after the first try.
+  weather: { run: fillFromWeather, retryDelays: [5 * MINUTE, 15 * MINUTE, 40 * MINUTE], concurrency: 4 },
+  redoConditions: { run: continueRedoing, onStart: fillBlanksFromNewSource },
+
+  rollUp: { run: rollUp },
+  verdict: { run: storeVerdict },
+  republish: { run: continueRepublishing },
+  undoImport: { run: continueUndoing },
+
+  watchSensors: { run: watchSensors, every: WATCH_EVERY, onStart: excuseDowntime },
+  resettleReadings: { run: continueResettling },
+
+  expire: { run: forgetExpired, every: HOUR },
+  expireInvites: { run: forgetExpiredInvites, every: DAY },
+  purge: { run: purge },
+  forgetUser: { run: forgetUserOnSite },
+  removePhotoFiles: { run: removeUnusedFiles },
+};

@@ -1,3 +1,0 @@
-export { sendAlertMail as run } from '../services/alerts/mail.js';
-
-export const concurrency = 2;

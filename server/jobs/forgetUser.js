@@ -1,1 +1,0 @@
-export { forgetUserOnSite as run } from '../services/purge/forgetUser.js';

@@ -1,1 +1,0 @@
-export { purge as run } from '../services/purge/purge.js';

@@ -1,1 +1,0 @@
-export { continueRedoing as run, fillBlanksFromNewSource as onStart } from '../services/conditions/redo.js';

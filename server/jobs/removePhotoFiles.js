@@ -1,1 +1,0 @@
-export { removeUnusedFiles as run } from '../services/photos/files.js';

@@ -1,1 +1,0 @@
-export { continueRepublishing as run } from '../services/feed/republish.js';

@@ -1,1 +1,0 @@
-export { continueResettling as run } from '../services/sensors/resettle.js';

@@ -1,1 +1,0 @@
-export { rollUp as run } from '../services/series/rollUp.js';

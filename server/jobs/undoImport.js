@@ -1,1 +1,0 @@
-export { continueUndoing as run } from '../services/imports/undo.js';

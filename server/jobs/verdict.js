@@ -1,1 +1,0 @@
-export { storeVerdict as run } from '../services/analysis.js';

@@ -1,1 +1,0 @@
-export { excuseDowntime as onStart, WATCH_EVERY as every, watchSensors as run } from '../services/sensors/watch.js';
