@@ -34,6 +34,17 @@ export function usersOnSites(db, userIds, siteIds) {
     .execute();
 }
 
+/** The owners of these sites, as `{siteId, userId, email}`. */
+export function ownersOf(db, siteIds) {
+  return activeMembers(db)
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['members.siteId', 'members.userId', 'users.email'])
+    .where(isAnyOf(db, 'members.siteId', siteIds))
+    .where('members.seq', 'is not', null)
+    .where('members.role', '=', 'owner')
+    .execute();
+}
+
 /** The user's row for a site, also if they have left it. */
 export const membership = (db, siteId, userId) =>
   members.first(members.select(db).where('userId', '=', userId).where('siteId', '=', siteId));

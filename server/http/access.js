@@ -11,6 +11,7 @@ export const anyone = { access: { signedIn: false } };
 export const signedIn = { access: { signedIn: true } };
 /** For a route whose `:id` names a record. Also sets `request.record` and `request.role`. */
 export const memberOf = (entity) => ({ access: { signedIn: true, entity, role: 'member' } });
+export const engineerOf = (entity) => ({ access: { signedIn: true, entity, role: 'engineer' } });
 export const ownerOf = (entity) => ({ access: { signedIn: true, entity, role: 'owner' } });
 
 export const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

@@ -1,8 +1,10 @@
+import { atLeast, ONLY_FOR } from '../../domain/roles.js';
 import { FEED_TABLES, UNDER_A_GAUGE } from '../data/feedTables.js';
 import { gauges } from '../data/gauges.js';
 import { rolesOf } from '../data/members.js';
 import { readings } from '../data/readings.js';
 import { forbidden, notFound } from '../errors.js';
+import { writeSites } from './transaction.js';
 
 // The one place that decides who may reach a site. What each role may write is in domain/permissions.js.
 
@@ -19,9 +21,16 @@ export async function visibleSites(db, userId, siteIds) {
 export async function requireRole(db, userId, siteId, needed = 'member', thing = 'site') {
   const [site] = await visibleSites(db, userId, [siteId]);
   if (!site) throw notFound(thing);
-  if (needed === 'owner' && site.role !== 'owner') throw forbidden();
+  if (!atLeast(site.role, needed)) throw forbidden(ONLY_FOR[needed]);
   return site.role;
 }
+
+/** As `writeSites`, for a job that needs a role. The role is read again under the lock, as it may just have changed. */
+export const writeAs = (app, { userId, siteId, needed }, task) =>
+  writeSites(app, [siteId], async (transaction) => {
+    await requireRole(transaction.db, userId, siteId, needed);
+    return task(transaction);
+  });
 
 const isLive = (row) => row?.deletedAt === null;
 
