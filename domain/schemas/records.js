@@ -2,15 +2,13 @@ import { MAX_COMMENT_LENGTH } from '../limits.js';
 import { ALERT_SCHEMA, THRESHOLD_SCHEMA } from './alerts.js';
 import * as field from './fields.js';
 import { GAUGE_SCHEMA, READING_SCHEMA } from './gauges.js';
+import { SITE_SCHEMA } from './sites.js';
 
-const { id, requiredText, text, writable } = field;
+const { id, requiredText, writable } = field;
 
 /** The fields that a client may write for each entity. Any other field is ignored. */
 export const RECORD_SCHEMAS = {
-  site: writable(
-    { name: requiredText(80), lat: field.latitude, lng: field.longitude },
-    { address: text(300).nullable() },
-  ),
+  site: SITE_SCHEMA,
   zone: writable({ siteId: id, name: requiredText(80) }),
   gauge: GAUGE_SCHEMA,
   reading: READING_SCHEMA,

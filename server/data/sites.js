@@ -6,5 +6,11 @@ export const sites = defineFeedTable('site', 'sites', {
   address: 'plain',
   lat: 'plain',
   lng: 'plain',
+  reference: 'plain',
+  client: 'plain',
+  accessNotes: 'plain',
+  timeZone: 'plain',
+  units: 'plain',
+  visitEveryDays: 'plain',
   createdAt: 'time',
 });
