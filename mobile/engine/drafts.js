@@ -1,20 +1,27 @@
-import { toIso } from '../../domain/time.js';
 import { photoFile } from '../database/folder.js';
 
+/** `edits` after `patch`, in which undefined undoes an edit. */
+export const withEdits = (edits, patch) =>
+  Object.fromEntries(Object.entries({ ...edits, ...patch }).filter(([, value]) => value !== undefined));
+
 /**
- * A half-filled form that survives a kill. Its state is `{id, values, photos, ready, restored, error}`, where `values`
- * is null until the user types. If the stored draft cannot be read, the form still works and nothing is written over it.
+ * A half-filled form that survives a kill. If the stored draft cannot be read, the form still works and nothing is
+ * written over it. Its state is `{id, values, basis, carried, photos, ready, restored, error}`:
+ *   values   what the user has changed, by field
+ *   basis    what each of those fields held when the user changed it
+ *   carried  the names of those that come from an earlier visit to the form, and have not been touched in this one
  *
  * The id names this exact content. Saving it twice, after a kill or from two tabs, makes one record, while saving
  * anything else makes a new one and never overwrites the first.
  */
 export function openDraft(account, key) {
   const { drafts, draftPhotos } = account.db;
-  const blank = () => ({ id: account.newId(), values: null, photos: [], restored: false });
+  const blank = () => ({ id: account.newId(), values: {}, basis: {}, carried: [], photos: [], restored: false });
   const listeners = new Set();
   let state = { ...blank(), ready: false, error: null };
   let readError = null;
   let storedState;
+  let discarded = false;
 
   function change(patch) {
     state = { ...state, ...patch };
@@ -27,9 +34,9 @@ export function openDraft(account, key) {
     // Keys pressed during one write share the next.
     if (readError || storedState === state) return;
     storedState = state;
-    const { id, values, photos } = state;
-    if (values === null && photos.length === 0) await drafts.removeMany([key]);
-    else await drafts.write(key, { id, values, photos: photos.map(({ uri, ...photo }) => photo) });
+    const { id, values, basis, photos } = state;
+    if (Object.keys(values).length === 0 && photos.length === 0) await drafts.removeMany([key]);
+    else await drafts.write(key, { id, values, basis, photos: photos.map(({ uri, ...photo }) => photo) });
   }
 
   const store = () =>
@@ -45,6 +52,12 @@ export function openDraft(account, key) {
     await draftPhotos.remove(photos.map(({ id }) => photoFile(id))).catch(account.report);
   }
 
+  function clear() {
+    const { photos } = state;
+    change(blank());
+    return dropPhotos(photos);
+  }
+
   return {
     getState: () => state,
     subscribe(listener) {
@@ -56,22 +69,35 @@ export function openDraft(account, key) {
       try {
         const stored = await account.inTurn(`draft:${key}`, () => drafts.read(key));
         const photos = await Promise.all(stored?.photos.map(withUri) ?? []);
-        change({ ...stored, photos: photos.filter(({ uri }) => uri), restored: stored !== null, ready: true });
+        const carried = Object.keys(stored?.values ?? {});
+        change({
+          ...stored,
+          values: stored?.values ?? {},
+          carried,
+          photos: photos.filter(({ uri }) => uri),
+          restored: stored !== null,
+          ready: true,
+        });
       } catch (error) {
         readError = error;
         change({ ready: true, error });
       }
     },
 
-    setValues(values) {
-      edit({ values });
+    /** Changes the fields of `patch`, over their `initial` values. Undefined takes a field out of the draft. */
+    setValues(patch, initial = {}) {
+      const values = withEdits(state.values, patch);
+      const basisOf = (name) => [name, name in patch ? initial[name] : state.basis[name]];
+      const carried = state.carried.filter((name) => !(name in patch));
+      edit({ values, basis: Object.fromEntries(Object.keys(values).map(basisOf)), carried });
       return store();
     },
 
-    async addPhoto({ uri, takenAt = toIso(account.now().wall) }) {
+    async addPhoto({ uri, ...details }) {
       const id = account.newId();
       await draftPhotos.copyIn(uri, photoFile(id));
-      const photo = await withUri({ id, takenAt });
+      const photo = await withUri({ ...details, id });
+      if (discarded) return dropPhotos([photo]);
       edit({ photos: [...state.photos, photo] });
       await store();
     },
@@ -81,10 +107,12 @@ export function openDraft(account, key) {
       return dropPhotos([photo]);
     },
 
-    clear() {
-      const { photos } = state;
-      change(blank());
-      return dropPhotos(photos);
+    clear,
+
+    /** Clears it for good: a photo that is still being prepared will not start it again. */
+    discard() {
+      discarded = true;
+      return clear();
     },
   };
 }

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { FormContext } from '../../hooks/Form/useForm.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { Banner } from '../ui/Banner.js';
 import { Stack } from '../ui/layout.js';
@@ -26,10 +27,8 @@ export function FormScreen({ form, saveTitle, footer, children }) {
   });
 
   async function cancel() {
-    if (draft && form.dirty) {
-      if (!(await confirm(DISCARD))) return;
-      await draft.clear();
-    }
+    if (draft && (form.dirty || draft.overtaken) && !(await confirm(DISCARD))) return;
+    await draft?.discard();
     navigation.goBack();
   }
 
@@ -42,7 +41,15 @@ export function FormScreen({ form, saveTitle, footer, children }) {
         </FormFooter>
       }
     >
-      {draft?.restored && form.dirty && (
+      {draft?.overtaken && (
+        <Banner
+          tone="warning"
+          title="This was edited after you left changes unsaved"
+          message="The newer entries are shown."
+          action={{ title: 'Use mine', onPress: draft.reapply }}
+        />
+      )}
+      {draft?.restored && !draft.overtaken && form.dirty && (
         <Banner
           icon="document-text"
           message="Your unsaved entries were kept."
@@ -52,7 +59,9 @@ export function FormScreen({ form, saveTitle, footer, children }) {
       {draft?.error && (
         <Banner tone="warning" title="This form will not survive a restart" message={draft.error.message} />
       )}
-      <Stack gap="lg">{children}</Stack>
+      <FormContext value={form}>
+        <Stack gap="lg">{children}</Stack>
+      </FormContext>
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { MAX_PHOTOS_PER_READING } from '../../../domain/limits.js';
+import { FormContext } from '../../hooks/Form/useForm.js';
 import { useAction } from '../../hooks/ui/useAction.js';
 import { usePhotoPicker } from '../../hooks/Photo/usePhotoPicker.js';
 import { RADIUS, SPACE, themed, THUMBNAIL } from '../../styles/theme.js';
@@ -9,16 +11,18 @@ import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { PhotoStrip } from './PhotoStrip.js';
 
-/** A reading's photos, with the means to add more. `onAdd({uri})` is awaited for each new one. */
-export function PhotoField({ photos, onAdd, onRemove, error }) {
+/** A record's photos, with the means to add more. `onAdd({uri, takenAt})` is awaited for each new one. */
+export function PhotoField({ photos, onAdd, onRemove, mayRemove, error }) {
   const { take, choose } = usePhotoPicker();
+  const form = useContext(FormContext);
   const room = MAX_PHOTOS_PER_READING - photos.length;
-  async function add(pick) {
+  async function pickAndAdd(pick) {
     for (const photo of await pick(room)) await onAdd(photo);
   }
+  const add = (pick) => (form ? form.waitFor(pickAndAdd(pick)) : pickAndAdd(pick));
   return (
     <Field label={`Photos (${photos.length} of ${MAX_PHOTOS_PER_READING})`} error={error}>
-      <PhotoStrip photos={photos} onRemove={onRemove}>
+      <PhotoStrip photos={photos} onRemove={onRemove} mayRemove={mayRemove}>
         {room > 0 && <AddTile icon="camera-outline" title="Take photo" onPress={() => add(take)} />}
         {room > 0 && <AddTile icon="images-outline" title="Choose photo" onPress={() => add(choose)} />}
       </PhotoStrip>

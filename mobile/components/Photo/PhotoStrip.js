@@ -9,8 +9,8 @@ import { PhotoViewer } from './PhotoViewer.js';
 
 const UPLOAD_CHIPS = { queued: { label: 'waiting', tone: 'warning' }, failed: { label: 'failed', tone: 'danger' } };
 
-/** Thumbnails that open to zoom. `onRemove(photo)` adds a cross to each, and children follow the last. */
-export function PhotoStrip({ photos, onRemove, children }) {
+/** Thumbnails that open to zoom. `onRemove(photo)` adds a cross to those that `mayRemove`; children follow. */
+export function PhotoStrip({ photos, onRemove, mayRemove = () => true, children }) {
   const styles = useStyles();
   const [opened, setOpened] = useState(null);
   if (photos.length === 0 && !children) return null;
@@ -32,7 +32,7 @@ export function PhotoStrip({ photos, onRemove, children }) {
                 <Chip {...UPLOAD_CHIPS[photo.uploadState]} />
               </View>
             )}
-            {onRemove && (
+            {onRemove && mayRemove(photo) && (
               <Touchable aria-label={`Remove photo ${index + 1}`} onPress={() => onRemove(photo)} style={styles.remove}>
                 <View style={styles.cross}>
                   <Icon name="close" tone="onFill" size={18} />

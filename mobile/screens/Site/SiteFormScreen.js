@@ -24,6 +24,7 @@ function SiteForm({ site, navigation }) {
   const { save } = useSave();
   const form = useDraftForm(`site:${site?.id ?? 'new'}`, {
     initial: startingValues(BLANK, site),
+    editing: Boolean(site),
     check: (values) => checkFields('site', { ...values, address: blankToNull(values.address) }, { current: site }),
     async onSubmit(fields, { changes, draft }) {
       const siteId = await save('site', site ? changedFields(fields, changes) : fields, site?.id ?? draft.id);
