@@ -1,22 +1,7 @@
-import { MAX_COMMENT_LENGTH } from '../limits.js';
-import { ALERT_SCHEMA, THRESHOLD_SCHEMA } from './alerts.js';
-import * as field from './fields.js';
-import { GAUGE_SCHEMA, READING_SCHEMA } from './gauges.js';
-import { SITE_SCHEMA } from './sites.js';
+import { ENTITIES, WRITABLE_ENTITIES } from '../sync/entities.js';
+import { fieldErrors } from './fields.js';
 
-const { id, requiredText, writable } = field;
-
-/** The fields that a client may write for each entity. Any other field is ignored. */
-export const RECORD_SCHEMAS = {
-  site: SITE_SCHEMA,
-  zone: writable({ siteId: id, name: requiredText(80) }),
-  gauge: GAUGE_SCHEMA,
-  reading: READING_SCHEMA,
-  threshold: THRESHOLD_SCHEMA,
-  reply: writable({ readingId: id, text: requiredText(MAX_COMMENT_LENGTH) }),
-  photo: writable({}),
-  alert: ALERT_SCHEMA,
-};
+export const RECORD_SCHEMAS = Object.fromEntries(WRITABLE_ENTITIES.map((entity) => [entity, ENTITIES[entity].schema]));
 
 /**
  * Checks the fields of a change, for a form and for the server alike. `context` holds `current` (the record, when
@@ -24,9 +9,9 @@ export const RECORD_SCHEMAS = {
  * A new record gets its defaults, and clearing a field that has a default puts the default back.
  */
 export function checkFields(entity, given, context = {}) {
-  const { create, edit, defaults, check } = RECORD_SCHEMAS[entity];
+  const { create, edit, defaults, check } = ENTITIES[entity].schema;
   const parsed = (context.current ? edit : create).safeParse(given);
-  if (!parsed.success) return { errors: field.fieldErrors(parsed.error) };
+  if (!parsed.success) return { errors: fieldErrors(parsed.error) };
 
   const fields = parsed.data;
   for (const name in defaults) {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { flag, id, oneOf, requiredText, time } from '../schemas/fields.js';
-import { RECORD_SCHEMAS } from '../schemas/records.js';
+import { WRITABLE_ENTITIES } from './entities.js';
 
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 export const changeSchema = z.object({
   id,
-  entity: oneOf(Object.keys(RECORD_SCHEMAS)),
+  entity: oneOf(WRITABLE_ENTITIES),
   recordId: id,
   at: time,
   fields: z.custom(isObject, 'Must be an object').optional(),

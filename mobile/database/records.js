@@ -1,12 +1,9 @@
 import { groupBy } from '../../domain/collections.js';
+import { ENTITIES, siteIdOf } from '../../domain/sync/entities.js';
 import { changedPages, groupOfKey } from './pages.js';
 
-const ON_A_GAUGE = new Set(['reading', 'reply', 'photo']);
-
 /** Readings, replies and photos are stored per gauge and read when it opens. The rest is read at the start. */
-export const isGaugeDetail = (entity) => ON_A_GAUGE.has(entity);
-
-export const siteIdOf = (record) => (record.entity === 'site' ? record.id : record.siteId);
+export const isGaugeDetail = (entity) => ENTITIES[entity]?.storage === 'gauge';
 
 /** The copy of what the server holds. `sites` has pages per site, and `details` pages per gauge. */
 export function openRecords({ sites, details }) {

@@ -40,6 +40,12 @@ export function someRowsOfSite(db, table, values, limit) {
   return table.all(query.where((is) => is.and(values)).limit(limit));
 }
 
+/** The rows on these sites that have a value in `column`, deleted ones included. */
+export function rowsWithValue(db, table, column, siteIds) {
+  const query = table.select(db).where('seq', 'is not', null);
+  return table.all(query.where(isAnyOf(db, 'siteId', siteIds)).where(column, 'is not', null));
+}
+
 /** Which of these ids exist in any of the tables, as `{id, siteId, entity}`, and for a reading its `changeId`. */
 export function locate(db, tables, ids) {
   // A measurement that is not in the feed names only its gauge.

@@ -1,24 +1,18 @@
-import { alerts } from './alerts.js';
-import { gauges } from './gauges.js';
-import { links } from './links.js';
-import { members } from './members.js';
-import { photos } from './photos.js';
-import { readings } from './readings.js';
-import { replies } from './replies.js';
-import { sensors } from './sensors.js';
-import { sites } from './sites.js';
-import { thresholds } from './thresholds.js';
-import { zones } from './zones.js';
+import { ENTITIES, entitiesUnder, entitiesWhere } from '../../domain/sync/entities.js';
+
+/** Each entity's table, from the query file that its entry names. */
+export const FEED_TABLES = {};
+for (const [entity, { plural }] of Object.entries(ENTITIES)) {
+  FEED_TABLES[entity] = (await import(`./${plural}.js`))[plural];
+}
+
+export const tablesWhere = (test) => entitiesWhere(test).map((entity) => FEED_TABLES[entity]);
 
 /** What a site is made of. A phone gets these first, so that it is usable while the rest arrives. */
-export const STRUCTURE_TABLES = [sites, members, zones, gauges, thresholds, sensors, alerts, links];
+export const STRUCTURE_TABLES = tablesWhere(({ storage }) => storage === 'site');
 
 /** What was recorded on a site. */
-export const LOG_TABLES = [readings, replies, photos];
-
-export const FEED_TABLES = Object.fromEntries(
-  [...STRUCTURE_TABLES, ...LOG_TABLES].map((table) => [table.entity, table]),
-);
+export const LOG_TABLES = tablesWhere(({ storage }) => storage === 'gauge');
 
 /** The entities that go, and come back, with their gauge. */
-export const UNDER_A_GAUGE = new Set(['reading', 'reply', 'photo', 'threshold', 'alert']);
+export const UNDER_A_GAUGE = new Set(entitiesUnder('gauge'));

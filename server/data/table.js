@@ -9,7 +9,7 @@ import { isAnyOf, updateRows, writeRows } from './dialect.js';
 export function defineTable(name, columns, { hidden = [], labels } = {}) {
   const names = Object.keys(columns);
   const ofKind = (kind) => names.filter((column) => columns[column] === kind);
-  const [flags, documents] = [ofKind('flag'), ofKind('json')];
+  const [flags, documents, times] = ['flag', 'json', 'time'].map(ofKind);
   const shown = names.filter((column) => !hidden.includes(column));
   const blank = Object.fromEntries(names.map((column) => [column, null]));
   // A copy of a whole shape is filled several times faster than an empty object.
@@ -45,6 +45,7 @@ export function defineTable(name, columns, { hidden = [], labels } = {}) {
 
   return {
     name,
+    columns,
     select,
     all,
     first,
@@ -61,6 +62,11 @@ export function defineTable(name, columns, { hidden = [], labels } = {}) {
         .deleteFrom(name)
         .where(isAnyOf(db, column, values))
         .execute(),
+    /** Turns the ISO times among these fields into what their columns hold, in place. */
+    fromWire(fields) {
+      for (const column of times) if (typeof fields[column] === 'string') fields[column] = Date.parse(fields[column]);
+      return fields;
+    },
     toWire(row) {
       const record = { ...blankRecord };
       for (const column of shown) record[column] = columns[column] === 'time' ? toIso(row[column]) : row[column];

@@ -1,14 +1,14 @@
-import { mayCreate, mayEdit } from '../../../domain/permissions.js';
+import { mayCreate, mayEdit, whyForbidden } from '../../../domain/permissions.js';
 import { checkFields } from '../../../domain/schemas/records.js';
+import { ENTITIES } from '../../../domain/sync/entities.js';
 import { AppError, invalidError } from '../../api/errors.js';
 import { selectGauge } from '../../context/store/selectors/gauges.js';
 import { selectReadings } from '../../context/store/selectors/readings.js';
 import { selectActor, selectRecord } from '../../context/store/selectors/records.js';
 
-const PARENT_FIELDS = ['siteId', 'gaugeId', 'readingId'];
 const ORIGINS = { tempOrigin: 'tempC', humidityOrigin: 'humidityPct' };
 
-export const forbiddenError = () => new AppError('forbidden', 'Only the owner of this site can do that.');
+export const forbiddenError = (entity, action) => new AppError('forbidden', `${whyForbidden(entity, action)}.`);
 
 /** Finds records as the user sees them, and those that earlier writes of the same save create. */
 export function openLookup(state) {
@@ -17,11 +17,11 @@ export function openLookup(state) {
   function find(entity, id, gaugeId) {
     if (created.has(id)) return created.get(id);
     if (entity === 'gauge') return selectGauge(state, id);
-    if (entity !== 'reading' && entity !== 'reply') return selectRecord(state, entity, id);
+    const { storage, plural } = ENTITIES[entity];
+    if (storage === 'site') return selectRecord(state, entity, id);
     const readings = selectReadings(state, gaugeId);
-    return (entity === 'reading' ? readings : readings.flatMap(({ replies }) => replies)).find(
-      (found) => found.id === id,
-    );
+    const records = entity === 'reading' ? readings : readings.flatMap((reading) => reading[plural]);
+    return records.find((found) => found.id === id);
   }
 
   /** Where a record lies, with the names that the Sync screen needs even after the site has gone from the phone. */
@@ -36,7 +36,8 @@ export function openLookup(state) {
         `This ${gaugeId ? 'gauge' : 'site'} has been deleted, or is no longer shared with you.`,
       );
     }
-    return { siteId, gaugeId, readingId: record.readingId, label: gauge?.label ?? record.name, unit: gauge?.unit };
+    const label = gauge?.label ?? record.name ?? record.label ?? `at ${site.name}`;
+    return { siteId, gaugeId, readingId: record.readingId, label, unit: gauge?.unit };
   }
 
   return { state, find, placeOf, created };
@@ -51,9 +52,9 @@ export function validFields(account, entity, given, { current, gauge }) {
   return Object.fromEntries(Object.entries(fields).filter(([name]) => given[name] !== undefined));
 }
 
-function differing(fields, current) {
+function differing(entity, fields, current) {
   const differs = (name) => name in fields && JSON.stringify(fields[name]) !== JSON.stringify(current[name] ?? null);
-  const wanted = ([name]) => !PARENT_FIELDS.includes(name) && differs(ORIGINS[name] ?? name);
+  const wanted = ([name]) => !ENTITIES[entity].ancestorFields.includes(name) && differs(ORIGINS[name] ?? name);
   return Object.fromEntries(Object.entries(fields).filter(wanted));
 }
 
@@ -67,9 +68,10 @@ export function checkWrite(account, lookup, { entity, id, fields: given }) {
 
   const ownSite = lookup.created.has(place.siteId) || (entity === 'site' && !current);
   const actor = selectActor(lookup.state, place.siteId);
-  if (!ownSite && !(current ? mayEdit(actor, entity, current) : mayCreate(actor.role, entity))) throw forbiddenError();
+  const allowed = ownSite || (current ? mayEdit(actor, entity, current) : mayCreate(actor.role, entity));
+  if (!allowed) throw forbiddenError(entity, current ? 'edit' : 'create');
 
-  if (current) return { action: 'edit', entity, recordId: id, fields: differing(fields, current), ...place };
+  if (current) return { action: 'edit', entity, recordId: id, fields: differing(entity, fields, current), ...place };
   lookup.created.set(id, { ...record, authorId: actor.userId });
   return { action: 'create', entity, recordId: id, fields, ...place };
 }

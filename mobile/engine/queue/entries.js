@@ -1,3 +1,5 @@
+import { ENTITIES } from '../../../domain/sync/entities.js';
+
 // An entry of the queue is one change: `{seq, id, action, entity, recordId, fields, state, stamp, at, …}`, with the
 // `siteId`, `gaugeId` and `readingId` that its record lies under.
 //   action  create, edit, delete, or upload (a photo)
@@ -21,9 +23,9 @@ export const isUnder = (entry, recordId) => lineage(entry).includes(recordId);
 /** Whether the entry can only be applied once one of these records exists. */
 export function needsAnyOf(entry, recordIds) {
   if (recordIds.size === 0) return false;
-  const { zoneId, replacements } = entry.fields;
-  const steps = replacements?.flatMap(({ closingId, openingId }) => [closingId, openingId]) ?? [];
-  return [...lineage(entry), zoneId, ...steps].some((id) => recordIds.has(id));
+  const { references, mentions } = ENTITIES[entry.entity];
+  const named = [...references, ...mentions].flatMap(({ idsIn }) => idsIn(entry.fields));
+  return [...lineage(entry), ...named].some((id) => recordIds.has(id));
 }
 
 /** The waiting entries that cannot go, because a record that they need was refused or waits for the user. */

@@ -4,6 +4,7 @@ import { mayDelete } from '../../../domain/permissions.js';
 import { toIso } from '../../../domain/time.js';
 import { AppError, invalidError } from '../../api/errors.js';
 import { photoFile } from '../../database/folder.js';
+import { isGaugeDetail } from '../../database/records.js';
 import { presumedTime } from '../clock.js';
 import { loadGauges } from '../details.js';
 import { selectActor, selectGroup } from '../../context/store/selectors/records.js';
@@ -54,7 +55,7 @@ async function uploadsFor(account, lookup, reading, photos) {
  */
 export async function saveMany(account, writes) {
   const named = writes.map((write) => ({ ...write, id: write.id ?? account.newId() }));
-  const onGauges = named.filter(({ entity }) => entity === 'reading' || entity === 'reply');
+  const onGauges = named.filter(({ entity }) => isGaugeDetail(entity));
   await loadGauges(account, [...new Set(onGauges.map(({ fields }) => fields.gaugeId))]);
 
   await account.queue.update(async (queue) => {
@@ -82,7 +83,7 @@ export async function removeRecord(account, entity, record) {
   await account.queue.update(() => {
     const state = account.getState();
     const place = openLookup(state).placeOf(entity, record);
-    if (!mayDelete(selectActor(state, place.siteId), entity, record)) throw forbiddenError();
+    if (!mayDelete(selectActor(state, place.siteId), entity, record)) throw forbiddenError(entity, 'delete');
     if (entity === 'site' && selectGroup(state, 'gauge', 'siteId', record.id).length > 0) {
       throw new AppError('conflict', 'This site still has gauges. Delete them first.');
     }

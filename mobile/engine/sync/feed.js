@@ -1,4 +1,4 @@
-import { siteIdOf } from '../../database/records.js';
+import { siteIdOf } from '../../../domain/sync/entities.js';
 import { isRefused, needsAnyOf, waitingAgain } from '../queue/entries.js';
 import { isOpenAlert } from '../../context/store/selectors/records.js';
 import { recordsArrived } from '../../context/store/slices/records.js';

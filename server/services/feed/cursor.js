@@ -2,7 +2,7 @@ import { badInput } from '../../errors.js';
 
 // A cursor holds the server's epoch and, per site, the caller's role and a place in each of the feed's two lanes.
 
-const PLACE = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.(owner|member)\.(\d{1,15})\.(\d{1,15})$/;
+const PLACE = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.([a-z]+)\.(\d{1,15})\.(\d{1,15})$/;
 
 /** Maps each site to `{role, lanes}`. A cursor from before a restore means nothing now, and gives an empty map. */
 export function readCursor(cursor, epoch) {

@@ -1,4 +1,6 @@
 import { indexById } from '../../../domain/collections.js';
+import { atLeast } from '../../../domain/roles.js';
+import { ENTITIES } from '../../../domain/sync/entities.js';
 import { firstRowsInWindow, rowsInWindows } from '../../data/feed.js';
 import { LOG_TABLES, STRUCTURE_TABLES } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
@@ -87,7 +89,7 @@ export async function pullRecords(app, userId, known, { transaction, deletedSite
   const page = await readPage(app.db, sites, transaction);
   const gaugesAtHand = indexById(page.get(gauges).flat());
   for (const [table, batches] of page) {
-    const rows = batches.flat().filter(({ siteId }) => table.entity !== 'link' || roles.get(siteId) === 'owner');
+    const rows = batches.flat().filter(({ siteId }) => atLeast(roles.get(siteId), ENTITIES[table.entity].readers));
     if (rows.length > 0) parts.push(await presentRows(app, table, rows, gaugesAtHand));
   }
 

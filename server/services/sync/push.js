@@ -8,8 +8,8 @@ import { holdUser } from '../accounts/profile.js';
 import { hashSecret } from '../secrets.js';
 import { transact } from '../transaction.js';
 import { applyChange } from './applyChange.js';
-import { commitDraft } from './commitDraft.js';
-import { loadDraft } from './draft.js';
+import { commitBatch } from './commitBatch.js';
+import { loadBatch } from './batch.js';
 
 /** Each change with its time on the server's clock and its writer, or the refusal of a malformed one. */
 function parseChanges(userId, { deviceId, sentAt, changes }, now) {
@@ -25,9 +25,9 @@ function parseChanges(userId, { deviceId, sentAt, changes }, now) {
   });
 }
 
-function refusalOf(draft, change) {
+function refusalOf(batch, change) {
   try {
-    applyChange(draft, change);
+    applyChange(batch, change);
     return null;
   } catch (error) {
     if (error instanceof Refusal) return error;
@@ -47,14 +47,14 @@ export async function pushChanges(app, userId, request) {
     const ids = wellFormed.map(({ id }) => id);
     const appliedBefore = await appliedAmong(transaction.db, ids);
     const fresh = wellFormed.filter(({ id }) => !appliedBefore.has(id));
-    const draft = await loadDraft(transaction, userId, fresh);
+    const batch = await loadBatch(transaction, userId, fresh);
 
     const applied = new Set();
     function applyOnce(change) {
-      if (appliedBefore.has(change.id) || applied.has(change.id) || draft.madeReading(change)) return null;
-      const refusal = refusalOf(draft, change);
+      if (appliedBefore.has(change.id) || applied.has(change.id) || batch.madeReading(change)) return null;
+      const refusal = refusalOf(batch, change);
       // Most changes make a reading, which remembers its own change. That spares a write to a random page for each.
-      if (!refusal && !draft.madeReading(change)) applied.add(change.id);
+      if (!refusal && !batch.madeReading(change)) applied.add(change.id);
       return refusal;
     }
     const results = parsed.map((change, index) => {
@@ -63,9 +63,9 @@ export async function pushChanges(app, userId, request) {
       return refusal ? { id, status: 'refused', error: refusal.toJSON() } : { id, status: 'applied' };
     });
 
-    await commitDraft(transaction, draft);
+    await commitBatch(transaction, batch);
     await rememberApplied(transaction.db, [...applied]);
-    const deletedSites = draft.changed('site').filter(({ after }) => after.deletedAt !== null);
+    const deletedSites = batch.changed('site').filter(({ after }) => after.deletedAt !== null);
     return { results, transaction, deletedSiteIds: deletedSites.map(({ after }) => after.id) };
   });
 }

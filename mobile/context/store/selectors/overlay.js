@@ -1,32 +1,28 @@
 import { groupBy } from '../../../../domain/collections.js';
-import { RECORD_SCHEMAS } from '../../../../domain/schemas/records.js';
+import { ENTITIES } from '../../../../domain/sync/entities.js';
 import { toIso } from '../../../../domain/time.js';
 import { creates, isRefused, isUnsent } from '../../../engine/queue/entries.js';
 import { createMemo, NONE } from './memo.js';
 
 // What the user sees is the server's records with the queue laid over them. Neither is changed to get it.
 
-const BLANKS = {
-  site: { address: null },
-  gauge: {
-    ...{ zoneId: null, baseLengthMm: null, lat: null, lng: null, sensorId: null, verdict: null },
-    ...{ baseline: null, latest: null, rate: null, readingCount: 0, pendingCount: 0, denseCount: 0 },
-  },
-  reading: { tempC: null, tempOrigin: null, humidityPct: null, humidityOrigin: null, comment: null, confidence: null },
-};
-
-function newRecord({ entity, recordId, siteId, gaugeId, readingId, at }, userId) {
-  const base = {
-    ...BLANKS[entity],
-    ...RECORD_SCHEMAS[entity].defaults,
+/** What the server will make of a new record, before the fields that it was given. */
+function newRecord(entry, userId) {
+  const { entity, recordId, at } = entry;
+  const { schema, initial, ancestorFields } = ENTITIES[entity];
+  return {
+    ...Object.fromEntries(Object.keys(schema.edit.shape).map((name) => [name, null])),
+    ...schema.defaults,
+    ...initial,
+    ...Object.fromEntries(ancestorFields.map((name) => [name, entry[name]])),
+    ...(entity === 'site' && { ownerId: userId }),
+    ...(entity === 'reading' && { takenAt: toIso(at) }),
     entity,
     id: recordId,
+    authorId: userId,
     createdAt: toIso(at),
     isNew: true,
   };
-  if (entity === 'site') return { ...base, ownerId: userId };
-  if (entity === 'gauge' || entity === 'zone') return { ...base, siteId };
-  return { ...base, siteId, gaugeId, readingId, authorId: userId, ...(entity === 'reading' && { takenAt: toIso(at) }) };
 }
 
 /** The fields that the server will set along with those written. */

@@ -1,12 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { ENTITIES } from '../../../../domain/sync/entities.js';
 import { toIso } from '../../../../domain/time.js';
 import { blockedEntries, isRefused, isStuck, isUnsent, isUpload } from '../../../engine/queue/entries.js';
 
-const NOUNS = { site: 'Site', zone: 'Zone', gauge: 'Gauge' };
-const NOUNS_ON_A_GAUGE = { reading: 'Reading', reply: 'Reply', photo: 'Photo', threshold: 'Threshold', alert: 'Alert' };
-
-const titleOf = ({ entity, label }) =>
-  NOUNS[entity] ? `${NOUNS[entity]} ${label}` : `${NOUNS_ON_A_GAUGE[entity]} on ${label}`;
+/** "Gauge North crack", or "Reading on North crack". */
+function titleOf({ entity, label }) {
+  const { noun, ancestors } = ENTITIES[entity];
+  const words = [noun[0].toUpperCase() + noun.slice(1), ancestors.includes('gauge') && 'on', label];
+  return words.filter(Boolean).join(' ');
+}
 
 function itemOf(entry, blocked) {
   const { id, entity, recordId, action, fields, at, siteId, gaugeId, unit, error } = entry;

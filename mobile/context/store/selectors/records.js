@@ -1,4 +1,5 @@
 import { groupBy } from '../../../../domain/collections.js';
+import { ENTITIES } from '../../../../domain/sync/entities.js';
 import { createMemo, createSteadyLists, NONE } from './memo.js';
 import { overlaid } from './overlay.js';
 
@@ -23,8 +24,9 @@ export function selectRecords(state, entity) {
   const entries = selectEntries(state, entity);
   const userId = state.session.user?.id;
   const sites = entity === 'site' ? null : selectRecords(state, 'site');
-  // A sensor outlives its gauge.
-  const gauges = ['site', 'zone', 'member', 'gauge', 'sensor'].includes(entity) ? null : selectRecords(state, 'gauge');
+  // A guest's link is of no use without its gauge.
+  const needsGauge = ENTITIES[entity].ancestors.includes('gauge') || entity === 'link';
+  const gauges = needsGauge ? selectRecords(state, 'gauge') : null;
 
   const key = stored === NO_RECORDS ? (emptyKeys[entity] ??= {}) : stored;
   return rememberRecords(key, [entries, userId, sites, gauges], () => {

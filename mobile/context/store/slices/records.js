@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { groupBy } from '../../../../domain/collections.js';
-import { isGaugeDetail, siteIdOf } from '../../../database/records.js';
+import { siteIdOf } from '../../../../domain/sync/entities.js';
+import { isGaugeDetail } from '../../../database/records.js';
 import { accountClosed } from './session.js';
 
 // What the server has said, without the queue. Written by hand, since Immer would walk and freeze thousands of records.

@@ -1,14 +1,14 @@
 import { distinct, groupBy, indexById } from '../../../domain/collections.js';
 import { id as idSchema } from '../../../domain/schemas/fields.js';
-import { locate } from '../../data/feed.js';
+import { ENTITIES } from '../../../domain/sync/entities.js';
+import { locate, rowsWithValue } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { gauges, gaugesOnSites } from '../../data/gauges.js';
 import { rolesBySite } from '../access.js';
-
-const REFERENCES = ['siteId', 'zoneId', 'gaugeId', 'readingId'];
+import { referencesTo } from './references.js';
 
 /** The records that a sync touches, as they were and as its changes have left them so far. */
-class Draft {
+class Batch {
   #entries = new Map();
   #steps = 0;
   history = [];
@@ -38,7 +38,7 @@ class Draft {
     return this.found.has(id) || this.#entries.has(id);
   }
 
-  /** Takes a new row. A row that the draft gave out is never changed in place. */
+  /** Takes a new row. A row that the batch gave out is never changed in place. */
   put(entity, row) {
     const { before = null, step = this.#steps++ } = this.#entries.get(row.id) ?? {};
     this.#entries.set(row.id, { entity, before, after: row, step });
@@ -56,40 +56,62 @@ class Draft {
   changed(entity) {
     return this.#of(entity).filter(({ before, after }) => before !== after);
   }
+
+  /** As `{entity, after}`, the records that these changes deleted. */
+  deleted() {
+    return [...this.#entries.values()].filter(
+      ({ before, after }) => after.deletedAt !== null && before?.deletedAt == null,
+    );
+  }
 }
 
 function idsNamedBy(changes) {
-  const references = new Set();
-  for (const { fields } of changes) for (const name of REFERENCES) references.add(fields?.[name]);
-  const valid = [...references].map((value) => idSchema.safeParse(value).data).filter(Boolean);
+  const named = new Set();
+  for (const { entity, fields } of changes) {
+    const { ancestorFields, references } = ENTITIES[entity];
+    named.add(fields?.[ancestorFields[0]]);
+    for (const { idsIn } of references) for (const id of idsIn(fields)) named.add(id);
+  }
+  const valid = [...named].map((value) => idSchema.safeParse(value).data).filter(Boolean);
   return [...new Set([...changes.map(({ recordId }) => recordId), ...valid])];
 }
 
+/** Loads and returns what the deletions among these changes bear on: records that refer to theirs, and a site's gauges. */
+async function loadDependants(db, batch, changes) {
+  const deletions = changes.filter(({ deleted, entity, recordId }) => deleted && batch.get(entity, recordId));
+  const loaded = [];
+  for (const [target, group] of groupBy(deletions, ({ entity }) => entity)) {
+    const siteIds = group.map(({ recordId }) => batch.get(target, recordId).siteId);
+    if (target === 'site') batch.load('gauge', await gaugesOnSites(db, siteIds));
+    for (const { entity, field } of referencesTo(target)) {
+      loaded.push(await rowsWithValue(db, FEED_TABLES[entity], field, siteIds));
+      batch.load(entity, loaded.at(-1));
+    }
+  }
+  return loaded.flat();
+}
+
 /** Locks the user's sites that these changes touch, and loads all that applying them needs. */
-export async function loadDraft(transaction, userId, changes) {
+export async function loadBatch(transaction, userId, changes) {
   const { db } = transaction;
   const found = await locate(db, Object.values(FEED_TABLES), idsNamedBy(changes));
   const ownSiteIds = [...(await rolesBySite(db, userId, distinct(found, 'siteId'))).keys()];
   await transaction.lockSites(ownSiteIds);
   // Read again under the lock: the user may have been removed while waiting for it.
   const roles = await rolesBySite(db, userId, ownSiteIds);
-  const draft = new Draft(transaction, userId, roles, found);
+  const batch = new Batch(transaction, userId, roles, found);
 
   const reachable = found.filter(({ siteId }) => roles.has(siteId));
   const siteOf = new Map(reachable.map(({ id, siteId }) => [id, siteId]));
   for (const [entity, group] of groupBy(reachable, (item) => item.entity)) {
     const rows = await FEED_TABLES[entity].byIds(db, distinct(group, 'id'));
     for (const row of rows) row.siteId = siteOf.get(row.id);
-    draft.load(entity, rows);
+    batch.load(entity, rows);
   }
 
-  const children = reachable.map(({ entity, id }) => draft.get(entity, id)).filter(Boolean);
-  const missingGaugeIds = distinct(children, 'gaugeId').filter((id) => !draft.get('gauge', id));
-  draft.load('gauge', await gauges.byIds(db, missingGaugeIds));
-
-  // Deleting a site or a zone depends on all the site's gauges.
-  const emptied = changes.filter(({ entity, deleted }) => deleted && (entity === 'site' || entity === 'zone'));
-  const emptiedSiteIds = emptied.map(({ recordId }) => siteOf.get(recordId)).filter(Boolean);
-  if (emptiedSiteIds.length > 0) draft.load('gauge', await gaugesOnSites(db, emptiedSiteIds));
-  return draft;
+  const dependants = await loadDependants(db, batch, changes);
+  const loaded = [...reachable.map(({ entity, id }) => batch.get(entity, id)).filter(Boolean), ...dependants];
+  const missingGaugeIds = distinct(loaded, 'gaugeId').filter((id) => !batch.get('gauge', id));
+  batch.load('gauge', await gauges.byIds(db, missingGaugeIds));
+  return batch;
 }
