@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../domain/time.js';
-import { mailProof } from './services/accounts/proofs.js';
+import { sendMailedCode } from './services/accounts/mailedCodes.js';
 import { sendAlertMail } from './services/alerts/mail.js';
 import { storeVerdict } from './services/analysis.js';
 import { continueRedoing, fillBlanksFromNewSource } from './services/conditions/redo.js';
@@ -22,7 +22,7 @@ import { forgetExpiredInvites } from './services/team/invites.js';
 export const JOB_KINDS = {
   alertMail: { run: sendAlertMail, concurrency: 2 },
   // Someone is waiting for this mail, and will ask again long before an hour has passed.
-  proofMail: { run: mailProof, retryDelays: [2000, 10_000, MINUTE, 5 * MINUTE, 30 * MINUTE], concurrency: 2 },
+  proofMail: { run: sendMailedCode, retryDelays: [2000, 10_000, MINUTE, 5 * MINUTE, 30 * MINUTE], concurrency: 2 },
   mail: { run: (app, mail) => app.mailer.send(mail), concurrency: 2 },
 
   // Three retries, the last an hour after the first try.

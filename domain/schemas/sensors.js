@@ -20,7 +20,7 @@ export const intervalsSchema = withIntervalsInOrder(z.object(intervals));
 // A serial stands in the path of calls to the sensor network, where dots alone would name another address.
 export const serial = requiredText(80).regex(/[\p{L}\p{N}]/u, 'Must hold a letter or a digit');
 
-export const serialSchema = z.object({ serial });
+export const serialSchema = z.object({ serial, siteId: id.optional().describe('Where it would be linked') });
 
 const decodedField = text(120)
   .trim()

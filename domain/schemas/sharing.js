@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { email, id, oneOf, text, time } from './fields.js';
 
 /** Without an address, the invitation is only a link to copy. */
-export const inviteSchema = z.object({ email: email.nullish() });
+export const inviteSchema = z.object({ email: email.nullish(), role: oneOf(['member', 'engineer']).default('member') });
 
 export const linkSchema = z
   .object({

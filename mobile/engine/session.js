@@ -79,7 +79,7 @@ export function sessionOperations({ platform, device, store, follow, currentAcco
       return { passwordCleared };
     },
 
-    confirmEmail: (proof) => updateUser('POST', '/account/confirm', proof),
+    confirmEmail: (linkOrCode) => updateUser('POST', '/account/confirm', linkOrCode),
     resendConfirmation: async () => signedIn('POST', '/account/confirmation'),
     updateProfile: async (given) => updateUser('PATCH', '/account', parse(profileSchema, given)),
     refreshUser: () => updateUser('GET', '/account'),

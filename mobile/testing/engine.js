@@ -15,6 +15,22 @@ export const TEST_USER = {
 
 const noNetwork = () => Promise.reject(new Error('This test has no network'));
 
+/** The server sends every site with the membership of its owner. */
+const withOwners = (records) => [
+  ...records,
+  ...records
+    .filter(
+      ({ entity, id }) => entity === 'site' && !records.some((other) => other.siteId === id && other.role === 'owner'),
+    )
+    .map(({ id, ownerId }) => ({
+      entity: 'member',
+      id: crypto.randomUUID(),
+      siteId: id,
+      userId: ownerId,
+      role: 'owner',
+    })),
+];
+
 /**
  * A started engine for component tests: offline, with `records` (in their wire shape) already synced. `user: null`
  * gives one that is signed out. Other options go to `memoryDevice`.
@@ -34,7 +50,7 @@ export async function signedInEngine({ records = [], user = TEST_USER, config, .
     await device.writeSession(session);
     await device.writeToken(session, 'test-token');
     const db = openAccountDatabase(platform, session);
-    await (await db.records.plan(records)).write();
+    await (await db.records.plan(withOwners(records))).write();
     await db.meta.write('place', { ...NOWHERE, synced: true, epoch: null, anchor: null, lastSyncAt: null });
   }
   const engine = createEngine(platform);

@@ -6,6 +6,8 @@ export const invites = defineTable(
   {
     id: 'plain',
     siteId: 'plain',
+    organisationId: 'plain',
+    role: 'plain',
     tokenHash: 'plain',
     email: 'plain',
     createdBy: 'plain',

@@ -80,13 +80,13 @@ export async function sitesOfSensorsCalled(db, callers) {
   return rows.flatMap(({ siteId, formerPlaces }) => [siteId, ...JSON.parse(formerPlaces).map((place) => place.siteId)]);
 }
 
-/** Every sensor with a serial, unlinked ones too, each with the `ownerId` of its site and `gaugeDeletedAt`. */
+/** Every sensor with a serial, unlinked ones too, each with `gaugeDeletedAt` and what `accountOf` needs. */
 export function sensorsWithSerial(db, serial) {
   const query = sensors
     .select(db)
     .innerJoin('sites', 'sites.id', 'sensors.siteId')
     .innerJoin('gauges', 'gauges.id', 'sensors.gaugeId')
-    .select(['sites.ownerId', 'gauges.deletedAt as gaugeDeletedAt']);
+    .select(['sites.ownerId', 'sites.organisationId', 'gauges.deletedAt as gaugeDeletedAt']);
   return sensors.all(query.where('serialKey', '=', serialKeyOf(serial)).orderBy('sensors.installedAt', 'desc'));
 }
 

@@ -2,6 +2,7 @@ import { defineFeedTable } from './table.js';
 
 export const sites = defineFeedTable('site', 'sites', {
   ownerId: 'plain',
+  organisationId: 'plain',
   name: 'plain',
   address: 'plain',
   lat: 'plain',
@@ -14,3 +15,9 @@ export const sites = defineFeedTable('site', 'sites', {
   visitEveryDays: 'plain',
   createdAt: 'time',
 });
+
+/**
+ * The id of the organisation or person that a site belongs to, and within which a sensor's serial is unique. It gives
+ * nobody a role: those come from `members`.
+ */
+export const accountOf = (site) => site.organisationId ?? site.ownerId;

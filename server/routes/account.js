@@ -8,7 +8,7 @@ import { changePassword } from '../services/accounts/passwords.js';
 import { readProfile, rename } from '../services/accounts/profile.js';
 import { endSession, listSessions } from '../services/accounts/sessions.js';
 
-const proof = z.union([z.object({ token: secretToken }), z.object({ code: mailedCode })], {
+const linkOrCode = z.union([z.object({ token: secretToken }), z.object({ code: mailedCode })], {
   error: 'Give the token from the link, or the code',
 });
 
@@ -32,7 +32,7 @@ export function register(http, app) {
   http.post('/account/confirmation', options('Mail the confirmation again'), ({ userId, ip }) =>
     requestConfirmation(app, userId, ip),
   );
-  http.post('/account/confirm', options('Confirm the e-mail address', { body: proof }), ({ userId, body }) =>
+  http.post('/account/confirm', options('Confirm the e-mail address', { body: linkOrCode }), ({ userId, body }) =>
     confirmAddress(app, userId, body),
   );
   http.get('/account/sessions', options('Where the user is signed in'), ({ session }) => listSessions(app, session));

@@ -7,7 +7,7 @@ import { endSession } from '../services/accounts/sessions.js';
 
 const callerOf = (request) => ({ address: request.ip, device: request.headers['user-agent']?.slice(0, 200) });
 
-const magicProof = z.union([z.object({ token: schemas.secretToken }), schemas.magicCodeSchema], {
+const linkOrCode = z.union([z.object({ token: schemas.secretToken }), schemas.magicCodeSchema], {
   error: 'Give the token from the link, or your e-mail address and the code',
 });
 
@@ -20,7 +20,7 @@ export function register(http, app) {
   open('/auth/signup', 'Create an account and sign in', schemas.signUpSchema, signUp);
   open('/auth/login', 'Sign in with a password', schemas.signInSchema, signIn);
   open('/auth/magic', 'Mail a sign-in link and code', schemas.magicRequestSchema, requestMagicLink);
-  open('/auth/magic/confirm', 'Sign in with a mailed link or code', magicProof, signInByMagic);
+  open('/auth/magic/confirm', 'Sign in with a mailed link or code', linkOrCode, signInByMagic);
 
   http.post('/auth/logout', { config: signedIn, schema: { summary: 'End this session' } }, async ({ session }) => {
     await endSession(app, session.userId, session.id);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_IMPORT_BYTES } from '../../domain/limits.js';
 import { id } from '../../domain/schemas/fields.js';
 import { importOptions, inspectOptions } from '../../domain/schemas/imports.js';
-import { memberOf, ownerOf } from '../http/access.js';
+import { engineerOf, memberOf } from '../http/access.js';
 import { readUpload } from '../http/upload.js';
 import { listImports } from '../services/imports/list.js';
 import { inspectImport, previewImport } from '../services/imports/preview.js';
@@ -12,7 +12,7 @@ import { importFile } from '../services/imports/write.js';
 
 export function register(http, app) {
   const postFile = (path, summary, fields, service) =>
-    http.post(path, { config: ownerOf('gauge'), schema: { summary, upload: { fields, file: 'file' } } }, (request) =>
+    http.post(path, { config: engineerOf('gauge'), schema: { summary, upload: { fields, file: 'file' } } }, (request) =>
       withUploadFolder(async (keep) =>
         service(app, request.record, await readUpload(request, { maxBytes: MAX_IMPORT_BYTES, keep })),
       ),
@@ -35,7 +35,7 @@ export function register(http, app) {
   );
   http.delete(
     '/gauges/:id/imports/:importId',
-    { config: ownerOf('gauge'), schema: { summary: 'Undo an import', params: z.object({ id, importId: id }) } },
+    { config: engineerOf('gauge'), schema: { summary: 'Undo an import', params: z.object({ id, importId: id }) } },
     ({ userId, record, params }) => undoImport(app, userId, record, params.importId),
   );
 }

@@ -6,7 +6,7 @@ import {
   serialSchema,
   settingsSchema,
 } from '../../domain/schemas/sensors.js';
-import { ownerOf, signedIn } from '../http/access.js';
+import { engineerOf, signedIn } from '../http/access.js';
 import { changeSettings, setIntervals } from '../services/sensors/configure.js';
 import { checkSerial, linkSensor, replaceKey, unlinkSensor } from '../services/sensors/link.js';
 import { reassignSensor } from '../services/sensors/reassign.js';
@@ -28,7 +28,7 @@ export function register(http, app) {
     http.route({
       method,
       url: `/sensors/:id${path}`,
-      config: ownerOf('sensor'),
+      config: engineerOf('sensor'),
       schema: { summary, ...(body && { body }) },
       handler: ({ userId, record, body: given }) => service(app, { userId, record }, given),
     });

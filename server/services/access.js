@@ -3,10 +3,18 @@ import { FEED_TABLES, UNDER_A_GAUGE } from '../data/feedTables.js';
 import { gauges } from '../data/gauges.js';
 import { rolesOf } from '../data/members.js';
 import { readings } from '../data/readings.js';
-import { forbidden, notFound } from '../errors.js';
+import { lockUser } from '../data/users.js';
+import { forbidden, notFound, unauthorized } from '../errors.js';
 import { writeSites } from './transaction.js';
 
 // The one place that decides who may reach a site. What each role may write is in domain/permissions.js.
+
+/** Holds the account for this transaction. It may have been deleted since the request was let in. */
+export async function holdUser(transaction, userId) {
+  const user = await lockUser(transaction.db, userId);
+  if (!user) throw unauthorized();
+  return user;
+}
 
 /** The user's role on each of these sites that they are on, deleted ones included. */
 export async function rolesBySite(db, userId, siteIds) {

@@ -64,9 +64,9 @@ export async function startTestServer({ env = {}, runJobs = false, postgresUrl }
     },
 
     /** Signs up a colleague and puts them on a site, without the invitation. */
-    async addMember(siteId, fields) {
+    async addMember(siteId, { role = 'member', ...fields } = {}) {
       const colleague = await server.signUp(fields);
-      const row = { id: randomUUID(), siteId, userId: colleague.user.id, role: 'member', createdAt: now() };
+      const row = { id: randomUUID(), siteId, userId: colleague.user.id, role, createdAt: now() };
       await writeSites(running.app, [siteId], (transaction) => transaction.insert(members, [members.build(row)]));
       return colleague;
     },

@@ -15,7 +15,7 @@ const OFF = { label: 'Switched off', icon: 'pause' };
 export function ThresholdCard({ rule, gauge, audience, onPress }) {
   const unit = useUnits().unit(gauge.unit);
   const { value, state } = judgeLatest(rule, gauge);
-  const addresses = rule.recipients.length > 0 ? rule.recipients : [audience.owner?.email];
+  const addresses = rule.recipients.length > 0 ? rule.recipients : audience.owners.map(({ email }) => email);
   const optedOut = addresses.filter((address) => audience.optedOut.has(address));
   return (
     <Card

@@ -5,8 +5,8 @@ import { ListItem } from '../ui/index.js';
 
 export function HistoryActions({ gauge }) {
   const navigation = useNavigation();
-  const { isOwner } = useActor(gauge.siteId);
-  if (!isOwner) return null;
+  const { mayManage } = useActor(gauge.siteId);
+  if (!mayManage) return null;
   const open = (screen) => () => navigation.navigate(screen, { gaugeId: gauge.id });
   return (
     <>

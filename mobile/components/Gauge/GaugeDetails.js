@@ -27,7 +27,7 @@ export const GaugeDetails = memo(function GaugeDetails({ gauge }) {
         <Card title="Tools">
           <ExportAction site={site} gauge={gauge} />
           <HistoryActions gauge={gauge} />
-          {site.role === 'owner' && (
+          {site.mayManage && (
             <ListItem
               icon="copy-outline"
               title="Add more gauges like this"

@@ -11,7 +11,7 @@ const STATES = {
 };
 const INTERVALS = { measureIntervalMin: 'Measures every', transmitIntervalMin: 'Transmits every' };
 
-export function IntervalsCard({ sensor, isOwner, now }) {
+export function IntervalsCard({ sensor, mayManage, now }) {
   const navigation = useNavigation();
   const { pendingConfig } = sensor;
   const edit = () => navigation.navigate('SensorIntervals', { sensorId: sensor.id });
@@ -20,7 +20,7 @@ export function IntervalsCard({ sensor, isOwner, now }) {
   return (
     <Card
       title="Intervals"
-      action={isOwner && <Button variant="text" title="Edit" label="Edit intervals" onPress={edit} />}
+      action={mayManage && <Button variant="text" title="Edit" label="Edit intervals" onPress={edit} />}
     >
       {Object.entries(INTERVALS).map(([name, label]) => (
         <Row key={name} label={label} value={formatInterval(sensor[name])} note={requested(name)} />

@@ -39,14 +39,14 @@ function Summary({ sensor }) {
 
 function NoSensor({ gauge }) {
   const navigation = useNavigation();
-  const { isOwner } = useActor(gauge.siteId);
+  const { mayManage } = useActor(gauge.siteId);
   const link = () => navigation.navigate('SensorLink', { gaugeId: gauge.id });
   return (
     <Card title="Sensor">
       <Text tone="secondary">
-        No sensor is linked, so nothing arrives by itself.{isOwner ? '' : " The site's owner can link one."}
+        No sensor is linked, so nothing arrives by itself.{mayManage ? '' : " The site's owner can link one."}
       </Text>
-      {isOwner && <Button variant="secondary" icon="radio-outline" title="Link a sensor" onPress={link} />}
+      {mayManage && <Button variant="secondary" icon="radio-outline" title="Link a sensor" onPress={link} />}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Banner, Button, Card, Row, Text } from '../ui/index.js';
 
 const TONES = [undefined, 'warning', 'danger'];
 
-export function SubscriptionCard({ sensor, isOwner, now }) {
+export function SubscriptionCard({ sensor, mayManage, now }) {
   const { renew } = useSensorActions(sensor);
   const { confirm } = useDialog();
   const toast = useToast();
@@ -37,7 +37,9 @@ export function SubscriptionCard({ sensor, isOwner, now }) {
     <Card title="Subscription">
       <Row label="End date" value={formatSubscriptionEnd(sensor.subscriptionEnd)} tone={tone} />
       {failure && <Banner tone="danger" title="The renewal failed" message={failure} />}
-      {isOwner && <Button variant={tone ? 'primary' : 'secondary'} title="Renew for 1 year" onPress={renewForAYear} />}
+      {mayManage && (
+        <Button variant={tone ? 'primary' : 'secondary'} title="Renew for 1 year" onPress={renewForAYear} />
+      )}
     </Card>
   );
 }

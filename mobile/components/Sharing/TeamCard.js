@@ -12,7 +12,7 @@ import { MemberSheet } from './MemberSheet.js';
 export function TeamCard({ site }) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
-  const { userId, isOwner } = useActor(site.id);
+  const { userId, mayOwn } = useActor(site.id);
   const team = useTeam(site);
   const [inviting, setInviting] = useState(false);
   const [openedId, setOpenedId] = useState(null);
@@ -32,7 +32,7 @@ export function TeamCard({ site }) {
 
   return (
     <Card title="People">
-      {isOwner && team.members.some(({ paused }) => paused) && (
+      {mayOwn && team.members.some(({ paused }) => paused) && (
         <Banner
           tone="warning"
           message="The server was restored from a backup. Confirm those who should still be here."
@@ -51,7 +51,7 @@ export function TeamCard({ site }) {
               member.role === 'owner' && <Chip tone="accent" label="owner" />
             )
           }
-          onPress={isOwner && member.userId !== userId ? () => setOpenedId(member.id) : undefined}
+          onPress={mayOwn && member.userId !== userId ? () => setOpenedId(member.id) : undefined}
         />
       ))}
       {team.invites.map((invite) => (
@@ -70,7 +70,7 @@ export function TeamCard({ site }) {
           }
         />
       ))}
-      {isOwner ? (
+      {mayOwn ? (
         <Button variant="secondary" icon="person-add-outline" title="Invite member" onPress={() => setInviting(true)} />
       ) : (
         <Button variant="dangerText" title="Leave this site" onPress={leave} />

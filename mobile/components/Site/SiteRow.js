@@ -15,7 +15,7 @@ export const SiteRow = memo(function SiteRow({ site }) {
     >
       <Chip icon="speedometer-outline" label={plural(site.gaugeCount, 'gauge')} />
       <AttentionChips record={site} />
-      {site.role === 'member' && <Chip tone="accent" icon="people-outline" label="Shared with you" />}
+      {!site.mayOwn && !site.organisationId && <Chip tone="accent" icon="people-outline" label="Shared with you" />}
       <SyncChip record={site} />
     </SummaryCard>
   );

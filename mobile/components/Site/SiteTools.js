@@ -11,7 +11,7 @@ export function SiteTools({ site }) {
       <ExportAction site={site} />
       <ListItem icon="time-outline" title="Activity" subtitle="Who did what, and when" onPress={opens('Activity')} />
       <ListItem icon="search" title="Search" subtitle="Labels, comments and replies" onPress={opens('SiteSearch')} />
-      {site.role === 'owner' && (
+      {site.mayManage && (
         <ListItem
           icon="trash-outline"
           title="Recently deleted"

@@ -17,8 +17,8 @@ export function useMagicSignIn() {
   const { confirm } = useDialog();
   // The screen that asked is gone by the time of the answer.
   const root = useContext(NavigationContainerRefContext);
-  return async (proof) => {
-    const { passwordCleared } = await confirmMagic(proof);
+  return async (linkOrCode) => {
+    const { passwordCleared } = await confirmMagic(linkOrCode);
     if (passwordCleared) confirm(PASSWORD_CLEARED).then((wanted) => wanted && root.navigate('Password'));
   };
 }

@@ -7,9 +7,9 @@ export function useThresholds(gaugeId) {
   return [...useRecords('threshold', { gaugeId })].sort((a, b) => createdAt(a) - createdAt(b));
 }
 
-/** Who a site's alerts can be mailed to: its `members`, its `owner`, and the addresses that have `optedOut`. */
+/** Who a site's alerts can be mailed to: its `members`, its `owners`, and the addresses that have `optedOut`. */
 export function useAudience(siteId) {
   const members = useRecords('member', { siteId }).filter(({ email }) => email);
   const optedOut = new Set(useRecords('threshold', { siteId }).flatMap((rule) => rule.optedOut ?? []));
-  return { members, owner: members.find(({ role }) => role === 'owner'), optedOut };
+  return { members, owners: members.filter(({ role }) => role === 'owner'), optedOut };
 }

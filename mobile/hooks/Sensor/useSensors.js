@@ -9,7 +9,7 @@ import { useSite, useSites } from '../Site/useSites.js';
  * A sensor that has moved to a site that the user is not on leaves an old record behind, which its gauge disowns.
  * One whose gauge is deleted is for the owner to move or unlink.
  */
-const isCurrent = (sensor, gauge, site) => (gauge ? gauge.sensorId === sensor.id : site?.role === 'owner');
+const isCurrent = (sensor, gauge, site) => (gauge ? gauge.sensorId === sensor.id : Boolean(site?.mayManage));
 
 /** `{sensor, gauge, site}`, or null. There is no `gauge` if it was deleted. */
 export function useSensor(sensorId) {

@@ -5,7 +5,7 @@ import { useSave } from '../Sync/useSave.js';
 export function useApproval(gauge) {
   const { save } = useSave();
   return {
-    mayDecide: useActor(gauge.siteId).isOwner,
+    mayDecide: useActor(gauge.siteId).mayManage,
     decide: (reading, approval) => save('reading', { gaugeId: gauge.id, approval }, reading.id),
   };
 }

@@ -13,7 +13,7 @@ export function useTeam(site) {
   const records = useRecords('member', { siteId: site.id });
   const members = useMemo(() => [...records].sort(ownerFirst), [records]);
   // A site that the server has not seen yet has no member records.
-  const listsInvites = site.role === 'owner' && members.length > 0;
+  const listsInvites = site.mayOwn && members.length > 0;
   const { data, refresh } = useServerQuery(listsInvites ? `${path}/invites` : null, { refreshKey: members.length });
 
   return {

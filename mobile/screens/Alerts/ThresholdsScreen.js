@@ -17,11 +17,13 @@ export function ThresholdsScreen({ navigation, route }) {
 function Thresholds({ gauge, navigation }) {
   const rules = useThresholds(gauge.id);
   const audience = useAudience(gauge.siteId);
-  const { isOwner } = useActor(gauge.siteId);
+  const { mayManage } = useActor(gauge.siteId);
   const openForm = (params) => navigation.navigate('ThresholdForm', { gaugeId: gauge.id, ...params });
   return (
-    <Screen footer={isOwner && <Button icon="add" title="Add threshold" onPress={() => openForm()} />}>
-      <Text variant="caption">{isOwner ? gauge.label : `${gauge.label} · Only the site’s owner sets thresholds.`}</Text>
+    <Screen footer={mayManage && <Button icon="add" title="Add threshold" onPress={() => openForm()} />}>
+      <Text variant="caption">
+        {mayManage ? gauge.label : `${gauge.label} · Only the site’s owner sets thresholds.`}
+      </Text>
       <MailNotice so="Alerts show only in the app." />
       {rules.length === 0 ? (
         <EmptyState
@@ -38,7 +40,7 @@ function Thresholds({ gauge, navigation }) {
           rule={rule}
           gauge={gauge}
           audience={audience}
-          onPress={isOwner ? () => openForm({ thresholdId: rule.id }) : undefined}
+          onPress={mayManage ? () => openForm({ thresholdId: rule.id }) : undefined}
         />
       ))}
     </Screen>

@@ -18,9 +18,9 @@ export function GaugeScreen({ navigation, route }) {
 function Gauge({ gauge, navigation }) {
   const site = useRecord('site', gauge.siteId);
   const zone = useRecord('zone', gauge.zoneId);
-  const { isOwner } = useActor(gauge.siteId);
+  const { mayManage } = useActor(gauge.siteId);
   const ids = useMemo(() => ({ siteId: gauge.siteId, gaugeId: gauge.id }), [gauge.siteId, gauge.id]);
-  useHeader(gauge.label, 'Edit gauge', isOwner && 'GaugeForm', ids);
+  useHeader(gauge.label, 'Edit gauge', mayManage && 'GaugeForm', ids);
 
   const archived = gauge.status === 'archived';
   const instrument = `${GAUGE_KINDS[gauge.kind]} ${GAUGE_TYPES[gauge.type].name.toLowerCase()} ${gauge.model}`;

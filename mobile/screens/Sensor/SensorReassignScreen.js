@@ -28,7 +28,7 @@ function ReassignForm({ sensor, gauge: present }) {
   }
   const form = useSensorReassignForm({ sensor, present, onMoved });
   const { siteId, gaugeId } = form.values;
-  const sites = useSites().filter(({ role }) => role === 'owner');
+  const sites = useSites().filter(({ mayManage }) => mayManage);
   const free = useGauges(siteId).filter(({ sensorId, unit }) => !sensorId && (!present || unit === present.unit));
   const targets = [...(present ? [CREATE] : []), ...free.map(asOption)];
 

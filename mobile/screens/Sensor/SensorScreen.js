@@ -20,7 +20,7 @@ function SensorPanel({ sensor, gauge, site }) {
   const navigation = useNavigation();
   const now = useNow();
   useHeader(`Sensor ${sensor.serial}`);
-  const isOwner = site.role === 'owner';
+  const { mayManage } = site;
   const problems = gauge ? sensorHealth(sensor, now).problems : ['noGauge'];
   const openGauge = () => navigation.navigate('Gauge', { gaugeId: gauge.id }, { pop: true });
   return (
@@ -35,10 +35,10 @@ function SensorPanel({ sensor, gauge, site }) {
           <ListItem icon="analytics-outline" title={gauge.label} subtitle={site.name} onPress={openGauge} />
         </Card>
       )}
-      <IntervalsCard sensor={sensor} isOwner={isOwner} now={now} />
-      <SubscriptionCard sensor={sensor} isOwner={isOwner} now={now} />
+      <IntervalsCard sensor={sensor} mayManage={mayManage} now={now} />
+      <SubscriptionCard sensor={sensor} mayManage={mayManage} now={now} />
       <RefusalsCard sensor={sensor} />
-      {isOwner && <ManageCard sensor={sensor} />}
+      {mayManage && <ManageCard sensor={sensor} />}
       <KeySheet gaugeId={sensor.gaugeId} />
     </Screen>
   );

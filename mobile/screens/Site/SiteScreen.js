@@ -22,10 +22,10 @@ export function SiteScreen({ navigation, route }) {
 }
 
 function Site({ site, part, navigation }) {
-  const isOwner = site.role === 'owner';
+  const { mayManage } = site;
   const ids = useMemo(() => ({ siteId: site.id }), [site.id]);
   const { gauges, stops, zoneOf } = useRound(site.id);
-  useHeader(site.name, 'Edit site', isOwner && 'SiteForm', ids);
+  useHeader(site.name, 'Edit site', mayManage && 'SiteForm', ids);
 
   const header = (
     <>
@@ -46,7 +46,7 @@ function Site({ site, part, navigation }) {
       <Screen>
         {header}
         <TeamCard site={site} />
-        {isOwner && <LinksCard site={site} />}
+        {site.mayOwn && <LinksCard site={site} />}
       </Screen>
     );
   }
@@ -59,9 +59,9 @@ function Site({ site, part, navigation }) {
     );
   }
 
-  const actions = (isOwner || stops.length > 1) && (
+  const actions = (mayManage || stops.length > 1) && (
     <Inline gap="md">
-      {isOwner && (
+      {mayManage && (
         <Button
           grow
           icon="add"
@@ -94,7 +94,7 @@ function Site({ site, part, navigation }) {
             icon="speedometer-outline"
             title="No gauges yet"
             message={
-              isOwner
+              mayManage
                 ? 'Add a gauge for each crack or point that you watch here.'
                 : 'They appear here when the owner adds them.'
             }

@@ -7,7 +7,7 @@ import { dropRecipient } from '../alerts/recipients.js';
 import { schedulePurge } from '../purge/purge.js';
 import { withdrawInvitesOf } from '../team/invites.js';
 import { transact } from '../transaction.js';
-import { holdUser } from './profile.js';
+import { holdUser } from '../access.js';
 import { endSessions } from './sessions.js';
 
 async function closeSite(transaction, site) {
@@ -41,7 +41,7 @@ export function deleteAccount(app, userId, { withReadings }) {
     await transaction.lockSites(siteIds);
     for (const membership of await members.whereAny(db, 'userId', [userId])) {
       const site = await sites.byId(db, membership.siteId);
-      if (site.ownerId === userId) await closeSite(transaction, site);
+      if (membership.role === 'owner') await closeSite(transaction, site);
       else await leaveSite(transaction, user, membership, withReadings);
     }
 

@@ -2,19 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { userByEmail, users } from '../../data/users.js';
 import { throttleMail } from '../throttle.js';
 import { transact } from '../transaction.js';
-import { holdUser } from './profile.js';
-import { redeemProof, scheduleProof } from './proofs.js';
+import { holdUser } from '../access.js';
+import { redeemMailedCode, scheduleMailedCode } from './mailedCodes.js';
 import { endSessions, startSession } from './sessions.js';
 
 export async function requestMagicLink(app, { email }, caller) {
   await throttleMail(app, email, caller.address);
-  await transact(app, (transaction) => scheduleProof(transaction, 'magic', email));
+  await transact(app, (transaction) => scheduleMailedCode(transaction, 'magic', email));
   return { message: 'Check your mail for a sign-in link and code' };
 }
 
 /** Signs in whoever can read the mailbox, with a new account if there is none. */
-export function signInByMagic(app, proof, caller) {
-  return redeemProof(app, 'magic', proof, async (transaction, email) => {
+export function signInByMagic(app, linkOrCode, caller) {
+  return redeemMailedCode(app, 'magic', linkOrCode, async (transaction, email) => {
     const known = await userByEmail(transaction.db, email);
     const user = known
       ? await holdUser(transaction, known.id)

@@ -3,10 +3,11 @@ import { hash, verify } from '@node-rs/argon2';
 import { HOUR, MINUTE } from '../../../domain/time.js';
 import { userByEmail, users } from '../../data/users.js';
 import { invalidFields, Refusal, unauthorized } from '../../errors.js';
+import { holdUser } from '../access.js';
 import { throttle } from '../throttle.js';
 import { transact } from '../transaction.js';
-import { holdUser, presentUser } from './profile.js';
-import { scheduleProof } from './proofs.js';
+import { presentUser } from './profile.js';
+import { scheduleMailedCode } from './mailedCodes.js';
 import { endSessions, startSession } from './sessions.js';
 
 const SIGN_UPS = { what: 'sign-ups from this network', max: 60, windowMs: HOUR };
@@ -39,7 +40,7 @@ export async function signUp(app, { email, password, displayName }, caller) {
     }
     const user = users.build({ id: randomUUID(), email, displayName, passwordHash, createdAt: transaction.now });
     await users.insert(transaction.db, [user]);
-    scheduleProof(transaction, 'confirm', email);
+    scheduleMailedCode(transaction, 'confirm', email);
     return startSession(transaction, user, caller);
   });
 }

@@ -1,7 +1,7 @@
 import { toIso } from '../../../domain/time.js';
 import { members } from '../../data/members.js';
-import { lockUser, users } from '../../data/users.js';
-import { unauthorized } from '../../errors.js';
+import { users } from '../../data/users.js';
+import { holdUser } from '../access.js';
 import { transact } from '../transaction.js';
 
 export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedAt, passwordHash }) => ({
@@ -12,13 +12,6 @@ export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedA
   emailConfirmed: emailConfirmedAt != null,
   hasPassword: passwordHash != null,
 });
-
-/** Holds the account for this transaction. It may have been deleted since the request was let in. */
-export async function holdUser(transaction, userId) {
-  const user = await lockUser(transaction.db, userId);
-  if (!user) throw unauthorized();
-  return user;
-}
 
 export const readProfile = async (app, userId) => ({ user: presentUser(await users.byId(app.db, userId)) });
 

@@ -1,14 +1,13 @@
-import { distinct, indexById } from '../../../domain/collections.js';
+import { distinct } from '../../../domain/collections.js';
 import { alertRecipients, deleteRecipient } from '../../data/alertRecipients.js';
-import { sites } from '../../data/sites.js';
+import { ownersOf } from '../../data/members.js';
 import { thresholds, thresholdsOnSite } from '../../data/thresholds.js';
-import { users } from '../../data/users.js';
 import { newSecret } from '../secrets.js';
 
 async function ownerAddresses(db, siteIds) {
-  const rows = await sites.byIds(db, siteIds);
-  const owners = indexById(await users.byIds(db, distinct(rows, 'ownerId')));
-  return new Map(rows.map(({ id, ownerId }) => [id, owners.has(ownerId) ? [owners.get(ownerId).email] : []]));
+  const addresses = new Map(siteIds.map((siteId) => [siteId, []]));
+  for (const { siteId, email } of await ownersOf(db, siteIds)) addresses.get(siteId).push(email);
+  return addresses;
 }
 
 /** For each `{siteId, emails}`, the rows of those addresses, made where missing. No address means the site's owner. */

@@ -4,11 +4,11 @@ import { gauges } from '../../data/gauges.js';
 import { links } from '../../data/links.js';
 import { invalidFields, notFound } from '../../errors.js';
 import { newSecret } from '../secrets.js';
-import { writeAsOwner } from '../team/asOwner.js';
+import { writeAs } from '../access.js';
 import { presentLink } from './address.js';
 
 export function createLink(app, userId, site, { kind, gaugeId = null, note, expiresAt = null }) {
-  return writeAsOwner(app, userId, site.id, async (transaction) => {
+  return writeAs(app, { userId, siteId: site.id, needed: 'owner' }, async (transaction) => {
     if (expiresAt && toMs(expiresAt) <= transaction.now) throw invalidFields({ expiresAt: 'Must be in the future' });
     const gauge = gaugeId && (await gauges.byId(transaction.db, gaugeId));
     if (gaugeId && (gauge?.siteId !== site.id || gauge.deletedAt !== null)) throw notFound('gauge');
@@ -29,7 +29,7 @@ export function createLink(app, userId, site, { kind, gaugeId = null, note, expi
 }
 
 function changeLink(app, userId, { id, siteId }, change) {
-  return writeAsOwner(app, userId, siteId, async (transaction) => {
+  return writeAs(app, { userId, siteId, needed: 'owner' }, async (transaction) => {
     const link = await links.byId(transaction.db, id);
     await transaction.save(links, [{ ...link, ...change(link, transaction.now) }]);
     return {};

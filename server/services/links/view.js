@@ -8,7 +8,7 @@ import { photos } from '../../data/photos.js';
 import { readingsPage } from '../../data/readings.js';
 import { annotatedPage, newestCountedPhotos } from '../../data/sharedReadings.js';
 import { cutPage, placeOfKey } from '../readings/paging.js';
-import { findGauges } from '../record/search.js';
+import { findGauges } from '../siteLog/search.js';
 import { chartSeries } from '../series/chart.js';
 import { requireSharedGauge } from './access.js';
 

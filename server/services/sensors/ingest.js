@@ -1,7 +1,7 @@
 import { indexById } from '../../../domain/collections.js';
 import { gauges } from '../../data/gauges.js';
 import { CONTACT_FIELDS, sensors, sensorsCalled, sitesOfSensorsCalled, storedReadingIds } from '../../data/sensors.js';
-import { sites } from '../../data/sites.js';
+import { accountOf, sites } from '../../data/sites.js';
 import { raiseAlerts } from '../alerts/raise.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../transaction.js';
@@ -20,10 +20,10 @@ async function loadGauges(db, rows) {
   const ids = rows.flatMap(({ gaugeId, formerPlaces }) => [gaugeId, ...formerPlaces.map((place) => place.gaugeId)]);
   const gaugesById = indexById(await gauges.byIds(db, ids));
   const sitesById = indexById(await sites.byIds(db, rows.filter(({ moved }) => moved).flatMap(sitesOf)));
-  const ownerOf = ({ siteId }) => sitesById.get(siteId)?.ownerId;
+  const accountAt = ({ siteId }) => accountOf(sitesById.get(siteId) ?? {});
   function gaugeFor(sensor, id) {
     const gauge = gaugesById.get(id);
-    return gauge?.deletedAt === null && ownerOf(gauge) === ownerOf(sensor) ? gauge : null;
+    return gauge?.deletedAt === null && accountAt(gauge) === accountAt(sensor) ? gauge : null;
   }
   return { gaugesById, gaugeFor };
 }

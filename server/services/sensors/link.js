@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { mayManage } from '../../../domain/roles.js';
 import { DEFAULT_SETTINGS } from '../../../domain/schemas/sensors.js';
 import { usesWebhook } from '../../../domain/sensors.js';
 import { gauges } from '../../data/gauges.js';
 import { lockSerials, sensors, sensorsWithSerial, serialKeyOf } from '../../data/sensors.js';
+import { accountOf, sites } from '../../data/sites.js';
 import { invalidFields, Refusal } from '../../errors.js';
 import { lookUpDevice } from '../../gateways/sensorNetwork.js';
-import { requireRecord } from '../access.js';
+import { requireRecord, rolesBySite } from '../access.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { transact } from '../transaction.js';
 import { networkRefusal } from './network.js';
@@ -27,20 +29,21 @@ async function subscriptionOf(app, given) {
  * The sensors, linked or not, that compete for a serial; refuses if one is on a live gauge. The network vouches for one
  * device with a serial. Without its word, a serial means something only within an account.
  */
-async function rivalsFor(db, userId, serial, subscriptionEnd) {
+async function rivalsFor(db, accountId, serial, subscriptionEnd) {
   const rivals = (await sensorsWithSerial(db, serial)).filter(
-    (other) => other.ownerId === userId || (subscriptionEnd && other.subscriptionEnd),
+    (other) => accountOf(other) === accountId || (subscriptionEnd && other.subscriptionEnd),
   );
   const holder = rivals.find(({ deletedAt, gaugeDeletedAt }) => deletedAt === null && gaugeDeletedAt === null);
   if (!holder) return rivals;
-  const message = `This serial is already linked to ${holder.ownerId === userId ? 'one of your gauges' : 'another account'}`;
+  const message = `This serial is already linked to ${accountOf(holder) === accountId ? 'one of your gauges' : 'another account'}`;
   throw new Refusal(409, 'conflict', message, { fields: { serial: message } });
 }
 
 /** Refuses a serial as linking would, so that a form can say so before it saves its gauge. */
-export async function checkSerial(app, userId, { serial }) {
+export async function checkSerial(app, userId, { serial, siteId }) {
+  const site = siteId && (await requireRecord(app.db, userId, 'site', siteId, 'engineer')).record;
   const subscriptionEnd = await subscriptionOf(app, { serial, protocol: 'direct' });
-  await rivalsFor(app.db, userId, serial, subscriptionEnd);
+  await rivalsFor(app.db, site ? accountOf(site) : userId, serial, subscriptionEnd);
   return { serial, subscriptionEnd };
 }
 
@@ -58,10 +61,11 @@ function pastOf(earlier, gauge, now) {
 }
 
 export async function linkSensor(app, userId, given) {
-  const { record: target } = await requireRecord(app.db, userId, 'gauge', given.gaugeId, 'owner');
+  const { record: target } = await requireRecord(app.db, userId, 'gauge', given.gaugeId, 'engineer');
   const subscriptionEnd = await subscriptionOf(app, given);
   const key = newSecret();
-  const rivalsIn = (db) => rivalsFor(db, userId, given.serial, subscriptionEnd);
+  const accountId = accountOf(await sites.byId(app.db, target.siteId));
+  const rivalsIn = (db) => rivalsFor(db, accountId, given.serial, subscriptionEnd);
 
   const record = await transact(app, async (transaction) => {
     await lockSerials(transaction.db);
@@ -70,7 +74,13 @@ export async function linkSensor(app, userId, given) {
     // One that is still linked is on a deleted gauge, and gives way.
     for (const rival of rivals) if (rival.deletedAt === null) await takeOff(transaction, rival, rival.gaugeDeletedAt);
     const gauge = await requireFreeGauge(transaction.db, userId, given.gaugeId);
-    const earlier = rivals.find(({ ownerId }) => ownerId === userId);
+    // Its past lets the new key write to its former gauges, so that is only for someone who manages them.
+    const roles = await rolesBySite(
+      transaction.db,
+      userId,
+      rivals.map(({ siteId }) => siteId),
+    );
+    const earlier = rivals.find((rival) => accountOf(rival) === accountId && mayManage(roles.get(rival.siteId)));
     const sensor = sensors.build({
       ...DEFAULT_SETTINGS,
       ...given,

@@ -1,8 +1,9 @@
 import { reassignmentTimes } from '../../../domain/schemas/sensors.js';
 import { gauges } from '../../data/gauges.js';
 import { sensors } from '../../data/sensors.js';
+import { accountOf, sites } from '../../data/sites.js';
 import { invalidFields } from '../../errors.js';
-import { requireRecord } from '../access.js';
+import { requireRecord, requireRole } from '../access.js';
 import { releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './ownSensor.js';
 import { installedOn, removedFrom, sitesOf, withSensor } from './places.js';
 import { resettleReadings } from './resettle.js';
@@ -11,6 +12,9 @@ async function move(transaction, userId, sensor, given) {
   // A retry after a lost reply finds the work done.
   if (sensor.gaugeId === given.gaugeId && sensor.moved) return sensors.toWire(sensor);
   const gauge = await requireFreeGauge(transaction.db, userId, given.gaugeId);
+  const accounts = new Set((await sites.byIds(transaction.db, [sensor.siteId, gauge.siteId])).map(accountOf));
+  // An engineer looks after a sensor, but cannot give it away.
+  if (accounts.size > 1) await requireRole(transaction.db, userId, sensor.siteId, 'owner');
   const { unit } = await gauges.byId(transaction.db, sensor.gaugeId);
   if (gauge.unit !== unit) throw invalidFields({ gaugeId: 'Must measure in the same unit as the present gauge' });
   const { errors, removedAt, installedAt } = reassignmentTimes(sensor, given, transaction.now);
@@ -29,7 +33,7 @@ async function move(transaction, userId, sensor, given) {
 
 /** Moves a sensor to another of the user's gauges, on any of their sites, and archives the one that it leaves. */
 export async function reassignSensor(app, caller, given) {
-  const { record: target } = await requireRecord(app.db, caller.userId, 'gauge', given.gaugeId, 'owner');
+  const { record: target } = await requireRecord(app.db, caller.userId, 'gauge', given.gaugeId, 'engineer');
   const task = (transaction, sensor) => move(transaction, caller.userId, sensor, given);
   return { sensor: await withOwnSensor(app, caller, task, [target.siteId, ...sitesOf(caller.record)]) };
 }

@@ -4,7 +4,7 @@ import { changeSchema } from '../../../domain/sync/protocol.js';
 import { EARLIEST_TIME } from '../../../domain/time.js';
 import { appliedAmong, rememberApplied } from '../../data/appliedChanges.js';
 import { invalidFields, Refusal } from '../../errors.js';
-import { holdUser } from '../accounts/profile.js';
+import { holdUser } from '../access.js';
 import { hashSecret } from '../secrets.js';
 import { transact } from '../transaction.js';
 import { applyChange } from './applyChange.js';

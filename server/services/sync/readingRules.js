@@ -1,3 +1,4 @@
+import { mayManage, ONLY_FOR } from '../../../domain/roles.js';
 import { forbidden } from '../../errors.js';
 import { CONDITIONS, borrowedConditionsCleared } from '../conditions/origins.js';
 import { isPastRetention } from '../purge/purge.js';
@@ -35,7 +36,7 @@ export const readingRules = {
     if (values.takenAt) values.takenAt = takenAtOf(draft, values.takenAt);
     if (source && (current.source === 'manual' || current.source === 'camera')) values.source = source;
     if (approval && current.source === 'guest') {
-      if (actor.role !== 'owner') throw forbidden();
+      if (!mayManage(actor.role)) throw forbidden(ONLY_FOR.engineer);
       values.approval = approval;
     }
     function derive(reading, won) {

@@ -7,13 +7,12 @@ import { members, membership } from '../../data/members.js';
 import { sites } from '../../data/sites.js';
 import { users } from '../../data/users.js';
 import { gone, notFound, Refusal } from '../../errors.js';
-import { holdUser } from '../accounts/profile.js';
+import { holdUser, writeAs } from '../access.js';
 import { oneLine } from '../oneLine.js';
-import { noteEvent } from '../record/events.js';
+import { noteEvent } from '../siteEvents.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { throttle } from '../throttle.js';
 import { transact } from '../transaction.js';
-import { writeAsOwner } from './asOwner.js';
 
 // Counted apart from sign-in mail, so that invitations cannot use up someone's magic links.
 const MAILS_FROM_ONE_USER = { what: 'invitations mailed', max: 200, windowMs: HOUR };
@@ -43,14 +42,15 @@ const invitationMail = ({ to, url, site, sender }) => ({
   ].join('\n\n'),
 });
 
-export async function createInvite(app, userId, site, { email }) {
+export async function createInvite(app, userId, site, { email, role = 'member' }) {
   const token = newSecret();
   const url = `${app.config.publicUrl}/app/invite#token=${token}`;
   const mailed = Boolean(email) && (await mayMail(app, userId, email));
-  return writeAsOwner(app, userId, site.id, async (transaction) => {
+  return writeAs(app, { userId, siteId: site.id, needed: 'owner' }, async (transaction) => {
     const invite = invites.build({
       id: randomUUID(),
       siteId: site.id,
+      role,
       tokenHash: hashSecret(token),
       email: email ?? null,
       createdBy: userId,
@@ -72,7 +72,7 @@ export const listInvites = async (app, site) => ({
 });
 
 export function withdrawInvite(app, userId, site, inviteId) {
-  return writeAsOwner(app, userId, site.id, async (transaction) => {
+  return writeAs(app, { userId, siteId: site.id, needed: 'owner' }, async (transaction) => {
     if ((await invites.byId(transaction.db, inviteId))?.siteId !== site.id) throw notFound('invitation');
     await invites.deleteWhere(transaction.db, 'id', [inviteId]);
     return {};
@@ -96,7 +96,7 @@ async function requireInvite(db, token, now) {
 /** What the holder of an invitation may know before accepting. Consumes nothing. */
 export async function describeInvite({ db, now }, token) {
   const { invite, site } = await requireInvite(db, token, now());
-  const owner = await users.byId(db, site.ownerId);
+  const owner = await users.byId(db, invite.createdBy);
   const { siteId, expiresAt } = invites.toWire(invite);
   return { siteId, siteName: site.name, ownerName: owner.displayName, expiresAt };
 }
@@ -118,7 +118,7 @@ export function acceptInvite(app, userId, token) {
         id: known?.id ?? randomUUID(),
         siteId: site.id,
         userId,
-        role: 'member',
+        role: invite.role,
         createdAt: transaction.now,
       };
       await transaction.save(members, [members.build(row)]);

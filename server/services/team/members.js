@@ -2,11 +2,10 @@ import { members, membership, peopleOf } from '../../data/members.js';
 import { sites } from '../../data/sites.js';
 import { lockUser, users } from '../../data/users.js';
 import { conflict, notFound } from '../../errors.js';
-import { requireRole } from '../access.js';
+import { requireRole, writeAs } from '../access.js';
 import { dropRecipient } from '../alerts/recipients.js';
-import { noteEvent } from '../record/events.js';
+import { noteEvent } from '../siteEvents.js';
 import { transact, writeSites } from '../transaction.js';
-import { writeAsOwner } from './asOwner.js';
 import { withdrawInvitesOf } from './invites.js';
 
 async function requireMember(db, siteId, userId) {
@@ -37,7 +36,7 @@ export function removeMember(app, actorId, { id: siteId }, userId) {
 
 /** Gives access back to a member whom a restore of the server paused. */
 export function confirmMember(app, ownerId, { id: siteId }, userId) {
-  return writeAsOwner(app, ownerId, siteId, async (transaction) => {
+  return writeAs(app, { userId: ownerId, siteId, needed: 'owner' }, async (transaction) => {
     await transaction.save(members, [{ ...(await requireMember(transaction.db, siteId, userId)), paused: false }]);
     return {};
   });

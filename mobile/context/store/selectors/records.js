@@ -1,5 +1,6 @@
 import { groupBy } from '../../../../domain/collections.js';
 import { ENTITIES } from '../../../../domain/sync/entities.js';
+import { mayManage, mayOwn } from '../../../../domain/roles.js';
 import { createMemo, createSteadyLists, NONE } from './memo.js';
 import { overlaid } from './overlay.js';
 
@@ -51,8 +52,10 @@ export function selectGroup(state, entity, field, value) {
 export function selectActor(state, siteId) {
   const userId = state.session.user?.id;
   const site = selectRecord(state, 'site', siteId);
-  const role = site ? (site.ownerId === userId ? 'owner' : 'member') : null;
-  return { role, userId, isOwner: role === 'owner' };
+  const member = selectGroup(state, 'member', 'siteId', siteId).find((one) => one.userId === userId);
+  // A site made on this phone has no members until the server has seen it.
+  const role = member?.role ?? (site ? (site.isNew ? 'owner' : 'member') : null);
+  return { role, userId, mayManage: mayManage(role), mayOwn: mayOwn(role) };
 }
 
 export const isOpenAlert = ({ acknowledgedBy, withdrawnAt, deleted }) => !acknowledgedBy && !withdrawnAt && !deleted;

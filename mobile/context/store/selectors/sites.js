@@ -18,7 +18,7 @@ const selectUnsentBySite = ({ queue }) =>
 export function selectSite(state, siteId) {
   const site = selectRecord(state, 'site', siteId);
   if (!site) return undefined;
-  const { role } = selectActor(state, siteId);
+  const { role, mayManage, mayOwn } = selectActor(state, siteId);
   const gauges = selectGroup(state, 'gauge', 'siteId', siteId);
   const openAlerts = selectOpenAlertCount(state, 'siteId', siteId);
   const pendingCount = gauges.reduce((sum, gauge) => sum + gauge.pendingCount, 0);
@@ -26,17 +26,20 @@ export function selectSite(state, siteId) {
   return rememberSite(site, [role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
     ...site,
     role,
+    mayManage,
+    mayOwn,
     gaugeCount: gauges.length,
     openAlerts,
     pendingCount,
     unsentCount,
-    attention: openAlerts > 0 || (role === 'owner' && pendingCount > 0) || site.syncState === 'refused',
+    attention: openAlerts > 0 || (mayManage && pendingCount > 0) || site.syncState === 'refused',
   }));
 }
 
 export function selectSites(state) {
   const sites = selectRecords(state, 'site');
-  return rememberList(sites, [selectRecords(state, 'gauge'), selectRecords(state, 'alert'), state.queue], () =>
+  const related = ['gauge', 'alert', 'member'].map((entity) => selectRecords(state, entity));
+  return rememberList(sites, [...related, state.queue], () =>
     [...sites.keys()]
       .map((id) => selectSite(state, id))
       .sort((a, b) => b.attention - a.attention || byText('name')(a, b)),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { id } from '../../domain/schemas/fields.js';
 import { searchText } from '../../domain/schemas/sharing.js';
-import { memberOf, ownerOf } from '../http/access.js';
+import { engineerOf, memberOf } from '../http/access.js';
 import { itemKey, queryCount } from '../http/query.js';
-import { siteActivity } from '../services/record/activity.js';
-import { readingHistory } from '../services/record/history.js';
-import { listDeleted, restoreGauge, restoreReading } from '../services/record/restore.js';
-import { searchSite } from '../services/record/search.js';
+import { siteActivity } from '../services/siteLog/activity.js';
+import { readingHistory } from '../services/siteLog/history.js';
+import { listDeleted, restoreGauge, restoreReading } from '../services/siteLog/restore.js';
+import { searchSite } from '../services/siteLog/search.js';
 
 const page = z.object({ limit: queryCount(1000, 50), after: itemKey.optional() });
 
@@ -30,11 +30,16 @@ export function register(http, app) {
     },
     searchSite,
   );
-  get('/sites/:id/deleted', ownerOf('site'), { summary: 'What can still be restored', querystring: page }, listDeleted);
+  get(
+    '/sites/:id/deleted',
+    engineerOf('site'),
+    { summary: 'What can still be restored', querystring: page },
+    listDeleted,
+  );
 
   for (const [entity, restore] of Object.entries({ reading: restoreReading, gauge: restoreGauge })) {
     const schema = { summary: `Restore a deleted ${entity}`, params: z.object({ id, recordId: id }) };
-    http.post(`/sites/:id/${entity}s/:recordId/restore`, { config: ownerOf('site'), schema }, (request) =>
+    http.post(`/sites/:id/${entity}s/:recordId/restore`, { config: engineerOf('site'), schema }, (request) =>
       restore(app, request.userId, request.record, request.params.recordId),
     );
   }

@@ -2,7 +2,7 @@ import { locking } from './dialect.js';
 import { defineTable } from './table.js';
 
 /** A mailed link and code that prove an address. An address has at most one for each purpose. */
-export const proofs = defineTable('proofs', {
+export const mailedCodes = defineTable('proofs', {
   id: 'plain',
   email: 'plain',
   purpose: 'plain',
@@ -12,4 +12,5 @@ export const proofs = defineTable('proofs', {
   expiresAt: 'time',
 });
 
-export const lockProof = (db, column, value) => proofs.first(locking(db, proofs.select(db).where(column, '=', value)));
+export const lockMailedCode = (db, column, value) =>
+  mailedCodes.first(locking(db, mailedCodes.select(db).where(column, '=', value)));

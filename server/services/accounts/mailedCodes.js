@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { DAY, MINUTE } from '../../../domain/time.js';
-import { lockProof, proofs } from '../../data/proofs.js';
+import { lockMailedCode, mailedCodes } from '../../data/mailedCodes.js';
 import { Refusal } from '../../errors.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { throttle } from '../throttle.js';
@@ -15,17 +15,18 @@ const PURPOSES = {
   confirm: { subject: 'Confirm your address for Hairline', action: 'confirm it', lifetime: 7 * DAY, lasts: '7 days' },
 };
 
-const proofId = (purpose, email) => hashSecret(`${purpose} ${email}`);
+const idOf = (purpose, email) => hashSecret(`${purpose} ${email}`);
 
-export const scheduleProof = (transaction, purpose, email) => transaction.schedule('proofMail', { purpose, to: email });
+export const scheduleMailedCode = (transaction, purpose, email) =>
+  transaction.schedule('proofMail', { purpose, to: email });
 
 /** The secrets are made only as the mail goes out, so the database never holds more than their hashes. */
-export async function mailProof(app, { purpose, to }) {
+export async function sendMailedCode(app, { purpose, to }) {
   const { subject, action, lifetime, lasts } = PURPOSES[purpose];
   const token = newSecret();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const proof = {
-    id: proofId(purpose, to),
+  const mailed = {
+    id: idOf(purpose, to),
     email: to,
     purpose,
     tokenHash: hashSecret(token),
@@ -33,7 +34,7 @@ export async function mailProof(app, { purpose, to }) {
     tries: 0,
     expiresAt: app.now() + lifetime,
   };
-  await proofs.upsert(app.db, [proof]);
+  await mailedCodes.upsert(app.db, [mailed]);
   const text = [
     `Open this link and press the button to ${action}:`,
     `${app.config.publicUrl}/app/${purpose}#token=${token}`,
@@ -43,20 +44,20 @@ export async function mailProof(app, { purpose, to }) {
   await app.mailer.send({ to, subject, text });
 }
 
-/** Uses up the proof given as `{token}` or `{email, code}`, and runs `grant(transaction, email)` in the same transaction. */
-export async function redeemProof(app, purpose, { token, email, code }, grant) {
+/** Uses up the link or code given as `{token}` or `{email, code}`, and runs `grant(transaction, email)` in the same transaction. */
+export async function redeemMailedCode(app, purpose, { token, email, code }, grant) {
   const takeBack = token ? null : await throttle(app, WRONG_CODES, email);
   const granted = await transact(app, async (transaction) => {
-    const key = token ? ['tokenHash', hashSecret(token)] : ['id', proofId(purpose, email)];
-    const proof = await lockProof(transaction.db, ...key);
-    if (proof?.purpose !== purpose || proof.expiresAt <= transaction.now || (email && proof.email !== email))
+    const key = token ? ['tokenHash', hashSecret(token)] : ['id', idOf(purpose, email)];
+    const mailed = await lockMailedCode(transaction.db, ...key);
+    if (mailed?.purpose !== purpose || mailed.expiresAt <= transaction.now || (email && mailed.email !== email))
       return null;
-    if (!token && (proof.tries >= TRIES_PER_CODE || proof.codeHash !== hashSecret(code))) {
-      await proofs.upsert(transaction.db, [{ ...proof, tries: proof.tries + 1 }]);
+    if (!token && (mailed.tries >= TRIES_PER_CODE || mailed.codeHash !== hashSecret(code))) {
+      await mailedCodes.upsert(transaction.db, [{ ...mailed, tries: mailed.tries + 1 }]);
       return null;
     }
-    await proofs.deleteWhere(transaction.db, 'id', [proof.id]);
-    return grant(transaction, proof.email);
+    await mailedCodes.deleteWhere(transaction.db, 'id', [mailed.id]);
+    return grant(transaction, mailed.email);
   });
   if (!granted) {
     const message = `This ${token ? 'link' : 'code'} is wrong, used or out of date. Ask for a new one.`;

@@ -15,8 +15,8 @@ import { republish } from '../feed/republish.js';
 import { isPastRetention, RETENTION } from '../purge/purge.js';
 import { historyEntry } from '../readings/history.js';
 import { recordReadings } from '../readings/record.js';
-import { writeAsOwner } from '../team/asOwner.js';
-import { noteEvent } from './events.js';
+import { writeAs } from '../access.js';
+import { noteEvent } from '../siteEvents.js';
 import { mergedPage } from './paging.js';
 
 const UNDELETED = { deletedAt: null, deletedBy: null };
@@ -48,7 +48,7 @@ function needsRestoring(record, siteId, now, thing) {
 }
 
 export function restoreReading(app, userId, site, readingId) {
-  return writeAsOwner(app, userId, site.id, async (transaction) => {
+  return writeAs(app, { userId, siteId: site.id, needed: 'engineer' }, async (transaction) => {
     const before = await readings.byId(transaction.db, readingId);
     if (!needsRestoring(before, site.id, transaction.now, 'reading')) return {};
     const gauge = await gauges.byId(transaction.db, before.gaugeId);
@@ -66,7 +66,7 @@ export function restoreReading(app, userId, site, readingId) {
 }
 
 export function restoreGauge(app, userId, site, gaugeId) {
-  return writeAsOwner(app, userId, site.id, async (transaction) => {
+  return writeAs(app, { userId, siteId: site.id, needed: 'engineer' }, async (transaction) => {
     const before = await gauges.byId(transaction.db, gaugeId);
     if (!needsRestoring(before, site.id, transaction.now, 'gauge')) return {};
     const zone = before.zoneId && (await zones.byId(transaction.db, before.zoneId));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { siteEvents } from '../../data/siteEvents.js';
+import { siteEvents } from '../data/siteEvents.js';
 
 /** Adds a line to a site's activity. */
 export const noteEvent = (transaction, event) =>
