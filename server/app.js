@@ -25,7 +25,7 @@ export async function openApp(config, { now = Date.now } = {}) {
     db,
     photoStore,
     mailer: createMailer(config, log),
-    weather: config.weather ? createWeatherSource(config.weather) : null,
+    weather: config.weather ? createWeatherSource(config.weather, now) : null,
     workers: createWorkers(),
     cachedAnalysis: createAnalysisCache(db),
     async close() {

@@ -2,8 +2,6 @@ import { DAY, HOUR, MINUTE } from '../domain/time.js';
 import { sendMailedCode } from './services/accounts/mailedCodes.js';
 import { sendAlertMail } from './services/alerts/mail.js';
 import { storeVerdict } from './services/analysis.js';
-import { continueRedoing, fillBlanksFromNewSource } from './services/conditions/redo.js';
-import { fillFromWeather } from './services/conditions/weatherFill.js';
 import { forgetExpired } from './services/expiry.js';
 import { continueRepublishing } from './services/feed/republish.js';
 import { continueUndoing } from './services/imports/undo.js';
@@ -14,19 +12,30 @@ import { continueResettling } from './services/sensors/resettle.js';
 import { excuseDowntime, WATCH_EVERY, watchSensors } from './services/sensors/watch.js';
 import { rollUp } from './services/series/rollUp.js';
 import { forgetExpiredInvites } from './services/team/invites.js';
+import { fillNewWeather, fillPastWeather } from './services/weather/fill.js';
+import { continueRedoing, fillBlanksFromNewSource } from './services/weather/redo.js';
+
+// Three retries, the last an hour after the first try.
+const WEATHER_RETRIES = [5 * MINUTE, 15 * MINUTE, 40 * MINUTE];
 
 /**
- * Each kind of due work. `run(app, payload)` must be safe to repeat. A kind may also have `every` (it recurs),
- * `retryDelays` (else it is retried for ever), `concurrency` and `onStart(app)`. The names are stored with waiting jobs.
+ * Each kind of due work. `run(app, payload)` must be safe to repeat, and may give `{againAt}` to run again then. A kind
+ * may also have `every` (it recurs), `retryDelays` (else it is retried for ever), `urgent` (other kinds stand back for
+ * it), `concurrency` and `onStart(app)`. The names are stored with waiting jobs.
  */
 export const JOB_KINDS = {
-  alertMail: { run: sendAlertMail, concurrency: 2 },
+  alertMail: { run: sendAlertMail, urgent: true, concurrency: 4 },
   // Someone is waiting for this mail, and will ask again long before an hour has passed.
-  proofMail: { run: sendMailedCode, retryDelays: [2000, 10_000, MINUTE, 5 * MINUTE, 30 * MINUTE], concurrency: 2 },
+  proofMail: {
+    run: sendMailedCode,
+    retryDelays: [2000, 10_000, MINUTE, 5 * MINUTE, 30 * MINUTE],
+    urgent: true,
+    concurrency: 2,
+  },
   mail: { run: (app, mail) => app.mailer.send(mail), concurrency: 2 },
 
-  // Three retries, the last an hour after the first try.
-  weather: { run: fillFromWeather, retryDelays: [5 * MINUTE, 15 * MINUTE, 40 * MINUTE], concurrency: 4 },
+  weather: { run: fillNewWeather, retryDelays: WEATHER_RETRIES, concurrency: 3 },
+  pastWeather: { run: fillPastWeather, retryDelays: WEATHER_RETRIES },
   redoConditions: { run: continueRedoing, onStart: fillBlanksFromNewSource },
 
   rollUp: { run: rollUp },

@@ -24,7 +24,8 @@ function recordReply(query, weatherAt) {
 }
 
 function openMeteoReply(query, weatherAt) {
-  const hours = Array.from({ length: 24 }, (_, hour) => Date.parse(query.start_date) + hour * HOUR);
+  const length = (Date.parse(query.end_date) + DAY - Date.parse(query.start_date)) / HOUR;
+  const hours = Array.from({ length }, (_, hour) => Date.parse(query.start_date) + hour * HOUR);
   const hourly = {
     time: hours.map((time) => toIso(time).slice(0, 16)),
     temperature_2m: hours.map((time) => weatherAt(time).tempC),
@@ -33,18 +34,29 @@ function openMeteoReply(query, weatherAt) {
   return { latitude: +query.latitude, longitude: +query.longitude, utc_offset_seconds: 0, timezone: 'GMT', hourly };
 }
 
-/** A local weather source in both formats. It lists its `requests`, and answers with `failWith` while that is set. */
+// Open-Meteo's forecast refuses older dates, which only its archive has.
+const FORECAST_REACH = 92 * DAY;
+
+/**
+ * A local weather source in both formats. It lists its `requests`, and answers with the status `failWith`, and any
+ * `retryAfter`, while that is set. `url` answers for any date, and `forecastUrl` only for those that Open-Meteo's does.
+ */
 export async function startWeatherStandIn({ weatherAt = simulatedWeather } = {}) {
-  const standIn = { requests: [], failWith: null, weatherAt };
+  const standIn = { requests: [], failWith: null, retryAfter: null, weatherAt };
   const server = http.createServer((request, response) => {
-    const query = Object.fromEntries(new URL(request.url, standIn.url).searchParams);
+    const { pathname, searchParams } = new URL(request.url, standIn.url);
+    const query = Object.fromEntries(searchParams);
     standIn.requests.push(query);
+    const tooOld = pathname === '/v1/forecast' && Date.parse(query.start_date) < Date.now() - FORECAST_REACH;
+    const status = standIn.failWith ?? (tooOld ? 400 : 200);
     const reply = query.hourly ? openMeteoReply : recordReply;
-    const body = standIn.failWith ? { error: true, reason: 'Simulated failure' } : reply(query, standIn.weatherAt);
-    response.writeHead(standIn.failWith ?? 200, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+    const body = status === 200 ? reply(query, standIn.weatherAt) : { error: true, reason: 'Simulated failure' };
+    if (standIn.failWith && standIn.retryAfter) response.setHeader('retry-after', standIn.retryAfter);
+    response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   standIn.url = `http://127.0.0.1:${server.address().port}/weather`;
+  standIn.forecastUrl = new URL('/v1/forecast', standIn.url).href;
   standIn.close = () => new Promise((resolve) => server.close(resolve));
   return standIn;
 }

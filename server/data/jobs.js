@@ -2,9 +2,11 @@ import { sql } from 'kysely';
 import { isAnyOf, isSqlite, locking, tableOf } from './dialect.js';
 
 const ROWS_PER_INSERT = 500;
+// Due work that belongs to no account takes its turn as one more.
+const NO_ACCOUNT = 'server';
 
 /**
- * Adds `{id, kind, payload, version, dueAt}` rows. One that already waits takes the new payload and keeps the earlier
+ * Adds `{id, kind, payload, version, dueAt, account}` rows. One that already waits takes the new payload and keeps the earlier
  * time; if it is running, its new version makes it run again.
  */
 export async function addJobs(db, jobs, { keepExisting = false } = {}) {
@@ -18,7 +20,12 @@ export async function addJobs(db, jobs, { keepExisting = false } = {}) {
   for (let start = 0; start < jobs.length; start += ROWS_PER_INSERT) {
     const rows = jobs
       .slice(start, start + ROWS_PER_INSERT)
-      .map((job) => ({ ...job, payload: JSON.stringify(job.payload), failures: 0 }));
+      .map((job) => ({
+        ...job,
+        account: job.account ?? NO_ACCOUNT,
+        payload: JSON.stringify(job.payload),
+        failures: 0,
+      }));
     await db
       .insertInto('jobs')
       .values(rows)
@@ -44,9 +51,13 @@ export async function kindsWithDueJobs(db, kinds, now) {
   return rows.map(({ kind }) => kind);
 }
 
-/** Takes the job of this kind that has waited longest. No other process gets it before `heldUntil`. */
-export async function claimJob(db, kind, now, heldUntil) {
-  const next = locking(db, dueJobs(db, now).where('kind', '=', kind).orderBy('dueAt').limit(1), { skipLocked: true });
+/**
+ * Takes the longest-waiting job of the next account, in the order of their ids, after `afterAccount`. No other process
+ * gets it before `heldUntil`.
+ */
+export async function claimJob(db, kind, { afterAccount, now, heldUntil }) {
+  const waiting = dueJobs(db, now).where('kind', '=', kind).where('account', '>', afterAccount);
+  const next = locking(db, waiting.orderBy('account').orderBy('dueAt').limit(1), { skipLocked: true });
   const job = await db.updateTable('jobs').set({ heldUntil }).where('id', '=', next).returningAll().executeTakeFirst();
   return job && { ...job, payload: JSON.parse(job.payload) };
 }
@@ -71,6 +82,10 @@ export async function finishJob(db, { id, version }) {
   const result = await db.deleteFrom('jobs').where('id', '=', id).where('version', '=', version).executeTakeFirst();
   if (result.numDeletedRows === 0n) await releaseJob(db, id, { failures: 0 });
 }
+
+/** Makes an account's waiting jobs of one kind due. */
+export const hastenJobs = (db, kind, account, now) =>
+  db.updateTable('jobs').set({ dueAt: now }).where('kind', '=', kind).where('account', '=', account).execute();
 
 /** Drops the waiting mail to an address. */
 export function dropMailTo(db, address) {

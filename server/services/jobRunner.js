@@ -1,18 +1,25 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { setImmediate as letRequestsIn, setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '../../domain/time.js';
 import { addJobs, claimJob, finishJob, holdJobs, kindsWithDueJobs, releaseJob } from '../data/jobs.js';
 
 const POLL_MS = 500;
 // A process that dies loses its jobs to another after this long. A live one keeps extending its hold.
 const HOLD_MS = 30_000;
+// How long other due work stands back for an urgent job. A mail server that hangs must not stop all the rest.
+const HEAD_START_MS = 1000;
 
 const backOff = (failures) => Math.min(2000 * 2 ** failures, 30 * MINUTE);
 
-/** Runs due work of these `kinds`, which server/jobs.js describes. */
+/**
+ * Runs due work of these `kinds`, which server/jobs.js describes. Within a kind the accounts take turns: if one has
+ * 2,000 mails waiting when another's comes, that one is next.
+ */
 export function createJobRunner(app, kinds) {
   const { db, log } = app;
   const lanes = new Map(Object.keys(kinds).map((kind) => [kind, new Set()]));
   const held = new Set();
+  const lastAccount = new Map();
+  const headStarts = new Set();
   let timers = [];
   let stopped = false;
   let looking = null;
@@ -21,7 +28,8 @@ export function createJobRunner(app, kinds) {
   async function runJob(job) {
     const { run, every, retryDelays } = kinds[job.kind];
     try {
-      await run(app, job.payload);
+      const againAt = (await run(app, job.payload))?.againAt;
+      if (againAt) return releaseJob(db, job.id, { failures: 0, dueAt: againAt });
     } catch (error) {
       const delay = retryDelays ? retryDelays[job.failures] : backOff(job.failures);
       log.warn({ err: error, kind: job.kind, retryInMs: delay ?? null }, 'due work failed');
@@ -30,12 +38,33 @@ export function createJobRunner(app, kinds) {
     return every ? releaseJob(db, job.id, { failures: 0, dueAt: app.now() + every }) : finishJob(db, job);
   }
 
+  async function claimInTurn(kind) {
+    const claim = (afterAccount) =>
+      claimJob(db, kind, { afterAccount, now: app.now(), heldUntil: app.now() + HOLD_MS });
+    const last = lastAccount.get(kind);
+    const job = (last && (await claim(last))) ?? (await claim(''));
+    lastAccount.set(kind, job?.account);
+    return job;
+  }
+
+  function giveHeadStart(running) {
+    const headStart = Promise.race([running, sleep(HEAD_START_MS, null, { ref: false })]);
+    headStarts.add(headStart);
+    headStart.then(() => headStarts.delete(headStart));
+  }
+
   async function drain(kind) {
+    const { urgent } = kinds[kind];
     while (!stopped) {
-      const job = await claimJob(db, kind, app.now(), app.now() + HOLD_MS);
+      if (!urgent) await Promise.all(headStarts);
+      const job = await claimInTurn(kind);
       if (!job) return;
       held.add(job.id);
-      await runJob(job).finally(() => held.delete(job.id));
+      const running = runJob(job)
+        .catch(onError)
+        .finally(() => held.delete(job.id));
+      if (urgent) giveHeadStart(running);
+      await running;
       await letRequestsIn();
     }
   }

@@ -4,17 +4,23 @@ import { tooOften } from '../errors.js';
 import { hashSecret } from './secrets.js';
 
 /**
- * Counts one use of `{what, max, windowMs}` by whatever `subjects` name, and refuses past the limit. Counts are in the
- * database, so all processes share them. Returns a function that takes the use back.
+ * Counts one use of `{what, max, windowMs}` by whatever `subjects` name. Gives `{takeBack()}`, or past the limit
+ * `{refusedUntil}`. Counts are in the database, so all processes share them.
  */
-export async function throttle({ db, now }, { what, max, windowMs }, ...subjects) {
+export async function spend({ db, now }, { what, max, windowMs }, ...subjects) {
   const key = hashSecret(JSON.stringify([what, ...subjects]));
   const { used, resetAt } = await countUse(db, key, now(), windowMs);
-  if (used > max) {
-    await uncountUse(db, key);
-    throw tooOften(what, resetAt - now());
-  }
-  return () => uncountUse(db, key);
+  const takeBack = () => uncountUse(db, key);
+  if (used <= max) return { takeBack };
+  await takeBack();
+  return { refusedUntil: resetAt };
+}
+
+/** As `spend`, and refuses the request past the limit. Returns a function that takes the use back. */
+export async function throttle(app, limit, ...subjects) {
+  const { takeBack, refusedUntil } = await spend(app, limit, ...subjects);
+  if (refusedUntil) throw tooOften(limit.what, refusedUntil - app.now());
+  return takeBack;
 }
 
 /** For any mail that a request sends to an address of the caller's choice. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isRace } from '../data/dialect.js';
 import { lockHeads, saveHeads } from '../data/feed.js';
 import { addJobs } from '../data/jobs.js';
+import { accountsOfSites } from '../data/siteAccounts.js';
 
 const ATTEMPTS = 4;
 
@@ -75,11 +76,14 @@ class Transaction {
     return table.update(this.db, rows, [...columns, 'seq']);
   }
 
-  /** Due work of a kind in server/jobs.js. Jobs with one `key` are one job, due at the earliest time asked for. */
-  schedule(kind, payload, { key = randomUUID(), delay = 0 } = {}) {
+  /**
+   * Due work of a kind in server/jobs.js. Jobs with one `key` are one job, due at the earliest time asked for. It runs
+   * in the turn of `account`: by default that of the payload's `siteId`, or else of the locked site.
+   */
+  schedule(kind, payload, { key = randomUUID(), delay = 0, account } = {}) {
     const id = `${kind}:${key}`;
     const dueAt = Math.min(this.now + delay, this.#jobs.get(id)?.dueAt ?? Infinity);
-    this.#jobs.set(id, { id, kind, payload, dueAt });
+    this.#jobs.set(id, { id, kind, payload, dueAt, account });
   }
 
   /** Closes the user's event streams, after a last event for `siteId` if given. They reopen only with valid access. */
@@ -92,6 +96,11 @@ class Transaction {
     await saveHeads(this.db, heads);
     const version = randomUUID();
     const jobs = [...this.#jobs.keys()].sort().map((id) => ({ ...this.#jobs.get(id), version }));
+    const [lockedSiteId] = this.#heads.keys();
+    const siteOf = ({ payload }) => payload.siteId ?? lockedSiteId;
+    const unassigned = jobs.filter((job) => !job.account && siteOf(job));
+    const accounts = await accountsOfSites(this.db, unassigned.map(siteOf));
+    for (const job of unassigned) job.account = accounts.get(siteOf(job))?.id;
     await addJobs(this.db, jobs);
   }
 

@@ -1,7 +1,7 @@
 import { takenAtError } from '../../../domain/schemas/gauges.js';
 import { sites } from '../../data/sites.js';
 import { sensorConditions, sensorGaugesByZone } from './nearbySensors.js';
-import { placeOf, weatherAt } from './weather.js';
+import { roughPositionOf, weatherAt } from './weather.js';
 
 const UNKNOWN = { tempC: null, humidityPct: null, origin: null };
 
@@ -12,10 +12,11 @@ export async function conditionsAt(app, gauge, { time = app.now() }) {
   if (measured) return { ...measured, origin: 'sensor' };
   if (!app.weather || gauge.indoor || takenAtError(time, app.now())) return UNKNOWN;
 
-  const place = placeOf(gauge, await sites.byId(db, gauge.siteId));
+  const position = roughPositionOf(gauge, await sites.byId(db, gauge.siteId));
   try {
-    const { tempC, humidityPct } = await weatherAt(app, place, time);
-    return { tempC, humidityPct, origin: 'weather' };
+    const hours = await weatherAt(app, position, [time], () => app.weather.lookUpRange(position, time, time));
+    const found = hours.get(app.weather.hourOf(time));
+    return found ? { tempC: found.tempC, humidityPct: found.humidityPct, origin: 'weather' } : UNKNOWN;
   } catch (error) {
     // The form works without it, and the reading is looked up again once it is saved.
     app.log.warn({ err: error }, 'the weather look-up failed');

@@ -1,9 +1,9 @@
 import { distinct, groupBy } from '../../../domain/collections.js';
+import { blanksFilled } from '../../../domain/conditions.js';
 import { HOUR } from '../../../domain/time.js';
 import { gaugesWithMeasurementsIn } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
 import { isLoggedSource } from '../../../domain/readings.js';
-import { blanksFilled } from './origins.js';
 
 const MEASUREMENTS_CONSIDERED = 200;
 

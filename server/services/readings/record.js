@@ -4,7 +4,7 @@ import { readings } from '../../data/readings.js';
 import { judgeReadings } from '../alerts/judge.js';
 import { scheduleVerdict } from '../analysis.js';
 import { borrowFromSensors } from '../conditions/nearbySensors.js';
-import { scheduleWeather } from '../conditions/scheduleWeather.js';
+import { scheduleWeather } from '../conditions/weather.js';
 import { differ } from '../differ.js';
 import { republish } from '../feed/republish.js';
 import { markAllStale, markStale } from '../series/stale.js';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { number, plausibleHumidity, plausibleTemperature, time } from '../../../domain/schemas/fields.js';
 import { takenAtError, valueError } from '../../../domain/schemas/gauges.js';
+import { withOrigins } from '../../../domain/conditions.js';
 import { calibrate } from '../../../domain/sensors.js';
 import { EARLIEST_TIME } from '../../../domain/time.js';
 import { readings } from '../../data/readings.js';
@@ -43,10 +44,7 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
     gaugeId,
     takenAt,
     value,
-    tempC,
-    tempOrigin: tempC === null ? null : 'sensor',
-    humidityPct,
-    humidityOrigin: humidityPct === null ? null : 'sensor',
+    ...withOrigins(gauge, { tempC, humidityPct }, 'sensor'),
     source: 'sensor',
     approval,
   });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { distinct, indexById } from '../../../domain/collections.js';
+import { weatherCleared } from '../../../domain/conditions.js';
 import { gauges } from '../../data/gauges.js';
 import { readings, readingsPage } from '../../data/readings.js';
 import { sensors } from '../../data/sensors.js';
-import { weatherCleared } from '../conditions/origins.js';
 import { loggedIdRange, isLoggedId } from '../loggedIds.js';
 import { recordReadings } from '../readings/record.js';
 import { earliestAsBaseline } from '../readings/summary.js';

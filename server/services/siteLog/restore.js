@@ -10,7 +10,7 @@ import { replies } from '../../data/replies.js';
 import { deletedSources } from '../../data/siteLog.js';
 import { zones } from '../../data/zones.js';
 import { conflict, gone, notFound } from '../../errors.js';
-import { redoConditions } from '../conditions/redo.js';
+import { redoConditions } from '../weather/redo.js';
 import { republish } from '../feed/republish.js';
 import { isPastRetention, RETENTION } from '../purge/purge.js';
 import { historyEntry } from '../readings/history.js';

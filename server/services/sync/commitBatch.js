@@ -2,7 +2,7 @@ import { indexById } from '../../../domain/collections.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { afterRulesChanged } from '../alerts/judge.js';
-import { redoConditionsAfterEdits } from '../conditions/redo.js';
+import { redoConditionsAfterEdits } from '../weather/redo.js';
 import { schedulePurge } from '../purge/purge.js';
 import { recordReadings } from '../readings/record.js';
 

@@ -1,20 +1,10 @@
 import { mayManage, ONLY_FOR } from '../../../domain/roles.js';
+import { borrowedConditionsCleared, withOrigins } from '../../../domain/conditions.js';
 import { forbidden } from '../../errors.js';
-import { CONDITIONS, borrowedConditionsCleared } from '../conditions/origins.js';
 import { isPastRetention } from '../purge/purge.js';
 import { differences, historyEntry } from '../readings/history.js';
 
 const takenAtOf = (draft, text) => Math.min(Date.parse(text), draft.now);
-
-/** A value is typed unless the client says where it looked it up. An indoor gauge takes no weather. */
-function settleOrigins(draft, reading, written, origins) {
-  const { indoor } = draft.get('gauge', reading.gaugeId);
-  for (const { value, origin } of CONDITIONS) {
-    if (!(value in written)) continue;
-    if (indoor && origins[origin] === 'weather') reading[value] = null;
-    reading[origin] = reading[value] === null ? null : (origins[origin] ?? 'typed');
-  }
-}
 
 function note(draft, change, reading, action, changes) {
   draft.history.push(historyEntry(reading, { userId: draft.userId, action, changes, at: change.at, now: draft.now }));
@@ -29,7 +19,7 @@ export const readingRules = {
     reading.authorId = draft.userId;
     reading.changeId = change.id;
     reading.approval = 'approved';
-    settleOrigins(draft, reading, reading, reading);
+    Object.assign(reading, withOrigins(draft.get('gauge', reading.gaugeId), reading));
   },
 
   edit(draft, current, { tempOrigin, humidityOrigin, approval, source, ...values }, actor) {
@@ -42,7 +32,7 @@ export const readingRules = {
     function derive(reading, won) {
       // Conditions that were looked up for the old time say nothing about the new one.
       if (reading.takenAt !== current.takenAt) Object.assign(reading, borrowedConditionsCleared(current), won);
-      settleOrigins(draft, reading, won, { tempOrigin, humidityOrigin });
+      Object.assign(reading, withOrigins(draft.get('gauge', reading.gaugeId), { ...won, tempOrigin, humidityOrigin }));
       reading.edited = current.edited || Object.keys(differences(current, won)).some((name) => name !== 'approval');
     }
     return { values, derive };

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../../domain/collections.js';
+import { withOrigins } from '../../../../domain/conditions.js';
 import { ENTITIES } from '../../../../domain/sync/entities.js';
 import { toIso } from '../../../../domain/time.js';
 import { creates, isRefused, isUnsent } from '../../../engine/queue/entries.js';
@@ -27,10 +28,8 @@ function newRecord(entry, userId) {
 
 /** The fields that the server will set along with those written. */
 function implied(fields) {
-  const origin = (value) => (value === null ? null : 'typed');
   return {
-    ...('tempC' in fields && { tempOrigin: origin(fields.tempC) }),
-    ...('humidityPct' in fields && { humidityOrigin: origin(fields.humidityPct) }),
+    ...withOrigins(null, fields),
     ...('baseline' in fields && { baselineReadingId: null }),
   };
 }

@@ -1,33 +1,34 @@
 import { indexById } from '../../../domain/collections.js';
+import { tookWeather, weatherCleared } from '../../../domain/conditions.js';
 import { readFact, writeFact } from '../../data/facts.js';
 import { gauges, gaugesAfter, gaugesOnSites } from '../../data/gauges.js';
 import { readingsPage } from '../../data/readings.js';
 import { sites } from '../../data/sites.js';
+import { hasOwnPosition, isSameWeather, positionOf, scheduleWeather } from '../conditions/weather.js';
 import { differ } from '../differ.js';
 import { recordReadings } from '../readings/record.js';
 import { hashSecret } from '../secrets.js';
 import { transact, writeSites } from '../transaction.js';
-import { changesOf, weatherCleared } from './origins.js';
-import { scheduleWeather } from './scheduleWeather.js';
-import { hasOwnPosition, isSameWeather, positionOf } from './weather.js';
 
 const READINGS_PER_STEP = 2000;
 const GAUGES_PER_STEP = 1000;
 
 /**
- * Drops the weather that a gauge's readings took, unless `keepWeather`, and looks it up again where the gauge takes
- * any. The newest are done now, and the rest as due work.
+ * Looks up the weather for a gauge's blanks and, unless `keepWeather`, for the readings that already took some. An
+ * indoor gauge's is dropped. The newest are done now, and the rest as due work.
  */
 export async function redoConditions(transaction, gaugeId, { keepWeather = false, after } = {}) {
   const gauge = await gauges.byId(transaction.db, gaugeId);
   if (!gauge || gauge.deletedAt !== null) return;
   const page = { after, limit: READINGS_PER_STEP, newestFirst: true, anyApproval: true };
   const rows = await readingsPage(transaction.db, gaugeId, page);
-  // With no source to ask again, an outdoor gauge keeps the weather that it has.
-  if (!keepWeather && (gauge.indoor || transaction.app.weather)) {
-    await recordReadings(transaction, indexById([gauge]), changesOf(rows, weatherCleared), { latestOnly: true });
+  if (gauge.indoor && !keepWeather) {
+    const changes = rows
+      .filter(tookWeather)
+      .map((before) => ({ before, after: { ...before, ...weatherCleared(before) } }));
+    await recordReadings(transaction, indexById([gauge]), changes, { latestOnly: true });
   }
-  scheduleWeather(transaction, gauge, rows);
+  scheduleWeather(transaction, gauge, rows, { replace: !keepWeather });
   if (rows.length < READINGS_PER_STEP) return;
   const { id, takenAt } = rows.at(-1);
   transaction.schedule('redoConditions', { gaugeId, siteId: gauge.siteId, keepWeather, after: { id, takenAt } });
@@ -47,7 +48,7 @@ const edited = (changes, fields) => changes.filter(({ before, after }) => before
 
 /**
  * Follows edits, as `{before, after}`, that moved gauges or sites, or took a gauge indoors or out. A pin that is only
- * put right keeps the weather, because the source may no longer reach back to the older readings.
+ * put right keeps the weather.
  */
 export async function redoConditionsAfterEdits(transaction, gaugeChanges, siteChanges) {
   for (const { before, after } of edited(gaugeChanges, ['indoor', 'lat', 'lng'])) {
