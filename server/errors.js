@@ -30,6 +30,12 @@ export const notFound = (thing) =>
 export const conflict = (message) => new Refusal(409, 'conflict', message);
 export const gone = (message) => new Refusal(410, 'gone', message);
 export const tooLarge = (message) => new Refusal(413, 'too_large', message);
+export const diskFull = () =>
+  new Refusal(507, 'disk_full', "The server's disk is full. Tell whoever runs it, and try again later.");
+
+/** As the system, SQLite and PostgreSQL each say it. */
+export const isDiskFull = ({ code }) =>
+  ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'].includes(code);
 
 export function tooOften(what, waitMs) {
   const message = `Too many ${what}. Try again in ${Math.ceil(waitMs / 60_000)} min.`;

@@ -1,30 +1,31 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-
-async function syncFolder(folder) {
-  if (process.platform === 'win32') return; // Windows cannot open a folder, and needs no such step.
-  const handle = await fs.open(folder);
-  await handle.sync().finally(() => handle.close());
-}
+import { ifMissing, makeFolder, syncFolder, writeAtomically } from './disk.js';
 
 export function openFolderStore(root) {
   // Subfolders keep any one folder small.
   const fileOf = (key) => path.join(root, key.slice(0, 2), key);
+
+  async function makeFolderOf(key) {
+    if (await makeFolder(path.dirname(fileOf(key)))) await syncFolder(root);
+  }
+
   return {
+    fileOf,
     async put(key, bytes) {
-      const folder = path.dirname(fileOf(key));
-      const created = await fs.mkdir(folder, { recursive: true, mode: 0o700 });
-      await fs.writeFile(fileOf(key), bytes, { flush: true });
-      await syncFolder(folder);
-      if (created) await syncFolder(root);
+      await makeFolderOf(key);
+      await writeAtomically(fileOf(key), bytes, root);
+    },
+    /** Takes a file of another folder store as a hard link, which needs no room. */
+    async link(key, other) {
+      await makeFolderOf(key);
+      await fs.link(other.fileOf(key), fileOf(key));
+      await syncFolder(path.dirname(fileOf(key)));
     },
     async get(key) {
-      try {
-        return await fs.readFile(fileOf(key));
-      } catch (error) {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }
+      const bytes = await fs.readFile(fileOf(key)).catch(ifMissing(null));
+      // Nothing stored is empty, so an empty file is a lost one.
+      return bytes?.length ? bytes : null;
     },
     remove: (key) => fs.rm(fileOf(key), { force: true }),
   };

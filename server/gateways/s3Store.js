@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
@@ -6,6 +7,8 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import { OperatorError } from '../errors.js';
+
+const CONTENT_TYPES = { '.jpg': 'image/jpeg', '.png': 'image/png', '.pdf': 'application/pdf' };
 
 export async function openS3Store({ bucket: Bucket, endpoint, region, credentials }) {
   const client = new S3Client({
@@ -25,7 +28,8 @@ export async function openS3Store({ bucket: Bucket, endpoint, region, credential
   }
 
   return {
-    put: (Key, Body) => client.send(new PutObjectCommand({ Bucket, Key, Body, ContentType: 'image/jpeg' })),
+    put: (Key, Body) =>
+      client.send(new PutObjectCommand({ Bucket, Key, Body, ContentType: CONTENT_TYPES[path.extname(Key)] })),
     async get(Key) {
       try {
         const { Body } = await client.send(new GetObjectCommand({ Bucket, Key }));

@@ -1,4 +1,4 @@
-import { badInput, Refusal, tooLarge } from '../errors.js';
+import { badInput, diskFull, isDiskFull, Refusal, tooLarge } from '../errors.js';
 
 /** Any error as a Refusal whose message is safe to show. */
 export function asRefusal(error, request) {
@@ -7,6 +7,7 @@ export function asRefusal(error, request) {
   if (error.statusCode === 413) return tooLarge(error.message);
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal(error.statusCode, 'invalid', error.message);
   request.log.error({ err: error, req: request }, 'a request failed');
+  if (isDiskFull(error)) return diskFull();
   return new Refusal(500, 'internal', 'The server could not finish this. Try again.');
 }
 

@@ -1,12 +1,13 @@
 import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
-import multipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
 import helmet from 'helmet';
 import { importFolder } from '../importFolder.js';
 import { enforceAccess } from './access.js';
 import { serveApiDocs } from './apiDocs.js';
 import { answerErrors, sendError } from './errorReplies.js';
+import { readJsonBodies } from './jsonBody.js';
+import { spoolUploads } from './upload.js';
 import { validateWithZod } from './validation.js';
 import { serveWebApp } from './webApp.js';
 
@@ -38,7 +39,8 @@ export async function buildHttp(app) {
   // Calls carry a bearer token and no cookie, so another origin gains nothing that it did not have.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: '*', maxAge: 7200 });
   await http.register(formbody);
-  await http.register(multipart);
+  readJsonBodies(http);
+  await spoolUploads(http, app);
   await serveApiDocs(http);
   await serveWebApp(http);
 

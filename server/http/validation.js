@@ -8,12 +8,6 @@ export function validateWithZod(http) {
     if (!error) return { value: data };
     return { error: httpPart === 'params' ? notFound('item') : invalidFields(fieldErrors(error)) };
   });
-
-  // Many clients send a JSON content type with every call, also with those that have no body.
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
 }
 
 export function parseOrRefuse(schema, input) {

@@ -7,15 +7,14 @@ import { readUpload } from '../http/upload.js';
 import { listImports } from '../services/imports/list.js';
 import { inspectImport, previewImport } from '../services/imports/preview.js';
 import { undoImport } from '../services/imports/undo.js';
-import { withUploadFolder } from '../services/imports/uploadedFile.js';
 import { importFile } from '../services/imports/write.js';
 
 export function register(http, app) {
   const postFile = (path, summary, fields, service) =>
-    http.post(path, { config: engineerOf('gauge'), schema: { summary, upload: { fields, file: 'file' } } }, (request) =>
-      withUploadFolder(async (keep) =>
-        service(app, request.record, await readUpload(request, { maxBytes: MAX_IMPORT_BYTES, keep })),
-      ),
+    http.post(
+      path,
+      { config: engineerOf('gauge'), schema: { summary, upload: { fields, file: 'file' } } },
+      async (request) => service(app, request.record, await readUpload(request, { maxBytes: MAX_IMPORT_BYTES })),
     );
 
   postFile(

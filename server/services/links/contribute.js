@@ -31,7 +31,7 @@ function checkForm(gauge, { fields: typed, file, tooLarge }) {
     const message = `The photo is larger than ${MAX_PHOTO_BYTES / 1024 / 1024} MB`;
     throw refusedPhoto({ status: 413, code: 'too_large', message });
   }
-  if (!file?.length) errors.photo = 'A photo of the gauge is required';
+  if (!file?.size) errors.photo = 'A photo of the gauge is required';
   if (Object.keys(errors).length > 0) throw invalidFields(errors);
   return { ...fields, guestName: name.data || null };
 }
@@ -48,7 +48,7 @@ function readingIdOf(link, { fields, file }) {
   if (!fields.formId) return randomUUID();
   const hex = createHash('sha256')
     .update(JSON.stringify([link.id, fields]))
-    .update(file)
+    .update(file.sha256)
     .digest('hex');
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-a$4-$5');
 }

@@ -1,37 +1,51 @@
-import pLimit from 'p-limit';
-import { MAX_PHOTO_PIXELS } from '../../../domain/limits.js';
-import { badInput, Refusal, tooLarge } from '../../errors.js';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { badInput, Refusal } from '../../errors.js';
+import { createFairQueue } from '../../fairQueue.js';
+import { MB } from '../../gateways/disk.js';
+import { bytesToDecode, DECODING_BYTES, isHeic, LONGEST_SIDE, startsLikePhoto } from './formats.js';
 
-// Keeps all of a 12-megapixel phone photo, in which a 0.1 mm vernier is legible.
-const LONGEST_SIDE = 4096;
 const THUMBNAIL_SIDE = 320;
-const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'tiff', 'gif']);
+const TIME_LIMIT_SECONDS = 120;
+const HEIC_DECODER = fileURLToPath(new URL('./decodeHeic.js', import.meta.url));
+// In pages of 64 kB. It holds even for a file whose header understates its size.
+const HEIC_MEMORY_CAP = `--wasm-max-mem-pages=${(480 * MB) / 65_536}`;
 
-// Decoding takes far more memory than the file, so few photos are decoded at once.
-const inTurn = pLimit(2);
+// Node has four threads for sharp, files and passwords. Photos take three at most: one for headers, and two to decode.
+const headerInTurn = createFairQueue({ capacity: 1 });
+const decodeInTurn = createFairQueue({ capacity: DECODING_BYTES });
+const LEAST_WEIGHT = DECODING_BYTES / 3 + 1;
 
-async function openPhoto(app, bytes) {
+async function heicAsJpeg(path, { hasAlpha }) {
+  const args = [HEIC_MEMORY_CAP, HEIC_DECODER, path, hasAlpha ? 4 : 3, LONGEST_SIDE];
+  const options = { encoding: 'buffer', maxBuffer: 100 * MB, timeout: TIME_LIMIT_SECONDS * 1000 };
+  return (await promisify(execFile)(process.execPath, args, options)).stdout;
+}
+
+async function decode({ path, sender }, convert, sharp) {
+  if (!(await startsLikePhoto(path))) throw new Error('not a photo format');
+  const metadata = await headerInTurn({ sender }, () => sharp(path, { limitInputPixels: false }).metadata());
+  return decodeInTurn({ sender, weight: Math.max(bytesToDecode(metadata), LEAST_WEIGHT) }, async () => {
+    const input = isHeic(metadata) ? await heicAsJpeg(path, metadata) : path;
+    const source = sharp(input, { autoOrient: true, failOn: 'truncated' }).timeout({ seconds: TIME_LIMIT_SECONDS });
+    return convert(source, sharp);
+  });
+}
+
+/** Checks a spooled upload, whose type is taken from its bytes, and hands it upright to `convert(source, sharp)`. */
+export async function decodePhoto(app, file, convert) {
   // Loaded on first use, to keep an idle server small.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  const { format, compression, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
-  if (!FORMATS.has(format)) throw new Error(`${format} is not a photo format`);
-  if (width * height > MAX_PHOTO_PIXELS) throw tooLarge(`The photo has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels`);
-
-  if (compression !== 'hevc') return { sharp, source: sharp(bytes, { autoOrient: true, failOn: 'truncated' }) };
-  const { data, ...size } = await app.workers.run(new URL('./decodeHeic.js', import.meta.url), 'decodeHeic', bytes);
-  return { sharp, source: sharp(data, { raw: { ...size, channels: 4 } }) };
-}
-
-/** Checks an uploaded image, whose type is taken from its bytes, and hands it upright to `convert(source, sharp)`. */
-export async function decodePhoto(app, bytes, convert) {
+  // Each further thread would hold rows of its own.
+  sharp.concurrency(1);
   try {
-    return await inTurn(async () => {
-      const { sharp, source } = await openPhoto(app, bytes);
-      return convert(source, sharp);
-    });
+    return await decode(file, convert, sharp);
   } catch (error) {
-    if (error instanceof Refusal) throw error;
+    // A phone gives up on a refused photo, so the server's own troubles must not pass for a damaged file.
+    const stoppedFromOutside = error.signal && !error.killed;
+    if (error instanceof Refusal || error.syscall || stoppedFromOutside) throw error;
     app.log.debug({ err: error }, 'a photo could not be decoded');
     throw badInput('This file is not a photo, or is damaged or cut short. Send a JPEG, PNG, WebP or HEIC.');
   }
@@ -48,4 +62,4 @@ async function toJpegs(source, sharp) {
 }
 
 /** Turns an uploaded image into an upright JPEG and its thumbnail, with no metadata. */
-export const normalisePhoto = (app, bytes) => decodePhoto(app, bytes, toJpegs);
+export const normalisePhoto = (app, file) => decodePhoto(app, file, toJpegs);
