@@ -39,6 +39,7 @@ const settings = z.object({
   SENSOR_NETWORK_URL: webUrl.optional(),
   SENSOR_NETWORK_KEY: z.string().optional(),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token (pk.…), as every user receives it').optional(),
+  SIGN_UP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -87,6 +88,7 @@ export function readConfig(environment) {
     },
     sensorNetwork: env.SENSOR_NETWORK_URL && { url: env.SENSOR_NETWORK_URL, key: env.SENSOR_NETWORK_KEY },
     mapboxToken: env.MAPBOX_TOKEN ?? null,
+    signUp: env.SIGN_UP,
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -37,6 +37,8 @@ export const diskFull = () =>
 export const isDiskFull = ({ code }) =>
   ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'].includes(code);
 
+export const isCertificateError = ({ code }) => /CERT|UNABLE_TO_VERIFY/.test(code);
+
 export function tooOften(what, waitMs) {
   const message = `Too many ${what}. Try again in ${Math.ceil(waitMs / 60_000)} min.`;
   return new Refusal(429, 'too_often', message, { retryAfterSeconds: Math.ceil(waitMs / 1000) });

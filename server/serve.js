@@ -2,6 +2,8 @@ import net from 'node:net';
 import os from 'node:os';
 import { openApp } from './app.js';
 import { OperatorError } from './errors.js';
+import { makeFolder } from './gateways/disk.js';
+import { clearDebris } from './gateways/photoStore.js';
 import { buildHttp } from './http/server.js';
 
 // How long requests under way may take to finish when the server stops.
@@ -14,21 +16,32 @@ function reachableHost(host) {
   return interfaces.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1';
 }
 
+async function listen(http, { host, port }) {
+  try {
+    await http.listen({ port, host });
+  } catch (cause) {
+    if (!cause.syscall) throw cause;
+    throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${cause.code}`, { cause });
+  }
+  return `http://${reachableHost(host)}:${http.server.address().port}`;
+}
+
 /** Starts the server. With `runJobs` off, due work runs only when `app.jobs.runDue()` is called. */
 export async function serve(config, { now, runJobs = true } = {}) {
+  await makeFolder(config.dataDir);
+  await clearDebris(config.dataDir);
   const app = await openApp({ ...config }, { now });
-  let http;
+  let http, url;
   try {
     http = await buildHttp(app);
-    await http.listen({ port: config.port, host: config.host });
-  } catch (cause) {
+    url = await listen(http, config);
+    app.config.publicUrl ??= url;
+    await app.jobs.start({ poll: runJobs });
+  } catch (error) {
+    await http?.close();
     await app.close();
-    if (!cause.syscall) throw cause;
-    throw new OperatorError(`Cannot listen on HOST ${config.host}, PORT ${config.port}: ${cause.code}`, { cause });
+    throw error;
   }
-  const url = `http://${reachableHost(config.host)}:${http.server.address().port}`;
-  app.config.publicUrl ??= url;
-  await app.jobs.start({ poll: runJobs });
 
   async function close() {
     const cutOff = setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS);

@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 
 const CHANNEL = 'hairline';
 const RECONNECT_MS = 1000;
+const PATIENCE_MS = 3000;
 
 /** PostgreSQL refuses a payload of 8,000 bytes or more. */
 export const notifyProcesses = (db, message) =>
@@ -31,4 +33,17 @@ export async function listenToProcesses(connectionString, { onMessage, onResume,
     clearTimeout(retry);
     await client.end();
   };
+}
+
+/** Whether a notification gets through. A pooler in transaction mode drops them without a word. */
+export async function notificationsArrive(db, connectionString) {
+  let onMessage;
+  const arrived = new Promise((resolve) => (onMessage = () => resolve(true)));
+  const close = await listenToProcesses(connectionString, { onMessage, onResume() {}, onError() {} });
+  try {
+    await notifyProcesses(db, { siteIds: [], ended: [] });
+    return await Promise.race([arrived, sleep(PATIENCE_MS, false, { ref: false })]);
+  } finally {
+    await close();
+  }
 }

@@ -60,9 +60,21 @@ function open(file) {
 }
 
 class WriteFirstDriver extends SqliteDriver {
+  #database;
+
+  constructor(config) {
+    super(config);
+    this.#database = config.database;
+  }
+
   // A transaction that reads before it writes fails at once if another process wrote in between; this one waits.
   async beginTransaction(connection, { accessMode }) {
     await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
+  }
+
+  // On a full disk SQLite has rolled back already, and a second try would hide the cause behind its own error.
+  async rollbackTransaction(connection) {
+    if (this.#database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 

@@ -22,11 +22,8 @@ export function openFolderStore(root) {
       await fs.link(other.fileOf(key), fileOf(key));
       await syncFolder(path.dirname(fileOf(key)));
     },
-    async get(key) {
-      const bytes = await fs.readFile(fileOf(key)).catch(ifMissing(null));
-      // Nothing stored is empty, so an empty file is a lost one.
-      return bytes?.length ? bytes : null;
-    },
+    get: (key) => fs.readFile(fileOf(key)).catch(ifMissing(null)),
+    sizeOf: (key) => fs.stat(fileOf(key)).then(({ size }) => size, ifMissing(null)),
     remove: (key) => fs.rm(fileOf(key), { force: true }),
   };
 }

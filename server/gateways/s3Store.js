@@ -3,6 +3,7 @@ import {
   DeleteObjectCommand,
   GetObjectCommand,
   HeadBucketCommand,
+  HeadObjectCommand,
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
@@ -24,7 +25,8 @@ export async function openS3Store({ bucket: Bucket, endpoint, region, credential
   try {
     await client.send(new HeadBucketCommand({ Bucket }));
   } catch (cause) {
-    throw new OperatorError(`Cannot reach S3_BUCKET ${Bucket}: ${cause.code ?? cause.name}`, { cause });
+    const advice = 'The bucket must exist. Check S3_ENDPOINT, AWS_REGION and the access key.';
+    throw new OperatorError(`Cannot reach S3_BUCKET ${Bucket}: ${cause.code ?? cause.name}\n${advice}`, { cause });
   }
 
   return {
@@ -36,6 +38,14 @@ export async function openS3Store({ bucket: Bucket, endpoint, region, credential
         return Buffer.from(await Body.transformToByteArray());
       } catch (error) {
         if (error.name === 'NoSuchKey') return null;
+        throw error;
+      }
+    },
+    async sizeOf(Key) {
+      try {
+        return (await client.send(new HeadObjectCommand({ Bucket, Key }))).ContentLength;
+      } catch (error) {
+        if (error.name === 'NotFound') return null;
         throw error;
       }
     },

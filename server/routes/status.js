@@ -1,9 +1,8 @@
 import { anyone } from '../http/access.js';
-import { checkHealth, publicConfig } from '../services/status.js';
+import { createHealthCheck, publicConfig } from '../services/status.js';
 
 export function register(http, app) {
-  http.get('/health', { config: anyone, schema: { summary: 'Answers 200 when the server is ready' } }, () =>
-    checkHealth(app),
+  http.get('/health', { config: anyone, schema: { summary: 'Answers 200 when the server can save, else 503' } }, createHealthCheck(app)
   );
   http.get('/config', { config: anyone, schema: { summary: 'Which outside services are set' } }, async () =>
     publicConfig(app),

@@ -9,9 +9,12 @@ import { writeFact } from '../../data/facts.js';
 import { addJobs } from '../../data/jobs.js';
 import { storedPhotos } from '../../data/photos.js';
 import { OperatorError } from '../../errors.js';
-import { openPhotoStore } from '../../gateways/photoStore.js';
-import { manifestFile } from './backUp.js';
+import { withScratchFolder } from '../../gateways/disk.js';
+import { clearDebris, openPhotoStore } from '../../gateways/photoStore.js';
+import { checksumOf, checksumOfFile, manifestFile, readChecksums } from './layout.js';
 import { copyPhotoFiles } from './photoFiles.js';
+
+const matches = (checksums, name, checksum) => (checksums.get(name) ?? checksum) === checksum;
 
 /** An old backup must not bring back access that was revoked after it was taken. */
 async function suspendAccess(db) {
@@ -37,16 +40,45 @@ async function removalsOfPhotoFiles(db) {
   return jobs;
 }
 
-/** Opens a copy of the backup's database at today's schema. The backup itself is only read. */
-async function withUpgradedCopy(config, folder, task) {
-  const dataDir = await fs.mkdtemp(path.join(config.dataDir, 'restoring-'));
-  try {
-    await fs.copyFile(sqliteFile(folder), sqliteFile(dataDir), constants.COPYFILE_FICLONE);
-    await fs.chmod(sqliteFile(dataDir), 0o600);
-    return await withDatabase({ dataDir }, 'latest', task);
-  } finally {
-    await fs.rm(dataDir, { recursive: true, force: true });
+/** Opens a checked copy of the backup's database at today's schema. The backup itself is only read. */
+function withUpgradedCopy(config, folder, checksums, task) {
+  return withScratchFolder(config.dataDir, async (dataDir) => {
+    const file = sqliteFile(dataDir);
+    await fs.copyFile(sqliteFile(folder), file, constants.COPYFILE_FICLONE);
+    await fs.chmod(file, 0o600);
+    if (!matches(checksums, path.basename(file), await checksumOfFile(file))) {
+      throw new OperatorError(`${sqliteFile(folder)} was damaged or changed after the backup. Use another backup.`);
+    }
+    return withDatabase({ dataDir }, 'latest', (copy) => checkIntegrity(copy).then(() => task(copy)));
+  });
+}
+
+/** Gives `task` a `copy(name)` from the backup to the live store. If the task fails, the files that it added go. */
+async function withFileCopier(config, folder, checksums, task) {
+  const [backup, live] = [await openPhotoStore({ dataDir: folder }), await openPhotoStore(config)];
+  const added = [];
+  async function copy(name) {
+    const bytes = await backup.get(name);
+    if (!bytes || !matches(checksums, name, checksumOf(bytes))) return false;
+    if ((await live.sizeOf(name)) === null) added.push(name);
+    await live.put(name, bytes);
+    return true;
   }
+  try {
+    return await task(copy);
+  } catch (error) {
+    for (const name of added) await live.remove(name);
+    throw error;
+  }
+}
+
+async function replaceRows(source, target, { current, onProgress }) {
+  const removals = await removalsOfPhotoFiles(target);
+  await copyDatabase(source, target, onProgress);
+  await addJobs(target, removals);
+  // A new epoch tells phones to send again what the backup lacks.
+  await writeFact(target, 'epoch', randomUUID());
+  if (!current) await suspendAccess(target);
 }
 
 /**
@@ -54,26 +86,22 @@ async function withUpgradedCopy(config, folder, task) {
  * accounts. `current` says that nothing has changed since the backup, so that access carries on.
  */
 export async function restore(config, folder, { replace = false, current = false, onProgress = () => {} } = {}) {
-  if (!existsSync(manifestFile(folder)))
-    throw new OperatorError(`${folder} is not a whole backup: it has no backup.json`);
-  const stores = [await openPhotoStore({ dataDir: folder }), await openPhotoStore(config)];
-  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  if (!existsSync(manifestFile(folder))) {
+    throw new OperatorError(`${folder} is not a whole backup: it has no backup.json. If it holds dated backups, name one.`);
+  }
+  const checksums = await readChecksums(folder);
+  await clearDebris(config.dataDir);
 
   return withDatabase(config, 'latest', async (db) => {
     if (!replace && (await hasRows(db, 'users'))) {
       throw new OperatorError('This database already has accounts. Add --replace to overwrite all that it holds.');
     }
-    return withUpgradedCopy(config, folder, async (source) => {
-      const counts = await copyPhotoFiles(source, ...stores, onProgress);
-      await db.transaction().execute(async (target) => {
-        const removals = await removalsOfPhotoFiles(target);
-        await copyDatabase(source, target, onProgress);
-        await addJobs(target, removals);
-        // A new epoch tells phones to send again what the backup lacks.
-        await writeFact(target, 'epoch', randomUUID());
-        if (!current) await suspendAccess(target);
-      });
-      return counts;
-    });
+    return withUpgradedCopy(config, folder, checksums, (source) =>
+      withFileCopier(config, folder, checksums, async (copyFile) => {
+        const counts = await copyPhotoFiles(source, copyFile, onProgress);
+        await db.transaction().execute((target) => replaceRows(source, target, { current, onProgress }));
+        return counts;
+      }),
+    );
   });
 }
