@@ -5,12 +5,17 @@ services:
     build: .
     restart: unless-stopped
     env_file: .env
+    init: true
+    # These win over .env: the route from Caddy and the volumes depend on them.
     environment:
+      HOST: 0.0.0.0
+      PORT: 4180
+      DATA_DIR: /data
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
       DATABASE_URL: postgres://hairline@postgres/hairline
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
       TRUST_PROXY: uniquelocal
-    volumes: [data:/data]
+    volumes: [data:/data, backups:/backups]
     depends_on:
       postgres: { condition: service_healthy }
 

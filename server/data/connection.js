@@ -76,8 +76,8 @@ export async function lastMigration(db) {
     .orderBy('name', 'desc')
     .executeTakeFirstOrThrow()
     .catch((cause) => {
- throw new OperatorError(`This is not a database of Hairline's: ${cause.message}`, { cause });
-});
+      throw new OperatorError(`This is not a database of Hairline's: ${cause.message}`, { cause });
+    });
   return name;
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, toIso, YEAR } from '../../domain/time.js';
+import { HOUR, toIso, YEAR } from '../../domain/time.js';
 import { hasDatabase, withDatabase } from '../data/connection.js';
 import { tryWriting } from '../data/health.js';
 import { notificationsArrive } from '../data/notifications.js';
@@ -20,7 +20,8 @@ const NEEDS_HTTPS = 'Without HTTPS, passwords travel in the clear, and a phone g
 async function checkAddress({ publicUrl }) {
   if (!publicUrl) return off(NEEDS_HTTPS, 'Put a proxy such as Caddy in front, and set PUBLIC_URL=https://YOUR-NAME');
   const { status, body, certificateEnd } = await askForHealth(publicUrl);
-  if (body?.status !== 'ok') throw new Error(`${publicUrl} answered ${status}: ${body?.error?.message ?? 'not Hairline'}`);
+  if (body?.status !== 'ok')
+    throw new Error(`${publicUrl} answered ${status}: ${body?.error?.message ?? 'not Hairline'}`);
   if (certificateEnd) return ok(`${publicUrl} answers. Its TLS certificate lasts until ${toIso(certificateEnd)}.`);
   return off(`${publicUrl} answers, but with no TLS. Put a proxy in front, and set an https PUBLIC_URL.`, NEEDS_HTTPS);
 }
@@ -31,7 +32,9 @@ async function checkDatabase(config) {
     await tryWriting(db);
     if (!config.databaseUrl) return ok(`SQLite, in ${config.dataDir}.`);
     if (await notificationsArrive(db, config.databaseUrl)) return ok('PostgreSQL.');
-    return failed('Live events do not pass through DATABASE_URL. If it names PgBouncer, set pool_mode = session there.');
+    return failed(
+      'Live events do not pass through DATABASE_URL. If it names PgBouncer, set pool_mode = session there.',
+    );
   });
 }
 
@@ -41,7 +44,9 @@ async function checkPhotoStore(config) {
   await store.put(key, Buffer.from(key));
   const stored = await store.get(key).finally(() => store.remove(key));
   if (String(stored) !== key) throw new Error('A file did not read back as it was written');
-  return ok(`A file was written, read and removed in ${config.s3 ? `the bucket ${config.s3.bucket}` : config.dataDir}.`);
+  return ok(
+    `A file was written, read and removed in ${config.s3 ? `the bucket ${config.s3.bucket}` : config.dataDir}.`,
+  );
 }
 
 async function checkDisk({ dataDir }) {

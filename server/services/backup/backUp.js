@@ -69,7 +69,9 @@ async function writeBackup(config, folder, { earlierFolder, onProgress }) {
   const manifest = await withDatabase(config, 'untouched', async (db) => {
     const schema = await lastMigration(db);
     return withDatabase({ dataDir: folder }, schema, async (copy) => {
-      await withSnapshot(db, (source) => copy.transaction().execute((target) => copyDatabase(source, target, afterStep)));
+      await withSnapshot(db, (source) =>
+        copy.transaction().execute((target) => copyDatabase(source, target, afterStep)),
+      );
       await checkIntegrity(copy);
       return { takenAt, schema, ...(await copyPhotoFiles(copy, copyFile, afterStep)) };
     });

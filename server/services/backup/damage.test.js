@@ -55,6 +55,7 @@ test('a restore that is interrupted or killed leaves every live photo whole, and
         const { child, ended } = startCommand(['restore', folder, '--replace', '--current'], env);
         const watcher = watch(path.join(config.dataDir, 'photos')).once('change', () => child.kill(signal));
         await ended.finally(() => watcher.close());
+        assert.ok(child.killed);
         if (signal === 'SIGINT') assert.deepEqual(await photosIn(config.dataDir), whole);
       },
     });

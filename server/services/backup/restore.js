@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { deleteMatching, hasRows, updateMatching } from '../../data/anyTable.js';
 import { sqliteFile, withDatabase } from '../../data/connection.js';
-import { copyDatabase } from '../../data/copy.js';
+import { checkIntegrity, copyDatabase } from '../../data/copy.js';
 import { writeFact } from '../../data/facts.js';
 import { addJobs } from '../../data/jobs.js';
 import { storedPhotos } from '../../data/photos.js';
@@ -87,7 +87,9 @@ async function replaceRows(source, target, { current, onProgress }) {
  */
 export async function restore(config, folder, { replace = false, current = false, onProgress = () => {} } = {}) {
   if (!existsSync(manifestFile(folder))) {
-    throw new OperatorError(`${folder} is not a whole backup: it has no backup.json. If it holds dated backups, name one.`);
+    throw new OperatorError(
+      `${folder} is not a whole backup: it has no backup.json. If it holds dated backups, name one.`,
+    );
   }
   const checksums = await readChecksums(folder);
   await clearDebris(config.dataDir);
