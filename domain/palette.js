@@ -35,6 +35,8 @@ export const LIGHT = {
   temperatureSeries: '#c96a00',
   humiditySeries: '#00838f',
   fittedSeries: '#7b3fc4',
+  pinkSeries: '#c2307f',
+  oliveSeries: '#7a7500',
 };
 
 export const DARK = {
@@ -67,4 +69,6 @@ export const DARK = {
   temperatureSeries: '#ffb454',
   humiditySeries: '#4dd0e1',
   fittedSeries: '#c3a0f5',
+  pinkSeries: '#f78fc5',
+  oliveSeries: '#d4ce5a',
 };

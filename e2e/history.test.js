@@ -46,7 +46,7 @@ test('a caliper’s history is imported with an offset, gives a verdict, and can
 
   await goBack(page);
   await see(page, /Opening by 0\.\d\d ± 0\.\d\d mm a year after allowing for temperature/);
-  await see(page, 'Fitted correction');
+  await see(page, 'With the seasons taken out');
   await screenshot(page, 'verdict', { height: 1400 });
   await press(page, /See the analysis/);
   await page.getByRole('img', { name: /against temperature/ }).waitFor();

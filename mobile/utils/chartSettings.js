@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_SERIES } from '../../domain/chart/charts.js';
 import { number } from '../../domain/schemas/fields.js';
 import { DAY } from '../../domain/time.js';
 import { endOfDay, startOfDay } from './days.js';
@@ -12,12 +13,7 @@ export const RANGES = [
 ];
 
 export const DEFAULT_CHART_SETTINGS = {
-  compensation: true,
-  raw: true,
-  compensated: true,
-  tempC: false,
-  humidityPct: false,
-  hiddenExtras: [],
+  ...DEFAULT_SERIES,
   range: 'all',
   from: null,
   to: null,
@@ -26,22 +22,32 @@ export const DEFAULT_CHART_SETTINGS = {
   max: null,
 };
 
+/**
+ * Settings that were stored before movement was a series. Merely choosing a range stored them, so they take the new
+ * default unless the series or the axis were chosen too.
+ */
+export function upgradeChartSettings(stored) {
+  if ('movement' in stored) return stored;
+  const wasDefault = stored.raw && stored.compensated && stored.yAxis === 'auto';
+  return { ...stored, movement: wasDefault, ...(wasDefault && { raw: false, compensated: false }) };
+}
+
 const fixedAxis = z
   .object({ min: number, max: number })
   .refine(({ min, max }) => min < max, { path: ['max'], error: 'Must be above the minimum' });
 
 export const chartSettingsSchema = z.looseObject({}).check(({ value: settings, issues }) => {
   const refuse = (name, message) => issues.push({ code: 'custom', input: settings, path: [name], message });
-  const { raw, compensated, tempC, humidityPct, range, from, to, yAxis } = settings;
-  if (!raw && !compensated && !tempC && !humidityPct) refuse('series', 'Choose at least one series.');
+  const { movement, raw, compensated, tempC, humidityPct, range, from, to, yAxis } = settings;
+  if (!movement && !raw && !compensated && !tempC && !humidityPct) refuse('series', 'Choose at least one series.');
   if (range === 'dates' && from && to && from > to) refuse('to', 'Is before the first day');
   if (yAxis === 'fixed')
     fixedAxis.safeParse(settings).error?.issues.forEach(({ path, message }) => refuse(path[0], message));
 });
 
-/** The `from` and `to` of a range. It starts at a midnight, so that it is the same all day and can be cached. */
+/** A range as a chart's period. It starts at a midnight, so that it is the same all day and can be cached. */
 export function periodOf({ range, from, to }, now) {
-  if (range === 'dates') return { from: from ?? undefined, to: to ? endOfDay(to) : undefined };
+  if (range === 'dates') return { from: from ?? undefined, ...(to ? { to: endOfDay(to) } : { reaches: now }) };
   const { days } = RANGES.find(({ value }) => value === range);
-  return days ? { from: startOfDay(now - days * DAY) } : {};
+  return days ? { from: startOfDay(now - days * DAY), reaches: now } : {};
 }

@@ -1,18 +1,7 @@
+import { DEVICE_DATES } from '../../domain/dates.js';
 import { DAY, HOUR, MINUTE, toMs } from '../../domain/time.js';
 
-const DATE = { day: 'numeric', month: 'short', year: 'numeric' };
-const CLOCK = { hour: 'numeric', minute: '2-digit' };
-
-/** A function that writes a time in the device's locale and zone. */
-export function timeFormat(options) {
-  let format;
-  return (time) => (format ??= new Intl.DateTimeFormat(undefined, options)).format(toMs(time));
-}
-
-export const formatDate = timeFormat(DATE);
-export const formatMonth = timeFormat({ month: 'long', year: 'numeric' });
-export const formatClock = timeFormat(CLOCK);
-export const formatDateTime = timeFormat({ ...DATE, ...CLOCK });
+export const { formatDate, formatMonth, formatClock, formatDateTime } = DEVICE_DATES;
 
 export const formatCount = (count) => (count < 1000 ? String(count) : count.toLocaleString());
 export const plural = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;

@@ -97,7 +97,8 @@ dd {
   break-inside: avoid;
   border-top: 1px solid var(--divider);
 }
-.table td[colspan] {
+.table td[colspan],
+.table .label {
   overflow-wrap: anywhere;
 }
 .table th {
@@ -114,68 +115,38 @@ dd {
   break-inside: avoid;
 }
 .chart > div {
-  padding: 10px 16px 26px 48px;
+  padding: 28px 16px 42px 48px;
 }
 .chart > div > svg {
   display: block;
   width: 100%;
-  height: 170px;
+  height: 180px;
 }
 .chart svg {
   overflow: visible;
 }
 .chart text {
-  fill: var(--secondary);
   font-size: 12px;
 }
-.chart line {
-  stroke: var(--divider);
-}
 .chart path {
-  fill: none;
-  stroke: currentcolor;
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
   vector-effect: non-scaling-stroke;
 }
-.chart .dots {
-  stroke-width: 6;
-}
-.chart .band {
-  fill: currentcolor;
-  stroke: none;
-  opacity: 0.2;
-}
-.chart .dashed {
-  stroke-dasharray: 6 5;
-}
-.key {
-  display: inline-block;
-  width: 18px;
+.chart .key {
   margin-right: 4px;
-  vertical-align: middle;
-  border-top: 3px solid;
 }
-.key.dashed {
-  border-top-style: dashed;
-}
-.rawSeries {
-  color: var(--rawSeries);
-}
-.compensatedSeries {
-  color: var(--compensatedSeries);
-}
-.temperatureSeries {
-  color: var(--temperatureSeries);
-}
-.fittedSeries {
-  color: var(--fittedSeries);
+.chart .wide {
+  display: none;
 }
 
 @media (min-width: 768px) {
   .chart > div > svg {
-    height: 240px;
+    height: 250px;
+  }
+  .chart .wide {
+    display: block;
+  }
+  .chart .narrow {
+    display: none;
   }
 }
 
@@ -201,7 +172,7 @@ dd {
     padding-inline: 0;
   }
   .chart > div > svg {
-    height: 150px;
+    height: 180px;
   }
   .verdict,
   figure,

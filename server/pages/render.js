@@ -1,27 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
+import { datesIn } from '../../domain/dates.js';
 import { GAUGE_TYPES } from '../../domain/gauges.js';
 import { MAX_COMMENT_LENGTH } from '../../domain/limits.js';
 import { MAX_GUEST_NAME_LENGTH, MAX_SEARCH_LENGTH } from '../../domain/schemas/sharing.js';
+import { siteUnits, siteZone } from '../../domain/sites.js';
 import { displayUnit } from '../../domain/units.js';
 import { NO_LONGER_VALID } from '../services/links/access.js';
 import { linkPath } from '../services/links/address.js';
-import * as format from './format.js';
-import { gaugeView } from './gaugeView.js';
+import { countOf, gaugeView } from './gaugeView.js';
 import { STYLESHEET_PATH } from './stylesheet.js';
 
-// <%= %> escapes what it prints. <%~ %> does not, and is used only for the output of other templates.
+// <%= %> escapes what it prints. <%~ %> does not, and is used only for other templates' output and charts' paths.
 const eta = new Eta({ views: fileURLToPath(new URL('./templates/', import.meta.url)), cache: true, autoEscape: true });
 
-export const render = (template, data) => eta.render(template, { ...format, stylesheet: STYLESHEET_PATH, ...data });
+export const render = (template, data) => eta.render(template, { countOf, stylesheet: STYLESHEET_PATH, ...data });
 
 function withQuery(path, query) {
   const given = new URLSearchParams(Object.entries(query).filter(([, value]) => value));
   return given.size > 0 ? `${path}?${given}` : path;
 }
 
-const viewFrame = ({ link, site: { name, address } }, now) => ({ base: linkPath(link), site: { name, address }, now });
+const localTo = (site) => ({ units: siteUnits(site), dates: datesIn(siteZone(site)) });
+
+const viewFrame = ({ link, site }, now) => ({
+  ...localTo(site).dates,
+  base: linkPath(link),
+  site: { name: site.name, address: site.address },
+  now,
+});
 
 export function sitePage(shared, { q = '' }, { entries, total, page, pages }, now) {
   const frame = viewFrame(shared, now);
@@ -29,7 +37,7 @@ export function sitePage(shared, { q = '' }, { entries, total, page, pages }, no
   return render('site', {
     ...frame,
     title: frame.site.name,
-    entries: entries.map((entry) => gaugeView(entry)),
+    entries: entries.map((entry) => gaugeView(entry, localTo(shared.site))),
     search: (pages > 1 || q) && { q, maxLength: MAX_SEARCH_LENGTH },
     paging: { total, page, pages, previous: pageUrl(page - 1), next: pageUrl(page + 1) },
   });
@@ -41,7 +49,7 @@ export function gaugePage(shared, { after, only }, { next, ...entry }, now) {
   return render('gauge', {
     ...frame,
     title: `${entry.gauge.label} · ${frame.site.name}`,
-    entry: gaugeView(entry, { inFull: true }),
+    entry: gaugeView(entry, { ...localTo(shared.site), inFull: true }),
     onlyNotes: Boolean(only),
     switchUrl: url({ only: only ? null : 'notes' }),
     newestUrl: after && url({ only }),

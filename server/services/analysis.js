@@ -1,8 +1,9 @@
 import { analyse } from '../../domain/analysis/analyse.js';
 import { hasVerdict } from '../../domain/analysis/limits.js';
-import { DAY, HOUR, toMs } from '../../domain/time.js';
+import { DAY, HOUR } from '../../domain/time.js';
 import { gauges } from '../data/gauges.js';
 import { badInput } from '../errors.js';
+import { cutAtReplacements } from './series/spans.js';
 import { totalsIn } from './series/totals.js';
 import { writeSites } from './transaction.js';
 
@@ -12,18 +13,11 @@ const SENSOR_VERDICT_DELAY = HOUR;
 
 const dayOf = ({ takenAt }) => Math.floor(takenAt / DAY);
 
-/** The gauge's history cut at each replacement, so that no daily mean mixes two gauges' scales. */
-function spansBetweenReplacements({ firstTakenAt, latest, replacements }) {
-  const cuts = (replacements ?? []).map(({ at }) => toMs(at)).filter((at) => at > firstTakenAt && at <= latest.takenAt);
-  const starts = [...new Set([firstTakenAt, ...cuts])].sort((a, b) => a - b);
-  return starts.map((from, index) => [from, (starts[index + 1] ?? latest.takenAt + 1) - 1]);
-}
-
 /** The verdict on a gauge's row, from its daily rollups. */
 export async function analyseGauge(db, gauge) {
   if (!hasVerdict(gauge)) throw badInput('Only crack, extensometer and tilt gauges have a verdict');
   const samples = [];
-  for (const span of gauge.latest ? spansBetweenReplacements(gauge) : []) {
+  for (const span of gauge.latest ? cutAtReplacements(gauge, [gauge.firstTakenAt, gauge.latest.takenAt]) : []) {
     for (const day of await totalsIn(db, gauge, span, { width: DAY, rollupWidth: DAY })) {
       samples.push({
         count: day.valueCount,

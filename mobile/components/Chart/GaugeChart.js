@@ -1,58 +1,63 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { useChartSettings } from '../../hooks/Chart/useChartSettings.js';
-import { useFittedLines } from '../../hooks/Chart/useFittedLines.js';
-import { useRecords } from '../../hooks/Sync/useRecords.js';
+import { useDeferredValue, useMemo } from 'react';
+import { gaugeChart } from '../../../domain/chart/charts.js';
+import { useAnalysis } from '../../hooks/Analysis/useAnalysis.js';
+import { useChartPeriod, useChartSettings } from '../../hooks/Chart/useChartSettings.js';
 import { useSeries } from '../../hooks/Chart/useSeries.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
-import { gaugeLines, limitLines } from '../../utils/chartLines.js';
-import { periodOf, RANGES } from '../../utils/chartSettings.js';
+import { useRecord, useRecords } from '../../hooks/Sync/useRecords.js';
+import { RANGES } from '../../utils/chartSettings.js';
 import { ChoiceField } from '../Form/index.js';
-import { Banner, Card, EmptyState, IconButton, Loading, Text } from '../ui/index.js';
-import { TimeChart } from './TimeChart.js';
+import { Banner, Card, IconButton, Loading, Text } from '../ui/index.js';
+import { Chart } from './Chart.js';
 
 const NO_BUCKETS = [];
 
 export function GaugeChart({ gauge }) {
   const navigation = useNavigation();
   const { unit } = useUnits();
+  const site = useRecord('site', gauge.siteId);
   const [settings, setSettings] = useChartSettings(gauge.id);
-  const [openedAt] = useState(Date.now);
-  const series = useSeries(gauge.id, periodOf(settings, openedAt));
+  const { period, zoom, setZoom } = useChartPeriod(settings);
+  const series = useSeries(gauge.id, period);
   // Until its readings are loaded a gauge has only its latest, which would flash as a chart of one dot.
   const buckets = useDeferredValue(series.loading ? NO_BUCKETS : series.buckets);
-  const fitted = useFittedLines(gauge, buckets);
-  const thresholds = useRecords('threshold', { gaugeId: gauge.id });
+  const { analysis } = useAnalysis(gauge);
+  const rules = useRecords('threshold', { gaugeId: gauge.id });
 
   const chart = useMemo(() => {
-    const own = gaugeLines(gauge, buckets, settings, unit);
-    const lines = [...own, ...fitted.filter(({ key }) => !settings.hiddenExtras.includes(key))];
-    if (!settings.raw && !settings.compensated) return { lines };
     const yRange = settings.yAxis === 'fixed' ? [settings.min, settings.max] : undefined;
-    return { lines, yRange, limits: limitLines(gauge, thresholds, unit(gauge.unit)) };
-  }, [gauge, buckets, settings, unit, fitted, thresholds]);
+    return gaugeChart(gauge, { buckets, unit, series: settings, analysis, rules, period, yRange });
+  }, [gauge, buckets, settings, unit, analysis, rules, period]);
 
-  const openSettings = () => navigation.navigate('ChartSettings', { gaugeId: gauge.id });
-  const chooseRange = (range) =>
-    range === 'dates'
-      ? navigation.navigate('ChartSettings', { gaugeId: gauge.id, range })
-      : setSettings({ ...settings, range });
+  const openSettings = (range) => navigation.navigate('ChartSettings', { gaugeId: gauge.id, range });
+  function chooseRange(range) {
+    setZoom(null);
+    return range === 'dates' ? openSettings(range) : setSettings({ ...settings, range });
+  }
+  const isEmpty = buckets.length === 0;
   return (
-    <Card title="Trend" action={<IconButton icon="options-outline" label="Chart settings" onPress={openSettings} />}>
-      {buckets.length > 0 ? (
-        <TimeChart label={`Chart of ${gauge.label}`} {...chart} />
+    <Card
+      title="Trend"
+      action={<IconButton icon="options-outline" label="Chart settings" onPress={() => openSettings()} />}
+    >
+      {isEmpty && series.error ? (
+        <Banner tone="warning" title="The chart could not be loaded" message={series.error.message} />
+      ) : isEmpty && buckets !== series.buckets ? (
+        <Loading />
       ) : (
-        <NoChart {...series} loading={series.loading || buckets !== series.buckets} />
+        <Chart
+          label={`Chart of ${gauge.label}`}
+          headings={[`${gauge.label}: ${chart.title.toLowerCase()}`, site?.name ?? '']}
+          chart={chart}
+          zoom={zoom}
+          onZoom={setZoom}
+        />
       )}
-      {buckets.length > 0 && series.error ? (
+      {!isEmpty && series.error ? (
         <Text variant="caption">Showing what this device holds. {series.error.message}</Text>
       ) : null}
       <ChoiceField bare label="Date range" options={RANGES} value={settings.range} onChange={chooseRange} />
     </Card>
   );
-}
-
-function NoChart({ loading, error }) {
-  if (error) return <Banner tone="warning" title="The chart could not be loaded" message={error.message} />;
-  return loading ? <Loading /> : <EmptyState title="No readings in this period" message="Choose a longer one below." />;
 }

@@ -1,47 +1,50 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
-import { SPACE, useColors } from '../../styles/theme.js';
-import { formatDateTime } from '../../utils/format.js';
+import Svg from 'react-native-svg';
+import { keyMark } from '../../../domain/chart/svg.js';
+import { SPACE } from '../../styles/theme.js';
+import { formatDateTime, plural } from '../../utils/format.js';
 import { Text } from '../ui/index.js';
+import { Mark } from './Plot.js';
 
-function readout({ points, unit, change }, time) {
-  const point = points.find(({ x }) => x === time);
-  if (!point) return null;
+const MOST_FOOTNOTES = 5;
+
+function readout({ unit, change, shape }, { y, low, high }) {
   const format = change ? unit.formatChange : unit.format;
-  if (point.y == null) return 'none';
-  return point.low == null
-    ? format(point.y)
-    : `${format(point.y)} (${unit.figure(point.low)} to ${unit.figure(point.high)})`;
+  if (y == null) return 'none';
+  if (low == null) return format(y);
+  const range = `${format(low)} to ${format(high)}`;
+  return shape === 'band' ? range : `${format(y)} (${range})`;
 }
 
-/** Names the lines, with their values at the `time` that was touched. */
-export function Legend({ lines, time }) {
-  const colors = useColors();
+/** Names a chart's lines, with their values in the `reading` that was touched, and the events that it had no room for. */
+export function Legend({ chart, reading, footnotes }) {
   return (
     <View aria-live="polite" style={styles.legend}>
       <View style={styles.entries}>
-        {lines.map((line) => (
+        {chart.lines.map((line) => (
           <View key={line.key} style={styles.entry}>
-            <Svg width={18} height={4} aria-hidden>
-              <Line
-                x1={0}
-                x2={18}
-                y1={2}
-                y2={2}
-                stroke={colors[line.color]}
-                strokeWidth={3}
-                strokeDasharray={line.dashed ? '5 2' : undefined}
-              />
+            <Svg width={18} height={10} aria-hidden>
+              <Mark {...keyMark(line)} />
             </Svg>
             <Text variant="caption" style={styles.name}>
-              {line.label} {time !== null && <Text variant="label">{readout(line, time)}</Text>}
+              {line.label}{' '}
+              {reading?.points[line.key] && <Text variant="label">{readout(line, reading.points[line.key])}</Text>}
             </Text>
           </View>
         ))}
       </View>
-      <Text variant={time === null ? 'caption' : 'label'}>
-        {time === null ? 'Touch the chart to read a value.' : formatDateTime(time)}
-      </Text>
+      {reading && <Text variant="label">{formatDateTime(reading.time)}</Text>}
+      {!reading && !chart.against && (
+        <Text variant="caption">Touch the chart to read a value. Drag across to zoom.</Text>
+      )}
+      {footnotes.slice(-MOST_FOOTNOTES).map((footnote, index) => (
+        <Text key={index} variant="caption" numberOfLines={2}>
+          {footnote}
+        </Text>
+      ))}
+      {footnotes.length > MOST_FOOTNOTES && (
+        <Text variant="caption">Zoom in to name {plural(footnotes.length - MOST_FOOTNOTES, 'earlier event')}.</Text>
+      )}
     </View>
   );
 }

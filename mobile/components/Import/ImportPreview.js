@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { gaugeChart } from '../../../domain/chart/charts.js';
 import { isSurprising } from '../../../domain/plausibility.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { SPACE } from '../../styles/theme.js';
-import { gaugeLines } from '../../utils/chartLines.js';
 import { formatCount, formatDateTime, plural } from '../../utils/format.js';
-import { TimeChart } from '../Chart/TimeChart.js';
+import { Chart } from '../Chart/Chart.js';
 import { Banner, Button, Card, Row } from '../ui/index.js';
 import { SkippedRows } from './SkippedRows.js';
 
@@ -13,8 +13,8 @@ import { SkippedRows } from './SkippedRows.js';
 export function ImportPreview({ gauge, preview, offset, onOffset }) {
   const { unit } = useUnits();
   const { imported, duplicates, from, to, buckets, outOfRange, droppedTemperatures, readAs } = preview;
-  const lines = useMemo(
-    () => gaugeLines(gauge, buckets, { raw: true, tempC: buckets.some(({ tempC }) => tempC) }, unit),
+  const chart = useMemo(
+    () => gaugeChart(gauge, { buckets, unit, series: { raw: true, tempC: buckets.some(({ tempC }) => tempC) } }),
     [gauge, buckets, unit],
   );
   const end = buckets.length > 0 && { value: buckets.at(-1).mean, takenAt: to };
@@ -34,7 +34,7 @@ export function ImportPreview({ gauge, preview, offset, onOffset }) {
         />
       )}
       <Card title={imported > 0 ? `${plural(imported, 'reading')} to import` : 'Nothing new to import'}>
-        {buckets.length > 0 && <TimeChart label="Chart of the file" lines={lines} />}
+        {buckets.length > 0 && <Chart label="Chart of the file" chart={chart} />}
         {from ? <Row label="From" value={formatDateTime(from)} /> : null}
         {to ? <Row label="To" value={formatDateTime(to)} /> : null}
         {readAs.fileGauge ? <Row label="Gauge in the file" value={readAs.fileGauge.label} /> : null}

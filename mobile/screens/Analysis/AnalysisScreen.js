@@ -1,14 +1,18 @@
 import { useMemo } from 'react';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
-import { continuousValue } from '../../../domain/movement.js';
-import { TemperaturePlot } from '../../components/Analysis/TemperaturePlot.js';
+import { gaugeChart, temperatureChart } from '../../../domain/chart/charts.js';
 import { VerdictSummary } from '../../components/Analysis/VerdictSummary.js';
-import { TimeChart } from '../../components/Chart/TimeChart.js';
+import { Chart } from '../../components/Chart/Chart.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
 import { Card, EmptyState, Screen, Text } from '../../components/ui/index.js';
 import { useAnalysis } from '../../hooks/Analysis/useAnalysis.js';
+import { useSeries } from '../../hooks/Chart/useSeries.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
-import { fittedLines, pointsOf } from '../../utils/analysisLines.js';
+
+const EXPLANATIONS = {
+  corrected: 'With the seasons taken out, what is left is lasting movement, or a year unlike the others.',
+  expected: 'The band is where the next readings should fall if nothing changes.',
+};
 
 export function AnalysisScreen({ route }) {
   return <GaugeGate gaugeId={route.params.gaugeId}>{(gauge) => <Analysis gauge={gauge} />}</GaugeGate>;
@@ -17,62 +21,43 @@ export function AnalysisScreen({ route }) {
 function Analysis({ gauge }) {
   const { analysis, error } = useAnalysis(gauge);
   if (!hasVerdict(gauge)) return <EmptyState title="No verdict" message="A hygrometer does not measure movement." />;
-  const zero = gauge.baseline ? continuousValue(gauge, gauge.baseline) : 0;
   return (
     <Screen wide readOnly>
       <Text variant="heading">{gauge.label}</Text>
       <VerdictSummary detailed gauge={gauge} analysis={analysis} error={error} />
       {analysis?.points.length > 0 && (
         <>
-          <OverTime gauge={gauge} analysis={analysis} zero={zero} />
-          <AgainstTemperature gauge={gauge} analysis={analysis} zero={zero} />
+          <OverTime gauge={gauge} analysis={analysis} />
+          <AgainstTemperature gauge={gauge} analysis={analysis} />
         </>
       )}
     </Screen>
   );
 }
 
-function OverTime({ gauge, analysis, zero }) {
+function OverTime({ gauge, analysis }) {
   const { unit } = useUnits();
-  const lines = useMemo(() => {
-    const style = { unit: unit(gauge.unit), change: true };
-    const shiftAt = () => zero;
-    const measured = { key: 'value', label: 'Measured', color: 'rawSeries', dots: false, ...style };
-    return [
-      ...fittedLines(analysis, analysis.points, { shiftAt, ...style }),
-      { ...measured, points: pointsOf(analysis.points, 'value', shiftAt) },
-    ];
-  }, [analysis, gauge.unit, unit, zero]);
+  const { buckets, loading } = useSeries(gauge.id);
+  const chart = useMemo(() => gaugeChart(gauge, { buckets, unit, analysis }), [gauge, buckets, unit, analysis]);
+  if (loading || buckets.length === 0) return null;
+  const explanations = chart.lines.map(({ key }) => EXPLANATIONS[key]).filter(Boolean);
   return (
     <Card title="Movement over time">
-      <TimeChart label={`Movement of ${gauge.label}`} lines={lines} />
-      <Text variant="caption">
-        Daily means, from the baseline.
-        {lines.length > 2 &&
-          ' The fitted correction takes out what the seasons do to this gauge. What is left is drift.'}
-      </Text>
+      <Chart label={`Movement of ${gauge.label}`} chart={chart} />
+      {explanations.length > 0 && <Text variant="caption">{explanations.join(' ')}</Text>}
     </Card>
   );
 }
 
-function AgainstTemperature({ gauge, analysis, zero }) {
+function AgainstTemperature({ gauge, analysis }) {
   const { unit } = useUnits();
-  const points = analysis.points
-    .filter(({ tempC }) => tempC !== null)
-    .map(({ tempC, value }) => ({ tempC, movement: value - zero }));
+  const chart = useMemo(() => temperatureChart(gauge, { analysis, unit }), [gauge, analysis, unit]);
   return (
     <Card title="Movement against temperature">
-      {points.length > 1 && (
-        <TemperaturePlot
-          label={`Movement of ${gauge.label} against temperature`}
-          points={points}
-          unit={unit(gauge.unit)}
-          degrees={unit('C')}
-        />
-      )}
+      {chart && <Chart label={`Movement of ${gauge.label} against temperature`} chart={chart} />}
       <Text variant="caption">
-        {points.length > 1
-          ? 'Dots along one slope follow the temperature. Later dots that lie above or below the earlier ones are drift.'
+        {chart
+          ? 'Dots along one slope follow the temperature, and a loop lags it. Later dots above or below the earlier ones are drift.'
           : 'Too few readings have a temperature. Note it with each reading to see how this gauge follows it.'}
       </Text>
     </Card>

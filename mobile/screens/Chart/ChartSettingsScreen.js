@@ -1,3 +1,5 @@
+import { hasMovement } from '../../../domain/chart/charts.js';
+import { fittedLines } from '../../../domain/chart/lines.js';
 import { expansionPerDegree } from '../../../domain/compensation.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
 import {
@@ -9,11 +11,10 @@ import {
   SwitchField,
 } from '../../components/Form/index.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
-import { Card } from '../../components/ui/index.js';
+import { Card, Text } from '../../components/ui/index.js';
 import { useChartSettings } from '../../hooks/Chart/useChartSettings.js';
-import { useFittedLines } from '../../hooks/Chart/useFittedLines.js';
+import { useAnalysis } from '../../hooks/Analysis/useAnalysis.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
-import { useSeries } from '../../hooks/Chart/useSeries.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { chartSettingsSchema, RANGES } from '../../utils/chartSettings.js';
 
@@ -35,7 +36,11 @@ function ChartSettings({ gauge, byDates, navigation }) {
   const unit = useUnits().unit(gauge.unit);
   const [settings, setSettings] = useChartSettings(gauge.id);
   const form = useForm({
-    initial: byDates ? { ...settings, range: 'dates' } : settings,
+    initial: {
+      ...settings,
+      ...(byDates && { range: 'dates' }),
+      ...(settings.movement && !hasMovement(gauge) && { movement: false, raw: true }),
+    },
     check: checkWith(chartSettingsSchema),
     async onSubmit(chosen) {
       await setSettings(chosen);
@@ -60,14 +65,19 @@ function ChartSettings({ gauge, byDates, navigation }) {
             <DecimalField signed label="Maximum" unit={unit} {...form.field('max')} />
           </FieldPair>
         )}
+        {form.values.yAxis === 'fixed' && form.values.movement ? (
+          <Text variant="caption">These are limits of movement, where the baseline is 0.</Text>
+        ) : null}
       </Card>
     </FormScreen>
   );
 }
 
 function SeriesCard({ gauge, form }) {
-  const fitted = useFittedLines(gauge, useSeries(gauge.id, {}).buckets);
-  const { hiddenExtras, compensation } = form.values;
+  const { analysis } = useAnalysis(gauge);
+  const { unit } = useUnits();
+  const { hiddenExtras, compensation, movement } = form.values;
+  const fitted = analysis && movement ? fittedLines(gauge, analysis, unit) : [];
   const expands = GAUGE_TYPES[gauge.type].compensated;
   const show = (key, shown) =>
     form.set({ hiddenExtras: shown ? hiddenExtras.filter((other) => other !== key) : [...hiddenExtras, key] });
@@ -82,6 +92,13 @@ function SeriesCard({ gauge, form }) {
               : 'Off shows the values as they were read.'
           }
           {...form.field('compensation')}
+        />
+      )}
+      {hasMovement(gauge) && (
+        <SwitchField
+          label="Movement"
+          hint="From the baseline, with no jump at a replacement."
+          {...form.field('movement')}
         />
       )}
       <SwitchField

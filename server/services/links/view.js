@@ -31,8 +31,10 @@ const sharedReading = (gauge, reading) => ({
 
 async function describeGauge(app, gauge, points) {
   const { id, label, type, model, unit, status, rate, readingCount, firstTakenAt, latest } = gauge;
+  const { kind, baseline, replacements, baseLengthMm, alphaPerC, resolution } = gauge;
+  const forCharts = { kind, baseline, replacements, baseLengthMm, alphaPerC, resolution };
   return {
-    gauge: { id, label, type, model, unit, status, rate, readingCount, firstTakenAt },
+    gauge: { id, label, type, model, unit, status, rate, readingCount, firstTakenAt, ...forCharts },
     latest: latest && sharedReading(gauge, latest),
     buckets: (await chartSeries(app, gauge, { points })).buckets,
     analysis: latest && hasVerdict(gauge) ? await app.cachedAnalysis(gauge) : null,

@@ -157,7 +157,7 @@ test("a gauge's page gives the verdict, the fit and the temperature plot, and pa
   assert.match(await open(link.url), /Opening by 1\.00/);
   for (const query of ['', '?only=notes']) {
     const pages = await allPages(gaugeUrl(link, gauge) + query);
-    assert.match(pages[0], /Opening by 1\.00[^]*Trend[^]*against temperature/);
+    assert.match(pages[0], /Opening by 1\.00[^]*Underlying trend[^]*against temperature/);
     assert.doesNotMatch(pages[0], /NaN|undefined/);
     assert.deepEqual(pages.join().match(/day-\d+/g), days.map((day) => `day-${day}`).reverse());
   }

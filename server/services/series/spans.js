@@ -1,3 +1,5 @@
+import { toMs } from '../../../domain/time.js';
+
 // A span is `[from, to]` in epoch milliseconds, both inclusive.
 
 /** Widens a span to whole slots. */
@@ -34,4 +36,11 @@ export function subtractSpans([from, to], holes) {
     start = Math.max(start, holeTo + 1);
   }
   return [...parts, [start, to]].filter(([partFrom, partTo]) => partFrom <= partTo);
+}
+
+/** A span cut at each of the gauge's replacements, so that no mean mixes the scales of two instruments. */
+export function cutAtReplacements({ replacements }, [from, to]) {
+  const cuts = (replacements ?? []).map(({ at }) => toMs(at)).filter((at) => at > from && at <= to);
+  const starts = [...new Set([from, ...cuts])].sort((a, b) => a - b);
+  return starts.map((start, index) => [start, (starts[index + 1] ?? to + 1) - 1]);
 }
