@@ -26,6 +26,7 @@ const project = (platform) => ({
   moduleNameMapper: { '^zod$': require.resolve('zod') },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${transpiled.map((name) => name.replace('.*', '[^/]*')).join('|')})/)`],
 });
 
