@@ -23,7 +23,7 @@ test('movement and rate carry on through a replacement', () => {
 
 test('each of its readings is checked as any reading is', () => {
   const { errors } = checkReplacement(gauge, { closing: null, opening: 91, takenAt: toIso(NOW + DAY) }, NOW);
-  assert.deepEqual(errors, {
+  assert.deepEqual(JSON.parse(JSON.stringify(errors)), {
     closing: 'Required',
     opening: 'Must be between -50 and 50 mm',
     takenAt: 'Cannot be in the future',

@@ -4,6 +4,7 @@ import { tidy } from './numbers.js';
 // Storage is always metric. A display unit converts at the last moment before showing and the first after typing.
 
 const same = (value) => value;
+const MOST_TYPED_DECIMALS = 6;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const DISPLAY_UNITS = {
@@ -36,20 +37,20 @@ export function displayUnit(storedUnit, choices = METRIC_UNITS) {
       .replace(/(\.\d\d+?)0+$/, '$1');
     return shown < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
   };
-  const limit = (stored) => Number(show(Number(stored)).toFixed(decimals));
   return {
+    stored: storedUnit,
     symbol,
+    decimals,
+    /** The number for a field: whole if it could have been typed so, as 0.53125 in, and else rounded as elsewhere. */
+    editable(value) {
+      const exact = Number(show(value).toFixed(MOST_TYPED_DECIMALS));
+      return tidy(store(exact)) === tidy(value) ? exact : Number(show(value).toFixed(decimals));
+    },
     show: (value) => tidy(show(value)),
     showChange: (change) => tidy(showChange(change)),
     store: (typed) => tidy(store(typed)),
     figure: (value) => (value == null ? '–' : figure(show(value))),
     format: (value) => (value == null ? '–' : withSymbol(figure(show(value)))),
-    /** A schema's message, with any range in stored units given in this one. */
-    restate: (message) =>
-      message.replace(
-        new RegExp(`between (\\S+) and (\\S+) ${DISPLAY_UNITS[storedUnit].symbol}$`),
-        (_range, ...ends) => `between ${limit(ends[0])} and ${limit(ends[1])} ${symbol}`,
-      ),
     formatChange(change) {
       if (change == null) return '–';
       const text = figure(showChange(change));

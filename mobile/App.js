@@ -1,9 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackProvider } from './components/Modal/FeedbackProvider.js';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard.js';
 import { EmptyState, Loading } from './components/ui/index.js';
 import { StoreProvider } from './context/StoreProvider.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
@@ -38,14 +38,14 @@ function ThemedApp({ engine, initialState }) {
   }, [fontsReady]);
   return (
     <SafeAreaProvider>
-      <View style={styles.app}>
+      <DoubleTapGuard style={styles.app}>
         <StatusBar style="auto" />
         <FeedbackProvider>
           <StoreProvider engine={engine} fallback={<Loading />} renderError={renderStorageError}>
             {fontsReady ? <AppNavigator initialState={initialState} /> : <Loading />}
           </StoreProvider>
         </FeedbackProvider>
-      </View>
+      </DoubleTapGuard>
     </SafeAreaProvider>
   );
 }

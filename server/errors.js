@@ -1,12 +1,14 @@
+import { plainErrors } from '../domain/schemas/fieldError.js';
+
 /** A request that the server turns down, with a message for the user. */
 export class Refusal extends Error {
-  constructor(status, code, message, { fields, retryAfterSeconds } = {}) {
+  constructor(status, code, message, { fields, details, retryAfterSeconds } = {}) {
     super(message);
-    Object.assign(this, { status, code, fields, retryAfterSeconds });
+    Object.assign(this, { status, code, fields, details, retryAfterSeconds });
   }
 
   toJSON() {
-    return { code: this.code, message: this.message, fields: this.fields };
+    return { code: this.code, message: this.message, fields: this.fields, details: this.details };
   }
 }
 
@@ -15,12 +17,13 @@ export class OperatorError extends Error {}
 
 export const badInput = (message) => new Refusal(400, 'invalid', message);
 
-/** `fields` maps each field to the message that a form shows beside it. */
-export function invalidFields(fields) {
+/** `errors` maps each field to what a form shows beside it. */
+export function invalidFields(errors) {
+  const { fields, details } = plainErrors(errors);
   const message = Object.entries(fields)
     .map(([name, problem]) => (name === 'form' || problem.includes(name) ? problem : `${name}: ${problem}`))
     .join('; ');
-  return new Refusal(400, 'invalid', message, { fields });
+  return new Refusal(400, 'invalid', message, { fields, details });
 }
 
 export const unauthorized = (message = 'Sign in to continue') => new Refusal(401, 'unauthorized', message);

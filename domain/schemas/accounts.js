@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { latinFigures } from '../numbers.js';
 import { email, requiredText, text } from './fields.js';
 
 const newPassword = text(256).min(8, 'At least 8 characters');
-export const mailedCode = requiredText(20).overwrite((code) => code.replace(/\s/g, ''));
+export const mailedCode = requiredText(20).overwrite((code) => latinFigures(code).replace(/\s/g, ''));
 export const secretToken = requiredText(200);
 
 export const profileSchema = z.object({ displayName: requiredText(80) });

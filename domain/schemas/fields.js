@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { EARLIEST_TIME } from '../time.js';
+import { outOfRange } from './fieldError.js';
 
 // The building blocks of every schema, with messages that can stand beside a form field.
 
@@ -19,6 +20,17 @@ export function numberBetween(min, max, unit = '') {
   return number.min(min, message).max(max, message);
 }
 
+/** A quantity in a stored `unit`, which the user may type in another. */
+export function measureBetween(min, max, unit) {
+  const error = outOfRange(min, max, unit);
+  const message = String(error);
+  // Only a refinement can carry data. The bounds after it are what OpenAPI shows.
+  return number
+    .refine((value) => value >= min && value <= max, { message, params: { error }, abort: true })
+    .min(min)
+    .max(max);
+}
+
 /** PostgreSQL cannot store a NUL or half of a surrogate pair, so neither database is given one. */
 export const text = (maxLength) =>
   z
@@ -36,7 +48,7 @@ export const email = text(254).trim().toLowerCase().regex(z.regexes.html5Email, 
 
 export const latitude = numberBetween(-90, 90);
 export const longitude = numberBetween(-180, 180);
-export const temperature = numberBetween(-60, 100, '°C');
+export const temperature = measureBetween(-60, 100, 'C');
 export const humidity = numberBetween(0, 100, '%');
 
 // Millions of measurements pass through these, so they take a schema's limits and do not run it.
@@ -59,9 +71,9 @@ export function writable(required, optional = {}, defaults = {}) {
   return { create: edit.extend(required), edit, defaults };
 }
 
-/** The first message for each field of a failed parse. */
+/** The first error, a message or a `FieldError`, for each field of a failed parse. */
 export function fieldErrors(zodError) {
   const errors = {};
-  for (const { path, message } of zodError.issues) errors[path[0] ?? 'form'] ??= message;
+  for (const { path, message, params } of zodError.issues) errors[path[0] ?? 'form'] ??= params?.error ?? message;
   return errors;
 }

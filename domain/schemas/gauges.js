@@ -2,16 +2,17 @@ import { z } from 'zod';
 import { DEFAULT_ALPHA_PER_C, DEFAULT_REF_TEMP_C, GAUGE_KINDS, GAUGE_TYPES, UNIT_SYMBOLS } from '../gauges.js';
 import { MAX_COMMENT_LENGTH } from '../limits.js';
 import { CLOCK_TOLERANCE, toMs } from '../time.js';
+import { outOfRange } from './fieldError.js';
 import * as field from './fields.js';
 
 const { id, number, numberBetween, oneOf, requiredText, text, time, writable } = field;
 const origin = oneOf(['typed', 'sensor', 'weather']);
 const gaugeValue = numberBetween(-100, 100);
 
-/** The message for a value that this gauge cannot show, or null. */
+/** The error for a value that this gauge cannot show, or null. */
 export function valueError(gauge, value) {
   const { min, max, unit } = GAUGE_TYPES[gauge.type];
-  return value >= min && value <= max ? null : `Must be between ${min} and ${max} ${UNIT_SYMBOLS[unit]}`;
+  return value >= min && value <= max ? null : outOfRange(min, max, unit);
 }
 
 export const takenAtError = (takenAt, now) =>

@@ -10,6 +10,7 @@ import assert from 'node:assert/strict';
 import { PASSWORD } from '../../server/testing/client.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { launchChromium } from './chromium.js';
+import { tapLikeAPerson } from './pace.js';
 import { signIn } from './page.js';
 
 export const PHONE = { width: 390, height: 844 };
@@ -27,6 +28,7 @@ export async function startApp({ env, chromiumArgs, patience = PATIENCE } = {}) 
   async function open(account, { path, ...options } = {}) {
     const context = await browser.newContext({ viewport: PHONE, locale: 'en-GB', timezoneId: 'UTC', ...options });
     context.setDefaultTimeout(patience);
+    await tapLikeAPerson(context);
     context.on('weberror', (crash) => crashes.push(crash.error().stack ?? String(crash.error())));
     // React logs the errors that it catches, as when a screen fails to draw.
     context.on(

@@ -39,8 +39,8 @@ export function createClient({ server, token, network, onExpired, onReach }) {
       await onExpired();
       return expiredError();
     }
-    const { code, message, fields, choices } = body.error;
-    return new AppError(code, message, { status, fields, choices });
+    const { code, message, fields, details, choices } = body.error;
+    return new AppError(code, message, { status, fields, details, choices });
   }
 
   async function request({ signal = lifetime.signal, ...config }) {

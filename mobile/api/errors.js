@@ -1,8 +1,10 @@
+import { plainErrors } from '../../domain/schemas/fieldError.js';
+
 /** An error whose message is fit to show. `code` is the server's, or one of the app's own below. */
 export class AppError extends Error {
-  constructor(code, message, { status, fields, choices, cause } = {}) {
+  constructor(code, message, { status, fields, details, choices, cause } = {}) {
     super(message, { cause });
-    Object.assign(this, { name: 'AppError', code, status, fields, choices });
+    Object.assign(this, { name: 'AppError', code, status, fields, details, choices });
   }
 }
 
@@ -11,7 +13,7 @@ export const offlineError = (cause) =>
 
 export const expiredError = () => new AppError('expired', 'Your session has ended. Sign in again.', { status: 401 });
 
-export const invalidError = (fields) => new AppError('invalid', Object.values(fields)[0], { fields });
+export const invalidError = (errors) => new AppError('invalid', String(Object.values(errors)[0]), plainErrors(errors));
 
 export const storageError = (verb, cause) =>
   new AppError('storage', `Could not ${verb} on this device: ${cause.message || cause.name}`, { cause });

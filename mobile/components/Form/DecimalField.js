@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { parseDecimal } from '../../../domain/numbers.js';
+import { FieldError } from '../../../domain/schemas/fieldError.js';
 import { SPACE, themed, TOUCH } from '../../styles/theme.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -7,7 +8,8 @@ import { TextField } from './TextField.js';
 
 const AS_TYPED = { show: (value) => value, store: (value) => value };
 
-const textOf = (value, unit) => (typeof value === 'number' ? String(+unit.show(value).toPrecision(8)) : (value ?? ''));
+const figureOf = (value, { show, editable = show }) => Number(editable(value).toPrecision(10));
+const textOf = (value, unit) => (typeof value === 'number' ? String(figureOf(value, unit)) : (value ?? ''));
 
 function valueOf(text, unit) {
   const number = parseDecimal(text);
@@ -23,21 +25,25 @@ export function DecimalField({ value = null, onChange, unit = AS_TYPED, suffix =
   const styles = useStyles();
   const input = useRef(null);
   const [typed, setTyped] = useState(null);
-  const text = typed?.value === value && typed.symbol === unit.symbol ? typed.text : textOf(value, unit);
+  const typing = typed?.value === value && typed.symbol === unit.symbol;
+  const text = typing ? typed.text : textOf(value, unit);
+  const untouched = typing ? typed.untouched : value;
 
   function type(next) {
-    const entry = { text: next, value: valueOf(next, unit), symbol: unit.symbol };
+    // A converted figure is shown rounded, and typing it back must not move the stored one.
+    const meant = next === textOf(untouched, unit) ? untouched : valueOf(next, unit);
+    const entry = { text: next, value: meant, untouched, symbol: unit.symbol };
     setTyped(entry);
     onChange(entry.value);
   }
 
   function flipSign() {
-    type(/^[-−–]/.test(text) ? text.slice(1) : `-${text.replace(/^\+/, '')}`);
+    type(/^[-−–－]/.test(text) ? text.slice(1) : `-${text.replace(/^\+/, '')}`);
     input.current.focus();
   }
 
   const sign = signed && (
-    <Touchable aria-label={`Change the sign of ${props.label}`} onPress={flipSign} style={styles.sign}>
+    <Touchable repeatable aria-label={`Change the sign of ${props.label}`} onPress={flipSign} style={styles.sign}>
       <Text variant="heading" tone="accent">
         ±
       </Text>
@@ -58,7 +64,7 @@ export function DecimalField({ value = null, onChange, unit = AS_TYPED, suffix =
       before={sign}
       after={symbol}
       {...props}
-      error={props.error && unit.restate ? unit.restate(props.error) : props.error}
+      error={props.error instanceof FieldError ? props.error.wordedIn(unit) : props.error}
     />
   );
 }

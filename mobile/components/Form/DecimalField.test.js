@@ -12,3 +12,14 @@ test.each([
   fireEvent.changeText(screen.getByLabelText('Value'), typed);
   expect(onChange).toHaveBeenCalledWith(expected);
 });
+
+test('a rounded figure that is changed and typed back leaves the stored one as it was', () => {
+  const onChange = jest.fn((value) => screen.rerender(field(value)));
+  const field = (value) => (
+    <DecimalField label="Value" unit={displayUnit('mm', { mm: 'in' })} value={value} onChange={onChange} />
+  );
+  render(field(13.47));
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('0.5303');
+  for (const text of ['0.530', '0.5303']) fireEvent.changeText(screen.getByLabelText('Value'), text);
+  expect(onChange.mock.calls).toEqual([[13.462], [13.47]]);
+});

@@ -10,7 +10,7 @@ export function Field({ label, error, hint, style, children }) {
         <Text variant="label">{label}</Text>
         {error ? (
           <Text variant="label" tone="danger" role="alert" style={styles.error}>
-            {error}
+            {String(error)}
           </Text>
         ) : null}
       </View>
@@ -31,7 +31,6 @@ export const useBoxStyles = themed((colors) => ({
     borderColor: colors.border,
     borderRadius: RADIUS.field,
   },
-  padded: { paddingHorizontal: SPACE.md },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   text: { fontFamily: TYPE.body.fontFamily, fontSize: TYPE.body.fontSize, color: colors.ink },

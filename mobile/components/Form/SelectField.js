@@ -38,7 +38,11 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
         backgroundColor={many ? colors.scrim : undefined}
         searchQuery={(query, text) => matcher(query)(text)}
         renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
-        renderRightIcon={() => <Icon name="chevron-down" tone="secondary" size={18} />}
+        renderRightIcon={() => (
+          <View style={styles.chevron}>
+            <Icon name="chevron-down" tone="secondary" size={18} />
+          </View>
+        )}
         renderItem={(option) => (
           <View style={styles.option}>
             <Text>{option.label}</Text>
@@ -47,9 +51,9 @@ export function SelectField({ label, options, value, onChange, error, hint, plac
         )}
         fontFamily={FONT.regular}
         activeColor={colors.accentTint}
-        style={[box.box, box.padded, styles.dropdown, error && box.invalid]}
-        selectedTextStyle={box.text}
-        placeholderStyle={[box.text, !chosen && box.placeholder]}
+        style={[box.box, styles.dropdown, error && box.invalid]}
+        selectedTextStyle={[box.text, styles.choice]}
+        placeholderStyle={[box.text, styles.choice, !chosen && box.placeholder]}
         containerStyle={[styles.menu, many && { marginTop: insets.top, marginBottom: insets.bottom }]}
       />
     </Field>
@@ -70,7 +74,10 @@ function OptionSearch({ onSearch }) {
 }
 
 const useStyles = themed((colors) => ({
-  dropdown: { height: TOUCH + 2, flexDirection: 'column', alignItems: 'stretch' },
+  dropdown: { flexDirection: 'column', alignItems: 'stretch' },
+  // Only the dropdown's inner row takes touches, so its parts carry the height and the padding.
+  choice: { paddingLeft: SPACE.md },
+  chevron: { height: TOUCH, justifyContent: 'center', paddingHorizontal: SPACE.md },
   menu: {
     overflow: 'hidden',
     backgroundColor: colors.card,

@@ -28,7 +28,7 @@ export function FeedbackProvider({ children }) {
       return (await choose({ ...question, options: [yes] })) === true;
     };
     const notify = (question) => choose({ ...question, options: [], cancelTitle: 'OK' });
-    return { dialog: { choose, confirm, notify }, toast: (message) => setNote({ message }) };
+    return { dialog: { choose, confirm, notify }, toast: (message, { action } = {}) => setNote({ message, action }) };
   }, []);
 
   return (

@@ -5,6 +5,7 @@ import { continuousValue } from '../../../domain/movement.js';
 import { DARK } from '../../../domain/palette.js';
 import { byTakenAt, DAY, toMs } from '../../../domain/time.js';
 import { RADIUS, SPACE, WIDE_COLUMN } from '../../styles/theme.js';
+import { allowSecondTap } from '../../utils/doubleTap.js';
 import { formatDate, plural } from '../../utils/format.js';
 import { PhotoImage } from './PhotoImage.js';
 import { Card, IconButton, Text } from '../ui/index.js';
@@ -39,11 +40,13 @@ export function PhotoComparison({ gauge, left, right, measure }) {
             {changeBetween(gauge, [left.reading, right.reading], measure)}
           </Text>
           <IconButton
+            repeatable
             icon="remove-circle-outline"
             label="Zoom both out"
             onPress={() => zoomBoth((view) => view.zoomTo(1))}
           />
           <IconButton
+            repeatable
             icon="add-circle-outline"
             label="Zoom both in"
             onPress={() => zoomBoth((view) => view.zoomBy(1))}
@@ -58,7 +61,14 @@ function Pane({ photo, zoom, height, measure }) {
   return (
     <View style={styles.pane}>
       <View style={[styles.window, { height }]}>
-        <ReactNativeZoomableView ref={zoom} minZoom={1} maxZoom={16} zoomStep={1} visualTouchFeedbackEnabled={false}>
+        <ReactNativeZoomableView
+          ref={zoom}
+          minZoom={1}
+          maxZoom={16}
+          zoomStep={1}
+          visualTouchFeedbackEnabled={false}
+          onPanResponderGrant={allowSecondTap}
+        >
           <PhotoImage photo={photo} style={styles.photo} />
         </ReactNativeZoomableView>
       </View>

@@ -4,6 +4,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DARK } from '../../../domain/palette.js';
 import { SPACE } from '../../styles/theme.js';
+import { allowSecondTap } from '../../utils/doubleTap.js';
 import { formatDateTime } from '../../utils/format.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
@@ -31,11 +32,13 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
           maxZoom={8}
           zoomStep={1}
           visualTouchFeedbackEnabled={false}
+          onPanResponderGrant={allowSecondTap}
         >
           <PhotoImage photo={photo} style={styles.photo} />
         </ReactNativeZoomableView>
         <View style={styles.bar}>
           <IconButton
+            repeatable
             icon="chevron-back"
             tone="onFill"
             label="Previous photo"
@@ -43,13 +46,21 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
             onPress={() => onShow(index - 1)}
           />
           <IconButton
+            repeatable
             icon="remove-circle-outline"
             tone="onFill"
             label="Zoom out"
             onPress={() => zoom.current.zoomTo(1)}
           />
-          <IconButton icon="add-circle-outline" tone="onFill" label="Zoom in" onPress={() => zoom.current.zoomBy(1)} />
           <IconButton
+            repeatable
+            icon="add-circle-outline"
+            tone="onFill"
+            label="Zoom in"
+            onPress={() => zoom.current.zoomBy(1)}
+          />
+          <IconButton
+            repeatable
             icon="chevron-forward"
             tone="onFill"
             label="Next photo"

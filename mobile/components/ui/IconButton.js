@@ -4,10 +4,16 @@ import { TOUCH } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-export function IconButton({ icon, label, tone, onPress, disabled, style }) {
+export function IconButton({ icon, label, tone, onPress, disabled, repeatable, style }) {
   const [press] = useAction(onPress);
   return (
-    <Touchable aria-label={label} onPress={press} disabled={disabled} style={[styles.button, style]}>
+    <Touchable
+      aria-label={label}
+      onPress={press}
+      disabled={disabled}
+      repeatable={repeatable}
+      style={[styles.button, style]}
+    >
       <Icon name={icon} tone={tone} size={24} />
     </Touchable>
   );

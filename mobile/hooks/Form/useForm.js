@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { errorsOf } from '../../../domain/schemas/fieldError.js';
 import { fieldErrors } from '../../../domain/schemas/fields.js';
 import { withEdits } from '../../engine/drafts.js';
 
@@ -87,7 +88,7 @@ export function useForm({ initial, check = (fields) => ({ fields }), onSubmit, s
 
   function refuse(errors, message) {
     const first = Object.keys(values).find((name) => errors[name]);
-    const summary = first ? 'Check the fields marked in red.' : (message ?? Object.values(errors)[0]);
+    const summary = first ? 'Check the fields marked in red.' : String(message ?? Object.values(errors)[0]);
     setProblem({ errors, message: summary, focus: { name: first } });
   }
 
@@ -101,7 +102,7 @@ export function useForm({ initial, check = (fields) => ({ fields }), onSubmit, s
     try {
       await onSubmit(fields, { changes, intent });
     } catch (error) {
-      refuse(error.fields ?? {}, error.message);
+      refuse(errorsOf(error), error.message);
     } finally {
       clearTimeout(slow);
       submitting.current = false;
