@@ -17,3 +17,13 @@ export const ONLY_FOR = {
   engineer: "Only the site's owner or an engineer can do this",
   owner: "Only the site's owner can do this",
 };
+
+/** The roles in an organisation. Its staff are members of every one of its sites. */
+export const STAFF_ROLES = ['member', 'engineer', 'admin'];
+
+/** The roles that can be given on one site alone. */
+export const OUTSIDER_ROLES = ['member', 'engineer'];
+
+export const siteRoleOf = (staffRole) => (staffRole === 'admin' ? 'owner' : staffRole);
+
+export const higherRole = (a, b) => (atLeast(a, b) ? a : (b ?? a));

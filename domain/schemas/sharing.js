@@ -1,8 +1,11 @@
 import { z } from 'zod';
+import { OUTSIDER_ROLES } from '../roles.js';
 import { email, id, oneOf, text, time } from './fields.js';
 
 /** Without an address, the invitation is only a link to copy. */
-export const inviteSchema = z.object({ email: email.nullish(), role: oneOf(['member', 'engineer']).default('member') });
+export const inviteSchema = z.object({ email: email.nullish(), role: oneOf(OUTSIDER_ROLES).default('member') });
+
+export const memberRoleSchema = z.object({ role: oneOf(OUTSIDER_ROLES) });
 
 export const linkSchema = z
   .object({

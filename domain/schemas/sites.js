@@ -21,5 +21,8 @@ export const SITE_SCHEMA = field.writable(
     timeZone: text(80).refine(isTimeZone, 'Must be a time zone, such as Europe/Paris').nullable(),
     units: field.oneOf(['metric', 'imperial']).nullable(),
     visitEveryDays: field.numberBetween(1, 3660).int('Must be a whole number').nullable(),
+    assigneeId: field.id.nullable(),
+    // Only a new site can name it. A site is moved by a call of its own.
+    organisationId: field.id.nullable(),
   },
 );

@@ -1,3 +1,4 @@
+import { isAnyOf } from './dialect.js';
 import { defineTable } from './table.js';
 
 /** An invitation that is used or withdrawn loses its row. */
@@ -19,5 +20,16 @@ export const invites = defineTable(
 
 export const inviteByHash = (db, tokenHash) => invites.first(invites.select(db).where('tokenHash', '=', tokenHash));
 
-export const openInvites = (db, siteId, now) =>
-  invites.all(invites.select(db).where('siteId', '=', siteId).where('expiresAt', '>', now).orderBy('createdAt'));
+/** Those that have these `values`, such as a `siteId`. */
+export function openInvites(db, values, now) {
+  const query = invites.select(db).where((is) => is.and(values));
+  return invites.all(query.where('expiresAt', '>', now).orderBy('createdAt'));
+}
+
+/** Ends the invitations that would let a user back onto these sites or organisations: those sent to them or by them. */
+export const deleteInvitesOf = (db, user, column, ids) =>
+  db
+    .deleteFrom('invites')
+    .where(isAnyOf(db, column, ids))
+    .where((is) => is.or([is('email', '=', user.email), is('createdBy', '=', user.id)]))
+    .execute();

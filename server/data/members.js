@@ -4,6 +4,10 @@ import { defineFeedTable } from './table.js';
 export const members = defineFeedTable('member', 'members', {
   userId: 'plain',
   role: 'plain',
+  // What they may have seen: only an owner is sent the links.
+  highestRole: 'plain',
+  // They are here because they are on the staff of the site's organisation.
+  staff: 'flag',
   paused: 'flag',
   createdAt: 'time',
 });
@@ -48,6 +52,10 @@ export function ownersOf(db, siteIds) {
 /** The user's row for a site, also if they have left it. */
 export const membership = (db, siteId, userId) =>
   members.first(members.select(db).where('userId', '=', userId).where('siteId', '=', siteId));
+
+/** Ended ones too. */
+export const membershipsOn = (db, siteIds) =>
+  members.all(members.select(db).where(isAnyOf(db, 'siteId', siteIds)).where('seq', 'is not', null));
 
 /** The name of everyone who is or was on a site, and still has an account. */
 export function peopleOf(db, siteId) {

@@ -8,5 +8,7 @@ export const siteEvents = defineTable('site_events', {
   action: 'plain',
   userId: 'plain',
   doneBy: 'plain',
+  role: 'plain',
+  count: 'plain',
   at: 'time',
 });

@@ -1,6 +1,7 @@
 import { defineFeedTable } from './table.js';
 
 export const sites = defineFeedTable('site', 'sites', {
+  // On an organisation's site, one of its admins.
   ownerId: 'plain',
   organisationId: 'plain',
   name: 'plain',
@@ -13,6 +14,7 @@ export const sites = defineFeedTable('site', 'sites', {
   timeZone: 'plain',
   units: 'plain',
   visitEveryDays: 'plain',
+  assigneeId: 'plain',
   createdAt: 'time',
 });
 

@@ -12,6 +12,12 @@ const toJsonSchema = (schema) =>
  * Besides what Fastify checks, a route's schema may hold `upload` (`{fields, file}`, a multipart body) and `describes`
  * (a JSON body that the service checks item by item).
  */
+const CALLERS = {
+  site: { member: 'everyone on the site', engineer: "the site's engineers and owners", owner: "the site's owners" },
+  organisation: { member: 'all its staff', engineer: 'its engineers and admins', owner: 'its admins' },
+};
+const whoMayCall = ({ entity, role }) => `For ${(CALLERS[entity] ?? CALLERS.site)[role]}.`;
+
 function describeRoute({ schema: { body, describes, upload, querystring, params, ...rest } = {}, url, route }) {
   const access = route.config?.access;
   const schema = {
@@ -19,7 +25,7 @@ function describeRoute({ schema: { body, describes, upload, querystring, params,
     hide: rest.hide || !access,
     tags: [url.split('/')[1]],
     security: rest.security ?? (access?.signedIn ? [{ bearer: [] }] : []),
-    description: [rest.description, access?.role && `For the site's ${access.role}s.`].filter(Boolean).join(' '),
+    description: [rest.description, access?.role && whoMayCall(access)].filter(Boolean).join(' '),
     body: toJsonSchema(describes ?? upload?.fields ?? body),
     querystring: toJsonSchema(querystring),
     params: toJsonSchema(params),

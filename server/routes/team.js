@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { secretToken } from '../../domain/schemas/accounts.js';
 import { id } from '../../domain/schemas/fields.js';
-import { inviteSchema } from '../../domain/schemas/sharing.js';
+import { inviteSchema, memberRoleSchema } from '../../domain/schemas/sharing.js';
 import { anyone, memberOf, ownerOf, signedIn } from '../http/access.js';
 import { acceptInvite, createInvite, describeInvite, listInvites, withdrawInvite } from '../services/team/invites.js';
-import { confirmMember, handOver, listPeople, removeMember } from '../services/team/members.js';
+import { confirmMember, handOver, listPeople, removeMember, setMemberRole } from '../services/team/members.js';
 
 const byToken = z.object({ token: secretToken });
 const byInvite = z.object({ id, inviteId: id });
@@ -17,9 +17,9 @@ export function register(http, app) {
   http.post('/sites/:id/invites', forOwner('Invite someone, by mail or by a link', { body: inviteSchema }), (request) =>
     createInvite(app, request.userId, request.record, request.body),
   );
-  http.get('/sites/:id/invites', forOwner('The open invitations'), ({ record }) => listInvites(app, record));
+  http.get('/sites/:id/invites', forOwner('The open invitations'), ({ record }) => listInvites(app, { siteId: record.id }));
   http.delete('/sites/:id/invites/:inviteId', forOwner('Withdraw an invitation', { params: byInvite }), (request) =>
-    withdrawInvite(app, request.userId, request.record, request.params.inviteId),
+    withdrawInvite(app, { siteId: request.record.id }, request.params.inviteId),
   );
   http.get(
     '/invites/:token',
@@ -28,12 +28,17 @@ export function register(http, app) {
   );
   http.post(
     '/invites/:token/accept',
-    { config: signedIn, schema: { summary: 'Join a site; works once', params: byToken } },
+    { config: signedIn, schema: { summary: 'Join a site or an organisation; works once', params: byToken } },
     ({ userId, params }) => acceptInvite(app, userId, params.token),
   );
 
   http.get('/sites/:id/people', forMember('The names of present and former members'), ({ record }) =>
     listPeople(app, record),
+  );
+  http.patch(
+    '/sites/:id/members/:userId',
+    forOwner("Change a member's role", { params: byUser, body: memberRoleSchema }),
+    ({ userId, record, params, body }) => setMemberRole(app, userId, record, params.userId, body),
   );
   http.delete(
     '/sites/:id/members/:userId',

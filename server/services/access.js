@@ -1,10 +1,11 @@
-import { atLeast, ONLY_FOR } from '../../domain/roles.js';
+import { atLeast, ONLY_FOR, siteRoleOf } from '../../domain/roles.js';
 import { FEED_TABLES, UNDER_A_GAUGE } from '../data/feedTables.js';
 import { gauges } from '../data/gauges.js';
 import { rolesOf } from '../data/members.js';
+import { organisations, staffMember } from '../data/organisations.js';
 import { readings } from '../data/readings.js';
 import { lockUser } from '../data/users.js';
-import { forbidden, notFound, unauthorized } from '../errors.js';
+import { forbidden, notFound, Refusal, unauthorized } from '../errors.js';
 import { writeSites } from './transaction.js';
 
 // The one place that decides who may reach a site. What each role may write is in domain/permissions.js.
@@ -40,10 +41,31 @@ export const writeAs = (app, { userId, siteId, needed }, task) =>
     return task(transaction);
   });
 
+/** The role that the user has on all of an organisation's sites, so `owner` for an admin, or null for an outsider. */
+export async function organisationRole(db, userId, organisationId) {
+  const person = await staffMember(db, organisationId, userId);
+  return person && !person.paused ? siteRoleOf(person.role) : null;
+}
+
+const ONLY_FOR_STAFF = {
+  engineer: "Only the organisation's admins and engineers can do this",
+  owner: "Only the organisation's admins can do this",
+};
+
+/** Returns `{record, role}` for an organisation in which the user has the role `needed`. */
+export async function requireOrganisation(db, userId, id, needed = 'member') {
+  const role = await organisationRole(db, userId, id);
+  const record = role && (await organisations.byId(db, id));
+  if (!record) throw new Refusal(404, 'not_found', 'This organisation does not exist, or you are not on its staff');
+  if (!atLeast(role, needed)) throw forbidden(ONLY_FOR_STAFF[needed]);
+  return { record, role };
+}
+
 const isLive = (row) => row?.deletedAt === null;
 
 /** Returns `{record, role}` for a record that the user may reach, and that is not deleted or under a deleted one. */
 export async function requireRecord(db, userId, entity, id, needed = 'member') {
+  if (entity === 'organisation') return requireOrganisation(db, userId, id, needed);
   const record = await FEED_TABLES[entity].byId(db, id);
   if (!isLive(record)) throw notFound(entity);
   if (UNDER_A_GAUGE.has(entity)) {

@@ -5,6 +5,7 @@ import { afterRulesChanged } from '../alerts/judge.js';
 import { redoConditionsAfterEdits } from '../weather/redo.js';
 import { schedulePurge } from '../purge/purge.js';
 import { recordReadings } from '../readings/record.js';
+import { afterSitesChanged } from '../team/organisationSites.js';
 
 // Gauges and readings are written together with all that derives from them.
 const PLAIN_ENTITIES = Object.keys(FEED_TABLES).filter((entity) => entity !== 'gauge' && entity !== 'reading');
@@ -19,6 +20,8 @@ export async function commitBatch(transaction, batch) {
     await transaction.insert(FEED_TABLES[entity], rowsWhere(true));
     await transaction.save(FEED_TABLES[entity], rowsWhere(false));
   }
+
+  await afterSitesChanged(transaction, batch.userId, batch.changed('site'));
 
   const gaugeChanges = batch.changed('gauge');
   const gauges = indexById(batch.all('gauge').map((gauge) => ({ ...gauge })));

@@ -17,6 +17,7 @@ export const ENTITY_RULES = {
       const owner = { id: randomUUID(), siteId: site.id, userId: batch.userId, role: 'owner', createdAt: batch.now };
       batch.put('member', members.build(owner));
     },
+    edit: (batch, current, { organisationId, ...values }) => ({ values }),
     remove(batch, site) {
       const hasGauges = batch.all('gauge').some((gauge) => gauge.siteId === site.id && gauge.deletedAt === null);
       if (hasGauges) throw conflict('This site still has gauges. Delete them first.');

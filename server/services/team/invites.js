@@ -1,18 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { INVITE_DAYS } from '../../../domain/links.js';
-import { DAY, HOUR } from '../../../domain/time.js';
+import { atLeast, mayOwn, siteRoleOf } from '../../../domain/roles.js';
+import { DAY, HOUR, toIso } from '../../../domain/time.js';
 import { deleteOlderThan } from '../../data/anyTable.js';
 import { inviteByHash, invites, openInvites } from '../../data/invites.js';
-import { members, membership } from '../../data/members.js';
+import { membership } from '../../data/members.js';
+import { lockOrganisations, organisations, staffMember } from '../../data/organisations.js';
 import { sites } from '../../data/sites.js';
 import { users } from '../../data/users.js';
 import { gone, notFound, Refusal } from '../../errors.js';
-import { holdUser, writeAs } from '../access.js';
+import { holdUser, organisationRole, rolesBySite, writeAs } from '../access.js';
 import { oneLine } from '../oneLine.js';
-import { noteEvent } from '../siteEvents.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { throttle } from '../throttle.js';
 import { transact } from '../transaction.js';
+import { grantRoles } from './memberships.js';
+import { addToStaff, writeOrganisation } from './staff.js';
+
+// An invitation has one `target`: `{siteId}` or `{organisationId}`.
 
 // Counted apart from sign-in mail, so that invitations cannot use up someone's magic links.
 const MAILS_FROM_ONE_USER = { what: 'invitations mailed', max: 200, windowMs: HOUR };
@@ -30,101 +35,122 @@ async function mayMail(app, userId, email) {
   }
 }
 
-const invitationMail = ({ to, url, site, sender }) => ({
+const invitationMail = ({ to, url, noun, name, sender }) => ({
   to,
-  subject: 'You are invited to a site on Hairline',
+  subject: `You are invited to ${noun === 'site' ? 'a site' : 'an organisation'} on Hairline`,
   text: [
-    `${oneLine(sender.displayName)} (${sender.email})\ninvites you to this site on Hairline:`,
-    oneLine(site.name),
+    `${oneLine(sender.displayName)} (${sender.email})\ninvites you to this ${noun} on Hairline:`,
+    oneLine(name),
     'Open this link and press the button to join.\nYou can make a free account there.',
     url,
     `It works once, for ${INVITE_DAYS} days.\nIf you do not know the sender, ignore this mail.`,
   ].join('\n\n'),
 });
 
-export async function createInvite(app, userId, site, { email, role = 'member' }) {
+/** `write(task)` runs the task in a transaction, if the user may still invite to the target. */
+async function invite(app, userId, { target, noun, name, write }, { email = null, role = 'member' }) {
   const token = newSecret();
   const url = `${app.config.publicUrl}/app/invite#token=${token}`;
   const mailed = Boolean(email) && (await mayMail(app, userId, email));
-  return writeAs(app, { userId, siteId: site.id, needed: 'owner' }, async (transaction) => {
-    const invite = invites.build({
+  return write(async (transaction) => {
+    const { db, now } = transaction;
+    const row = invites.build({
+      ...target,
       id: randomUUID(),
-      siteId: site.id,
       role,
       tokenHash: hashSecret(token),
-      email: email ?? null,
+      email,
       createdBy: userId,
-      createdAt: transaction.now,
-      expiresAt: transaction.now + INVITE_DAYS * DAY,
+      createdAt: now,
+      expiresAt: now + INVITE_DAYS * DAY,
     });
-    await invites.insert(transaction.db, [invite]);
-    if (mailed)
-      transaction.schedule(
-        'mail',
-        invitationMail({ to: email, url, site, sender: await users.byId(transaction.db, userId) }),
-      );
-    return { ...invites.toWire(invite), token, url, mailed };
+    await invites.insert(db, [row]);
+    const sender = await users.byId(db, userId);
+    if (mailed) transaction.schedule('mail', invitationMail({ to: email, url, noun, name, sender }));
+    return { ...invites.toWire(row), token, url, mailed };
   });
 }
 
-export const listInvites = async (app, site) => ({
-  invites: (await openInvites(app.db, site.id, app.now())).map(invites.toWire),
+export function createInvite(app, userId, { id: siteId, name }, given) {
+  const write = (task) => writeAs(app, { userId, siteId, needed: 'owner' }, task);
+  return invite(app, userId, { target: { siteId }, noun: 'site', name, write }, given);
+}
+
+export function inviteToStaff(app, userId, { id: organisationId, name }, given) {
+  const write = (task) => writeOrganisation(app, { userId, organisationId }, task);
+  return invite(app, userId, { target: { organisationId }, noun: 'organisation', name, write }, given);
+}
+
+export const listInvites = async ({ db, now }, target) => ({
+  invites: (await openInvites(db, target, now())).map(invites.toWire),
 });
 
-export function withdrawInvite(app, userId, site, inviteId) {
-  return writeAs(app, { userId, siteId: site.id, needed: 'owner' }, async (transaction) => {
-    if ((await invites.byId(transaction.db, inviteId))?.siteId !== site.id) throw notFound('invitation');
-    await invites.deleteWhere(transaction.db, 'id', [inviteId]);
+export function withdrawInvite(app, target, id) {
+  return transact(app, async ({ db }) => {
+    if ((await openInvites(db, { ...target, id }, 0)).length === 0) throw notFound('invitation');
+    await invites.deleteWhere(db, 'id', [id]);
     return {};
   });
 }
 
-/** Ends the invitations that would let a user back in: those sent to them, and those that they made as owner. */
-export async function withdrawInvitesOf(transaction, siteId, user) {
-  const open = await openInvites(transaction.db, siteId, transaction.now);
-  const ids = open.filter(({ email, createdBy }) => email === user.email || createdBy === user.id).map(({ id }) => id);
-  await invites.deleteWhere(transaction.db, 'id', ids);
-}
-
-async function requireInvite(db, token, now) {
-  const invite = await inviteByHash(db, hashSecret(token));
-  const site = invite?.expiresAt > now && (await sites.byId(db, invite.siteId));
+/** Gives `{invitation}`, with its `site` or its `organisation`. */
+export async function requireInvite(db, token, now) {
+  const invitation = await inviteByHash(db, hashSecret(token));
+  const { siteId, organisationId } = invitation?.expiresAt > now ? invitation : {};
+  if (organisationId) return { invitation, organisation: await organisations.byId(db, organisationId) };
+  const site = siteId && (await sites.byId(db, siteId));
   if (site?.deletedAt !== null) throw gone('This invitation was used, withdrawn or is out of date. Ask for a new one.');
-  return { invite, site };
+  return { invitation, site };
 }
 
 /** What the holder of an invitation may know before accepting. Consumes nothing. */
 export async function describeInvite({ db, now }, token) {
-  const { invite, site } = await requireInvite(db, token, now());
-  const owner = await users.byId(db, invite.createdBy);
-  const { siteId, expiresAt } = invites.toWire(invite);
-  return { siteId, siteName: site.name, ownerName: owner.displayName, expiresAt };
+  const { invitation, site, organisation } = await requireInvite(db, token, now());
+  const target = site
+    ? { siteId: site.id, siteName: site.name }
+    : { organisationId: organisation.id, organisationName: organisation.name };
+  const sender = await users.byId(db, invitation.createdBy);
+  return { ...target, role: invitation.role, ownerName: sender.displayName, expiresAt: toIso(invitation.expiresAt) };
 }
 
+// For each kind of target: how to lock it, the user's present role on it, and how to admit them.
+const WAYS_IN = {
+  site: {
+    lock: (transaction, { siteId }) => transaction.lockSites([siteId]),
+    roleOf: async (db, userId, { siteId }) => (await rolesBySite(db, userId, [siteId])).get(siteId),
+    async admit(transaction, userId, { siteId, role, createdBy }) {
+      const former = await membership(transaction.db, siteId, userId);
+      // The staff list alone gives staff their role.
+      if (former?.staff && former.deletedAt === null) return;
+      await grantRoles(transaction, [{ siteId, userId, role, former }], createdBy);
+    },
+  },
+  organisation: {
+    lock: (transaction, { organisationId }) => lockOrganisations(transaction.db, [organisationId]),
+    roleOf: (db, userId, { organisationId }) => organisationRole(db, userId, organisationId),
+    async admit(transaction, userId, { organisationId, role, createdBy }) {
+      const former = await staffMember(transaction.db, organisationId, userId);
+      await addToStaff(transaction, { organisationId, userId, role, former }, createdBy);
+    },
+  },
+};
+
+/** Gives the target. An invitation never lowers a role that the user already has. */
 export function acceptInvite(app, userId, token) {
   return transact(app, async (transaction) => {
-    const user = await holdUser(transaction, userId);
-    const { site } = await requireInvite(transaction.db, token, transaction.now);
-    await transaction.lockSites([site.id]);
+    const { db, now } = transaction;
+    await holdUser(transaction, userId);
+    const { invitation, site, organisation } = await requireInvite(db, token, now);
+    const { lock, roleOf, admit } = site ? WAYS_IN.site : WAYS_IN.organisation;
+    await lock(transaction, invitation);
     // Someone else may have used it while this waited for the lock.
-    const { invite } = await requireInvite(transaction.db, token, transaction.now);
-    const known = await membership(transaction.db, site.id, userId);
-    // An owner who tries their own link does not use it up.
-    if (known?.role === 'owner') return { siteId: site.id };
+    await requireInvite(db, token, now);
 
-    await invites.deleteWhere(transaction.db, 'id', [invite.id]);
-    if (known?.deletedAt !== null || known.paused) {
-      const row = {
-        id: known?.id ?? randomUUID(),
-        siteId: site.id,
-        userId,
-        role: invite.role,
-        createdAt: transaction.now,
-      };
-      await transaction.save(members, [members.build(row)]);
-      await noteEvent(transaction, { siteId: site.id, action: 'joined', doneBy: user.id });
-    }
-    return { siteId: site.id };
+    const held = await roleOf(db, userId, invitation);
+    // An owner or admin who tries their own link does not use it up.
+    if (!mayOwn(held)) await invites.deleteWhere(db, 'id', [invitation.id]);
+    if (!atLeast(held, siteRoleOf(invitation.role))) await admit(transaction, userId, invitation);
+    return site ? { siteId: site.id } : { organisationId: organisation.id };
   });
 }
 
