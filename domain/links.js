@@ -9,3 +9,6 @@ export function linkState({ revokedAt, expiresAt, paused }, now) {
   if (expiresAt != null && toMs(expiresAt) <= now) return 'expired';
   return paused ? 'paused' : 'live';
 }
+
+/** A reading's comment as a client may see it, on a link or in a report. A guest's needs its approver's consent. */
+export const sharedComment = ({ source, comment, commentShared }) => (source === 'guest' && !commentShared ? null : comment);

@@ -9,6 +9,9 @@ export const secretToken = requiredText(200);
 export const profileSchema = z.object({ displayName: requiredText(80) });
 export const signUpSchema = profileSchema.extend({ email, password: newPassword });
 export const signInSchema = z.object({ email, password: text(256).min(1, 'Required') });
-export const magicRequestSchema = z.object({ email });
+export const magicRequestSchema = z.object({
+  email,
+  invite: secretToken.regex(/^[\w-]+$/, 'Not an invitation').optional().describe('The token of an invitation to open after signing in'),
+});
 export const magicCodeSchema = z.object({ email, code: mailedCode });
 export const passwordChangeSchema = z.object({ currentPassword: text(256).optional(), password: newPassword });

@@ -69,6 +69,7 @@ export const READING_SCHEMA = {
       source: oneOf(['manual', 'camera']),
       confidence: numberBetween(0, 1).nullable(),
       approval: oneOf(['approved', 'pending', 'rejected']),
+      commentShared: field.flag.nullable(),
     },
     { source: 'manual', approval: 'approved' },
   ),

@@ -16,6 +16,7 @@ export const readings = defineFeedTable('reading', 'readings', {
   approval: 'plain',
   confidence: 'plain',
   comment: 'plain',
+  commentShared: 'flag',
   authorId: 'plain',
   guestName: 'plain',
   edited: 'flag',

@@ -20,6 +20,7 @@ export function annotatedPage(db, gaugeId, { after, limit }) {
     .select('id')
     .where('gaugeId', '=', gaugeId)
     .where('comment', '<>', '')
+    .where((is) => is.or([is('source', '<>', 'guest'), is('commentShared', '=', 1)]))
     .union(photographed);
   const query = counted(readings.select(db))
     .where('id', 'in', ids)

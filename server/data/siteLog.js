@@ -37,6 +37,7 @@ const liveGaugeIds = (db, siteId) =>
 const liveReplies = (db, siteId) =>
   onSite(db, replies, siteId)
     .innerJoin('readings', 'readings.id', 'replies.readingId')
+    .select('readings.approval')
     .where('replies.deletedAt', 'is', null)
     .where('readings.deletedAt', 'is', null)
     .where('replies.gaugeId', 'in', liveGaugeIds(db, siteId));

@@ -14,3 +14,6 @@ export const userByEmail = (db, email) => users.first(users.select(db).where('em
 
 /** Take this before any site's lock. */
 export const lockUser = (db, id) => users.first(locking(db, users.select(db).where('id', '=', id)));
+
+/** Holds only a hash of each deleted account's random id, by which its devices learn that they should erase it. */
+export const deletedAccounts = defineTable('deleted_accounts', { id: 'plain' });

@@ -24,7 +24,8 @@ function withQuery(path, query) {
 
 const localTo = (site) => ({ units: siteUnits(site), dates: datesIn(siteZone(site)) });
 
-const viewFrame = ({ link, site }, now) => ({
+const viewFrame = ({ link, site, letterhead }, now) => ({
+  letterhead,
   ...localTo(site).dates,
   base: linkPath(link),
   site: { name: site.name, address: site.address },
@@ -58,10 +59,11 @@ export function gaugePage(shared, { after, only }, { next, ...entry }, now) {
 }
 
 /** The form, with what was `typed` and why it met a `refusal`, if it comes back. */
-export function guestForm({ link, gauge }, typed = {}, refusal) {
+export function guestForm({ link, letterhead, gauge }, typed = {}, refusal) {
   return render('guestForm', {
     title: `Send a reading · ${gauge.label}`,
     narrow: true,
+    letterhead,
     action: linkPath(link),
     label: gauge.label,
     symbol: displayUnit(gauge.unit).symbol,

@@ -19,7 +19,7 @@ const deletionChoice = z.object({
 export function register(http, app) {
   const options = (summary, schema) => ({ config: signedIn, schema: { summary, ...schema } });
 
-  http.get('/account', options('The signed-in user'), ({ userId }) => readProfile(app, userId));
+  http.get('/account', options('The signed-in user'), ({ session }) => readProfile(app, session));
   http.patch('/account', options('Change the display name', { body: profileSchema }), ({ userId, body }) =>
     rename(app, userId, body),
   );

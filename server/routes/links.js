@@ -1,6 +1,6 @@
 import { linkSchema } from '../../domain/schemas/sharing.js';
 import { ownerOf } from '../http/access.js';
-import { confirmLink, createLink, revokeLink } from '../services/links/manage.js';
+import { confirmLink, createLink, replaceLink, revokeLink } from '../services/links/manage.js';
 
 export function register(http, app) {
   http.post(
@@ -10,6 +10,11 @@ export function register(http, app) {
   );
   http.delete('/links/:id', { config: ownerOf('link'), schema: { summary: 'Revoke a link' } }, ({ userId, record }) =>
     revokeLink(app, userId, record),
+  );
+  http.post(
+    '/links/:id/replace',
+    { config: ownerOf('link'), schema: { summary: 'Give a link a new address; the old one stops working' } },
+    ({ userId, record }) => replaceLink(app, userId, record),
   );
   http.post(
     '/links/:id/confirm',

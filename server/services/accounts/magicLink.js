@@ -6,9 +6,9 @@ import { holdUser } from '../access.js';
 import { redeemMailedCode, scheduleMailedCode } from './mailedCodes.js';
 import { endSessions, startSession } from './sessions.js';
 
-export async function requestMagicLink(app, { email }, caller) {
+export async function requestMagicLink(app, { email, invite }, caller) {
   await throttleMail(app, email, caller.address);
-  await transact(app, (transaction) => scheduleMailedCode(transaction, 'magic', email));
+  await transact(app, (transaction) => scheduleMailedCode(transaction, 'magic', email, { invite }));
   return { message: 'Check your mail for a sign-in link and code' };
 }
 

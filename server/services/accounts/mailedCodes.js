@@ -17,11 +17,14 @@ const PURPOSES = {
 
 const idOf = (purpose, email) => hashSecret(`${purpose} ${email}`);
 
-export const scheduleMailedCode = (transaction, purpose, email) =>
-  transaction.schedule('proofMail', { purpose, to: email });
+/** The link will carry `invite`, so that a waiting invitation survives a change of tab, browser or device. */
+export const scheduleMailedCode = (transaction, purpose, email, { invite } = {}) =>
+  transaction.schedule('proofMail', { purpose, to: email, invite });
+
+export const revokeMailedCode = ({ db }, purpose, email) => mailedCodes.deleteWhere(db, 'id', [idOf(purpose, email)]);
 
 /** The secrets are made only as the mail goes out, so the database never holds more than their hashes. */
-export async function sendMailedCode(app, { purpose, to }) {
+export async function sendMailedCode(app, { purpose, to, invite }) {
   const { subject, action, lifetime, lasts } = PURPOSES[purpose];
   const token = newSecret();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -37,7 +40,7 @@ export async function sendMailedCode(app, { purpose, to }) {
   await mailedCodes.upsert(app.db, [mailed]);
   const text = [
     `Open this link and press the button to ${action}:`,
-    `${app.config.publicUrl}/app/${purpose}#token=${token}`,
+    `${app.config.publicUrl}/app/${purpose}#token=${token}${invite ? `&invite=${invite}` : ''}`,
     `Or type this code in the app: ${code}`,
     `They work once, for ${lasts}.\nIf you did not ask for this, ignore this mail.`,
   ].join('\n\n');
@@ -50,8 +53,10 @@ export async function redeemMailedCode(app, purpose, { token, email, code }, gra
   const granted = await transact(app, async (transaction) => {
     const key = token ? ['tokenHash', hashSecret(token)] : ['id', idOf(purpose, email)];
     const mailed = await lockMailedCode(transaction.db, ...key);
-    if (mailed?.purpose !== purpose || mailed.expiresAt <= transaction.now || (email && mailed.email !== email))
-      return null;
+    if (mailed?.purpose !== purpose || mailed.expiresAt <= transaction.now) return null;
+    if (email && mailed.email !== email) {
+      throw new Refusal(400, 'invalid_proof', `This link is not for ${email}. Sign in with the address that it was sent to.`);
+    }
     if (!token && (mailed.tries >= TRIES_PER_CODE || mailed.codeHash !== hashSecret(code))) {
       await mailedCodes.upsert(transaction.db, [{ ...mailed, tries: mailed.tries + 1 }]);
       return null;

@@ -7,7 +7,7 @@ import { holdUser } from '../access.js';
 import { throttle } from '../throttle.js';
 import { transact } from '../transaction.js';
 import { presentUser } from './profile.js';
-import { scheduleMailedCode } from './mailedCodes.js';
+import { revokeMailedCode, scheduleMailedCode } from './mailedCodes.js';
 import { endSessions, startSession } from './sessions.js';
 
 const SIGN_UPS = { what: 'sign-ups from this network', max: 60, windowMs: HOUR };
@@ -56,7 +56,7 @@ export async function signIn(app, { email, password }, caller) {
   });
 }
 
-/** Ends the user's other sessions. */
+/** Ends the user's other sessions, and any sign-in link or code that is still open. */
 export async function changePassword(app, session, { currentPassword, password }, address) {
   const checked = await users.byId(app.db, session.userId);
   const justProved = session.provedAt !== null && app.now() - session.provedAt < RESET_WINDOW;
@@ -72,6 +72,7 @@ export async function changePassword(app, session, { currentPassword, password }
     const user = { ...current, passwordHash };
     await users.upsert(transaction.db, [user]);
     await endSessions(transaction, user.id, ({ id }) => id !== session.id);
+    await revokeMailedCode(transaction, 'magic', user.email);
     return { user: presentUser(user) };
   });
 }

@@ -22,7 +22,7 @@ export async function startSession(transaction, user, { device }, { proved = fal
     lastUsedAt: transaction.now,
   };
   await sessions.insert(transaction.db, [session]);
-  return { token, user: presentUser(user) };
+  return { token, user: presentUser(user), sessionId: session.id };
 }
 
 export async function authenticate({ db, now }, token) {
@@ -58,4 +58,11 @@ export async function endSessions(transaction, userId, matches = () => true) {
 export async function endSession(app, userId, sessionId) {
   const ended = await transact(app, (transaction) => endSessions(transaction, userId, ({ id }) => id === sessionId));
   if (ended === 0) throw notFound('session');
+}
+
+/** For a device that signed out offline. It has dropped its token and kept only the session's id, which opens nothing. */
+export async function endSessionById(app, { sessionId }) {
+  const session = await sessions.byId(app.db, sessionId);
+  if (session) await transact(app, (transaction) => endSessions(transaction, session.userId, ({ id }) => id === sessionId));
+  return {};
 }

@@ -1,5 +1,5 @@
 import { distinct } from '../../../domain/collections.js';
-import { alertRecipients, deleteRecipient } from '../../data/alertRecipients.js';
+import { alertRecipients, deleteRecipient, sitesNamingAddress } from '../../data/alertRecipients.js';
 import { ownersOf } from '../../data/members.js';
 import { thresholds, thresholdsOnSite } from '../../data/thresholds.js';
 import { newSecret } from '../secrets.js';
@@ -45,3 +45,6 @@ export async function dropRecipient(transaction, siteId, email) {
   await transaction.save(thresholds, changed);
   await deleteRecipient(transaction.db, siteId, email);
 }
+
+/** The ids of the sites that hold an address, in a rule or from a mail that was sent. */
+export const sitesMailing = (db, email) => sitesNamingAddress(db, [thresholds], email);

@@ -19,7 +19,9 @@ const matches = (checksums, name, checksum) => (checksums.get(name) ?? checksum)
 /** An old backup must not bring back access that was revoked after it was taken. */
 async function suspendAccess(db) {
   for (const table of ['sessions', 'proofs', 'invites']) await deleteMatching(db, table, {});
-  await updateMatching(db, 'members', { role: 'member' }, { paused: 1 });
+  for (const table of ['members', 'staff']) {
+    for (const role of ['member', 'engineer']) await updateMatching(db, table, { role }, { paused: 1 });
+  }
   await updateMatching(db, 'links', {}, { paused: 1 });
 }
 

@@ -12,7 +12,7 @@ export const presentReading = (gauge, reading) => ({
   id: reading.id,
   siteId: gauge.siteId,
   gaugeId: gauge.id,
-  value: reading.value,
+  value: reading.source === 'erased' ? null : reading.value,
   compensatedValue: compensate(gauge, reading),
   movement: movementOf(gauge, reading),
   takenAt: toIso(reading.takenAt),
@@ -27,6 +27,7 @@ export const presentReading = (gauge, reading) => ({
   authorId: reading.authorId ?? null,
   guestName: reading.guestName ?? null,
   edited: Boolean(reading.edited),
+  commentShared: reading.source === 'guest' ? Boolean(reading.commentShared) : undefined,
 });
 
 const tombstone = ({ entity }, { id, siteId, gaugeId, readingId }) => ({

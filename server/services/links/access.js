@@ -1,11 +1,12 @@
 import { linkState } from '../../../domain/links.js';
+import { isCounted } from '../../../domain/readings.js';
 import { gauges } from '../../data/gauges.js';
 import { linkByToken } from '../../data/links.js';
 import { photos } from '../../data/photos.js';
 import { readings } from '../../data/readings.js';
 import { sites } from '../../data/sites.js';
 import { gone, Refusal } from '../../errors.js';
-import { isCounted } from '../../../domain/readings.js';
+import { letterheadOf } from '../letterhead.js';
 
 // What the holder of a link may reach. For signed-in users, see ../access.js.
 
@@ -13,7 +14,7 @@ export const NO_LONGER_VALID = 'Link no longer valid';
 
 const notShared = () => new Refusal(404, 'not_found', 'This is not, or is no longer, part of what the link shows');
 
-/** Returns `{link, site, gauge}` for a live link of this kind. Only a contribution link has a gauge. */
+/** Returns `{link, site, gauge, letterhead}` for a live link of this kind. Only a contribution link has a gauge. */
 export async function requireLink(db, kind, token, now) {
   const link = /^[\w-]+$/.test(token) ? await linkByToken(db, token) : null;
   if (link?.kind !== kind) throw new Refusal(404, 'not_found', NO_LONGER_VALID);
@@ -21,7 +22,8 @@ export async function requireLink(db, kind, token, now) {
   const gauge = link.gaugeId && (await gauges.byId(db, link.gaugeId));
   const needed = link.gaugeId ? [link, site, gauge] : [link, site];
   if (linkState(link, now) !== 'live' || needed.some((row) => row?.deletedAt !== null)) throw gone(NO_LONGER_VALID);
-  return { link, site, gauge };
+  if (gauge?.status === 'archived') throw gone(NO_LONGER_VALID);
+  return { link, site, gauge, letterhead: await letterheadOf(db, site) };
 }
 
 export async function requireSharedGauge(db, site, gaugeId) {

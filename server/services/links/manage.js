@@ -12,6 +12,7 @@ export function createLink(app, userId, site, { kind, gaugeId = null, note, expi
     if (expiresAt && toMs(expiresAt) <= transaction.now) throw invalidFields({ expiresAt: 'Must be in the future' });
     const gauge = gaugeId && (await gauges.byId(transaction.db, gaugeId));
     if (gaugeId && (gauge?.siteId !== site.id || gauge.deletedAt !== null)) throw notFound('gauge');
+    if (gauge?.status === 'archived') throw invalidFields({ gaugeId: 'This gauge is archived' });
     const link = links.build({
       id: randomUUID(),
       siteId: site.id,
@@ -31,8 +32,9 @@ export function createLink(app, userId, site, { kind, gaugeId = null, note, expi
 function changeLink(app, userId, { id, siteId }, change) {
   return writeAs(app, { userId, siteId, needed: 'owner' }, async (transaction) => {
     const link = await links.byId(transaction.db, id);
-    await transaction.save(links, [{ ...link, ...change(link, transaction.now) }]);
-    return {};
+    const changed = { ...link, ...change(link, transaction.now) };
+    await transaction.save(links, [changed]);
+    return presentLink(app, changed);
   });
 }
 
@@ -41,3 +43,6 @@ export const revokeLink = (app, userId, link) =>
 
 /** Puts back to work a link that a restore of the server paused. */
 export const confirmLink = (app, userId, link) => changeLink(app, userId, link, () => ({ paused: false }));
+
+/** Gives a link a new address, for when the wrong person knows the old one. */
+export const replaceLink = (app, userId, link) => changeLink(app, userId, link, () => ({ token: newSecret() }));

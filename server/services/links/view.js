@@ -2,6 +2,7 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { distinct, groupBy, indexById } from '../../../domain/collections.js';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
 import { compensate } from '../../../domain/compensation.js';
+import { sharedComment } from '../../../domain/links.js';
 import { movementOf } from '../../../domain/movement.js';
 import { gauges } from '../../data/gauges.js';
 import { photos } from '../../data/photos.js';
@@ -26,7 +27,7 @@ const sharedReading = (gauge, reading) => ({
   movement: movementOf(gauge, reading),
   compensatedValue: compensate(gauge, reading),
   tempC: reading.tempC,
-  comment: reading.comment,
+  comment: sharedComment(reading),
 });
 
 async function describeGauge(app, gauge, points) {

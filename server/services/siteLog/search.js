@@ -2,16 +2,17 @@ import { gaugeLabels, searchSources } from '../../data/siteLog.js';
 import { mergedPage } from './paging.js';
 
 const PRESENTERS = {
-  comment: ({ id, gaugeId, authorId, guestName, source, comment }) => ({
+  comment: ({ id, gaugeId, authorId, guestName, source, approval, comment }) => ({
     kind: 'comment',
     gaugeId,
     readingId: id,
     authorId,
     guestName,
     source,
+    approval,
     text: comment,
   }),
-  reply: ({ gaugeId, readingId, authorId, text }) => ({ kind: 'reply', gaugeId, readingId, authorId, text }),
+  reply: ({ gaugeId, readingId, authorId, approval, text }) => ({ kind: 'reply', gaugeId, readingId, authorId, approval, text }),
 };
 
 const natural = new Intl.Collator('en', { numeric: true }).compare;

@@ -1,6 +1,6 @@
 import { mayManage, ONLY_FOR } from '../../../domain/roles.js';
 import { borrowedConditionsCleared, withOrigins } from '../../../domain/conditions.js';
-import { forbidden } from '../../errors.js';
+import { conflict, forbidden } from '../../errors.js';
 import { isPastRetention } from '../purge/purge.js';
 import { differences, historyEntry } from '../readings/history.js';
 
@@ -22,18 +22,20 @@ export const readingRules = {
     Object.assign(reading, withOrigins(draft.get('gauge', reading.gaugeId), reading));
   },
 
-  edit(draft, current, { tempOrigin, humidityOrigin, approval, source, ...values }, actor) {
+  edit(draft, current, { tempOrigin, humidityOrigin, approval, commentShared, source, ...values }, actor) {
+    if (current.source === 'erased') throw conflict('This reading was erased with its author’s account');
     if (values.takenAt) values.takenAt = takenAtOf(draft, values.takenAt);
     if (source && (current.source === 'manual' || current.source === 'camera')) values.source = source;
-    if (approval && current.source === 'guest') {
+    if ((approval || commentShared !== undefined) && current.source === 'guest') {
       if (!mayManage(actor.role)) throw forbidden(ONLY_FOR.engineer);
-      values.approval = approval;
+      if (approval) values.approval = approval;
+      if (commentShared !== undefined) values.commentShared = Boolean(commentShared);
     }
     function derive(reading, won) {
       // Conditions that were looked up for the old time say nothing about the new one.
       if (reading.takenAt !== current.takenAt) Object.assign(reading, borrowedConditionsCleared(current), won);
       Object.assign(reading, withOrigins(draft.get('gauge', reading.gaugeId), { ...won, tempOrigin, humidityOrigin }));
-      reading.edited = current.edited || Object.keys(differences(current, won)).some((name) => name !== 'approval');
+      reading.edited = current.edited || Object.keys(differences(current, won)).some((name) => name !== 'approval' && name !== 'commentShared');
     }
     return { values, derive };
   },

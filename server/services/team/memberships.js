@@ -11,13 +11,16 @@ import { noteEvents } from '../siteEvents.js';
 
 // Every way onto a site, and every way off one, goes through this file. The sites must be locked.
 
-/** Gives roles. Each grant is `{siteId, userId, role, staff, paused}`, with the person's `former` row if they have one. */
+/**
+ * Gives roles. Each grant is `{siteId, userId, role, staff, paused}`, with the person's `former` row if they have one.
+ * With `doneBy`, each site's activity tells of it.
+ */
 export async function grantRoles(transaction, grants, doneBy) {
   const events = [];
   const rows = grants.map(({ former, siteId, userId, role, staff = false, paused = false }) => {
     const joins = former?.deletedAt !== null;
     if (joins) events.push({ siteId, action: 'joined', doneBy: userId });
-    else if (doneBy && former.role !== role) events.push({ siteId, action: 'role-changed', userId, role, doneBy });
+    else if (former.role !== role) events.push({ siteId, action: 'role-changed', userId, role, doneBy });
     return members.build({
       ...{ id: former?.id ?? randomUUID(), siteId, userId, role, staff, paused },
       highestRole: [former?.highestRole, former?.role, role].reduce(higherRole),
@@ -25,7 +28,7 @@ export async function grantRoles(transaction, grants, doneBy) {
     });
   });
   await transaction.save(members, rows);
-  await noteEvents(transaction, events);
+  if (doneBy) await noteEvents(transaction, events);
 }
 
 /** What was assigned to the leaver passes to the successor where they are on the site, and else to an owner. */

@@ -23,7 +23,7 @@ export async function lockSitesOf(transaction, organisationId) {
  * Gives locked sites to a locked organisation or, with null, to `userId` alone. The new holder's people join them, the
  * former organisation's staff leave them, and outsiders stay.
  */
-export async function passSites(transaction, rows, organisationId, userId) {
+export async function passSites(transaction, rows, organisationId, userId, { justMade = false } = {}) {
   const { db } = transaction;
   const people = organisationId ? await staffOf(db, organisationId) : [{ userId, role: 'admin' }];
   const adminIds = distinct(people.filter(({ role }) => role === 'admin'), 'userId');
@@ -31,7 +31,8 @@ export async function passSites(transaction, rows, organisationId, userId) {
   await transaction.save(sites, rows.map((site) => ({ ...site, organisationId, ownerId })));
 
   const present = await membershipsOn(db, distinct(rows, 'id'));
-  const formerRows = new Map(present.map((row) => [row.siteId + row.userId, row]));
+  // The maker of a new site has no past on it, so is not remembered as having owned it.
+  const formerRows = new Map(present.map((row) => [row.siteId + row.userId, justMade ? { id: row.id } : row]));
   const grants = rows.flatMap(({ id: siteId }) =>
     people.map((person) => ({
       siteId,
@@ -86,7 +87,7 @@ async function staffNewSites(transaction, userId, made) {
   for (const id of organisationIds) {
     const allowed = mayManage(await organisationRole(transaction.db, userId, id));
     const rows = made.filter(({ organisationId }) => organisationId === id);
-    await passSites(transaction, rows, allowed ? id : null, userId);
+    await passSites(transaction, rows, allowed ? id : null, userId, { justMade: true });
   }
 }
 
