@@ -11,7 +11,7 @@ export function continuousValue(gauge, { value, takenAt }) {
 }
 
 export function movementOf(gauge, reading) {
-  if (!gauge.baseline) return null;
+  if (!gauge.baseline || reading.value === null) return null;
   return tidy(continuousValue(gauge, reading) - continuousValue(gauge, gauge.baseline));
 }
 

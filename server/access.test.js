@@ -8,11 +8,13 @@ import { plainJpeg } from './testing/images.js';
 import { startTestServer } from './testing/server.js';
 import { succeeds } from './testing/sharing.js';
 
-let server, cast, unchanging;
+const SITE_KINDS = [{ name: "a person's site" }, { name: "an organisation's site", inOrganisation: true }];
+
+let server, cast;
 before(async () => {
   server = await startTestServer();
   cast = await signUpCast(server);
-  unchanging = await buildScene(server, cast);
+  for (const kind of SITE_KINDS) kind.unchanging = await buildScene(server, cast, kind);
 });
 after(() => server.close());
 
@@ -53,12 +55,17 @@ test('the table names every route and every entity, and no other', () => {
   assert.deepEqual(Object.keys(ENTITIES).sort(), Object.keys(FEED_TABLES).sort());
 });
 
-for (const [route, [expected, { params, query, body, secret, endsSessions } = {}]] of Object.entries(ROUTES)) {
-  test(`who may call ${route}`, async () => {
+/** Whether the engineer's turn may use up what the owner is about to act on. */
+const needsNewScene = (actor, expected) => actor === 'owner' && expected.engineer !== expected.member;
+
+function testRoute(route, expected, { params, query, body, secret, endsSessions }, kind) {
+  test(`who may call ${route} on ${kind.name}`, async () => {
     const [method, pattern] = route.split(' ');
-    const scene =
-      method === 'GET' ? unchanging : await buildScene(server, endsSessions ? await signUpCast(server) : cast);
-    const given = (await params?.(scene)) ?? {};
+    let scene, given;
+    async function setScene() {
+      scene = method === 'GET' ? kind.unchanging : await buildScene(server, endsSessions ? await signUpCast(server) : cast, kind);
+      given = (await params?.(scene)) ?? {};
+    }
     function call(caller, token = caller.token) {
       const valueOf = (word, name) =>
         given[name] ?? (name === 'token' ? (token ?? 'none') : scene[word.slice(0, -1)].id);
@@ -68,16 +75,18 @@ for (const [route, [expected, { params, query, body, secret, endsSessions } = {}
     }
 
     const statuses = {};
-    for (const [actor, caller] of Object.entries(scene.actors))
-      statuses[actor] = await outcomeOf(scene, () => call(caller));
+    for (const actor of Object.keys(expected)) {
+      if (!scene || needsNewScene(actor, expected)) await setScene();
+      statuses[actor] = await outcomeOf(scene, () => call(scene.actors[actor]));
+    }
     assert.deepEqual(statuses, expected);
     if (secret) assert.equal(await call(cast.colleague, secret(scene)), 200);
   });
 }
 
-for (const [entity, changes] of Object.entries(ENTITIES)) {
-  test(`who may create, edit and delete a ${entity} by sync`, async () => {
-    const scene = await buildScene(server, cast);
+function testEntity(entity, changes, kind) {
+  test(`who may create, edit and delete a ${entity} by sync on ${kind.name}`, async () => {
+    const scene = await buildScene(server, cast, kind);
     for (const [action, [expected, fields]] of Object.entries(changes)) {
       const results = {};
       for (const actor of Object.keys(expected)) {
@@ -95,6 +104,14 @@ for (const [entity, changes] of Object.entries(ENTITIES)) {
   });
 }
 
+for (const kind of SITE_KINDS) {
+  for (const [route, [expected, options = {}]] of Object.entries(ROUTES)) {
+    if (kind.inOrganisation) testRoute(route, { ...expected, ...options.inOrganisation }, options, kind);
+    else if (!route.includes('/organisations')) testRoute(route, expected, options, kind);
+  }
+  for (const [entity, changes] of Object.entries(ENTITIES)) testEntity(entity, changes, kind);
+}
+
 test('a member changes their own records, but a removed member no longer does', async () => {
   const { gauge, reading: owners, formerReading } = await buildScene(server, cast);
   const { member, removed, owner } = cast;
@@ -109,7 +126,7 @@ test('a member changes their own records, but a removed member no longer does', 
 });
 
 test("the feed gives a member all but links, nobody a sensor's key, and outsiders nothing, even with a member's cursor", async () => {
-  const { site, actors, sensor, invite, recipient } = unchanging;
+  const { site, actors, sensor, invite, recipient } = SITE_KINDS[1].unchanging;
   const recordsFor = async (actor, cursor = null) => {
     const { records } = await actors[actor].another().sync([], { cursor });
     return records.filter(({ id, siteId = id, deleted }) => siteId === site.id && !deleted);
@@ -121,6 +138,7 @@ test("the feed gives a member all but links, nobody a sensor's key, and outsider
     entitiesIn(members),
     entitiesIn(owners).filter((entity) => entity !== 'link'),
   );
+  assert.deepEqual(entitiesIn(await recordsFor('engineer')), entitiesIn(members));
   for (const secret of [sensor.key, invite.token, recipient.id])
     assert.ok(!JSON.stringify([owners, members]).includes(secret));
   for (const { token } of [actors.viewer, actors.guest]) assert.ok(!JSON.stringify(members).includes(token));

@@ -7,15 +7,19 @@ import { newSerial } from './sensors.js';
 // The status that each kind of caller must get. They call in this order, so the owner acts last.
 const all = (status) =>
   Object.fromEntries(
-    ['nobody', 'guest', 'viewer', 'stranger', 'removed', 'member', 'owner'].map((actor) => [actor, status]),
+    ['nobody', 'guest', 'viewer', 'stranger', 'removed', 'member', 'engineer', 'owner'].map((actor) => [actor, status]),
   );
 const SIGNED_OUT = { nobody: 401, guest: 401, viewer: 401 };
 const ANYONE = all(200);
 const ACCOUNT = { ...all(200), ...SIGNED_OUT };
 const MEMBERS = { ...ACCOUNT, stranger: 404, removed: 404 };
-const OWNER = { ...MEMBERS, member: 403 };
+const ENGINEERS = { ...MEMBERS, member: 403 };
+const OWNER = { ...ENGINEERS, engineer: 403 };
 const VIEWER = { ...all(404), viewer: 200 };
 const GUEST = { ...all(404), guest: 200 };
+
+// The admin is let in, and is sent to the staff list.
+const NOT_FOR_STAFF = { inOrganisation: { owner: 409 } };
 
 const jpeg = await plainJpeg();
 const ofColleague = ({ colleague }) => ({ userId: colleague.user.id });
@@ -25,6 +29,7 @@ const sensorKey = ({ sensor }) => sensor.key;
  * Every route, as `[expected, options]`. `:id` is the scene's record that the path's preceding word names, and
  * `:token` is the caller's own secret. Options, each a function of the scene and the caller: `params`, `query`, `body`,
  * and `secret`, for a route that none of the callers may use, which gives the secret that does open it.
+ * Each is tried on a person's site and on an organisation's. `inOrganisation` holds the statuses that differ there.
  */
 export const ROUTES = {
   'GET /health': [ANYONE],
@@ -40,6 +45,8 @@ export const ROUTES = {
   ],
   'POST /auth/magic': [ANYONE, { body: () => ({ email: 'someone@example.org' }) }],
   'POST /auth/magic/confirm': [all(401), { body: (scene, { token = 'none' }) => ({ token }) }],
+  'POST /auth/deleted': [ANYONE, { body: ofColleague }],
+  'POST /auth/logout/late': [ANYONE, { body: () => ({ sessionId: randomUUID() }) }],
 
   'GET /account': [ACCOUNT],
   'PATCH /account': [ACCOUNT, { body: () => ({ displayName: 'Renamed' }) }],
@@ -52,7 +59,8 @@ export const ROUTES = {
     { params: async ({ colleague }) => ({ id: (await colleague.get('/account/sessions')).body.sessions[0].id }) },
   ],
   'POST /auth/logout': [ACCOUNT, { endsSessions: true }],
-  'DELETE /account': [ACCOUNT, { endsSessions: true }],
+  // Each is the last admin of an organisation.
+  'DELETE /account': [ACCOUNT, { endsSessions: true, inOrganisation: { stranger: 409, owner: 409 } }],
   'POST /sync': [ACCOUNT, { body: () => ({ deviceId: randomUUID() }) }],
   'GET /events': [ACCOUNT],
 
@@ -68,15 +76,15 @@ export const ROUTES = {
   'GET /sites/:id/activity': [MEMBERS],
   'GET /sites/:id/search': [MEMBERS, { query: () => 'q=crack' }],
   'GET /sites/:id/people': [MEMBERS],
-  'GET /sites/:id/deleted': [OWNER],
-  'POST /sites/:id/readings/:recordId/restore': [OWNER, { params: ({ reading }) => ({ recordId: reading.id }) }],
-  'POST /sites/:id/gauges/:recordId/restore': [OWNER, { params: ({ gauge }) => ({ recordId: gauge.id }) }],
+  'GET /sites/:id/deleted': [ENGINEERS],
+  'POST /sites/:id/readings/:recordId/restore': [ENGINEERS, { params: ({ reading }) => ({ recordId: reading.id }) }],
+  'POST /sites/:id/gauges/:recordId/restore': [ENGINEERS, { params: ({ gauge }) => ({ recordId: gauge.id }) }],
 
   'GET /gauges/:id/imports': [MEMBERS],
-  'POST /gauges/:id/import/columns': [OWNER, { body: () => formOf(IMPORT_FORM) }],
-  'POST /gauges/:id/import': [OWNER, { body: () => formOf(IMPORT_FORM) }],
+  'POST /gauges/:id/import/columns': [ENGINEERS, { body: () => formOf(IMPORT_FORM) }],
+  'POST /gauges/:id/import': [ENGINEERS, { body: () => formOf(IMPORT_FORM) }],
   'DELETE /gauges/:id/imports/:importId': [
-    OWNER,
+    ENGINEERS,
     { params: async (scene) => ({ importId: (await scene.addImport()).id }) },
   ],
 
@@ -85,12 +93,31 @@ export const ROUTES = {
   'DELETE /sites/:id/invites/:inviteId': [OWNER, { params: ({ invite }) => ({ inviteId: invite.id }) }],
   'GET /invites/:token': [all(410), { secret: ({ invite }) => invite.token }],
   'POST /invites/:token/accept': [{ ...all(410), ...SIGNED_OUT }, { secret: ({ invite }) => invite.token }],
-  'DELETE /sites/:id/members/:userId': [OWNER, { params: ofColleague }],
-  'POST /sites/:id/members/:userId/confirm': [OWNER, { params: ofColleague }],
-  'PUT /sites/:id/owner': [OWNER, { body: ofColleague }],
+  'PATCH /sites/:id/members/:userId': [OWNER, { body: () => ({ role: 'engineer' }), params: ofColleague, ...NOT_FOR_STAFF }],
+  'DELETE /sites/:id/members/:userId': [OWNER, { params: ofColleague, ...NOT_FOR_STAFF }],
+  'POST /sites/:id/members/:userId/confirm': [OWNER, { params: ofColleague, ...NOT_FOR_STAFF }],
+  'PUT /sites/:id/owner': [OWNER, { body: ofColleague, ...NOT_FOR_STAFF }],
+
+  'GET /organisations': [ACCOUNT],
+  'POST /organisations': [ACCOUNT, { body: () => ({ name: 'Another' }) }],
+  'GET /organisations/:id': [MEMBERS],
+  'PATCH /organisations/:id': [OWNER, { body: () => ({ name: 'Renamed' }) }],
+  'DELETE /organisations/:id': [OWNER],
+  'POST /organisations/:id/logo': [OWNER, { body: () => formOf({ file: jpeg }) }],
+  'DELETE /organisations/:id/logo': [OWNER],
+  // An engineer may move sites in, but only their own.
+  'POST /organisations/:id/sites': [OWNER, { body: ({ site }) => ({ siteIds: [site.id] }) }],
+  'PUT /sites/:id/organisation': [OWNER, { body: () => ({ organisationId: null }) }],
+  'POST /organisations/:id/invites': [OWNER, { body: () => ({ role: 'admin' }) }],
+  'GET /organisations/:id/invites': [OWNER],
+  'DELETE /organisations/:id/invites/:inviteId': [OWNER, { params: async (scene) => ({ inviteId: (await scene.inviteToStaff()).id }) }],
+  'PATCH /organisations/:id/members/:userId': [OWNER, { params: ofColleague, body: () => ({ role: 'admin' }) }],
+  'DELETE /organisations/:id/members/:userId': [OWNER, { params: ofColleague }],
+  'POST /organisations/:id/members/:userId/confirm': [OWNER, { params: ofColleague }],
 
   'POST /sites/:id/links': [OWNER, { body: () => ({ kind: 'view' }) }],
   'DELETE /links/:id': [OWNER],
+  'POST /links/:id/replace': [OWNER],
   'POST /links/:id/confirm': [OWNER],
   'GET /view/:token': [VIEWER],
   'GET /view/:token/gauges/:id': [VIEWER],
@@ -100,15 +127,15 @@ export const ROUTES = {
   'GET /stop/:token': [all(410), { secret: ({ recipient }) => recipient.id }],
   'POST /stop/:token': [all(410), { secret: ({ recipient }) => recipient.id, body: () => ({ mail: 'stop' }) }],
 
-  'POST /sensors': [OWNER, { body: ({ spareGauge }) => ({ serial: newSerial(), gaugeId: spareGauge.id }) }],
+  'POST /sensors': [ENGINEERS, { body: ({ spareGauge }) => ({ serial: newSerial(), gaugeId: spareGauge.id }) }],
   'POST /sensors/check': [ACCOUNT, { body: () => ({ serial: newSerial() }) }],
-  'PATCH /sensors/:id': [OWNER, { body: () => ({ offset: 1 }) }],
-  'DELETE /sensors/:id': [OWNER],
-  'POST /sensors/:id/key': [OWNER],
-  'PUT /sensors/:id/config': [OWNER, { body: () => ({ measureIntervalMin: 60, transmitIntervalMin: 120 }) }],
+  'PATCH /sensors/:id': [ENGINEERS, { body: () => ({ offset: 1 }) }],
+  'DELETE /sensors/:id': [ENGINEERS],
+  'POST /sensors/:id/key': [ENGINEERS],
+  'PUT /sensors/:id/config': [ENGINEERS, { body: () => ({ measureIntervalMin: 60, transmitIntervalMin: 120 }) }],
   // The owner is let in, and is told that a sensor with no network has no subscription.
-  'POST /sensors/:id/renew': [{ ...OWNER, owner: 409 }],
-  'POST /sensors/:id/reassign': [OWNER, { body: ({ spareGauge }) => ({ gaugeId: spareGauge.id }) }],
+  'POST /sensors/:id/renew': [{ ...ENGINEERS, engineer: 409, owner: 409 }],
+  'POST /sensors/:id/reassign': [ENGINEERS, { body: ({ spareGauge }) => ({ gaugeId: spareGauge.id }) }],
   'POST /sensor/messages': [all(401), { secret: sensorKey, body: ({ sensor }) => ({ serial: sensor.serial }) }],
   'POST /sensor/chirpstack': [
     all(401),
@@ -132,9 +159,10 @@ export const ROUTES = {
 };
 
 // The result of a change: `applied`, or the code of its refusal. Callers with no session never reach a change.
-const BY_MEMBERS = { stranger: 'not_found', removed: 'not_found', member: 'applied', owner: 'applied' };
-const BY_OWNER = { ...BY_MEMBERS, member: 'forbidden' };
-const each = (code) => ({ stranger: code, removed: code, member: code, owner: code });
+const BY_MEMBERS = { stranger: 'not_found', removed: 'not_found', member: 'applied', engineer: 'applied', owner: 'applied' };
+const BY_ENGINEERS = { ...BY_MEMBERS, member: 'forbidden' };
+const BY_OWNER = { ...BY_ENGINEERS, engineer: 'forbidden' };
+const each = (code) => ({ stranger: code, removed: code, member: code, engineer: code, owner: code });
 const SERVER_OWNED = {
   create: [each('invalid'), () => ({})],
   edit: [each('invalid'), () => ({})],
@@ -145,39 +173,39 @@ const SERVER_OWNED = {
 export const ENTITIES = {
   site: {
     create: [each('applied'), () => ({ name: 'Own', lat: 0, lng: 0 })],
-    edit: [BY_OWNER, () => ({ name: 'Renamed' })],
+    edit: [BY_ENGINEERS, () => ({ name: 'Renamed' })],
     // The owner is let in, and is told that the site still has gauges.
     delete: [{ ...BY_OWNER, owner: 'conflict' }],
   },
   zone: {
-    create: [BY_OWNER, ({ site }) => ({ siteId: site.id, name: 'Attic' })],
-    edit: [BY_OWNER, () => ({ name: 'Renamed' })],
-    delete: [BY_OWNER],
+    create: [BY_ENGINEERS, ({ site }) => ({ siteId: site.id, name: 'Attic' })],
+    edit: [BY_ENGINEERS, () => ({ name: 'Renamed' })],
+    delete: [BY_ENGINEERS],
   },
   gauge: {
-    create: [BY_OWNER, ({ gauge }) => gauge],
-    edit: [BY_OWNER, () => ({ label: 'Renamed' })],
-    delete: [BY_OWNER],
+    create: [BY_ENGINEERS, ({ gauge }) => gauge],
+    edit: [BY_ENGINEERS, () => ({ label: 'Renamed' })],
+    delete: [BY_ENGINEERS],
   },
   reading: {
     create: [BY_MEMBERS, ({ gauge }) => ({ gaugeId: gauge.id, value: 0.1 })],
-    edit: [BY_OWNER, () => ({ value: 3 })],
-    delete: [BY_OWNER],
+    edit: [BY_ENGINEERS, () => ({ value: 3 })],
+    delete: [BY_ENGINEERS],
   },
   reply: {
     create: [BY_MEMBERS, ({ reading }) => ({ readingId: reading.id, text: 'Agreed' })],
     edit: [BY_OWNER, () => ({ text: 'Reworded' })],
-    delete: [BY_OWNER],
+    delete: [BY_ENGINEERS],
   },
   photo: {
     create: [each('not_found'), ({ reading }) => ({ readingId: reading.id })],
-    edit: [BY_OWNER, () => ({})],
-    delete: [BY_OWNER],
+    edit: [BY_ENGINEERS, () => ({})],
+    delete: [BY_ENGINEERS],
   },
   threshold: {
-    create: [BY_OWNER, ({ threshold }) => threshold],
-    edit: [BY_OWNER, () => ({ value: 9 })],
-    delete: [BY_OWNER],
+    create: [BY_ENGINEERS, ({ threshold }) => threshold],
+    edit: [BY_ENGINEERS, () => ({ value: 9 })],
+    delete: [BY_ENGINEERS],
   },
   alert: {
     create: [each('not_found'), ({ gauge }) => ({ gaugeId: gauge.id })],

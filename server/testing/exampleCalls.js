@@ -58,7 +58,9 @@ export async function exampleCalls(url) {
   const invite = await succeeds(owner.post(`/sites/${siteId}/invites`, { email: 'b@example.org' }));
   const [leaving, deleting] = [await signUpAt(url), await signUpAt(url)];
   const [{ id: photoId }] = owner.all('photo');
-  const ids = { site: siteId, gauge: gauge.id, reading: reading.id, photo: photoId, sensor: sensor.id, link: view.id };
+  const organisation = await succeeds(owner.post('/organisations', { name: 'Practice' }));
+  const closing = await succeeds(owner.post('/organisations', { name: 'Former practice' }));
+  const ids = { organisation: organisation.id, site: siteId, gauge: gauge.id, reading: reading.id, photo: photoId, sensor: sensor.id, link: view.id };
   const tokens = { view: tokenOf(view), contribute: tokenOf(contribute), invites: invite.token, stop: 'unknown' };
 
   const { email } = owner.user;
@@ -93,7 +95,9 @@ export async function exampleCalls(url) {
     'POST /account/confirm': { json: { token: undefined, code: '123456' } },
     'POST /auth/signup': { json: { email: 'new@example.org', password: PASSWORD, displayName: 'Ada' } },
     'POST /auth/login': { json: { email: leaving.user.email, password: PASSWORD } },
-    'POST /auth/magic': { json: { email } },
+    'POST /auth/magic': { json: { email, invite: invite.token } },
+    'POST /auth/deleted': { json: { userId: owner.user.id } },
+    'POST /auth/logout/late': { json: { sessionId: randomUUID() } },
     'POST /auth/magic/confirm': { json: { token: undefined, email, code: '123456' } },
     'POST /auth/logout': { token: leaving.token },
     'POST /sync': { json: { deviceId: 'a', sentAt: change.at, cursor: owner.cursor, epoch: null, changes: [change] } },
@@ -110,7 +114,17 @@ export async function exampleCalls(url) {
     'GET /sites/:id/search': { query: { ...page, q: 'dry' } },
     'GET /sites/:id/deleted': { query: page },
     'POST /sites/:id/links': { json: { kind: 'contribute', gaugeId: gauge.id, note: 'Tenant', expiresAt: undefined } },
-    'POST /sites/:id/invites': { json: { email: 'c@example.org' } },
+    'POST /sites/:id/invites': { json: { email: 'c@example.org', role: 'engineer' } },
+    'PATCH /sites/:id/members/:userId': { json: { role: 'engineer' } },
+    'PUT /sites/:id/organisation': { json: { organisationId: organisation.id } },
+    'POST /organisations': { json: { id: undefined, name: 'Practice' } },
+    'PATCH /organisations/:id': { json: { name: 'Partners' } },
+    'DELETE /organisations/:id': { params: { id: closing.id } },
+    'POST /organisations/:id/logo': { form: { file: jpeg } },
+    'POST /organisations/:id/sites': { json: { siteIds: [siteId] } },
+    'POST /organisations/:id/invites': { json: { email: 'd@example.org', role: 'admin' } },
+    'PATCH /organisations/:id/members/:userId': { params: { userId: owner.user.id }, json: { role: 'admin' } },
+    'DELETE /organisations/:id/members/:userId': { query: { assignTo: owner.user.id } },
     'PUT /sites/:id/owner': { json: { userId: randomUUID() } },
     'POST /stop/:token': { json: { mail: 'stop' } },
     'GET /view/:token': { query: { page: 1, q: 'north' } },
