@@ -4,6 +4,7 @@ import { listTables, namesAUser, updateMatching } from '../../data/anyTable.js';
 import { someRowsOfSite } from '../../data/feed.js';
 import { FEED_TABLES, LOG_TABLES } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
+import { readingEdits } from '../../data/readingEdits.js';
 import { readings } from '../../data/readings.js';
 import { recordReadings } from '../readings/record.js';
 import { noteEvent } from '../siteEvents.js';
