@@ -11,4 +11,5 @@ export function linkState({ revokedAt, expiresAt, paused }, now) {
 }
 
 /** A reading's comment as a client may see it, on a link or in a report. A guest's needs its approver's consent. */
-export const sharedComment = ({ source, comment, commentShared }) => (source === 'guest' && !commentShared ? null : comment);
+export const sharedComment = ({ source, comment, commentShared }) =>
+  source === 'guest' && !commentShared ? null : comment;

@@ -63,7 +63,10 @@ function testRoute(route, expected, { params, query, body, secret, endsSessions 
     const [method, pattern] = route.split(' ');
     let scene, given;
     async function setScene() {
-      scene = method === 'GET' ? kind.unchanging : await buildScene(server, endsSessions ? await signUpCast(server) : cast, kind);
+      scene =
+        method === 'GET'
+          ? kind.unchanging
+          : await buildScene(server, endsSessions ? await signUpCast(server) : cast, kind);
       given = (await params?.(scene)) ?? {};
     }
     function call(caller, token = caller.token) {

@@ -5,7 +5,10 @@ import { email, requiredText, text } from './fields.js';
 const newPassword = text(256).min(8, 'At least 8 characters');
 export const mailedCode = requiredText(20).overwrite((code) => latinFigures(code).replace(/\s/g, ''));
 export const secretToken = requiredText(200);
-const invite = secretToken.regex(/^[\w-]+$/, 'Not an invitation').optional().describe('The token of an invitation that is waiting');
+const invite = secretToken
+  .regex(/^[\w-]+$/, 'Not an invitation')
+  .optional()
+  .describe('The token of an invitation that is waiting');
 
 export const profileSchema = z.object({ displayName: requiredText(80) });
 export const signUpSchema = profileSchema.extend({ email, password: newPassword, invite });

@@ -16,6 +16,9 @@ export const deleteRecipient = (db, siteId, email) =>
 export async function sitesNamingAddress(db, ruleTables, email) {
   const lists = sql`replace(recipients, ${JSON.stringify(email)}, '') <> recipients`;
   const mailed = db.selectFrom('alert_recipients').select('siteId').where('email', '=', email);
-  const all = ruleTables.reduce((query, { name }) => query.union(db.selectFrom(name).select('siteId').where(lists)), mailed);
+  const all = ruleTables.reduce(
+    (query, { name }) => query.union(db.selectFrom(name).select('siteId').where(lists)),
+    mailed,
+  );
   return (await all.execute()).map(({ siteId }) => siteId);
 }

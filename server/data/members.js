@@ -55,7 +55,12 @@ export const membership = (db, siteId, userId) =>
 
 /** Ended ones too. */
 export const membershipsOn = (db, siteIds) =>
-  members.all(members.select(db).where(isAnyOf(db, 'siteId', siteIds)).where('seq', 'is not', null));
+  members.all(
+    members
+      .select(db)
+      .where(isAnyOf(db, 'siteId', siteIds))
+      .where('seq', 'is not', null),
+  );
 
 /** The name of everyone who is or was on a site, and still has an account. */
 export function peopleOf(db, siteId) {

@@ -21,7 +21,14 @@ export const staff = defineTable('staff', {
 
 /** Guards the staff list, and which sites are the organisation's. Take it after a user's lock and before any site's. */
 export function lockOrganisations(db, ids) {
-  return locking(db, db.selectFrom('organisations').select('id').where(isAnyOf(db, 'id', ids)).orderBy('id')).execute();
+  return locking(
+    db,
+    db
+      .selectFrom('organisations')
+      .select('id')
+      .where(isAnyOf(db, 'id', ids))
+      .orderBy('id'),
+  ).execute();
 }
 
 export const staffMember = (db, organisationId, userId) =>

@@ -17,7 +17,9 @@ export function register(http, app) {
   http.post('/sites/:id/invites', forOwner('Invite someone, by mail or by a link', { body: inviteSchema }), (request) =>
     createInvite(app, request.userId, request.record, request.body),
   );
-  http.get('/sites/:id/invites', forOwner('The open invitations'), ({ record }) => listInvites(app, { siteId: record.id }));
+  http.get('/sites/:id/invites', forOwner('The open invitations'), ({ record }) =>
+    listInvites(app, { siteId: record.id }),
+  );
   http.delete('/sites/:id/invites/:inviteId', forOwner('Withdraw an invitation', { params: byInvite }), (request) =>
     withdrawInvite(app, { siteId: request.record.id }, request.params.inviteId),
   );

@@ -19,7 +19,9 @@ export async function signUpCast(server) {
 /** Invites people by `path`, which is a site's or an organisation's. */
 async function admit(owner, path, { engineer, ...others }) {
   for (const person of [engineer, ...Object.values(others)]) {
-    const { token } = await succeeds(owner.post(`${path}/invites`, { role: person === engineer ? 'engineer' : 'member' }));
+    const { token } = await succeeds(
+      owner.post(`${path}/invites`, { role: person === engineer ? 'engineer' : 'member' }),
+    );
     await succeeds(person.post(`/invites/${token}/accept`));
   }
 }
@@ -31,7 +33,11 @@ async function admit(owner, path, { engineer, ...others }) {
  * With `inOrganisation`, the site is an organisation's: the owner is its admin, the others are on its staff or were
  * removed from it, and the stranger is the admin of another.
  */
-export async function buildScene(server, { owner, engineer, member, removed, stranger, colleague }, { inOrganisation } = {}) {
+export async function buildScene(
+  server,
+  { owner, engineer, member, removed, stranger, colleague },
+  { inOrganisation } = {},
+) {
   const found = (admin) => inOrganisation && succeeds(admin.post('/organisations', { name: 'Practice' }));
   const [organisation] = await Promise.all([owner, stranger].map(found));
   const site = await owner.createSite({ organisationId: organisation?.id });

@@ -43,7 +43,7 @@ export const ROUTES = {
     all(401),
     { body: (scene, { token }) => ({ email: `${randomUUID()}@example.org`, password: token ?? 'none' }) },
   ],
-  'POST /auth/magic': [ANYONE, { body: () => ({ email: 'someone@example.org' }) }],
+  'POST /auth/magic': [ANYONE, { body: () => ({ email: `${randomUUID()}@example.org` }) }],
   'POST /auth/magic/confirm': [all(401), { body: (scene, { token = 'none' }) => ({ token }) }],
   'POST /auth/deleted': [ANYONE, { body: ofColleague }],
   'POST /auth/logout/late': [ANYONE, { body: () => ({ sessionId: randomUUID() }) }],
@@ -93,7 +93,10 @@ export const ROUTES = {
   'DELETE /sites/:id/invites/:inviteId': [OWNER, { params: ({ invite }) => ({ inviteId: invite.id }) }],
   'GET /invites/:token': [all(410), { secret: ({ invite }) => invite.token }],
   'POST /invites/:token/accept': [{ ...all(410), ...SIGNED_OUT }, { secret: ({ invite }) => invite.token }],
-  'PATCH /sites/:id/members/:userId': [OWNER, { body: () => ({ role: 'engineer' }), params: ofColleague, ...NOT_FOR_STAFF }],
+  'PATCH /sites/:id/members/:userId': [
+    OWNER,
+    { body: () => ({ role: 'engineer' }), params: ofColleague, ...NOT_FOR_STAFF },
+  ],
   'DELETE /sites/:id/members/:userId': [OWNER, { params: ofColleague, ...NOT_FOR_STAFF }],
   'POST /sites/:id/members/:userId/confirm': [OWNER, { params: ofColleague, ...NOT_FOR_STAFF }],
   'PUT /sites/:id/owner': [OWNER, { body: ofColleague, ...NOT_FOR_STAFF }],
@@ -110,7 +113,10 @@ export const ROUTES = {
   'PUT /sites/:id/organisation': [OWNER, { body: () => ({ organisationId: null }) }],
   'POST /organisations/:id/invites': [OWNER, { body: () => ({ role: 'admin' }) }],
   'GET /organisations/:id/invites': [OWNER],
-  'DELETE /organisations/:id/invites/:inviteId': [OWNER, { params: async (scene) => ({ inviteId: (await scene.inviteToStaff()).id }) }],
+  'DELETE /organisations/:id/invites/:inviteId': [
+    OWNER,
+    { params: async (scene) => ({ inviteId: (await scene.inviteToStaff()).id }) },
+  ],
   'PATCH /organisations/:id/members/:userId': [OWNER, { params: ofColleague, body: () => ({ role: 'admin' }) }],
   'DELETE /organisations/:id/members/:userId': [OWNER, { params: ofColleague }],
   'POST /organisations/:id/members/:userId/confirm': [OWNER, { params: ofColleague }],
@@ -159,7 +165,13 @@ export const ROUTES = {
 };
 
 // The result of a change: `applied`, or the code of its refusal. Callers with no session never reach a change.
-const BY_MEMBERS = { stranger: 'not_found', removed: 'not_found', member: 'applied', engineer: 'applied', owner: 'applied' };
+const BY_MEMBERS = {
+  stranger: 'not_found',
+  removed: 'not_found',
+  member: 'applied',
+  engineer: 'applied',
+  owner: 'applied',
+};
 const BY_ENGINEERS = { ...BY_MEMBERS, member: 'forbidden' };
 const BY_OWNER = { ...BY_ENGINEERS, engineer: 'forbidden' };
 const each = (code) => ({ stranger: code, removed: code, member: code, engineer: code, owner: code });

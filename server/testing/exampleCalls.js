@@ -60,7 +60,15 @@ export async function exampleCalls(url) {
   const [{ id: photoId }] = owner.all('photo');
   const organisation = await succeeds(owner.post('/organisations', { name: 'Practice' }));
   const closing = await succeeds(owner.post('/organisations', { name: 'Former practice' }));
-  const ids = { organisation: organisation.id, site: siteId, gauge: gauge.id, reading: reading.id, photo: photoId, sensor: sensor.id, link: view.id };
+  const ids = {
+    organisation: organisation.id,
+    site: siteId,
+    gauge: gauge.id,
+    reading: reading.id,
+    photo: photoId,
+    sensor: sensor.id,
+    link: view.id,
+  };
   const tokens = { view: tokenOf(view), contribute: tokenOf(contribute), invites: invite.token, stop: 'unknown' };
 
   const { email } = owner.user;

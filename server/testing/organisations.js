@@ -16,7 +16,8 @@ export async function foundPractice(server, { sites = 1, name = 'Lintel & Sill',
   const { id } = await succeeds(admin.post('/organisations', { name }));
   const path = `/organisations/${id}`;
   const siteIds = Array.from({ length: sites }, () => randomUUID());
-  const siteAt = (siteId, index) => admin.change('site', siteId, { ...SAMPLE_SITE, name: `Site ${index + 1}`, organisationId: id });
+  const siteAt = (siteId, index) =>
+    admin.change('site', siteId, { ...SAMPLE_SITE, name: `Site ${index + 1}`, organisationId: id });
   await admin.sync(siteIds.map(siteAt));
   return { id, path, admin, siteIds, hire: (role, fields) => invited(server, admin, path, { role, ...fields }) };
 }

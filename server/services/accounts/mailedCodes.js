@@ -55,7 +55,11 @@ export async function redeemMailedCode(app, purpose, { token, email, code }, gra
     const mailed = await lockMailedCode(transaction.db, ...key);
     if (mailed?.purpose !== purpose || mailed.expiresAt <= transaction.now) return null;
     if (email && mailed.email !== email) {
-      throw new Refusal(400, 'invalid_proof', `This link is not for ${email}. Sign in with the address that it was sent to.`);
+      throw new Refusal(
+        400,
+        'invalid_proof',
+        `This link is not for ${email}. Sign in with the address that it was sent to.`,
+      );
     }
     if (!token && (mailed.tries >= TRIES_PER_CODE || mailed.codeHash !== hashSecret(code))) {
       await mailedCodes.upsert(transaction.db, [{ ...mailed, tries: mailed.tries + 1 }]);

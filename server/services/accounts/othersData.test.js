@@ -69,7 +69,8 @@ test('a guest’s comment is on the client’s link only while the approver choo
   const { id } = await guestReading(owner, gauge, 'Flat 3, ring me');
   const { url } = await viewLink(owner, siteId);
   const pages = [url, `${url}/gauges/${gauge.id}`, `${url}/gauges/${gauge.id}?only=notes`];
-  const shown = () => Promise.all(pages.map(async (page) => (await succeeds(server.anonymous.get(page))).includes('Flat 3')));
+  const shown = () =>
+    Promise.all(pages.map(async (page) => (await succeeds(server.anonymous.get(page))).includes('Flat 3')));
   await owner.edit('reading', id, { approval: 'approved' });
   assert.deepEqual(await shown(), [false, false, false]);
   const member = await server.addMember(siteId);
@@ -95,7 +96,10 @@ test('a search says which comments and replies are on a rejected reading', async
   await owner.create('reply', { readingId: id, text: 'Not wider' });
   await owner.edit('reading', id, { approval: 'rejected' });
   const found = await allItems(owner, `/sites/${siteId}/search`, { q: 'wider' });
-  assert.deepEqual(found.map(({ approval }) => approval), ['rejected', 'rejected']);
+  assert.deepEqual(
+    found.map(({ approval }) => approval),
+    ['rejected', 'rejected'],
+  );
 });
 
 test('a guest link takes nothing while its gauge is archived', async () => {

@@ -13,7 +13,10 @@ export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedA
   hasPassword: passwordHash != null,
 });
 
-export const readProfile = async ({ db }, session) => ({ user: presentUser(await users.byId(db, session.userId)), sessionId: session.id });
+export const readProfile = async ({ db }, session) => ({
+  user: presentUser(await users.byId(db, session.userId)),
+  sessionId: session.id,
+});
 
 export function rename(app, userId, { displayName }) {
   return transact(app, async (transaction) => {

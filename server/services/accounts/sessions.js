@@ -63,6 +63,7 @@ export async function endSession(app, userId, sessionId) {
 /** For a device that signed out offline. It has dropped its token and kept only the session's id, which opens nothing. */
 export async function endSessionById(app, { sessionId }) {
   const session = await sessions.byId(app.db, sessionId);
-  if (session) await transact(app, (transaction) => endSessions(transaction, session.userId, ({ id }) => id === sessionId));
+  if (session)
+    await transact(app, (transaction) => endSessions(transaction, session.userId, ({ id }) => id === sessionId));
   return {};
 }

@@ -37,7 +37,7 @@ test('a view shows approved readings, and nothing about authors, guests, replies
     await succeeds(sendAsGuest(server.anonymous, form, { comment: `guest ${comment}` }));
     await owner.sync();
     const sent = owner.all('reading').find((one) => one.comment === `guest ${comment}`);
-    await owner.edit('reading', sent.id, { approval: comment });
+    await owner.edit('reading', sent.id, { approval: comment, commentShared: true });
   }
   const link = await viewLink(owner, gauge.siteId, { note: 'For the insurer' });
 

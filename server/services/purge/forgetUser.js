@@ -37,12 +37,29 @@ async function rewriteSome(transaction, table, values, fields) {
 
 /** All that is left of a reading that carries other people's photos or replies: a place in time, which never counts. */
 const emptied = ({ id, siteId, gaugeId, takenAt, changeId, deletedAt, deletedBy }) =>
-  readings.build({ id, siteId, gaugeId, takenAt, changeId, deletedAt, deletedBy, value: 0, source: 'erased', approval: 'rejected' });
+  readings.build({
+    id,
+    siteId,
+    gaugeId,
+    takenAt,
+    changeId,
+    deletedAt,
+    deletedBy,
+    value: 0,
+    source: 'erased',
+    approval: 'rejected',
+  });
 
 async function readingsWithAttachments(db, readingIds) {
   const attached = [];
-  for (const entity of entitiesUnder('reading')) attached.push(await FEED_TABLES[entity].whereAny(db, 'readingId', readingIds));
-  return new Set(distinct(attached.flat().filter(({ deletedAt }) => deletedAt === null), 'readingId'));
+  for (const entity of entitiesUnder('reading'))
+    attached.push(await FEED_TABLES[entity].whereAny(db, 'readingId', readingIds));
+  return new Set(
+    distinct(
+      attached.flat().filter(({ deletedAt }) => deletedAt === null),
+      'readingId',
+    ),
+  );
 }
 
 /** Returns whether there may be more, as do the next two. */

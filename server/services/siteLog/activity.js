@@ -45,6 +45,9 @@ async function undoEdits(db, arrivals) {
 /** What people did on a site, in the order in which it reached the server. Sensor and imported readings are left out. */
 export async function siteActivity({ db }, site, page) {
   const { items, next } = await mergedPage(db, activitySources(db, site.id), PRESENTERS, page);
-  await undoEdits(db, items.filter(({ action }) => action === 'read' || action === 'submitted'));
+  await undoEdits(
+    db,
+    items.filter(({ action }) => action === 'read' || action === 'submitted'),
+  );
   return { items, next };
 }

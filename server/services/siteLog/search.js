@@ -12,7 +12,14 @@ const PRESENTERS = {
     approval,
     text: comment,
   }),
-  reply: ({ gaugeId, readingId, authorId, approval, text }) => ({ kind: 'reply', gaugeId, readingId, authorId, approval, text }),
+  reply: ({ gaugeId, readingId, authorId, approval, text }) => ({
+    kind: 'reply',
+    gaugeId,
+    readingId,
+    authorId,
+    approval,
+    text,
+  }),
 };
 
 const natural = new Intl.Collator('en', { numeric: true }).compare;

@@ -35,7 +35,9 @@ export const readingRules = {
       // Conditions that were looked up for the old time say nothing about the new one.
       if (reading.takenAt !== current.takenAt) Object.assign(reading, borrowedConditionsCleared(current), won);
       Object.assign(reading, withOrigins(draft.get('gauge', reading.gaugeId), { ...won, tempOrigin, humidityOrigin }));
-      reading.edited = current.edited || Object.keys(differences(current, won)).some((name) => name !== 'approval' && name !== 'commentShared');
+      reading.edited =
+        current.edited ||
+        Object.keys(differences(current, won)).some((name) => name !== 'approval' && name !== 'commentShared');
     }
     return { values, derive };
   },

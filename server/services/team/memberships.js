@@ -45,7 +45,10 @@ async function handOnAssignments(transaction, siteIds, leaverId, successorId) {
 /** Ends memberships, and with them their alert mail, invitations, assignments and event streams. Readings stay. */
 export async function endMemberships(transaction, rows, { doneBy, successorId = doneBy }) {
   const { db, now } = transaction;
-  await transaction.save(members, rows.map((row) => ({ ...row, deletedAt: now, deletedBy: doneBy })));
+  await transaction.save(
+    members,
+    rows.map((row) => ({ ...row, deletedAt: now, deletedBy: doneBy })),
+  );
   await noteEvents(
     transaction,
     rows.map(({ siteId, userId }) => ({ siteId, action: userId === doneBy ? 'left' : 'removed', userId, doneBy })),

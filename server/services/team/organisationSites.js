@@ -26,9 +26,15 @@ export async function lockSitesOf(transaction, organisationId) {
 export async function passSites(transaction, rows, organisationId, userId, { justMade = false } = {}) {
   const { db } = transaction;
   const people = organisationId ? await staffOf(db, organisationId) : [{ userId, role: 'admin' }];
-  const adminIds = distinct(people.filter(({ role }) => role === 'admin'), 'userId');
+  const adminIds = distinct(
+    people.filter(({ role }) => role === 'admin'),
+    'userId',
+  );
   const ownerId = adminIds.includes(userId) ? userId : adminIds[0];
-  await transaction.save(sites, rows.map((site) => ({ ...site, organisationId, ownerId })));
+  await transaction.save(
+    sites,
+    rows.map((site) => ({ ...site, organisationId, ownerId })),
+  );
 
   const present = await membershipsOn(db, distinct(rows, 'id'));
   // The maker of a new site has no past on it, so is not remembered as having owned it.
@@ -70,7 +76,10 @@ export function moveSites(app, userId, siteIds, organisationId) {
 
     await passSites(transaction, moving, organisationId, userId);
     const action = organisationId ? 'moved-in' : 'moved-out';
-    await noteEvents(transaction, moving.map(({ id }) => ({ siteId: id, action, doneBy: userId })));
+    await noteEvents(
+      transaction,
+      moving.map(({ id }) => ({ siteId: id, action, doneBy: userId })),
+    );
     return { moved: moving.length };
   });
 }
@@ -100,7 +109,11 @@ async function undoStrayAssignment(transaction, { before, after }) {
 
 /** What follows for people when a sync has written these `{before, after}` changes of sites. */
 export async function afterSitesChanged(transaction, userId, changes) {
-  await staffNewSites(transaction, userId, changes.filter(({ before }) => !before).map(({ after }) => after));
+  await staffNewSites(
+    transaction,
+    userId,
+    changes.filter(({ before }) => !before).map(({ after }) => after),
+  );
   const assigned = changes.filter(({ before, after }) => after.assigneeId && after.assigneeId !== before?.assigneeId);
   for (const change of assigned) await undoStrayAssignment(transaction, change);
 }

@@ -33,7 +33,13 @@ export async function describeOrganisation({ db }, organisation) {
   const people = await staffOf(db, organisation.id);
   return {
     ...organisations.toWire(organisation),
-    members: people.map(({ userId, displayName, email, role, paused }) => ({ userId, displayName, email, role, paused })),
+    members: people.map(({ userId, displayName, email, role, paused }) => ({
+      userId,
+      displayName,
+      email,
+      role,
+      paused,
+    })),
   };
 }
 
@@ -63,7 +69,10 @@ export function closeOrganisation(app, userId, { id: organisationId }) {
   return writeOrganisation(app, { userId, organisationId }, async (transaction) => {
     const rows = await lockSitesOf(transaction, organisationId);
     await passSites(transaction, rows, null, userId);
-    await noteEvents(transaction, rows.map(({ id }) => ({ siteId: id, action: 'moved-out', doneBy: userId })));
+    await noteEvents(
+      transaction,
+      rows.map(({ id }) => ({ siteId: id, action: 'moved-out', doneBy: userId })),
+    );
     for (const table of [staff, invites]) await table.deleteWhere(transaction.db, 'organisationId', [organisationId]);
     await organisations.deleteWhere(transaction.db, 'id', [organisationId]);
     return {};

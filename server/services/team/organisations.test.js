@@ -21,7 +21,11 @@ beforeEach(() => server.skip(HOUR));
 async function rolesOf(person) {
   const device = person.another();
   await device.sync();
-  return device.all('member').filter(({ userId }) => userId === person.user.id).map(({ role }) => role).sort();
+  return device
+    .all('member')
+    .filter(({ userId }) => userId === person.user.id)
+    .map(({ role }) => role)
+    .sort();
 }
 
 test('one invitation gives a colleague all 60 sites, and those made later', async () => {
@@ -43,7 +47,13 @@ test('one removal ends access, the event stream, alert mail and invitations, and
   const [leaver, heir] = [await hire('admin'), await hire('member')];
   const { id: userId, email } = leaver.user;
   const gauge = await admin.createGauge({ siteId: siteIds[59] });
-  await admin.create('threshold', { gaugeId: gauge.id, series: 'raw', op: 'gt', value: 1, recipients: [email, heir.user.email] });
+  await admin.create('threshold', {
+    gaugeId: gauge.id,
+    series: 'raw',
+    op: 'gt',
+    value: 1,
+    recipients: [email, heir.user.email],
+  });
   await admin.edit('site', siteIds[3], { assigneeId: userId });
   const doors = [await leaver.post(`${path}/invites`, {}), await leaver.post(`/sites/${siteIds[7]}/invites`, {})];
   const stream = await listenToEvents(server.url, leaver);
@@ -63,7 +73,12 @@ test('one removal ends access, the event stream, alert mail and invitations, and
 });
 
 test('the sites of someone who leaves go to an admin, and a late assignment to them changes nothing', async () => {
-  const { path, admin, hire, siteIds: [siteId] } = await foundPractice(server);
+  const {
+    path,
+    admin,
+    hire,
+    siteIds: [siteId],
+  } = await foundPractice(server);
   const leaver = await hire('engineer');
   await leaver.edit('site', siteId, { assigneeId: leaver.user.id });
   await succeeds(leaver.delete(`${path}/members/${leaver.user.id}`));
@@ -106,12 +121,21 @@ test('sites move in together or not at all, keep their outsiders, and lose the s
 });
 
 test('the last admin cannot go, and after a hand-over the sites outlive their account', async () => {
-  const { path, admin, hire, siteIds: [siteId] } = await foundPractice(server);
+  const {
+    path,
+    admin,
+    hire,
+    siteIds: [siteId],
+  } = await foundPractice(server);
   const heir = await hire('member');
   const reading = await admin.createReading(await admin.createGauge({ siteId }));
   const link = await viewLink(admin, siteId);
   const self = `${path}/members/${admin.user.id}`;
-  for (const { body } of [await admin.delete(self), await admin.patch(self, { role: 'engineer' }), await admin.delete('/account')]) {
+  for (const { body } of [
+    await admin.delete(self),
+    await admin.patch(self, { role: 'engineer' }),
+    await admin.delete('/account'),
+  ]) {
     assert.equal(body.error.code, 'last_admin');
   }
 
@@ -136,7 +160,13 @@ test('sites made while one colleague joins and another is removed end up with th
   const [maker, leaver, joiner] = [await hire('engineer'), await hire('member'), await server.signUp()];
   const { token } = await succeeds(admin.post(`${path}/invites`, {}));
   const make = () => maker.another().createSite({ organisationId: id });
-  await Promise.all([make(), succeeds(joiner.post(`/invites/${token}/accept`)), make(), succeeds(admin.delete(`${path}/members/${leaver.user.id}`)), make()]);
+  await Promise.all([
+    make(),
+    succeeds(joiner.post(`/invites/${token}/accept`)),
+    make(),
+    succeeds(admin.delete(`${path}/members/${leaver.user.id}`)),
+    make(),
+  ]);
   assert.deepEqual([await rolesOf(joiner), await rolesOf(leaver)], [Array(4).fill('member'), []]);
 });
 
@@ -175,11 +205,19 @@ test('making an organisation is safe to repeat, and its id gives nobody else a w
 });
 
 test('its name and logo head its links', async () => {
-  const { path, admin, siteIds: [siteId] } = await foundPractice(server, { name: '<b>Ashlar</b> & Co' });
-  const file = await sharp({ create: { width: 3000, height: 500, channels: 4, background: '#00000000' } }).png().toBuffer();
+  const {
+    path,
+    admin,
+    siteIds: [siteId],
+  } = await foundPractice(server, { name: '<b>Ashlar</b> & Co' });
+  const file = await sharp({ create: { width: 3000, height: 500, channels: 4, background: '#00000000' } })
+    .png()
+    .toBuffer();
   assert.equal((await admin.post(`${path}/logo`, formOf({ file: Buffer.from('<svg onload="1"/>') }))).status, 400);
   const { logo } = await succeeds(admin.post(`${path}/logo`, formOf({ file })));
-  const { data, info } = await sharp(Buffer.from(logo.split(',')[1], 'base64')).raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(Buffer.from(logo.split(',')[1], 'base64'))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   assert.deepEqual([info.width, info.height, data[0]], [600, 100, 255]);
 
   const links = [await viewLink(admin, siteId), await contributionLink(admin, await admin.createGauge({ siteId }))];

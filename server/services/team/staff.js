@@ -36,7 +36,11 @@ async function saveStaffMember(transaction, person, doneBy) {
   const siteIds = distinct(await lockSitesOf(transaction, organisationId), 'id');
   const former = await membershipsBySite(transaction.db, userId);
   const grant = { userId, role: siteRoleOf(role), staff: true, paused };
-  await grantRoles(transaction, siteIds.map((siteId) => ({ ...grant, siteId, former: former.get(siteId) })), doneBy);
+  await grantRoles(
+    transaction,
+    siteIds.map((siteId) => ({ ...grant, siteId, former: former.get(siteId) })),
+    doneBy,
+  );
 }
 
 /** Adds someone to a locked organisation. `former` is their row, if they have one. */
@@ -58,7 +62,10 @@ async function stepDown(transaction, organisation, userId) {
   }
   const rows = await lockSitesOf(transaction, organisation.id);
   const named = rows.filter(({ ownerId }) => ownerId === userId);
-  await transaction.save(sites, named.map((site) => ({ ...site, ownerId: heir.userId })));
+  await transaction.save(
+    sites,
+    named.map((site) => ({ ...site, ownerId: heir.userId })),
+  );
   const user = await users.byId(db, userId);
   await deleteInvitesOf(db, user, 'organisationId', [organisation.id]);
   await deleteInvitesOf(db, user, 'siteId', distinct(rows, 'id'));
