@@ -13,7 +13,7 @@ const app = await startApp();
 afterEach(() => app.closePages());
 after(() => app.close());
 
-const scene = await buildScene(app.server, await signUpCast(app.server));
+const scene = await buildScene(app.server, await signUpCast(app.server), { inOrganisation: true });
 const {
   gauge,
   sensor,

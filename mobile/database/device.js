@@ -19,6 +19,11 @@ export function openDevice({ storage, secret }) {
     readSession: () => table.read('session'),
     writeSession: (session) => table.write('session', session),
 
+    /** Sessions that were left here, and that their server has yet to hear of. Each is `{server, sessionId}`. */
+    signOuts: openTable(storage, 'device:signOut:'),
+    /** Accounts whose data is being erased, so that a kill cannot leave half of it. Each is `{server, user: {id}}`. */
+    erasures: openTable(storage, 'device:erasure:'),
+
     readConfig: (server) => table.read(`config:${server}`),
     writeConfig: (server, config) => table.write(`config:${server}`, config),
 

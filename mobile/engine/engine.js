@@ -34,6 +34,8 @@ export function createEngine(platform) {
         if (stored?.user && (await device.readToken(stored)) === token) await device.removeToken();
       });
       await follow();
+      // Not awaited: an erasure waits for the sync that is waiting here.
+      quietly(session.catchUp());
     },
   };
 
@@ -58,7 +60,7 @@ export function createEngine(platform) {
     if (!account?.token) return;
     storage.requestPersistence().catch(report);
     loop = startSyncLoop(account, {
-      onReconnect: () => quietly(Promise.all([refreshConfig(), session.refreshUser()])),
+      onReconnect: () => quietly(Promise.all([refreshConfig(), session.refreshUser(), session.catchUp()])),
     });
     loop.setLive(live.foreground);
     loop.reconnect();
@@ -80,7 +82,7 @@ export function createEngine(platform) {
   const follow = () =>
     storage.exclusive('session', async () => {
       const stored = (await device.readSession()) ?? { server: platform.defaultServer, user: null };
-      const { server, user } = stored;
+      const { server, user, accountDeleted = false } = stored;
       const [token, config] = await Promise.all([user && device.readToken(stored), device.readConfig(server)]);
       const shown = store.getState().session;
       const moved = server !== shown.server || user?.id !== shown.user?.id;
@@ -89,7 +91,7 @@ export function createEngine(platform) {
       const renewed = account && account.token !== token;
       account?.setToken(token);
       const status = (token && 'signedIn') || (user ? 'expired' : 'signedOut');
-      store.dispatch(sessionChanged({ status, server, user, ...(moved && { config: config ?? UNKNOWN_CONFIG }) }));
+      store.dispatch(sessionChanged({ status, server, user, accountDeleted, ...(moved && { config: config ?? UNKNOWN_CONFIG }) }));
       if (moved || renewed) restartLoop();
     });
 
@@ -121,6 +123,7 @@ export function createEngine(platform) {
       const before = live;
       live = { connected, foreground };
       store.dispatch(syncChanged({ connected }));
+      quietly(session.catchUp());
       if (!before) return restartLoop();
       loop?.setLive(foreground);
       if (connected && (foreground || !before.connected)) loop?.reconnect();

@@ -1,4 +1,4 @@
-import { formatDateTime } from './format.js';
+import { formatDateTime, plural } from './format.js';
 
 const quoted = (text) => `“${text}”`;
 
@@ -11,6 +11,7 @@ function changeLines(changes, storedUnit, unit) {
     humidityPct: ['Humidity', unit('pctRH').format],
     comment: ['Comment', quoted],
     approval: ['Approval', String],
+    commentShared: ['Comment shown to clients', (shared) => (shared ? 'yes' : 'no')],
     source: ['Source', String],
     confidence: ['Camera confidence', String],
   };
@@ -31,11 +32,11 @@ const VERBS = {
 
 /** What an entry of a reading's history did to it, as `{verb, lines}`: the verb goes before "the reading". */
 export function describeEdit({ action, changes }, storedUnit, unit) {
-  const { approval, ...others } = changes;
+  const { approval, commentShared, ...others } = changes;
   if (action === 'deleted')
     return { verb: VERBS.deleted, lines: [`It read ${unit(storedUnit).format(changes.value.from)}`] };
   if (action === 'edited' && approval && approval.to !== 'pending' && Object.keys(others).length === 0) {
-    return { verb: approval.to, lines: [] };
+    return { verb: approval.to, lines: changeLines(commentShared ? { commentShared } : {}, storedUnit, unit) };
   }
   const lines = changeLines(changes, storedUnit, unit);
   return { verb: VERBS[action], lines: action === 'lost' ? lines.map((line) => `Not applied. ${line}`) : lines };
@@ -71,6 +72,16 @@ export function describeActivity(item, { nameOf, authorOf }, unit) {
       return plain('exit-outline', `${who} left`);
     case 'removed':
       return plain('person-remove-outline', `${who} removed ${nameOf(item.userId)}`);
+    case 'role-changed':
+      return plain('ribbon-outline', `${who} changed the role of ${nameOf(item.userId)} to ${item.role}`);
+    case 'moved-in':
+      return plain('briefcase-outline', `${who} moved the site into an organisation`);
+    case 'moved-out':
+      return plain('briefcase-outline', `${who} took the site out of its organisation`);
+    case 'readings-erased':
+      return plain('trash-outline', `${plural(item.count, 'reading was', 'readings were')} erased with a deleted account`);
+    case 'recipient-deleted':
+      return plain('mail-outline', 'An alert recipient deleted their account, and is no longer mailed');
     case 'handed-over':
       return plain('key-outline', `${who} handed the site over to ${nameOf(item.userId)}`);
     default: {

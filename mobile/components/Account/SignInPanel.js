@@ -11,8 +11,8 @@ const WAYS_IN = [
 const SUBMIT_TITLES = { signIn: 'Sign in', signUp: 'Create account', askLink: 'Send the link', enterCode: 'Sign in' };
 
 /** Signs in or up, by password or by mail. `returning` leaves out signing up. */
-export function SignInPanel({ returning }) {
-  const { form, step, goTo } = useSignInForm();
+export function SignInPanel({ returning, invite }) {
+  const { form, step, goTo } = useSignInForm(invite);
   const byPassword = step === 'signIn' || step === 'signUp';
   const submit = () => void form.submit();
   const field = (name) => ({ ...form.field(name), onSubmitEditing: submit });
@@ -40,7 +40,7 @@ export function SignInPanel({ returning }) {
         )}
         {step === 'enterCode' && (
           <>
-            <Text>If {form.values.email.trim()} has an account, a mail is on its way. Type the code from it here.</Text>
+            <Text>A mail is on its way to {form.values.email.trim()}. Type the code from it here. If the address has no account yet, this makes one.</Text>
             <TextField label="Code" kind="code" autoFocus {...field('code')} />
           </>
         )}

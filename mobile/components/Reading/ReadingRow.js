@@ -13,6 +13,7 @@ import { ReadingFigures } from './ReadingFigures.js';
 const MARKS = {
   pending: { label: 'pending approval', tone: 'warning', icon: 'hourglass-outline' },
   rejected: { label: 'rejected', tone: 'danger', icon: 'close' },
+  erased: { label: 'erased', icon: 'trash-outline' },
   camera: { label: 'camera', icon: 'scan-outline' },
   guest: { label: 'guest', icon: 'person-outline' },
   queued: { label: 'photo waiting', tone: 'warning', icon: 'image-outline' },
@@ -25,7 +26,7 @@ export const ReadingRow = memo(function ReadingRow({ gauge, reading, onPress }) 
   const { unit } = useUnits();
   const measure = unit(gauge.unit);
   const { photos = [], replies = [], tempC, compensatedValue } = reading;
-  const marks = [...new Set([reading.approval, reading.source, ...photos.map((photo) => photo.uploadState)])].filter(
+  const marks = [...new Set([reading.source !== 'erased' && reading.approval, reading.source, ...photos.map((photo) => photo.uploadState)])].filter(
     (mark) => mark in MARKS,
   );
   const unsent = reading.syncState && reading.syncState !== 'synced';

@@ -11,7 +11,7 @@ export function ApprovalBanner({ gauge }) {
       tone="warning"
       icon="hourglass-outline"
       title="Approval queue"
-      message={`${plural(gauge.pendingCount, 'guest reading waits', 'guest readings wait')} for ${mayDecide ? 'you' : 'the owner'}.`}
+      message={`${plural(gauge.pendingCount, 'guest reading waits', 'guest readings wait')} for ${mayDecide ? 'you' : 'the owner or an engineer'}.`}
       action={{ title: 'Review', onPress: () => navigation.navigate('Approval', { gaugeId: gauge.id }) }}
     />
   );

@@ -1,31 +1,33 @@
 import { useState } from 'react';
 import { INVITE_DAYS } from '../../../domain/links.js';
-import { inviteSchema } from '../../../domain/schemas/sharing.js';
+import { staffInviteSchema } from '../../../domain/schemas/organisations.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 import { blankToNull } from '../../utils/records.js';
-import { FormFooter, TextField } from '../Form/index.js';
+import { roleOptions, whatRoleGrants } from '../../utils/roleWords.js';
+import { ChoiceField, FormFooter, TextField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 import { Banner, Button, Text } from '../ui/index.js';
 import { LinkAddress } from './LinkAddress.js';
 
-const check = ({ email }) => checkWith(inviteSchema)({ email: blankToNull(email) });
+const check = ({ email, role }) => checkWith(staffInviteSchema)({ email: blankToNull(email), role });
 
-export function InviteSheet({ onInvite, onClose }) {
+/** `scope` says what the invitation opens, and `roles` are those that it can give. */
+export function InviteSheet({ title, scope, roles, usualRole = 'member', onInvite, onClose }) {
   const [made, setMade] = useState(null);
-  const form = useForm({ initial: { email: '' }, check, onSubmit: async (fields) => setMade(await onInvite(fields)) });
+  const form = useForm({ initial: { email: '', role: usualRole }, check, onSubmit: async (fields) => setMade(await onInvite(fields)) });
   const footer = made ? (
     <Button variant="secondary" title="Done" onPress={onClose} />
   ) : (
     <FormFooter form={form} saveTitle={form.values.email.trim() ? 'Invite' : 'Make a link'} onCancel={onClose} />
   );
   return (
-    <Sheet title="Invite member" onClose={onClose} footer={footer}>
+    <Sheet title={title} onClose={onClose} footer={footer}>
       {made ? (
         <Invitation invite={made} />
       ) : (
         <>
-          <Text>A member sees everything on this site, and adds readings, photos and replies.</Text>
+          <Text>{scope}</Text>
           <TextField
             label="E-mail"
             kind="email"
@@ -34,6 +36,7 @@ export function InviteSheet({ onInvite, onClose }) {
             onSubmitEditing={() => form.submit()}
             {...form.field('email')}
           />
+<ChoiceField label="Role" options={roleOptions(roles)} hint={whatRoleGrants(form.values.role)} {...form.field('role')} />
         </>
       )}
     </Sheet>

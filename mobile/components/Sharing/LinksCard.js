@@ -54,16 +54,17 @@ export function LinksCard({ site }) {
 function LinkItem({ link, onPress }) {
   const gauge = useGauge(link.gaugeId);
   const { name, icon } = LINK_KINDS[link.kind];
-  const facts = [
+  const details = [
     link.note && name,
     link.gaugeId && (gauge?.label ?? 'Deleted gauge'),
+    gauge?.status === 'archived' && 'takes nothing while it is archived',
     link.expiresAt ? `until ${formatDate(link.expiresAt)}` : `made ${formatDate(link.createdAt)}`,
   ];
   return (
     <ListItem
       icon={icon}
       title={linkTitle(link)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       right={
         link.state !== 'live' && <Chip tone={link.state === 'paused' ? 'warning' : 'neutral'} label={link.state} />
       }

@@ -5,7 +5,7 @@ import { SPACE } from '../../styles/theme.js';
 import { Card, Icon, Text } from '../ui/index.js';
 
 /** A line of a site's activity or search results. It opens its reading or gauge, while that gauge exists. */
-export function LogRow({ item: { gaugeId, readingId }, icon, title, lines = [], caption }) {
+export function LogRow({ item: { gaugeId, readingId }, icon, title, lines = [], caption, children }) {
   const navigation = useNavigation();
   const open = () =>
     readingId ? navigation.navigate('Reading', { gaugeId, readingId }) : navigation.navigate('Gauge', { gaugeId });
@@ -18,6 +18,7 @@ export function LogRow({ item: { gaugeId, readingId }, icon, title, lines = [], 
           <Text key={line}>{line}</Text>
         ))}
         {caption ? <Text variant="caption">{caption}</Text> : null}
+        {children}
       </View>
     </Card>
   );

@@ -56,7 +56,7 @@ export function NewLinkSheet({ siteId, onClose }) {
           {...form.field('gaugeId')}
         />
       )}
-      <TextField label="Who it is for" hint="Optional. Only you see this." {...form.field('note')} />
+      <TextField label="Who it is for" hint="Optional. Only the site’s owners see this." {...form.field('note')} />
       <ChoiceField label="Expires" options={LIFETIMES} {...form.field('days')} />
     </Sheet>
   );

@@ -1,22 +1,63 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useActor } from '../../hooks/Sharing/useActor.js';
+import { OUTSIDER_ROLES } from '../../../domain/roles.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
+import { useActor } from '../../hooks/Sharing/useActor.js';
+import { useKnownSecrets } from '../../hooks/Sharing/useKnownSecrets.js';
 import { useTeam } from '../../hooks/Sharing/useTeam.js';
 import { goHome } from '../../navigation/goHome.js';
-import { formatDate } from '../../utils/format.js';
-import { Banner, Button, Card, Chip, ListItem } from '../ui/index.js';
-import { InviteSheet } from './InviteSheet.js';
+import { Button, Card, Inline, Text } from '../ui/index.js';
+import { KnownSecretsSheet } from './KnownSecretsSheet.js';
 import { MemberSheet } from './MemberSheet.js';
+import { Invitations, PausedBanner, PersonRow } from './People.js';
 
 export function TeamCard({ site }) {
+  const team = useTeam(site);
+  const { userId } = useActor(site.id);
+  return (
+    <>
+      {site.organisationId ? <SiteStaff site={site} team={team} userId={userId} /> : null}
+      <InvitedPeople site={site} team={team} userId={userId} />
+    </>
+  );
+}
+
+/** The staff are the same on every site of an organisation, so they are folded away. */
+function SiteStaff({ site: { name, organisationId, mayOwn }, team, userId }) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
-  const { userId, mayOwn } = useActor(site.id);
-  const team = useTeam(site);
-  const [inviting, setInviting] = useState(false);
+  const [unfolded, setUnfolded] = useState(false);
+  const staff = team.members.filter((member) => member.staff);
+  const action = staff.some((member) => member.userId === userId)
+    ? { title: 'Open the staff list', onPress: () => navigation.navigate('Organisation', { organisationId }) }
+    : { title: unfolded ? 'Hide the staff' : 'Show the staff', onPress: () => setUnfolded(!unfolded) };
+
+  async function takeOut() {
+    const message = 'It becomes your own site, and the rest of the staff lose access to it. Its record and links stay.';
+    const question = { title: `Take ${name} out?`, message, confirmTitle: 'Take out', destructive: true };
+    if (await confirm(question)) await team.takeOut();
+  }
+
+  return (
+    <Card title={team.organisationName ?? 'Organisation'}>
+      <Text tone="secondary">This site belongs to the organisation, and all its staff are on it.</Text>
+      {unfolded && staff.map((member) => <PersonRow key={member.id} person={member} />)}
+      <Inline gap="md">
+        <Button grow variant="secondary" icon="people-outline" {...action} />
+        {mayOwn && <Button grow variant="dangerText" title="Take the site out" onPress={takeOut} />}
+      </Inline>
+    </Card>
+  );
+}
+
+function InvitedPeople({ site, team, userId }) {
+  const navigation = useNavigation();
+  const { confirm } = useDialog();
+  const secrets = useKnownSecrets();
   const [openedId, setOpenedId] = useState(null);
-  const opened = team.members.find(({ id }) => id === openedId);
+  const people = team.members.filter(({ staff }) => !staff);
+  const opened = people.find(({ id, role }) => id === openedId && role !== 'owner');
+  if (!site.mayOwn && people.length === 0) return null;
 
   async function leave() {
     const message = 'It leaves this device, and you need a new invitation to come back. Your readings stay on it.';
@@ -25,58 +66,33 @@ export function TeamCard({ site }) {
     goHome(navigation);
   }
 
-  async function withdraw(invite) {
-    const question = { title: 'Withdraw this invitation?', message: 'Its link stops working.', destructive: true };
-    if (await confirm({ ...question, confirmTitle: 'Withdraw' })) await team.withdraw(invite);
-  }
-
   return (
-    <Card title="People">
-      {mayOwn && team.members.some(({ paused }) => paused) && (
-        <Banner
-          tone="warning"
-          message="The server was restored from a backup. Confirm those who should still be here."
-        />
-      )}
-      {team.members.map((member) => (
-        <ListItem
+    <Card title={site.organisationId ? 'People from outside' : 'People'}>
+      {site.mayOwn && <PausedBanner people={people} />}
+      {people.map((member) => (
+        <PersonRow
           key={member.id}
-          icon="person-circle-outline"
-          title={member.userId === userId ? `${member.displayName} (you)` : member.displayName}
-          subtitle={member.email}
-          right={
-            member.paused ? (
-              <Chip tone="warning" label="paused" />
-            ) : (
-              member.role === 'owner' && <Chip tone="accent" label="owner" />
-            )
-          }
-          onPress={mayOwn && member.userId !== userId ? () => setOpenedId(member.id) : undefined}
+          person={member}
+          isMe={member.userId === userId}
+          onPress={site.mayOwn && member.userId !== userId ? () => setOpenedId(member.id) : undefined}
         />
       ))}
-      {team.invites.map((invite) => (
-        <ListItem
-          key={invite.id}
-          icon="mail-outline"
-          title={invite.email ?? 'Invitation link'}
-          subtitle={`Invited, until ${formatDate(invite.expiresAt)}`}
-          right={
-            <Button
-              variant="dangerText"
-              title="Withdraw"
-              label={`Withdraw the invitation ${invite.email ? `of ${invite.email}` : 'link'}`}
-              onPress={() => withdraw(invite)}
-            />
-          }
-        />
-      ))}
-      {mayOwn ? (
-        <Button variant="secondary" icon="person-add-outline" title="Invite member" onPress={() => setInviting(true)} />
-      ) : (
+      {site.mayOwn && (
+        <Invitations invites={team.invites} title="Invite member" scope="They get this site only." roles={OUTSIDER_ROLES} />
+      )}
+      {!site.mayOwn && people.some((member) => member.userId === userId) && (
         <Button variant="dangerText" title="Leave this site" onPress={leave} />
       )}
-      {inviting && <InviteSheet onInvite={team.invite} onClose={() => setInviting(false)} />}
-      {opened && <MemberSheet member={opened} team={team} onClose={() => setOpenedId(null)} />}
+      {opened && (
+        <MemberSheet
+          member={opened}
+          team={team}
+          mayInherit={!site.organisationId}
+          onRemove={() => secrets.removing(opened, [site.id], () => team.remove(opened.userId))}
+          onClose={() => setOpenedId(null)}
+        />
+      )}
+      {secrets.known && <KnownSecretsSheet known={secrets.known} onClose={secrets.dismiss} />}
     </Card>
   );
 }

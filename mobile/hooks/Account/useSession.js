@@ -15,5 +15,8 @@ export function useSession() {
   );
 }
 
+/** Whether this device was signed out because its account was deleted. */
+export const useAccountDeleted = () => useSelector(({ session }) => Boolean(session.accountDeleted));
+
 /** For what must not render again at every save, such as the navigator. */
 export const useSessionStatus = () => useSelector(({ session }) => session.status);

@@ -6,8 +6,8 @@ import { useSession } from './useSession.js';
 
 const SCHEMAS = { signIn: signInSchema, signUp: signUpSchema, askLink: magicRequestSchema, enterCode: magicCodeSchema };
 
-/** One form for every way in, so that the e-mail address is typed once. */
-export function useSignInForm() {
+/** One form for every way in, so that the e-mail address is typed once. `invite` is a waiting invitation's token. */
+export function useSignInForm(invite) {
   const { user, signIn, signUp, requestMagic } = useSession();
   const signInByMail = useMagicSignIn();
   const [step, setStep] = useState('signIn');
@@ -19,7 +19,7 @@ export function useSignInForm() {
 
   const form = useForm({
     initial: { displayName: '', email: user?.email ?? '', password: '', code: '' },
-    check: checkWith(SCHEMAS[step]),
+    check: (values) => checkWith(SCHEMAS[step])({ ...values, invite }),
     onSubmit: (fields) => ({ signIn, signUp, askLink, enterCode: signInByMail })[step](fields),
   });
 

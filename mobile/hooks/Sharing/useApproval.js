@@ -6,6 +6,6 @@ export function useApproval(gauge) {
   const { save } = useSave();
   return {
     mayDecide: useActor(gauge.siteId).mayManage,
-    decide: (reading, approval) => save('reading', { gaugeId: gauge.id, approval }, reading.id),
+    decide: (reading, decision) => save('reading', { gaugeId: gauge.id, ...decision }, reading.id),
   };
 }

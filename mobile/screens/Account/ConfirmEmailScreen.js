@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { magicCodeSchema } from '../../../domain/schemas/accounts.js';
 import { MailNotice } from '../../components/Account/MailNotice.js';
 import { SignInPanel } from '../../components/Account/SignInPanel.js';
@@ -12,13 +13,26 @@ import { goHome } from '../../navigation/goHome.js';
 const checkCode = checkWith(magicCodeSchema.pick({ code: true }));
 
 export function ConfirmEmailScreen({ navigation }) {
-  const token = useLinkToken();
-  const { status, user, confirmEmail, resendConfirmation } = useSession();
+  const opened = useLinkToken('confirm');
+  const [outdated, setOutdated] = useState(null);
+  // The token that this screen sent, which alone explains a confirmed address.
+  const [answered, setAnswered] = useState(null);
+  const token = opened === outdated ? null : opened;
+  const { status, user, confirmEmail, resendConfirmation, signOut, unsentCount } = useSession();
   const toast = useToast();
-  const form = useForm({ initial: { code: '' }, check: checkCode, onSubmit: (proof) => confirmEmail(proof) });
+  const form = useForm({ initial: { code: '' }, check: checkCode, onSubmit: (code) => confirmEmail(code) });
+
+  async function confirmByLink() {
+    setAnswered(token);
+    await confirmEmail({ token }).catch((error) => {
+      setAnswered(null);
+      throw error;
+    });
+  }
 
   async function resend() {
     await resendConfirmation();
+    setOutdated(opened);
     toast('Mail sent');
   }
 
@@ -30,8 +44,18 @@ export function ConfirmEmailScreen({ navigation }) {
       </Screen>
     );
   }
+  const onward = { title: 'Go to my sites', onPress: () => goHome(navigation) };
+  const switchAccount = unsentCount === 0 && <Button variant="text" title="Use another account" onPress={signOut} />;
+  if (user.emailConfirmed && token && token !== answered) {
+    const message = `You are signed in as ${user.email}, which needs no confirming. If this link came to another address, sign in with that one.`;
+    return (
+      <Screen>
+        <EmptyState icon="help-circle-outline" title="Nothing to confirm for this account" message={message} action={onward} />
+        {switchAccount}
+      </Screen>
+    );
+  }
   if (user.emailConfirmed) {
-    const onward = { title: 'Go to my sites', onPress: () => goHome(navigation) };
     return (
       <Screen>
         <EmptyState icon="checkmark-circle-outline" title="Address confirmed" message={user.email} action={onward} />
@@ -44,7 +68,8 @@ export function ConfirmEmailScreen({ navigation }) {
         {token ? (
           <>
             <Text>Confirm that {user.email} is your address.</Text>
-            <Button title="Confirm my address" onPress={() => confirmEmail({ token })} />
+            <Button title="Confirm my address" onPress={confirmByLink} />
+            {switchAccount}
           </>
         ) : (
           <>

@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import { SwitchField } from '../../components/Form/index.js';
-import { Banner, Button, Card, Row, Screen, Text } from '../../components/ui/index.js';
+import { Banner, Button, Card, ListItem, Row, Screen, Text } from '../../components/ui/index.js';
 import { useAccount } from '../../hooks/Account/useAccount.js';
-import { useDialog, useToast } from '../../hooks/Modal/useFeedback.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useSession } from '../../hooks/Account/useSession.js';
+import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
 import { useSites } from '../../hooks/Site/useSites.js';
 import { plural } from '../../utils/format.js';
 
-export function DeleteAccountScreen() {
+export function DeleteAccountScreen({ navigation }) {
   const { user, unsentCount } = useSession();
   const { deleteAccount } = useAccount();
   const { confirm } = useDialog();
-  const toast = useToast();
-  const ownSites = useSites().filter(({ role }) => role === 'owner');
+  const ownSites = useSites().filter(({ mayOwn, organisationId }) => mayOwn && !organisationId);
+  const { organisations } = useOrganisations();
   const [withReadings, setWithReadings] = useState(false);
 
   async function askAndDelete() {
-    const elsewhere = withReadings ? 'are deleted too' : 'stay there, with no author';
+    const elsewhere = withReadings ? 'are deleted too, though not what others added to them' : 'stay there, with no author';
     const confirmed = await confirm({
       title: `Delete ${user.email}?`,
       message: `Your own sites go with it. Your readings on other people’s sites ${elsewhere}. This cannot be undone.`,
@@ -25,7 +26,6 @@ export function DeleteAccountScreen() {
     });
     if (!confirmed) return;
     await deleteAccount({ withReadings });
-    toast('Your account was deleted');
   }
 
   return (
@@ -39,11 +39,19 @@ export function DeleteAccountScreen() {
           the edit history either.
         </Text>
       </Card>
+      {organisations.length > 0 && (
+        <Card title="Your organisations">
+          <Text>You leave them, and their sites stay. If you are the only admin of one, first make a colleague an admin, or close it.</Text>
+          {organisations.map(({ id, name }) => (
+            <ListItem key={id} icon="briefcase-outline" title={name} onPress={() => navigation.navigate('Organisation', { organisationId: id })} />
+          ))}
+        </Card>
+      )}
       <Card title="Other people’s sites">
-        <Text>Readings that you took on another owner’s site are that site’s record. They stay, with no author.</Text>
+        <Text>Readings that you took on another owner’s or an organisation’s site are that site’s record. They stay, with no author.</Text>
         <SwitchField
           label="Delete those readings too"
-          hint="With your photos and replies there."
+          hint="With your own photos and replies. Other people’s stay, and the site’s activity says that readings were erased."
           value={withReadings}
           onChange={setWithReadings}
         />

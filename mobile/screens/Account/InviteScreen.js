@@ -4,16 +4,17 @@ import { useInvitation } from '../../hooks/Account/useInvitation.js';
 import { useLinkToken } from '../../hooks/Account/useLinkToken.js';
 import { useSession } from '../../hooks/Account/useSession.js';
 import { goHome } from '../../navigation/goHome.js';
+import { whatRoleGrants } from '../../utils/roleWords.js';
 
 /** Where an invitation's link lands. Nothing is used up until Join is pressed. */
 export function InviteScreen({ navigation }) {
-  const token = useLinkToken();
+  const token = useLinkToken('invite');
   const { status, user, signOut, unsentCount } = useSession();
   const { invitation, loading, error, retry, accept } = useInvitation(token);
 
   async function join() {
     const { siteId } = await accept();
-    goHome(navigation, { name: 'Site', params: { siteId } });
+    goHome(navigation, ...(siteId ? [{ name: 'Site', params: { siteId } }] : []));
   }
 
   if (loading) return <Loading message="Opening the invitation" />;
@@ -38,11 +39,11 @@ export function InviteScreen({ navigation }) {
     <Screen>
       <Card>
         <Text tone="secondary">{invitation.ownerName} invites you to</Text>
-        <Text variant="heading">{invitation.siteName}</Text>
-        <Text>As a member you see its gauges, and add readings, photos and replies.</Text>
+        <Text variant="heading">{invitation.siteName ?? invitation.organisationName}</Text>
+        <Text>{invitation.siteId ? '' : 'You get all of its sites. '}{whatRoleGrants(invitation.role ?? 'member')}</Text>
         {status === 'signedIn' && (
           <>
-            <Button title="Join this site" onPress={join} />
+            <Button title={invitation.siteId ? 'Join this site' : 'Join this organisation'} onPress={join} />
             <Text variant="caption">You join as {user.email}.</Text>
             {unsentCount === 0 && <Button variant="text" title="Use another account" onPress={signOut} />}
           </>
@@ -51,7 +52,7 @@ export function InviteScreen({ navigation }) {
       {status !== 'signedIn' && (
         <>
           <Banner message="Sign in or make a free account to join." />
-          <SignInPanel returning={status === 'expired'} />
+          <SignInPanel invite={token} returning={status === 'expired'} />
         </>
       )}
     </Screen>

@@ -7,14 +7,15 @@ import { goHome } from '../../navigation/goHome.js';
 
 /** Where a mailed sign-in link lands. Mail scanners open links, so nothing happens until the button is pressed. */
 export function MagicLinkScreen({ navigation }) {
-  const token = useLinkToken();
+  const token = useLinkToken('magic');
+  const invite = useLinkToken('invite');
   const { status, user } = useSession();
   const signIn = useMagicSignIn();
   const [accepted, setAccepted] = useState(false);
 
   useEffect(() => {
-    if (accepted && status === 'signedIn') goHome(navigation);
-  }, [accepted, status, navigation]);
+    if (accepted && status === 'signedIn') goHome(navigation, ...(invite ? [{ name: 'Invite' }] : []));
+  }, [accepted, status, invite, navigation]);
 
   async function accept() {
     await signIn({ token });
@@ -22,7 +23,7 @@ export function MagicLinkScreen({ navigation }) {
   }
 
   const leave = () =>
-    status === 'signedOut' ? navigation.reset({ routes: [{ name: 'SignIn' }] }) : goHome(navigation);
+    status === 'signedOut' ? navigation.reset({ routes: [{ name: invite ? 'Invite' : 'SignIn' }] }) : goHome(navigation);
   return (
     <Screen>
       {token ? (

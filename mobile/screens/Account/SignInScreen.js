@@ -2,11 +2,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../components/Account/Logo.js';
 import { SignInPanel } from '../../components/Account/SignInPanel.js';
-import { Screen, Stack, Text } from '../../components/ui/index.js';
+import { Banner, Screen, Stack, Text } from '../../components/ui/index.js';
+import { useAccountDeleted } from '../../hooks/Account/useSession.js';
 import { SPACE } from '../../styles/theme.js';
 
 export function SignInScreen() {
   const { top } = useSafeAreaInsets();
+  const accountDeleted = useAccountDeleted();
   return (
     <Screen>
       <Stack gap="xl" style={[styles.page, { paddingTop: top + SPACE.lg }]}>
@@ -19,6 +21,9 @@ export function SignInScreen() {
             Watch cracks in buildings, with or without signal. Free, with no limit on gauges or people.
           </Text>
         </Stack>
+        {accountDeleted && (
+          <Banner tone="neutral" title="Your account was deleted" message="Its sites and any unsent work have been erased from this device." />
+        )}
         <SignInPanel />
       </Stack>
     </Screen>

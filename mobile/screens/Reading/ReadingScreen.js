@@ -19,6 +19,11 @@ import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatDateTime } from '../../utils/format.js';
 
 const NOT_COUNTED = 'It is left out of charts, alerts, exports and share links.';
+const ERASED = {
+  tone: 'neutral',
+  title: 'Erased',
+  message: 'Its author deleted their account with their readings. What others added to it stays.',
+};
 const APPROVAL_BANNERS = {
   pending: { tone: 'warning', icon: 'hourglass-outline', title: 'Pending approval', message: NOT_COUNTED },
   rejected: { tone: 'neutral', icon: 'close-circle', title: 'Rejected', message: NOT_COUNTED },
@@ -35,10 +40,11 @@ function Reading({ gauge, readingId }) {
   const { unit } = useUnits();
   const actor = useActor(gauge.siteId);
   const ids = useMemo(() => ({ gaugeId: gauge.id, readingId }), [gauge.id, readingId]);
-  useHeader('Reading', 'Edit reading', reading && mayEdit(actor, 'reading', reading) && 'ReadingForm', ids);
+  const erased = reading?.source === 'erased';
+  useHeader('Reading', 'Edit reading', reading && !erased && mayEdit(actor, 'reading', reading) && 'ReadingForm', ids);
   if (!reading) return loading ? <Loading message="Loading the reading" /> : <Missing noun="reading" />;
 
-  const banner = APPROVAL_BANNERS[reading.approval];
+  const banner = erased ? ERASED : APPROVAL_BANNERS[reading.approval];
   const cameraNote =
     reading.source === 'camera' &&
     `with the camera${reading.confidence == null ? '' : `, ${Math.round(reading.confidence * 100)}% confidence`}`;

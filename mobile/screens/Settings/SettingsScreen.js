@@ -1,3 +1,4 @@
+import { OrganisationsCard } from '../../components/Organisation/OrganisationsCard.js';
 import { AccountCard } from '../../components/Settings/AccountCard.js';
 import { LeaveCard } from '../../components/Settings/LeaveCard.js';
 import { NotificationsCard, UnitsCard } from '../../components/Settings/PreferenceCards.js';
@@ -8,6 +9,7 @@ export function SettingsScreen() {
     <Screen>
       <UnitsCard />
       <NotificationsCard />
+      <OrganisationsCard />
       <AccountCard />
       <LeaveCard />
     </Screen>

@@ -34,7 +34,7 @@ function Queue({ gauge, navigation }) {
     <EmptyState
       icon="checkmark-circle-outline"
       title="Nothing to approve"
-      message="Readings sent through a guest link wait here until the owner approves them."
+      message="Readings sent through a guest link wait here until they are approved."
       action={{ title: 'Back to the gauge', onPress: () => navigation.popTo('Gauge', { gaugeId: gauge.id }) }}
     />
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { LogList } from '../../components/Sharing/LogList.js';
 import { LogRow } from '../../components/Sharing/LogRow.js';
 import { SiteGate } from '../../components/Site/SiteGate.js';
-import { SearchBox } from '../../components/ui/index.js';
+import { Chip, Inline, SearchBox } from '../../components/ui/index.js';
 import { useNames } from '../../hooks/Sharing/useNames.js';
 import { useSiteSearch } from '../../hooks/Sharing/useSiteLog.js';
 import { formatDateTime } from '../../utils/format.js';
@@ -14,6 +14,10 @@ const PROMPT = {
   message: 'Find words in labels, zones, comments and replies.',
 };
 const NOTHING_FOUND = { icon: 'search', title: 'Nothing found', message: 'Try fewer or other words.' };
+const UNCOUNTED = {
+  pending: { label: 'reading not yet approved', tone: 'warning', icon: 'hourglass-outline' },
+  rejected: { label: 'rejected reading', tone: 'danger', icon: 'close' },
+};
 const sectionOf = ({ kind }) => (kind === 'gauge' ? 'Gauges' : 'Comments and replies');
 
 export function SiteSearchScreen({ route }) {
@@ -39,7 +43,9 @@ function Search({ siteId }) {
         title={item.gaugeLabel}
         lines={[item.text]}
         caption={`${authorOf(item)} · ${formatDateTime(item.at)}`}
-      />
+      >
+{item.approval in UNCOUNTED && (<Inline><Chip {...UNCOUNTED[item.approval]} /></Inline>)}
+</LogRow>
     );
   return (
     <LogList

@@ -1,5 +1,6 @@
 import { checkFields } from '../../../domain/schemas/records.js';
 import { FormScreen, TextField } from '../../components/Form/index.js';
+import { BelongsToField } from '../../components/Organisation/BelongsToField.js';
 import { PositionFields } from '../../components/Site/PositionFields.js';
 import { SiteGate } from '../../components/Site/SiteGate.js';
 import { ZonesCard } from '../../components/Site/ZonesCard.js';
@@ -7,6 +8,7 @@ import { Button, Card } from '../../components/ui/index.js';
 import { useDraftForm } from '../../hooks/Form/useDraftForm.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
+import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
 import { useSave } from '../../hooks/Sync/useSave.js';
 import { goHome } from '../../navigation/goHome.js';
 import { plural } from '../../utils/format.js';
@@ -22,8 +24,9 @@ export function SiteFormScreen({ navigation, route }) {
 
 function SiteForm({ site, navigation }) {
   const { save } = useSave();
+  const organisations = useOrganisations().open;
   const form = useDraftForm(`site:${site?.id ?? 'new'}`, {
-    initial: startingValues(BLANK, site),
+    initial: site ? startingValues(BLANK, site) : { ...BLANK, organisationId: organisations[0]?.id },
     editing: Boolean(site),
     check: (values) => checkFields('site', { ...values, address: blankToNull(values.address) }, { current: site }),
     async onSubmit(fields, { changes, draft }) {
@@ -36,6 +39,7 @@ function SiteForm({ site, navigation }) {
     <FormScreen form={form}>
       <TextField label="Name" placeholder="e.g. St Mary’s church" autoFocus={!site} {...form.field('name')} />
       <TextField label="Address" placeholder="Optional" autoComplete="street-address" {...form.field('address')} />
+      {!site && <BelongsToField organisations={organisations} {...form.field('organisationId')} />}
       <Card title="Location">
         <PositionFields form={form} />
       </Card>

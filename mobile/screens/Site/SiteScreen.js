@@ -96,7 +96,7 @@ function Site({ site, part, navigation }) {
             message={
               mayManage
                 ? 'Add a gauge for each crack or point that you watch here.'
-                : 'They appear here when the owner adds them.'
+                : 'They appear here when the owner or an engineer adds them.'
             }
           />
         }

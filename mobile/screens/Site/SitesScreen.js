@@ -4,6 +4,7 @@ import { SitesMap } from '../../components/Map/SitesMap.js';
 import { SiteRow } from '../../components/Site/SiteRow.js';
 import { ConnectionBanner } from '../../components/Sync/ConnectionBanner.js';
 import { Button, EmptyState, Fab, List, Loading, Screen } from '../../components/ui/index.js';
+import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
 import { useSites } from '../../hooks/Site/useSites.js';
 import { useSyncSummary } from '../../hooks/Sync/useSyncStatus.js';
 import { SPACE } from '../../styles/theme.js';
@@ -16,6 +17,8 @@ const byAttention = (site) => (site.attention ? 'Needs attention' : 'Other sites
 export function SitesScreen({ navigation }) {
   const sites = useSites();
   const [view, setView] = useState('list');
+  // Fetched here, so that a site made later with no signal can still be given to the user's organisation.
+  useOrganisations();
 
   useLayoutEffect(() => {
     const toggle = () => setView(view === 'list' ? 'map' : 'list');

@@ -1,0 +1,1 @@
+export { useLinkingURL as useOpenedUrl } from 'expo-linking';
