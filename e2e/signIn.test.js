@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { PASSWORD } from '../server/testing/client.js';
 import { eventually } from '../server/testing/process.js';
+import { succeeds } from '../server/testing/sharing.js';
 import { startApp } from './support/app.js';
-import { field, fill, goBack, goOffline, goOnline, openTab, press, see, waitUntilSynced } from './support/page.js';
+import { field, fill, goBack, goOffline, goOnline, openTab, press, see, seeNo, waitUntilSynced } from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());
@@ -100,4 +101,61 @@ test('an ended session keeps unsent work, and sends it after signing in again', 
   await press(page, 'Sign in');
   await waitUntilSynced(page);
   assert.equal((await owner.fresh(gauge.id)).latest.value, 0.7);
+});
+
+async function invitationTo(name) {
+  const owner = await app.server.signUp();
+  const site = await owner.createSite({ name });
+  return succeeds(owner.post(`/sites/${site.id}/invites`, {}));
+}
+
+test('an invitation still waits after signing in by a mailed link in another browser, with a new account', async () => {
+  const user = { email: 'newcomer@example.org' };
+  const [first, second] = [await app.open(null), await app.open(null)];
+  await first.goto((await invitationTo('Tithe barn')).url);
+  await press(first, 'E-mail me a sign-in link');
+  await fill(first, { 'E-mail': user.email });
+  await press(first, 'Send the link');
+  await see(first, 'If the address has no account yet, this makes one');
+
+  await second.goto((await lastMail({ user }, 'magic')).link);
+  await press(second, 'Sign in on this device');
+  await see(second, 'Tithe barn');
+  await press(second, 'Join this site');
+  await see(second, 'No gauges yet');
+});
+
+test('a second link opened in the same tab is judged by its own token', async () => {
+  const page = await app.open(null);
+  for (const name of ['Granary', 'Boat house']) {
+    await page.goto((await invitationTo(name)).url);
+    await see(page, name);
+  }
+});
+
+test('someone else’s confirmation link never says that an address was confirmed', async () => {
+  const [reader, other] = [await app.server.signUp(), await app.server.signUp()];
+  const page = await app.open(reader);
+  const { link } = await lastMail(other, 'confirm');
+  await page.goto(link);
+  await press(page, 'Confirm my address');
+  await see(page, `This link is not for ${reader.user.email}`);
+  await press(page, 'OK');
+
+  await page.goto((await lastMail(reader, 'confirm')).link);
+  await press(page, 'Confirm my address');
+  await see(page, 'Address confirmed');
+  await page.goto(link);
+  await see(page, 'Nothing to confirm for this account');
+  await seeNo(page, 'Address confirmed');
+});
+
+test('an open device is signed out and emptied when its account is deleted elsewhere', async () => {
+  const owner = await app.server.signUp();
+  await owner.createSite();
+  const page = await app.open(owner);
+  await succeeds(owner.delete('/account'));
+  await see(page, 'Your account was deleted');
+  await page.reload();
+  await see(page, 'erased from this device');
 });

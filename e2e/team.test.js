@@ -5,7 +5,8 @@ import { DAY, toIso } from '../domain/time.js';
 import { PASSWORD } from '../server/testing/client.js';
 import { plainJpeg } from '../server/testing/images.js';
 import { eventually } from '../server/testing/process.js';
-import { succeeds } from '../server/testing/sharing.js';
+import { linkTestSensor } from '../server/testing/sensors.js';
+import { contributionLink, sendAsGuest, succeeds, viewLink } from '../server/testing/sharing.js';
 import { startApp } from './support/app.js';
 import { button, choose, fill, goOffline, goOnline, press, screenshot, see, seeNo, text } from './support/page.js';
 
@@ -166,4 +167,49 @@ test('the photo timeline compares the first and the last photo, or any two', asy
   const { width } = await shown.boundingBox();
   await press(page, 'Zoom both in');
   await eventually(async () => (await shown.boundingBox()).width > 1.5 * width);
+});
+
+test('removing a former owner offers to replace the links and keys that they knew', async () => {
+  const { owner, colleague, gauge, people } = await sharedGauge();
+  const { siteId } = gauge;
+  const link = await viewLink(owner, siteId, { note: 'Insurer' });
+  const sensor = await linkTestSensor(app.server, owner, { gauge: await owner.createGauge({ siteId, kind: 'connected' }) });
+  await succeeds(owner.put(`/sites/${siteId}/owner`, { userId: colleague.user.id }));
+  const page = await app.open(colleague, { path: people });
+  await press(page, /Olive Owner/);
+  await press(page, /Remove from the site/);
+  await press(page, 'Remove');
+  await press(page, 'Replace 1 link');
+  await see(page, 'The old addresses no longer work');
+  await screenshot(page, 'known-secrets');
+  await press(page, `Replace key of ${sensor.serial}`);
+  await see(page, 'Shown only once');
+  assert.match((await app.server.anonymous.get(link.url)).body, /Link no longer valid/);
+  const withOldKey = { authorization: `Bearer ${sensor.key}` };
+  assert.equal((await app.server.anonymous.post('/sensor/messages', { serial: sensor.serial }, withOldKey)).status, 401);
+});
+
+test('an approver chooses whether clients see a guest’s comment and can undo, and search marks a rejection', async () => {
+  const { owner, gauge } = await sharedGauge();
+  const { url } = await viewLink(owner, gauge.siteId);
+  const clientSeesComment = async () => (await succeeds(app.server.anonymous.get(url))).includes('Wider since the rain');
+  await succeeds(sendAsGuest(app.server.anonymous, await contributionLink(owner, gauge), { comment: 'Wider since the rain' }));
+  const page = await app.open(owner, { path: `gauges/${gauge.id}/approval` });
+  await page.getByRole('switch', { name: 'Show the comment to clients' }).click();
+  await screenshot(page, 'approval-with-comment');
+  await press(page, 'Approve');
+  await press(page, 'Undo');
+  await button(page, 'Approve').waitFor();
+  const history = async () => (await owner.get(`/sites/${gauge.siteId}/activity`)).body.items;
+  await eventually(async () => (await history()).some(({ changes }) => changes?.approval?.to === 'pending'));
+  assert.equal(await clientSeesComment(), false);
+
+  await page.getByRole('switch', { name: 'Show the comment to clients' }).check();
+  await press(page, 'Approve');
+  await eventually(clientSeesComment);
+
+  await owner.edit('reading', (await owner.fresh(gauge.id)).latest.id, { approval: 'rejected' });
+  await page.goto(app.urlOf(`sites/${gauge.siteId}/search`));
+  await fill(page, { 'Words to find': 'rain' });
+  await see(page, 'rejected reading');
 });
