@@ -8,7 +8,21 @@ import { eventually } from '../server/testing/process.js';
 import { viewLink } from '../server/testing/sharing.js';
 import { axeViolations } from './support/accessibility.js';
 import { startApp } from './support/app.js';
-import { attach, choose, fill, goOffline, goOnline, openTab, photoFile, press, screenshot, see, seeNo, select, text } from './support/page.js';
+import {
+  attach,
+  choose,
+  fill,
+  goOffline,
+  goOnline,
+  openTab,
+  photoFile,
+  press,
+  screenshot,
+  see,
+  seeNo,
+  select,
+  text,
+} from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());
@@ -23,7 +37,11 @@ async function sitesOf(device) {
 
 test('an owner sets up an organisation, moves 60 sites into it at once, and puts its logo on their links', async () => {
   const owner = await app.server.signUp(ADMIN);
-  await owner.sync(Array.from({ length: 60 }, (_, index) => owner.change('site', randomUUID(), { ...SAMPLE_SITE, name: `Site ${index + 1}` })));
+  await owner.sync(
+    Array.from({ length: 60 }, (_, index) =>
+      owner.change('site', randomUUID(), { ...SAMPLE_SITE, name: `Site ${index + 1}` }),
+    ),
+  );
   const page = await app.open(owner, { bypassCSP: true });
   await openTab(page, 'Settings');
   await press(page, 'Set up an organisation');
@@ -79,7 +97,7 @@ test('with 60 sites, a colleague is invited in five steps and removed in six, wi
   await openTab(page, 'Settings');
   await press(page, /Lintel & Sill/);
   await press(page, /Nina New/);
-  await select(page, 'If they leave, assign their 1 site to', 'Hal Heir');
+  await select(page, 'If they leave, assign 1 site to', 'Hal Heir');
   await screenshot(page, 'organisation-colleague');
   await press(page, /Remove from the organisation/);
   await press(page, 'Remove');

@@ -4,7 +4,18 @@ import { PASSWORD } from '../server/testing/client.js';
 import { eventually } from '../server/testing/process.js';
 import { succeeds } from '../server/testing/sharing.js';
 import { startApp } from './support/app.js';
-import { field, fill, goBack, goOffline, goOnline, openTab, press, see, seeNo, waitUntilSynced } from './support/page.js';
+import {
+  field,
+  fill,
+  goBack,
+  goOffline,
+  goOnline,
+  openTab,
+  press,
+  see,
+  seeNo,
+  waitUntilSynced,
+} from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());

@@ -42,7 +42,7 @@ test('someone with no account joins by an invitation, and loses the site when re
   const url = await text(page, '/app/invite#token=').textContent();
   await screenshot(page, 'invitation-made');
   await press(page, 'Done');
-  await see(page, 'Invited, until');
+  await see(page, 'Invited as member, until');
   await screenshot(page, 'people-and-links', { height: 1100 });
 
   const invited = await app.open(null, { path: url.split('/app/')[1] });
@@ -54,7 +54,7 @@ test('someone with no account joins by an invitation, and loses the site when re
   await press(invited, 'Join this site');
   await see(invited, 'North crack');
 
-  await seeNo(page, 'Invited, until');
+  await seeNo(page, 'Invited as member, until');
   await press(page, /Nina New/);
   await screenshot(page, 'member');
   await press(page, /Remove from the site/);
@@ -173,7 +173,9 @@ test('removing a former owner offers to replace the links and keys that they kne
   const { owner, colleague, gauge, people } = await sharedGauge();
   const { siteId } = gauge;
   const link = await viewLink(owner, siteId, { note: 'Insurer' });
-  const sensor = await linkTestSensor(app.server, owner, { gauge: await owner.createGauge({ siteId, kind: 'connected' }) });
+  const sensor = await linkTestSensor(app.server, owner, {
+    gauge: await owner.createGauge({ siteId, kind: 'connected' }),
+  });
   await succeeds(owner.put(`/sites/${siteId}/owner`, { userId: colleague.user.id }));
   const page = await app.open(colleague, { path: people });
   await press(page, /Olive Owner/);
@@ -186,14 +188,20 @@ test('removing a former owner offers to replace the links and keys that they kne
   await see(page, 'Shown only once');
   assert.match((await app.server.anonymous.get(link.url)).body, /Link no longer valid/);
   const withOldKey = { authorization: `Bearer ${sensor.key}` };
-  assert.equal((await app.server.anonymous.post('/sensor/messages', { serial: sensor.serial }, withOldKey)).status, 401);
+  assert.equal(
+    (await app.server.anonymous.post('/sensor/messages', { serial: sensor.serial }, withOldKey)).status,
+    401,
+  );
 });
 
 test('an approver chooses whether clients see a guest’s comment and can undo, and search marks a rejection', async () => {
   const { owner, gauge } = await sharedGauge();
   const { url } = await viewLink(owner, gauge.siteId);
-  const clientSeesComment = async () => (await succeeds(app.server.anonymous.get(url))).includes('Wider since the rain');
-  await succeeds(sendAsGuest(app.server.anonymous, await contributionLink(owner, gauge), { comment: 'Wider since the rain' }));
+  const clientSeesComment = async () =>
+    (await succeeds(app.server.anonymous.get(url))).includes('Wider since the rain');
+  await succeeds(
+    sendAsGuest(app.server.anonymous, await contributionLink(owner, gauge), { comment: 'Wider since the rain' }),
+  );
   const page = await app.open(owner, { path: `gauges/${gauge.id}/approval` });
   await page.getByRole('switch', { name: 'Show the comment to clients' }).click();
   await screenshot(page, 'approval-with-comment');

@@ -59,13 +59,17 @@ test('a restore from before the account was made erases nothing', async (t) => {
   await restore();
   await eventually(() => phone.sync().catch(({ code }) => code === 'expired'));
   await phone.engine.session.catchUp();
-  assert.deepEqual([phone.state.session.status, phone.all('site').length, phone.lists.waiting.length], ['expired', 1, 1]);
+  assert.deepEqual(
+    [phone.state.session.status, phone.all('site').length, phone.lists.waiting.length],
+    ['expired', 1, 1],
+  );
 });
 
 test('signing out offline keeps no token, and ends the session once the server can be reached', async (t) => {
   const { phone } = await openScene(server, t);
   const { token } = phone.account;
-  const statusOfToken = async () => (await server.anonymous.get('/account', { authorization: `Bearer ${token}` })).status;
+  const statusOfToken = async () =>
+    (await server.anonymous.get('/account', { authorization: `Bearer ${token}` })).status;
   phone.online = false;
   await phone.engine.session.signOut();
   await (await phone.start()).engine.session.catchUp();
@@ -89,7 +93,10 @@ test('a removed colleague’s unsent work is kept, and is sent if they are invit
 
   await succeeds(admin.delete(`${path}/members/${colleague.user.id}`));
   await phone.sync();
-  assert.deepEqual(phone.all('site').map((site) => [site.id, site.organisationId ?? null]), [[madeId, null]]);
+  assert.deepEqual(
+    phone.all('site').map((site) => [site.id, site.organisationId ?? null]),
+    [[madeId, null]],
+  );
   assert.equal(phone.lists.refused[0].fields.value, 2);
 
   const { token } = await succeeds(admin.post(`${path}/invites`, {}));
@@ -101,8 +108,13 @@ test('a removed colleague’s unsent work is kept, and is sent if they are invit
 test('after a restore, one confirmation gives a colleague all the organisation’s sites back', async (t) => {
   const { path, admin, hire } = await foundPractice(server, { sites: 3 });
   const { user } = await hire('engineer');
-  await (await takeBackup(t))();
-  const [phone, office] = [await eventually(() => openPhone(server, user).catch(() => null)), await openPhone(server, admin.user)];
+  await (
+    await takeBackup(t)
+  )();
+  const [phone, office] = [
+    await eventually(() => openPhone(server, user).catch(() => null)),
+    await openPhone(server, admin.user),
+  ];
   t.after(() => [phone, office].forEach((device) => device.kill()));
   assert.equal(phone.all('site').length, 0);
   await office.account.client().call('POST', `${path}/members/${user.id}/confirm`, {});

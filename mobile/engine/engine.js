@@ -91,7 +91,9 @@ export function createEngine(platform) {
       const renewed = account && account.token !== token;
       account?.setToken(token);
       const status = (token && 'signedIn') || (user ? 'expired' : 'signedOut');
-      store.dispatch(sessionChanged({ status, server, user, accountDeleted, ...(moved && { config: config ?? UNKNOWN_CONFIG }) }));
+      store.dispatch(
+        sessionChanged({ status, server, user, accountDeleted, ...(moved && { config: config ?? UNKNOWN_CONFIG }) }),
+      );
       if (moved || renewed) restartLoop();
     });
 

@@ -79,7 +79,10 @@ export function describeActivity(item, { nameOf, authorOf }, unit) {
     case 'moved-out':
       return plain('briefcase-outline', `${who} took the site out of its organisation`);
     case 'readings-erased':
-      return plain('trash-outline', `${plural(item.count, 'reading was', 'readings were')} erased with a deleted account`);
+      return plain(
+        'trash-outline',
+        `${plural(item.count, 'reading was', 'readings were')} erased with a deleted account`,
+      );
     case 'recipient-deleted':
       return plain('mail-outline', 'An alert recipient deleted their account, and is no longer mailed');
     case 'handed-over':

@@ -40,7 +40,10 @@ export function SignInPanel({ returning, invite }) {
         )}
         {step === 'enterCode' && (
           <>
-            <Text>A mail is on its way to {form.values.email.trim()}. Type the code from it here. If the address has no account yet, this makes one.</Text>
+            <Text>
+              A mail is on its way to {form.values.email.trim()}. Type the code from it here. If the address has no
+              account yet, this makes one.
+            </Text>
             <TextField label="Code" kind="code" autoFocus {...field('code')} />
           </>
         )}

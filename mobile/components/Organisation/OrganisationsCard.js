@@ -24,7 +24,9 @@ export function OrganisationsCard() {
           onPress={() => open(organisation)}
         />
       ))}
-      {!hasOne && <Text tone="secondary">For a firm: one staff list for all its sites, and its logo on links and reports.</Text>}
+      {!hasOne && (
+        <Text tone="secondary">For a firm: one staff list for all its sites, and its logo on links and reports.</Text>
+      )}
       <Button
         variant={hasOne ? 'text' : 'secondary'}
         title={hasOne ? 'Set up another' : 'Set up an organisation'}

@@ -48,7 +48,9 @@ export function StaffCard({ practice }) {
           usualRole="engineer"
         />
       )}
-      {opened ? <ColleagueSheet person={opened} practice={practice} secrets={secrets} onClose={() => setOpenedId(null)} /> : null}
+      {opened ? (
+        <ColleagueSheet person={opened} practice={practice} secrets={secrets} onClose={() => setOpenedId(null)} />
+      ) : null}
       {secrets.known && <KnownSecretsSheet known={secrets.known} onClose={secrets.dismiss} />}
     </Card>
   );
@@ -81,15 +83,23 @@ function ColleagueSheet({ person, practice, secrets, onClose }) {
     <Sheet title={displayName} onClose={onClose}>
       <Text variant="caption">{person.email}</Text>
       {person.paused ? (
-        <ListItem icon="checkmark-circle-outline" title="Confirm their access" onPress={() => practice.confirm(userId).then(onClose)} />
+        <ListItem
+          icon="checkmark-circle-outline"
+          title="Confirm their access"
+          onPress={() => practice.confirm(userId).then(onClose)}
+        />
       ) : (
-        <RoleChoice roles={STAFF_ROLES} value={person.role} onChange={(role) => practice.setRole(userId, role).then(onClose)} />
+        <RoleChoice
+          roles={STAFF_ROLES}
+          value={person.role}
+          onChange={(role) => practice.setRole(userId, role).then(onClose)}
+        />
       )}
       {userId !== practice.userId && (
         <>
           {assigned > 0 && (
             <SelectField
-              label={`If they leave, assign their ${plural(assigned, 'site')} to`}
+              label={`If they leave, assign ${plural(assigned, 'site')} to`}
               options={staying.map((other) => ({ value: other.userId, label: other.displayName }))}
               value={successorId}
               onChange={setSuccessorId}

@@ -26,9 +26,13 @@ export const ReadingRow = memo(function ReadingRow({ gauge, reading, onPress }) 
   const { unit } = useUnits();
   const measure = unit(gauge.unit);
   const { photos = [], replies = [], tempC, compensatedValue } = reading;
-  const marks = [...new Set([reading.source !== 'erased' && reading.approval, reading.source, ...photos.map((photo) => photo.uploadState)])].filter(
-    (mark) => mark in MARKS,
-  );
+  const marks = [
+    ...new Set([
+      reading.source !== 'erased' && reading.approval,
+      reading.source,
+      ...photos.map((photo) => photo.uploadState),
+    ]),
+  ].filter((mark) => mark in MARKS);
   const unsent = reading.syncState && reading.syncState !== 'synced';
   const open = () => navigation.navigate('Reading', { gaugeId: gauge.id, readingId: reading.id });
   return (

@@ -44,7 +44,8 @@ function NoSensor({ gauge }) {
   return (
     <Card title="Sensor">
       <Text tone="secondary">
-        No sensor is linked, so nothing arrives by itself.{mayManage ? '' : " The site's owner or an engineer can link one."}
+        No sensor is linked, so nothing arrives by itself.
+        {mayManage ? '' : " The site's owner or an engineer can link one."}
       </Text>
       {mayManage && <Button variant="secondary" icon="radio-outline" title="Link a sensor" onPress={link} />}
     </Card>

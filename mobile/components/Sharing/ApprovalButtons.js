@@ -13,7 +13,9 @@ export function ApprovalButtons({ gauge, reading }) {
   // Until the reading is approved, the choice waits here and is saved with the approval.
   const [willShare, setWillShare] = useState(false);
   const shared = approved ? Boolean(reading.commentShared) : willShare;
-  const [toggleShared] = useAction(() => (approved ? decide(reading, { commentShared: !shared }) : setWillShare(!shared)));
+  const [toggleShared] = useAction(() =>
+    approved ? decide(reading, { commentShared: !shared }) : setWillShare(!shared),
+  );
   if (!mayDecide || reading.source !== 'guest') return null;
 
   const deciding = (approval) => async () => {

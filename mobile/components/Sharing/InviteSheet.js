@@ -15,7 +15,11 @@ const check = ({ email, role }) => checkWith(staffInviteSchema)({ email: blankTo
 /** `scope` says what the invitation opens, and `roles` are those that it can give. */
 export function InviteSheet({ title, scope, roles, usualRole = 'member', onInvite, onClose }) {
   const [made, setMade] = useState(null);
-  const form = useForm({ initial: { email: '', role: usualRole }, check, onSubmit: async (fields) => setMade(await onInvite(fields)) });
+  const form = useForm({
+    initial: { email: '', role: usualRole },
+    check,
+    onSubmit: async (fields) => setMade(await onInvite(fields)),
+  });
   const footer = made ? (
     <Button variant="secondary" title="Done" onPress={onClose} />
   ) : (
@@ -36,7 +40,12 @@ export function InviteSheet({ title, scope, roles, usualRole = 'member', onInvit
             onSubmitEditing={() => form.submit()}
             {...form.field('email')}
           />
-<ChoiceField label="Role" options={roleOptions(roles)} hint={whatRoleGrants(form.values.role)} {...form.field('role')} />
+          <ChoiceField
+            label="Role"
+            options={roleOptions(roles)}
+            hint={whatRoleGrants(form.values.role)}
+            {...form.field('role')}
+          />
         </>
       )}
     </Sheet>

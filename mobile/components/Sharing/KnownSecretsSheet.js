@@ -33,7 +33,11 @@ function KnownLinks({ known }) {
   return (
     <>
       {unchanged.length > 0 ? (
-        <Button icon="refresh" title={`Replace ${plural(unchanged.length, 'link')}`} onPress={() => replace(unchanged)} />
+        <Button
+          icon="refresh"
+          title={`Replace ${plural(unchanged.length, 'link')}`}
+          onPress={() => replace(unchanged)}
+        />
       ) : (
         <Banner tone="success" message="The old addresses no longer work. Send the new ones to those who need them." />
       )}
@@ -52,7 +56,9 @@ function KnownLink({ link, newUrl }) {
       icon={LINK_KINDS[link.kind].icon}
       title={title}
       subtitle={useRecord('site', link.siteId)?.name}
-      right={newUrl && <Button variant="text" title="Copy" label={`Copy ${title}`} onPress={() => copy('Link', newUrl)} />}
+      right={
+        newUrl && <Button variant="text" title="Copy" label={`Copy ${title}`} onPress={() => copy('Link', newUrl)} />
+      }
     />
   );
 }
@@ -61,7 +67,9 @@ function KnownKey({ sensor }) {
   const { replaceKey } = useSensorActions(sensor);
   const [replaced, setReplaced] = useState(false);
   const replace = () => replaceKey().then(() => setReplaced(true));
-  const action = <Button variant="text" title="Replace key" label={`Replace key of ${sensor.serial}`} onPress={replace} />;
+  const action = (
+    <Button variant="text" title="Replace key" label={`Replace key of ${sensor.serial}`} onPress={replace} />
+  );
   return (
     <>
       <ListItem

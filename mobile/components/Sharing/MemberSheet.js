@@ -5,7 +5,13 @@ import { ListItem, Text } from '../ui/index.js';
 import { RoleChoice } from './People.js';
 
 /** What an owner can do about one member. */
-export function MemberSheet({ member: { userId, displayName, email, role, paused }, team, mayInherit, onRemove, onClose }) {
+export function MemberSheet({
+  member: { userId, displayName, email, role, paused },
+  team,
+  mayInherit,
+  onRemove,
+  onClose,
+}) {
   const { confirm } = useDialog();
 
   const doing = (action, question) => async () => {
@@ -30,10 +36,14 @@ export function MemberSheet({ member: { userId, displayName, email, role, paused
       {paused ? (
         <ListItem icon="checkmark-circle-outline" title="Confirm their access" onPress={doing(team.confirm)} />
       ) : (
-<>
-<RoleChoice roles={OUTSIDER_ROLES} value={role} onChange={(next) => team.setRole(userId, next).then(onClose)} />
-{mayInherit && <ListItem icon="key-outline" title="Hand the site over" onPress={handOver} />}
-</>
+        <>
+          <RoleChoice
+            roles={OUTSIDER_ROLES}
+            value={role}
+            onChange={(next) => team.setRole(userId, next).then(onClose)}
+          />
+          {mayInherit && <ListItem icon="key-outline" title="Hand the site over" onPress={handOver} />}
+        </>
       )}
       <ListItem icon="person-remove-outline" tone="danger" title="Remove from the site" onPress={remove} />
     </Sheet>

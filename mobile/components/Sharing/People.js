@@ -22,7 +22,9 @@ export function PersonRow({ person: { displayName, email, role, paused }, isMe, 
 
 export function PausedBanner({ people }) {
   if (!people.some(({ paused }) => paused)) return null;
-  return <Banner tone="warning" message="The server was restored from a backup. Confirm those who should still be here." />;
+  return (
+    <Banner tone="warning" message="The server was restored from a backup. Confirm those who should still be here." />
+  );
 }
 
 /** A role is changed by a button of its own, so that a stray tap makes nobody an admin. */
@@ -30,7 +32,13 @@ export function RoleChoice({ roles, value, onChange }) {
   const [chosen, setChosen] = useState(value);
   return (
     <>
-      <ChoiceField label="Role" options={roleOptions(roles)} hint={whatRoleGrants(chosen)} value={chosen} onChange={setChosen} />
+      <ChoiceField
+        label="Role"
+        options={roleOptions(roles)}
+        hint={whatRoleGrants(chosen)}
+        value={chosen}
+        onChange={setChosen}
+      />
       {chosen !== value && <Button title="Change role" onPress={() => onChange(chosen)} />}
     </>
   );

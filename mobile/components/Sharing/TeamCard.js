@@ -78,7 +78,12 @@ function InvitedPeople({ site, team, userId }) {
         />
       ))}
       {site.mayOwn && (
-        <Invitations invites={team.invites} title="Invite member" scope="They get this site only." roles={OUTSIDER_ROLES} />
+        <Invitations
+          invites={team.invites}
+          title="Invite member"
+          scope="They get this site only."
+          roles={OUTSIDER_ROLES}
+        />
       )}
       {!site.mayOwn && people.some((member) => member.userId === userId) && (
         <Button variant="dangerText" title="Leave this site" onPress={leave} />

@@ -10,7 +10,11 @@ import { useServerQuery } from '../Sync/useServerQuery.js';
 /** The user's organisations, as last seen. `refreshKey` fetches them again, as does gaining or losing one's sites. */
 export function useOrganisations(refreshKey) {
   const { call } = useServer();
-  const held = new Set(useRecords('site').map(({ organisationId }) => organisationId).filter(Boolean)).size;
+  const held = new Set(
+    useRecords('site')
+      .map(({ organisationId }) => organisationId)
+      .filter(Boolean),
+  ).size;
   const { data, error, refresh } = useServerQuery('/organisations', { refreshKey: [refreshKey, held] });
   const organisations = data?.organisations ?? [];
   return {
@@ -38,7 +42,10 @@ export function useOrganisation(id) {
 
   async function chooseLogo() {
     // As a file and not as a photo, which would be made a JPEG and lose a clear background.
-    const { assets } = await DocumentPicker.getDocumentAsync({ type: ['image/png', 'image/jpeg', 'image/webp'], base64: false });
+    const { assets } = await DocumentPicker.getDocumentAsync({
+      type: ['image/png', 'image/jpeg', 'image/webp'],
+      base64: false,
+    });
     if (!assets) return;
     const [{ uri, name, mimeType }] = assets;
     await upload(`${path}/logo`, { file: { uri, name, type: mimeType }, sync: false }).finally(refresh);

@@ -16,7 +16,8 @@ export function useLinks(siteId) {
     create: (fields) => call('POST', `/sites/${siteId}/links`, fields),
     revoke: (link) => call('DELETE', `/links/${link.id}`),
     async replace(links) {
-      for (const link of links) await call('POST', `/links/${link.id}/replace`, undefined, { sync: link === links.at(-1) });
+      for (const link of links)
+        await call('POST', `/links/${link.id}/replace`, undefined, { sync: link === links.at(-1) });
     },
     confirm: (link) => call('POST', `/links/${link.id}/confirm`),
   };

@@ -50,7 +50,12 @@ export function ConfirmEmailScreen({ navigation }) {
     const message = `You are signed in as ${user.email}, which needs no confirming. If this link came to another address, sign in with that one.`;
     return (
       <Screen>
-        <EmptyState icon="help-circle-outline" title="Nothing to confirm for this account" message={message} action={onward} />
+        <EmptyState
+          icon="help-circle-outline"
+          title="Nothing to confirm for this account"
+          message={message}
+          action={onward}
+        />
         {switchAccount}
       </Screen>
     );

@@ -17,7 +17,9 @@ export function DeleteAccountScreen({ navigation }) {
   const [withReadings, setWithReadings] = useState(false);
 
   async function askAndDelete() {
-    const elsewhere = withReadings ? 'are deleted too, though not what others added to them' : 'stay there, with no author';
+    const elsewhere = withReadings
+      ? 'are deleted too, though not what others added to them'
+      : 'stay there, with no author';
     const confirmed = await confirm({
       title: `Delete ${user.email}?`,
       message: `Your own sites go with it. Your readings on other people’s sites ${elsewhere}. This cannot be undone.`,
@@ -41,14 +43,25 @@ export function DeleteAccountScreen({ navigation }) {
       </Card>
       {organisations.length > 0 && (
         <Card title="Your organisations">
-          <Text>You leave them, and their sites stay. If you are the only admin of one, first make a colleague an admin, or close it.</Text>
+          <Text>
+            You leave them, and their sites stay. If you are the only admin of one, first make a colleague an admin, or
+            close it.
+          </Text>
           {organisations.map(({ id, name }) => (
-            <ListItem key={id} icon="briefcase-outline" title={name} onPress={() => navigation.navigate('Organisation', { organisationId: id })} />
+            <ListItem
+              key={id}
+              icon="briefcase-outline"
+              title={name}
+              onPress={() => navigation.navigate('Organisation', { organisationId: id })}
+            />
           ))}
         </Card>
       )}
       <Card title="Other people’s sites">
-        <Text>Readings that you took on another owner’s or an organisation’s site are that site’s record. They stay, with no author.</Text>
+        <Text>
+          Readings that you took on another owner’s or an organisation’s site are that site’s record. They stay, with no
+          author.
+        </Text>
         <SwitchField
           label="Delete those readings too"
           hint="With your own photos and replies. Other people’s stay, and the site’s activity says that readings were erased."

@@ -40,7 +40,10 @@ export function InviteScreen({ navigation }) {
       <Card>
         <Text tone="secondary">{invitation.ownerName} invites you to</Text>
         <Text variant="heading">{invitation.siteName ?? invitation.organisationName}</Text>
-        <Text>{invitation.siteId ? '' : 'You get all of its sites. '}{whatRoleGrants(invitation.role ?? 'member')}</Text>
+        <Text>
+          {invitation.siteId ? '' : 'You get all of its sites. '}
+          {whatRoleGrants(invitation.role ?? 'member')}
+        </Text>
         {status === 'signedIn' && (
           <>
             <Button title={invitation.siteId ? 'Join this site' : 'Join this organisation'} onPress={join} />

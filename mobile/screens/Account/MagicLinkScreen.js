@@ -23,7 +23,9 @@ export function MagicLinkScreen({ navigation }) {
   }
 
   const leave = () =>
-    status === 'signedOut' ? navigation.reset({ routes: [{ name: invite ? 'Invite' : 'SignIn' }] }) : goHome(navigation);
+    status === 'signedOut'
+      ? navigation.reset({ routes: [{ name: invite ? 'Invite' : 'SignIn' }] })
+      : goHome(navigation);
   return (
     <Screen>
       {token ? (

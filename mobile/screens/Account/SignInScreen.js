@@ -22,7 +22,11 @@ export function SignInScreen() {
           </Text>
         </Stack>
         {accountDeleted && (
-          <Banner tone="neutral" title="Your account was deleted" message="Its sites and any unsent work have been erased from this device." />
+          <Banner
+            tone="neutral"
+            title="Your account was deleted"
+            message="Its sites and any unsent work have been erased from this device."
+          />
         )}
         <SignInPanel />
       </Stack>

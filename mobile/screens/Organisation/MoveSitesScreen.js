@@ -27,7 +27,9 @@ export function MoveSitesScreen({ navigation, route }) {
 
   async function move() {
     const message = `All its staff get them, and its admins become their owners. ${
-      isAdmin ? 'You can take a site out again.' : 'You stay on them as an engineer, and only an admin can take one out.'
+      isAdmin
+        ? 'You can take a site out again.'
+        : 'You stay on them as an engineer, and only an admin can take one out.'
     }`;
     if (!(await confirm({ title: `Move ${count} to ${name}?`, message, confirmTitle: 'Move' }))) return;
     for (let start = 0; start < picked.length; start += MAX_SITES_PER_MOVE) {
@@ -49,7 +51,9 @@ export function MoveSitesScreen({ navigation, route }) {
   );
   const header = sites.length > 0 && (
     <>
-      <Text>Choose the sites that should belong to {name}. Their readings, links and invited people stay as they are.</Text>
+      <Text>
+        Choose the sites that should belong to {name}. Their readings, links and invited people stay as they are.
+      </Text>
       <Button
         variant="secondary"
         title={allPicked ? 'Choose none' : `Choose all ${sites.length}`}

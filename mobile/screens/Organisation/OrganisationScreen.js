@@ -3,7 +3,17 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NameSheet } from '../../components/Organisation/NameSheet.js';
 import { StaffCard } from '../../components/Organisation/StaffCard.js';
-import { Banner, Button, Card, EmptyState, Inline, ListItem, Loading, Screen, Text } from '../../components/ui/index.js';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Inline,
+  ListItem,
+  Loading,
+  Screen,
+  Text,
+} from '../../components/ui/index.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useOrganisation } from '../../hooks/Organisation/useOrganisations.js';
 import { goHome } from '../../navigation/goHome.js';
@@ -22,7 +32,12 @@ export function OrganisationScreen({ navigation, route }) {
         : { title: 'Try again', onPress: practice.refresh };
     return (
       <Screen>
-        <EmptyState icon="briefcase-outline" title="This organisation cannot be shown" message={error?.message} action={action} />
+        <EmptyState
+          icon="briefcase-outline"
+          title="This organisation cannot be shown"
+          message={error?.message}
+          action={action}
+        />
       </Screen>
     );
   }
@@ -57,7 +72,15 @@ function LetterheadCard({ practice }) {
   const [renaming, setRenaming] = useState(false);
   return (
     <Card title="On links and reports">
-      {logo ? <Image source={{ uri: logo }} accessibilityLabel={`Logo of ${name}`} contentFit="contain" contentPosition="left" style={styles.logo} /> : null}
+      {logo ? (
+        <Image
+          source={{ uri: logo }}
+          accessibilityLabel={`Logo of ${name}`}
+          contentFit="contain"
+          contentPosition="left"
+          style={styles.logo}
+        />
+      ) : null}
       <Text variant="strong">{name}</Text>
       <Inline gap="md">
         <Button grow variant="secondary" title="Rename" onPress={() => setRenaming(true)} />
@@ -75,7 +98,15 @@ function LeavingCard({ practice, onGone }) {
   const isLastAdmin = isAdmin && organisation.members.filter(({ role }) => role === 'admin').length === 1;
 
   const asking = (verb, message, action) => async () => {
-    if (!(await confirm({ title: `${verb} ${organisation.name}?`, message, confirmTitle: `${verb} it`, destructive: true }))) return;
+    if (
+      !(await confirm({
+        title: `${verb} ${organisation.name}?`,
+        message,
+        confirmTitle: `${verb} it`,
+        destructive: true,
+      }))
+    )
+      return;
     await action();
     onGone();
   };
@@ -97,7 +128,15 @@ function LeavingCard({ practice, onGone }) {
       ) : (
         <ListItem icon="exit-outline" tone="danger" title="Leave the organisation" chevron={false} onPress={leave} />
       )}
-      {isAdmin && <ListItem icon="close-circle-outline" tone="danger" title="Close the organisation" chevron={false} onPress={close} />}
+      {isAdmin && (
+        <ListItem
+          icon="close-circle-outline"
+          tone="danger"
+          title="Close the organisation"
+          chevron={false}
+          onPress={close}
+        />
+      )}
     </Card>
   );
 }

@@ -44,8 +44,12 @@ function Search({ siteId }) {
         lines={[item.text]}
         caption={`${authorOf(item)} · ${formatDateTime(item.at)}`}
       >
-{item.approval in UNCOUNTED && (<Inline><Chip {...UNCOUNTED[item.approval]} /></Inline>)}
-</LogRow>
+        {item.approval in UNCOUNTED && (
+          <Inline>
+            <Chip {...UNCOUNTED[item.approval]} />
+          </Inline>
+        )}
+      </LogRow>
     );
   return (
     <LogList
