@@ -20,6 +20,7 @@ export function createMailer({ smtpUrl, mailFrom, dataDir }, log) {
   }
 
   return {
+    verify: () => transport.verify(),
     async send({ to, ...mail }) {
       const { message } = await transport.sendMail({ ...mail, to: { name: '', address: to } });
       if (!smtpUrl) await keep(message);
