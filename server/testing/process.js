@@ -36,6 +36,19 @@ export function stoppable(child) {
   };
 }
 
+/** A process that has just ended counts as 0. */
+function statusOf(pid, field) {
+  try {
+    const status = fs.readFileSync(`/proc/${pid}/status`, 'utf8');
+    return Number(new RegExp(`${field}:\\s+(\\d+)`).exec(status)?.[1] ?? 0);
+  } catch (error) {
+    if (['ENOENT', 'ESRCH'].includes(error.code)) return 0;
+    throw error;
+  }
+}
+
+const statusMb = (pid, field) => Math.round(statusOf(pid, field) / 1024);
+
 /** Runs `hairline serve` as a process of its own, with only these settings. */
 export async function startServerProcess(env, { nodeOptions = [], logLevel = 'info' } = {}) {
   const child = spawn(process.execPath, [...nodeOptions, CLI, 'serve'], {
@@ -49,9 +62,15 @@ export async function startServerProcess(env, { nodeOptions = [], logLevel = 'in
   await eventually(() => ready() || child.exitCode !== null, { within: 120_000 });
   if (!ready()) throw new Error(`The server ended with code ${child.exitCode}`);
 
-  const statusMb = (field) => {
-    const status = fs.readFileSync(`/proc/${child.pid}/status`, 'utf8');
-    return Math.round(new RegExp(`${field}:\\s+(\\d+)`).exec(status)[1] / 1024);
+  const parents = new Map();
+  const parentOf = (pid) => parents.get(pid) ?? parents.set(pid, statusOf(pid, 'PPid')).get(pid);
+  const family = () => [child.pid, ...fs.readdirSync('/proc').filter((pid) => pid > 0 && parentOf(pid) === child.pid)];
+  return {
+    url: ready().url,
+    logs,
+    stop,
+    memoryMb: () => statusMb(child.pid, 'VmRSS'),
+    peakMemoryMb: () => statusMb(child.pid, 'VmHWM'),
+    memoryWithChildrenMb: () => family().reduce((sum, pid) => sum + statusMb(pid, 'VmRSS'), 0),
   };
-  return { url: ready().url, logs, stop, memoryMb: () => statusMb('VmRSS'), peakMemoryMb: () => statusMb('VmHWM') };
 }

@@ -9,8 +9,8 @@ import { bytesToDecode, DECODING_BYTES, isHeic, LONGEST_SIDE, startsLikePhoto } 
 const THUMBNAIL_SIDE = 320;
 const TIME_LIMIT_SECONDS = 120;
 const HEIC_DECODER = fileURLToPath(new URL('./decodeHeic.js', import.meta.url));
-// In pages of 64 kB. It holds even for a file whose header understates its size.
-const HEIC_MEMORY_CAP = `--wasm-max-mem-pages=${(480 * MB) / 65_536}`;
+// In pages of 64 kB: enough for 50 megapixels of 10 bits. It holds even for a file whose header understates its size.
+const HEIC_MEMORY_CAP = `--wasm-max-mem-pages=${(576 * MB) / 65_536}`;
 
 // Node has four threads for sharp, files and passwords. Photos take three at most: one for headers, and two to decode.
 const headerInTurn = createFairQueue({ capacity: 1 });
