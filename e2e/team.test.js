@@ -194,6 +194,17 @@ test('removing a former owner offers to replace the links and keys that they kne
   );
 });
 
+test('an owner gives a link a new address', async () => {
+  const { owner, gauge, people } = await sharedGauge();
+  const link = await viewLink(owner, gauge.siteId, { note: 'Insurer' });
+  const page = await app.open(owner, { path: people });
+  await press(page, /Insurer/);
+  await press(page, 'New address');
+  await press(page, 'Replace');
+  await seeNo(page, link.url);
+  await succeeds(app.server.anonymous.get(await text(page, '/view/').textContent()));
+});
+
 test('an approver chooses whether clients see a guest’s comment and can undo, and search marks a rejection', async () => {
   const { owner, gauge } = await sharedGauge();
   const { url } = await viewLink(owner, gauge.siteId);

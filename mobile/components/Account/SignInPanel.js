@@ -25,7 +25,13 @@ export function SignInPanel({ returning, invite }) {
         {step === 'askLink' && <Text>We will mail you a link and a code. Either signs you in, with no password.</Text>}
         {!byPassword && <MailNotice so="Ask its operator for your code." />}
         {step === 'signUp' && (
-          <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
+          <TextField
+            label="Your name"
+            hint="Colleagues see it beside your readings."
+            autoComplete="name"
+            autoCapitalize="words"
+            {...field('displayName')}
+          />
         )}
         {step !== 'enterCode' && <TextField label="E-mail" kind="email" {...field('email')} />}
         {step === 'signIn' && <TextField label="Password" kind="password" {...field('password')} />}

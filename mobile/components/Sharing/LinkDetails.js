@@ -1,6 +1,6 @@
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useLinks } from '../../hooks/Sharing/useLinks.js';
-import { Button, Text } from '../ui/index.js';
+import { Button, Inline, Text } from '../ui/index.js';
 import { LinkAddress } from './LinkAddress.js';
 
 export const LINK_KINDS = {
@@ -22,6 +22,7 @@ export const linkTitle = ({ note, kind }) => note ?? LINK_KINDS[kind].name;
 export function LinkDetails({ link, onClose }) {
   const { confirm } = useDialog();
   const links = useLinks(link.siteId);
+  const { url } = links.links.find(({ id }) => id === link.id) ?? link;
 
   async function revoke() {
     const message = 'It stops working at once, for everyone who has it. This cannot be undone.';
@@ -30,15 +31,24 @@ export function LinkDetails({ link, onClose }) {
     onClose();
   }
 
+  async function replace() {
+    const message = 'The present address stops working at once. Send the new one to those who should still have it.';
+    const question = { title: 'Give this link a new address?', message, confirmTitle: 'Replace', destructive: true };
+    if (await confirm(question)) await links.replace([link]);
+  }
+
   return (
     <>
       <Text>{LINK_KINDS[link.kind].grants}</Text>
       {link.paused ? (
         <Button title="Confirm this link" onPress={() => links.confirm(link)} />
       ) : (
-        <LinkAddress url={link.url} />
+        <LinkAddress url={url} />
       )}
-      <Button variant="dangerText" title="Revoke link" onPress={revoke} />
+      <Inline gap="md">
+        <Button grow variant="text" title="New address" onPress={replace} />
+        <Button grow variant="dangerText" title="Revoke link" onPress={revoke} />
+      </Inline>
     </>
   );
 }

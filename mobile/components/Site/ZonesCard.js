@@ -40,7 +40,7 @@ function ZoneSheet({ zone, empty, onClose }) {
   });
   return (
     <Sheet title="Edit zone" onClose={onClose} footer={<FormFooter form={form} onCancel={onClose} />}>
-      <TextField label="Zone name" autoFocus {...form.field('name')} />
+      <TextField label="Zone name" hint="Shown on share links and in reports." autoFocus {...form.field('name')} />
       {empty && (
         <Button
           variant="dangerText"

@@ -38,7 +38,13 @@ function SiteForm({ site, navigation }) {
   return (
     <FormScreen form={form}>
       <TextField label="Name" placeholder="e.g. St Mary’s church" autoFocus={!site} {...form.field('name')} />
-      <TextField label="Address" placeholder="Optional" autoComplete="street-address" {...form.field('address')} />
+      <TextField
+        label="Address"
+        placeholder="Optional"
+        autoComplete="street-address"
+        hint="The name and address are shown on share links and in reports."
+        {...form.field('address')}
+      />
       {!site && <BelongsToField organisations={organisations} {...form.field('organisationId')} />}
       <Card title="Location">
         <PositionFields form={form} />
