@@ -4,6 +4,7 @@ set -eu
 target=$(realpath -m "$1")
 cd "$(dirname "$0")/.."
 
+echo 'Building Hairline. This takes some minutes.'
 mkdir "$target"
 npm pack --loglevel=warn --pack-destination "$target"
 cp package-lock.json "$target"

@@ -33,3 +33,12 @@ export const deleteInvitesOf = (db, user, column, ids) =>
     .where(isAnyOf(db, column, ids))
     .where((is) => is.or([is('email', '=', user.email), is('createdBy', '=', user.id)]))
     .execute();
+
+/** Returns false if someone else has changed or used the invitation meanwhile. */
+export async function readdressInvite(db, { id, email: former }, email) {
+  const unchanged = db
+    .updateTable('invites')
+    .set({ email })
+    .where((is) => is.and({ id, email: former }));
+  return (await unchanged.executeTakeFirst()).numUpdatedRows > 0;
+}

@@ -7,6 +7,7 @@ export const users = defineTable('users', {
   displayName: 'plain',
   passwordHash: 'plain',
   emailConfirmedAt: 'time',
+  disabledAt: 'time',
   createdAt: 'time',
 });
 
@@ -14,6 +15,17 @@ export const userByEmail = (db, email) => users.first(users.select(db).where('em
 
 /** Take this before any site's lock. */
 export const lockUser = (db, id) => users.first(locking(db, users.select(db).where('id', '=', id)));
+
+export function usersWithActivity(db) {
+  const own = (query, table) => query.selectFrom(table).whereRef('userId', '=', 'users.id');
+  const withActivity = users
+    .select(db)
+    .select((query) => [
+      own(query, 'members').where('deletedAt', 'is', null).select(db.fn.countAll().as('count')).as('siteCount'),
+      own(query, 'sessions').select(db.fn.max('lastUsedAt').as('latest')).as('lastUsedAt'),
+    ]);
+  return users.all(withActivity.orderBy('email'));
+}
 
 /** Holds only a hash of each deleted account's random id, by which its devices learn that they should erase it. */
 export const deletedAccounts = defineTable('deleted_accounts', { id: 'plain' });

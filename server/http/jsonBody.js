@@ -45,6 +45,11 @@ export function readJsonBodies(http) {
     function onChunk(chunk) {
       size += chunk.length;
       if (size > bodyLimit) return refuseSize();
+      // Other requests get a turn between the chunks of a large body.
+      if (size > LARGE_BODY_BYTES) {
+        stream.pause();
+        setImmediate(() => stream.resume());
+      }
       // The rest is read and dropped, because most clients hear no answer until they have sent it all.
       if (refusal) return;
       try {

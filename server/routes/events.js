@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream';
-import { signedIn } from '../http/access.js';
+import { bearerToken, signedIn } from '../http/access.js';
+import { authenticate } from '../services/accounts/sessions.js';
 
 // Often enough that proxies keep an idle stream open.
 const HEARTBEAT_MS = 25_000;
@@ -10,7 +11,13 @@ export function register(http, app) {
     const stream = new PassThrough({ highWaterMark: 1024 * 1024 });
     // A client that has stopped reading is dropped, and catches up when it reconnects.
     const write = (text) => stream.writableEnded || stream.write(text) || stream.destroy();
-    const heartbeat = setInterval(() => write(':\n\n'), HEARTBEAT_MS);
+    // On SQLite, nothing else tells this process that the operator's command has ended the session.
+    const beat = () =>
+      authenticate(app, bearerToken(request)).then(
+        () => write(':\n\n'),
+        () => stream.end(),
+      );
+    const heartbeat = setInterval(beat, HEARTBEAT_MS);
     const unsubscribe = app.events.subscribe(request.userId, {
       send: (siteId) => write(`data: ${JSON.stringify({ siteId })}\n\n`),
       end: () => stream.end(),

@@ -1,4 +1,5 @@
 import { useSignInForm } from '../../hooks/Account/useSignInForm.js';
+import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 import { ChoiceField, TextField } from '../Form/index.js';
 import { Banner, Button, Card, Stack, Text } from '../ui/index.js';
 import { MailNotice } from './MailNotice.js';
@@ -13,6 +14,8 @@ const SUBMIT_TITLES = { signIn: 'Sign in', signUp: 'Create account', askLink: 'S
 /** Signs in or up, by password or by mail. `returning` leaves out signing up. */
 export function SignInPanel({ returning, invite }) {
   const { form, step, goTo } = useSignInForm(invite);
+  const needsInvitation = useServerConfig().signUp === 'invited' && !invite;
+  const address = form.values.email.trim();
   const byPassword = step === 'signIn' || step === 'signUp';
   const submit = () => void form.submit();
   const field = (name) => ({ ...form.field(name), onSubmitEditing: submit });
@@ -24,6 +27,9 @@ export function SignInPanel({ returning, invite }) {
         )}
         {step === 'askLink' && <Text>We will mail you a link and a code. Either signs you in, with no password.</Text>}
         {!byPassword && <MailNotice so="Ask its operator for your code." />}
+        {step === 'signUp' && needsInvitation && (
+          <Banner message="New accounts here are by invitation. Open the link in yours, or ask a colleague for one." />
+        )}
         {step === 'signUp' && (
           <TextField
             label="Your name"
@@ -47,8 +53,9 @@ export function SignInPanel({ returning, invite }) {
         {step === 'enterCode' && (
           <>
             <Text>
-              A mail is on its way to {form.values.email.trim()}. Type the code from it here. If the address has no
-              account yet, this makes one.
+              {needsInvitation
+                ? `If ${address} has an account or an invitation, a mail is on its way. Type the code from it here.`
+                : `A mail is on its way to ${address}. Type the code from it here. If the address has no account yet, this makes one.`}
             </Text>
             <TextField label="Code" kind="code" autoFocus {...field('code')} />
           </>

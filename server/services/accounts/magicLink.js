@@ -1,14 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { userByEmail, users } from '../../data/users.js';
 import { throttleMail } from '../throttle.js';
 import { transact } from '../transaction.js';
 import { holdUser } from '../access.js';
+import { admit, requireAdmission } from './admission.js';
 import { redeemMailedCode, scheduleMailedCode } from './mailedCodes.js';
+import { newUser } from './profile.js';
 import { endSessions, startSession } from './sessions.js';
 
 export async function requestMagicLink(app, { email, invite }, caller) {
   await throttleMail(app, email, caller.address);
-  await transact(app, (transaction) => scheduleMailedCode(transaction, 'magic', email, { invite }));
+  await transact(app, async (transaction) => {
+    const maySignIn = (await userByEmail(transaction.db, email)) || (await admit(transaction, email, invite));
+    if (maySignIn) scheduleMailedCode(transaction, 'magic', email, { invite });
+  });
   return { message: 'Check your mail for a sign-in link and code' };
 }
 
@@ -16,14 +20,8 @@ export async function requestMagicLink(app, { email, invite }, caller) {
 export function signInByMagic(app, linkOrCode, caller) {
   return redeemMailedCode(app, 'magic', linkOrCode, async (transaction, email) => {
     const known = await userByEmail(transaction.db, email);
-    const user = known
-      ? await holdUser(transaction, known.id)
-      : users.build({
-          id: randomUUID(),
-          email,
-          displayName: email.split('@')[0].slice(0, 80),
-          createdAt: transaction.now,
-        });
+    if (!known) await requireAdmission(transaction, email);
+    const user = known ? await holdUser(transaction, known.id) : newUser(email, transaction.now);
 
     // Until now nobody had proved the address, so the password and sessions may be a squatter's.
     const passwordCleared = user.emailConfirmedAt === null && user.passwordHash !== null;

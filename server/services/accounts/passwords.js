@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { HOUR, MINUTE } from '../../../domain/time.js';
 import { userByEmail, users } from '../../data/users.js';
@@ -6,7 +5,8 @@ import { invalidFields, Refusal, unauthorized } from '../../errors.js';
 import { holdUser } from '../access.js';
 import { throttle } from '../throttle.js';
 import { transact } from '../transaction.js';
-import { presentUser } from './profile.js';
+import { requireAdmission } from './admission.js';
+import { newUser, presentUser } from './profile.js';
 import { revokeMailedCode, scheduleMailedCode } from './mailedCodes.js';
 import { endSessions, startSession } from './sessions.js';
 
@@ -15,7 +15,7 @@ const WRONG_PASSWORDS = { what: 'wrong passwords', max: 10, windowMs: 15 * MINUT
 const RESET_WINDOW = 30 * MINUTE;
 
 // The library's defaults are argon2id with 19 MiB and two passes.
-const hashPassword = (password) => hash(password.normalize('NFKC'));
+export const hashPassword = (password) => hash(password.normalize('NFKC'));
 
 /** The try is counted before the check, so that guesses sent all at once are counted too. */
 async function passwordMatches(app, { email, passwordHash }, password, address) {
@@ -30,7 +30,7 @@ async function passwordMatches(app, { email, passwordHash }, password, address) 
   return matches;
 }
 
-export async function signUp(app, { email, password, displayName }, caller) {
+export async function signUp(app, { email, password, displayName, invite }, caller) {
   await throttle(app, SIGN_UPS, caller.address);
   const passwordHash = await hashPassword(password);
   return transact(app, async (transaction) => {
@@ -38,7 +38,8 @@ export async function signUp(app, { email, password, displayName }, caller) {
       const message = 'An account with this address exists. Sign in, or ask for a sign-in link.';
       throw new Refusal(400, 'email_taken', message, { fields: { email: message } });
     }
-    const user = users.build({ id: randomUUID(), email, displayName, passwordHash, createdAt: transaction.now });
+    await requireAdmission(transaction, email, invite);
+    const user = newUser(email, transaction.now, { displayName, passwordHash });
     await users.insert(transaction.db, [user]);
     scheduleMailedCode(transaction, 'confirm', email);
     return startSession(transaction, user, caller);

@@ -1,8 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { toIso } from '../../../domain/time.js';
 import { members } from '../../data/members.js';
 import { users } from '../../data/users.js';
 import { holdUser } from '../access.js';
 import { transact } from '../transaction.js';
+
+/** The row of a new account, named after its address unless `fields` say otherwise. */
+export const newUser = (email, createdAt, fields) =>
+  users.build({ id: randomUUID(), email, displayName: email.split('@')[0].slice(0, 80), createdAt, ...fields });
 
 export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedAt, passwordHash }) => ({
   id,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, toIso } from '../../../domain/time.js';
 import { sessionByToken, sessions, touchSession } from '../../data/sessions.js';
-import { notFound, unauthorized } from '../../errors.js';
+import { notFound, Refusal, unauthorized } from '../../errors.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { transact } from '../transaction.js';
 import { presentUser } from './profile.js';
@@ -11,6 +11,7 @@ export const SESSION_IDLE_LIMIT = 200 * DAY;
 
 /** `proved` marks a sign-in through the mailbox, which may set a password without knowing the old one. */
 export async function startSession(transaction, user, { device }, { proved = false } = {}) {
+  if (user.disabledAt) throw new Refusal(403, 'disabled', 'This account is disabled. Ask whoever runs this server.');
   const token = newSecret();
   const session = {
     id: randomUUID(),
