@@ -41,6 +41,7 @@ export const GAUGE_SCHEMA = {
         .nullable(),
       lat: field.latitude.nullable(),
       lng: field.longitude.nullable(),
+      pin: z.object({ planId: id, x: numberBetween(0, 1), y: numberBetween(0, 1) }).nullable(),
       status: oneOf(['active', 'archived']),
     },
     { alphaPerC: DEFAULT_ALPHA_PER_C, refTempC: DEFAULT_REF_TEMP_C, indoor: false, replacements: [], status: 'active' },

@@ -1,6 +1,6 @@
 import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_READING } from '../limits.js';
 import { ALERT_SCHEMA, THRESHOLD_SCHEMA } from '../schemas/alerts.js';
-import { id, requiredText, writable } from '../schemas/fields.js';
+import { id, requiredText, time, writable } from '../schemas/fields.js';
 import { GAUGE_SCHEMA, READING_SCHEMA } from '../schemas/gauges.js';
 import { SITE_SCHEMA } from '../schemas/sites.js';
 import { defineEntities } from './defineEntities.js';
@@ -23,7 +23,8 @@ const AUTHOR_OR_ENGINEER = ['author', 'engineer'];
  * - `mentions`: ids in lists, as `skipped.gaugeId`. A change waits for those records, and the ids are never cleared.
  * - `initial`: what a new record holds in fields that the server owns.
  * - `erased`: what replaces its content 30 days after its deletion.
- * - `file`: it is made by uploading a file. `most` is how many one parent can have.
+ * - `file`: it holds a file, and is made by posting that to `upload`, with its schema's fields and any more `fields`.
+ *   One parent has at `most` so many, or the `latestOnly`. With a `fileId` field, a record's file can be replaced.
  * - `example`: the fields of a new one, without its parent's id. Tests take it through its whole life.
  *
  * An entity comes after its parent and its references.
@@ -49,13 +50,24 @@ export const ENTITIES = defineEntities({
     example: { name: 'Cellar' },
   },
 
+  plan: {
+    noun: 'plan',
+    plural: 'plans',
+    parent: 'site',
+    schema: writable({ siteId: id, name: requiredText(80) }),
+    writers: BY_ENGINEERS,
+    file: { upload: '/sites/:id/plans', download: '/plans/:id', fields: { fileId: id.optional() } },
+    erased: { name: '' },
+    example: { name: 'North façade' },
+  },
+
   gauge: {
     noun: 'gauge',
     plural: 'gauges',
     parent: 'site',
     schema: GAUGE_SCHEMA,
     writers: BY_ENGINEERS,
-    references: { zoneId: 'zone' },
+    references: { zoneId: 'zone', 'pin.planId': 'plan' },
     mentions: ['replacements.closingId', 'replacements.openingId'],
     initial: {
       sensorId: null,
@@ -68,6 +80,16 @@ export const ENTITIES = defineEntities({
     },
     erased: { label: '', latest: null, baseline: null, rate: null, stale: null, lat: null, lng: null },
     example: { type: 'crack', kind: 'mechanical', model: 'G1', label: 'North crack', unit: 'mm' },
+  },
+
+  locationPhoto: {
+    noun: 'location photo',
+    plural: 'locationPhotos',
+    parent: 'gauge',
+    schema: writable({ gaugeId: id }),
+    writers: BY_ENGINEERS,
+    file: { upload: '/gauges/:id/location-photo', download: '/location-photos/:id', latestOnly: true },
+    example: {},
   },
 
   threshold: {
@@ -121,7 +143,12 @@ export const ENTITIES = defineEntities({
     storage: 'gauge',
     schema: writable({ readingId: id }),
     writers: { create: ['member'], edit: AUTHOR_OR_ENGINEER, delete: AUTHOR_OR_ENGINEER },
-    file: { most: MAX_PHOTOS_PER_READING },
+    file: {
+      upload: '/photos',
+      download: '/photos/:id',
+      fields: { takenAt: time.optional() },
+      most: MAX_PHOTOS_PER_READING,
+    },
     example: {},
   },
 });
@@ -135,3 +162,6 @@ export const WRITABLE_ENTITIES = entitiesWhere(({ schema }) => schema);
 export const entitiesUnder = (ancestor) => entitiesWhere(({ ancestors }) => ancestors.includes(ancestor));
 
 export const siteIdOf = (record) => (record.entity === 'site' ? record.id : record.siteId);
+
+/** Names the file that a record holds now. */
+export const fileIdOf = ({ id, fileId }) => fileId ?? id;

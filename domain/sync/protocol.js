@@ -11,7 +11,20 @@ export const changeSchema = z.object({
   at: time,
   fields: z.custom(isObject, 'Must be an object').optional(),
   deleted: flag.optional(),
+  group: id.optional().describe('Neighbouring changes with one group are all applied, or all refused'),
 });
+
+export const REFUSED_WITH_GROUP = 'refused_with_group';
+
+/** Changes in their order, in lists that stand or fall together. One with no `group` is alone in its list. */
+export function inGroups(changes) {
+  const groups = [];
+  for (const change of changes) {
+    if (change.group && change.group === groups.at(-1)?.[0].group) groups.at(-1).push(change);
+    else groups.push([change]);
+  }
+  return groups;
+}
 
 /** Changes are checked one by one later, so that a bad one does not refuse the others. */
 export const syncRequestSchema = z.object({

@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { RETENTION_DAYS } from '../../domain/limits.js';
 import { ENTITIES, entitiesWhere, WRITABLE_ENTITIES } from '../../domain/sync/entities.js';
 import { DAY } from '../../domain/time.js';
+import { saveMany } from '../../mobile/engine/queue/save.js';
 import { FEED_TABLES } from '../../server/data/feedTables.js';
 import { plainJpeg } from '../../server/testing/images.js';
 import { startTestServer } from '../../server/testing/server.js';
@@ -23,11 +24,8 @@ async function saveExample(phone, entity, above) {
   const { parent, example, file } = ENTITIES[entity];
   const { id: parentId, ...higher } = above ?? (parent ? await saveExample(phone, parent) : {});
   const ids = parent ? { ...higher, [`${parent}Id`]: parentId } : {};
-  if (file) {
-    await phone.save(parent, higher, parentId, [phone.takePhoto(await plainJpeg())]);
-    return { ...ids, id: phone.state.queue.at(-1).recordId };
-  }
-  return { ...ids, id: await phone.save(entity, { ...example, ...ids }) };
+  const write = { entity, fields: { ...example, ...ids }, file: file && phone.takePhoto(await plainJpeg()) };
+  return { ...ids, id: (await saveMany(phone.account, [write]))[0] };
 }
 
 async function storedOn(phone, { id, siteId = id }) {

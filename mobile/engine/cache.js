@@ -1,3 +1,4 @@
+import { ENTITIES, entitiesWhere, fileIdOf } from '../../domain/sync/entities.js';
 import { photoFile } from '../database/folder.js';
 import { selectRecord } from '../context/store/selectors/records.js';
 
@@ -23,21 +24,30 @@ export function cacheSlot(account, path, variant = '') {
   };
 }
 
-function siteOfPhoto({ records }, photoId) {
-  for (const byId of Object.values(records.details)) if (byId[photoId]) return byId[photoId].siteId;
-  return NO_SITE;
+const WITH_FILES = entitiesWhere(({ file }) => file);
+
+/** The record that holds a file. A reading's photo may be wanted while its gauge is not in memory. */
+function holderOf({ records }, fileId) {
+  for (const byId of Object.values(records.details)) if (byId[fileId]) return byId[fileId];
+  const others = WITH_FILES.flatMap((entity) => Object.values(records.entities[entity] ?? {}));
+  return others.find((record) => fileIdOf(record) === fileId) ?? { entity: 'photo', id: fileId, siteId: NO_SITE };
 }
 
-const cachedName = (siteId, photoId, thumb) => `${siteId}/${thumb ? 'thumb-' : ''}${photoFile(photoId)}`;
-
-/** A local address for a photo: this phone's own file, or a copy, which is downloaded if there is none. */
-export async function photoUri(account, photoId, { thumb, siteId = siteOfPhoto(account.getState(), photoId) }) {
+/**
+ * A local address for the picture of any record, named by its `fileIdOf`: this phone's own file, or a copy, which is
+ * downloaded if there is none.
+ */
+export async function photoUri(account, fileId, { thumb, siteId }) {
   const { ownPhotos, cachedPhotos } = account.db;
-  const name = cachedName(siteId, photoId, thumb);
-  const stored = (await ownPhotos.uriOf(photoFile(photoId))) ?? (await cachedPhotos.uriOf(name));
+  const holder = holderOf(account.getState(), fileId);
+  const name = `${siteId ?? holder.siteId}/${thumb ? 'thumb-' : ''}${photoFile(fileId)}`;
+  const stored = (await ownPhotos.uriOf(photoFile(fileId))) ?? (await cachedPhotos.uriOf(name));
   if (stored) return stored;
-  const params = thumb ? { size: 'thumb' } : undefined;
-  await cachedPhotos.receive(name, await account.client().open(`/photos/${photoId}`, { params }));
+  const path = ENTITIES[holder.entity].file.download.replace(':id', holder.id);
+  await cachedPhotos.receive(
+    name,
+    await account.client().open(path, { params: thumb ? { size: 'thumb' } : undefined }),
+  );
   return cachedPhotos.uriOf(name);
 }
 

@@ -4,10 +4,10 @@ import { photoFile } from '../database/folder.js';
 import { forgetCachedWhere } from './cache.js';
 import { serverTimeOf } from './clock.js';
 import { selectKeptAt } from './offline.js';
-import { isUpload } from './queue/entries.js';
+import { isUpload, uploadedFileId } from './queue/entries.js';
 
 const bytesOf = (files) => files.reduce((sum, { size }) => sum + size, 0);
-const filesOf = (entries) => new Set(entries.filter(isUpload).map(({ recordId }) => photoFile(recordId)));
+const filesOf = (entries) => new Set(entries.filter(isUpload).map((entry) => photoFile(uploadedFileId(entry))));
 
 export async function measureSpace(account) {
   const { db } = account;

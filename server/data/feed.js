@@ -40,6 +40,10 @@ export function someRowsOfSite(db, table, values, limit) {
   return table.all(query.where((is) => is.and(values)).limit(limit));
 }
 
+/** The rows of a feed table that lie on one parent, deleted ones included. */
+export const rowsUnder = (db, table, parentField, parentId) =>
+  table.all(table.select(db).where('seq', 'is not', null).where(parentField, '=', parentId));
+
 /** The rows on these sites that have a value in `column`, deleted ones included. */
 export function rowsWithValue(db, table, column, siteIds) {
   const query = table.select(db).where('seq', 'is not', null);

@@ -17,6 +17,7 @@ export const gauges = defineFeedTable(
     indoor: 'flag',
     lat: 'plain',
     lng: 'plain',
+    pin: 'json',
     status: 'plain',
     sensorId: 'plain',
     baseline: 'json',

@@ -75,6 +75,15 @@ export function defineTable(name, columns, { hidden = [], labels } = {}) {
   };
 }
 
+/** What an upload stores about its picture. */
+export const PICTURE_COLUMNS = {
+  authorId: 'plain',
+  storageKey: 'plain',
+  width: 'plain',
+  height: 'plain',
+  createdAt: 'time',
+};
+
 const FEED_COLUMNS = { seq: 'plain', clocks: 'json', deletedAt: 'time', deletedBy: 'plain' };
 
 /** A table whose rows reach phones. `seq` is a row's place in its site's feed, and `clocks` is for merging edits. */

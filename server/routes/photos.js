@@ -1,25 +1,42 @@
-import { z } from 'zod';
 import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
-import { id, time } from '../../domain/schemas/fields.js';
+import { id } from '../../domain/schemas/fields.js';
+import { ENTITIES, entitiesWhere } from '../../domain/sync/entities.js';
 import { memberOf, signedIn } from '../http/access.js';
 import { photoQuery } from '../http/query.js';
 import { readUpload } from '../http/upload.js';
 import { readPhoto } from '../services/photos/files.js';
-import { uploadPhoto } from '../services/photos/upload.js';
+import { uploadFile } from '../services/photos/upload.js';
 
-const upload = { fields: z.object({ id: id.optional(), readingId: id, takenAt: time.optional() }), file: 'file' };
+function registerUpload(http, app, entity) {
+  const { noun, parent, ancestorFields, schema, file } = ENTITIES[entity];
+  const [parentField] = ancestorFields;
+  const parentInPath = file.upload.includes(':id');
+  const all = schema.create.extend({ id: id.optional(), ...file.fields });
+  const upload = { fields: parentInPath ? all.omit({ [parentField]: true }) : all, file: 'file' };
+  const summary = `Add a ${noun} to a ${parent}. Safe to repeat with the same id.`;
 
-export function register(http, app) {
-  http.post('/photos', { config: signedIn, schema: { summary: 'Add a photo to a reading', upload } }, async (request) =>
-    uploadPhoto(app, request.userId, await readUpload(request, { maxBytes: MAX_PHOTO_BYTES })),
-  );
-
-  http.get(
-    '/photos/:id',
-    { config: memberOf('photo'), schema: { summary: 'A photo, as a JPEG', querystring: photoQuery } },
-    async ({ record, query }, reply) => {
-      const jpeg = await readPhoto(app, record, query.size);
-      return reply.type('image/jpeg').send(jpeg);
+  http.post(
+    file.upload,
+    { config: parentInPath ? memberOf(parent) : signedIn, schema: { summary, upload } },
+    async (request) => {
+      const given = await readUpload(request, { maxBytes: MAX_PHOTO_BYTES });
+      return uploadFile(app, request.userId, entity, { [parentField]: request.record?.id, ...given });
     },
   );
+}
+
+function registerDownload(http, app, entity) {
+  const { noun, file } = ENTITIES[entity];
+  const schema = { summary: `A ${noun}, as a JPEG`, querystring: photoQuery };
+  http.get(file.download, { config: memberOf(entity), schema }, async ({ record, query }, reply) => {
+    const jpeg = await readPhoto(app, record, query.size);
+    return reply.type('image/jpeg').send(jpeg);
+  });
+}
+
+export function register(http, app) {
+  for (const entity of entitiesWhere(({ file }) => file?.upload)) {
+    registerUpload(http, app, entity);
+    registerDownload(http, app, entity);
+  }
 }

@@ -1,5 +1,6 @@
 import { alertRecipients } from '../data/alertRecipients.js';
 import { createCaller, formOf } from './client.js';
+import { createMissingExamples } from './examples.js';
 import { plainJpeg } from './images.js';
 import { linkTestSensor } from './sensors.js';
 import { contributionLink, succeeds, viewLink } from './sharing.js';
@@ -54,7 +55,7 @@ export async function buildScene(
   const [view, form] = [await viewLink(owner, siteId), await contributionLink(owner, gauge)];
   const holderOf = (link) => createCaller(server.url, link.url.split('/').at(-1));
 
-  return {
+  const scene = {
     organisation,
     site,
     gauge,
@@ -85,4 +86,5 @@ export async function buildScene(
       owner,
     },
   };
+  return { ...scene, ...(await createMissingExamples(owner, { siteId, gaugeId: gauge.id, readingId: reading.id })) };
 }

@@ -71,6 +71,10 @@ export const ROUTES = {
   'POST /gauges/:id/recognize': [MEMBERS, { body: () => formOf({ file: jpeg }) }],
   'POST /photos': [MEMBERS, { body: ({ reading }) => formOf({ readingId: reading.id, file: jpeg }) }],
   'GET /photos/:id': [MEMBERS],
+  'POST /sites/:id/plans': [ENGINEERS, { body: () => formOf({ name: 'Cellar', file: jpeg }) }],
+  'GET /plans/:id': [MEMBERS],
+  'POST /gauges/:id/location-photo': [ENGINEERS, { body: () => formOf({ file: jpeg }) }],
+  'GET /location-photos/:id': [MEMBERS, { params: ({ locationPhoto }) => locationPhoto }],
   'GET /readings/:id/history': [MEMBERS],
   'GET /sites/:id/export': [MEMBERS, { query: () => 'format=csv' }],
   'GET /sites/:id/activity': [MEMBERS],
@@ -211,6 +215,16 @@ export const ENTITIES = {
   },
   photo: {
     create: [each('not_found'), ({ reading }) => ({ readingId: reading.id })],
+    edit: [BY_ENGINEERS, () => ({})],
+    delete: [BY_ENGINEERS],
+  },
+  plan: {
+    create: [each('not_found'), ({ site }) => ({ siteId: site.id, name: 'Roof' })],
+    edit: [BY_ENGINEERS, () => ({ name: 'Renamed' })],
+    delete: [BY_ENGINEERS],
+  },
+  locationPhoto: {
+    create: [each('not_found'), ({ gauge }) => ({ gaugeId: gauge.id })],
     edit: [BY_ENGINEERS, () => ({})],
     delete: [BY_ENGINEERS],
   },

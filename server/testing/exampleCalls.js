@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD, signUpAt } from './client.js';
+import { createMissingExamples, exampleFields } from './examples.js';
 import { plainJpeg } from './images.js';
 import { linkTestSensor, newSerial } from './sensors.js';
 import { contributionLink, succeeds, viewLink } from './sharing.js';
@@ -42,6 +43,8 @@ export async function furnishSite(url) {
     threshold: { ...rule, series: 'rate' },
     alert: { acknowledgedBy: owner.user.id },
   };
+  const ids = { siteId, gaugeId, readingId: reading.id };
+  for (const entity in await createMissingExamples(owner, ids)) fields[entity] = exampleFields(entity, ids);
   return { owner, gauge, reading, jpeg, fields };
 }
 
@@ -111,6 +114,10 @@ export async function exampleCalls(url) {
     'POST /sync': { json: { deviceId: 'a', sentAt: change.at, cursor: owner.cursor, epoch: null, changes: [change] } },
     'POST /photos': { form: { id: randomUUID(), readingId: reading.id, takenAt: TIME, file: jpeg } },
     'GET /photos/:id': { query: { size: 'thumb' } },
+    'POST /sites/:id/plans': { form: { id: randomUUID(), name: 'Cellar', fileId: undefined, file: jpeg } },
+    'GET /plans/:id': { query: { size: 'thumb' } },
+    'POST /gauges/:id/location-photo': { form: { id: randomUUID(), file: jpeg } },
+    'GET /location-photos/:id': { query: { size: 'thumb' } },
     'GET /gauges/:id/readings': { query: { ...range, ...page } },
     'GET /gauges/:id/series': { query: { ...range, points: 50 } },
     'GET /gauges/:id/conditions': { query: { time: TIME } },
@@ -162,7 +169,7 @@ export async function exampleCalls(url) {
   };
 
   return ({ method, url: path, access }) => {
-    const known = { id: ids[access.entity], token: tokens[path.split('/')[1]] };
+    const known = { id: ids[access.entity] ?? owner.all(access.entity)[0]?.id, token: tokens[path.split('/')[1]] };
     const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => name);
     const example = examples[`${method} ${path}`] ?? {};
     const params = Object.fromEntries(

@@ -1,6 +1,7 @@
 import { v5 as uuidFromName } from 'uuid';
 import { MAX_PHOTOS_PER_READING } from '../../../domain/limits.js';
 import { mayDelete } from '../../../domain/permissions.js';
+import { ENTITIES } from '../../../domain/sync/entities.js';
 import { toIso } from '../../../domain/time.js';
 import { AppError, invalidError } from '../../api/errors.js';
 import { photoFile } from '../../database/folder.js';
@@ -9,7 +10,7 @@ import { presumedTime } from '../clock.js';
 import { loadGauges } from '../details.js';
 import { selectActor, selectGroup } from '../../context/store/selectors/records.js';
 import { checkWrite, forbiddenError, openLookup } from './checks.js';
-import { isRefused, waitingAgain } from './entries.js';
+import { creates, isRefused, isUnsent, isUpload, uploadedFileId, waitingAgain } from './entries.js';
 
 function newEntry(account, entry) {
   const stamp = { moment: account.now(), anchor: account.anchor };
@@ -49,11 +50,46 @@ async function uploadsFor(account, lookup, reading, photos) {
   return uploads;
 }
 
+/** Queues a new record with its file, or another file for a record. That takes the place of one not yet sent. */
+async function queueFile(account, queue, { change, file, current }) {
+  const upload = newEntry(account, { ...change, action: 'upload' });
+  if (current) {
+    const { schema, file: declared } = ENTITIES[change.entity];
+    // Where a file cannot be replaced, this is the same save made twice.
+    if (!declared.fields?.fileId) return {};
+    const fields = { ...schema.create.parse(current), ...change.fields, fileId: account.newId() };
+    Object.assign(upload, { fields, replaces: true });
+  }
+  await account.db.ownPhotos.copyIn(file.uri, photoFile(uploadedFileId(upload)));
+  const unsent = queue.findLast((entry) => entry.recordId === change.recordId && isUpload(entry) && isUnsent(entry));
+  return unsent ? { put: [{ ...upload, seq: unsent.seq, replaces: unsent.replaces }] } : { add: [upload] };
+}
+
+const hasFields = ({ fields }) => Object.keys(fields).length > 0;
+
+/** A new gauge, and so its readings, need not wait for the upload of the plan that it is pinned on. Only its pin does. */
+function apartFromUploads(change, queue) {
+  if (change.action !== 'create') return [change];
+  const isUploading = (id) => queue.some((entry) => entry.recordId === id && isUpload(entry) && creates(entry));
+  const [now, later] = [{ ...change.fields }, {}];
+  for (const { field, idsIn } of ENTITIES[change.entity].references) {
+    if (!idsIn(now).some(isUploading)) continue;
+    later[field] = now[field];
+    delete now[field];
+  }
+  return [
+    { ...change, fields: now },
+    { ...change, action: 'edit', fields: later },
+  ];
+}
+
 /**
- * Checks and queues `[{entity, fields, id?, photos?}]`, and resolves with their ids once all are stored. Nothing is
- * stored unless all are valid.
+ * Checks and queues `[{entity, fields, id?, photos?, file?}]`, and resolves with their ids once all are stored. Nothing
+ * is stored unless all are valid. `photos` go on a reading, and `file` is `{uri}` for an entity that holds one.
+ * With `whole`, the server too takes all of the changes or none.
  */
-export async function saveMany(account, writes) {
+export async function saveMany(account, writes, { whole = false } = {}) {
+  const together = whole ? { group: account.newId() } : {};
   const named = writes.map((write) => ({ ...write, id: write.id ?? account.newId() }));
   const onGauges = named.filter(({ entity }) => isGaugeDetail(entity));
   await loadGauges(account, [...new Set(onGauges.map(({ fields }) => fields.gaugeId))]);
@@ -62,13 +98,26 @@ export async function saveMany(account, writes) {
     const lookup = openLookup(account.getState());
     const add = [];
     const put = [];
+    const afterwards = [];
+    const files = [];
     for (const write of named) {
+      const current = write.file && lookup.find(write.entity, write.id, write.fields.gaugeId);
       const change = checkWrite(account, lookup, write);
+      if (write.file) files.push({ change, file: write.file, current });
+      if (write.file && !current) continue;
       const corrected = change.action === 'edit' ? corrections(account, queue, change) : [];
       const last = queue.findLast(({ recordId }) => recordId === write.id);
       const folded = last?.action === 'create' && isRefused(last) && !last.replayed;
       put.push(...corrected);
-      if (Object.keys(change.fields).length > 0 && !folded) add.push(newEntry(account, change));
+      const [first, ...rest] = folded ? [] : apartFromUploads(change, queue).filter(hasFields);
+      if (first) add.push(newEntry(account, { ...first, ...together }));
+      afterwards.push(...rest.map((edit) => newEntry(account, edit)));
+    }
+    add.push(...afterwards);
+    for (const withFile of files) {
+      const queued = await queueFile(account, queue, withFile);
+      add.push(...(queued.add ?? []));
+      put.push(...(queued.put ?? []));
     }
     for (const { id, fields, photos } of named) {
       if (photos?.length > 0) add.push(...(await uploadsFor(account, lookup, { id, gaugeId: fields.gaugeId }, photos)));

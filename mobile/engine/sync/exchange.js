@@ -1,4 +1,5 @@
 import { MAX_CHANGES_PER_SYNC } from '../../../domain/limits.js';
+import { inGroups } from '../../../domain/sync/protocol.js';
 import { MINUTE, toIso, toMs } from '../../../domain/time.js';
 import { offlineError } from '../../api/errors.js';
 import { anchorAt, keptPace, serverTimeOf, trueTime } from '../clock.js';
@@ -14,8 +15,9 @@ const MAX_BATCH_CHARACTERS = 300_000;
 // A page of a first sync is a few megabytes.
 const TIMEOUT = 2 * MINUTE;
 
-const wireChange = ({ id, entity, recordId, action, fields, trueAt }) => ({
+const wireChange = ({ id, entity, recordId, action, fields, group, trueAt }) => ({
   id,
+  group,
   entity,
   recordId,
   at: toIso(trueAt),
@@ -29,13 +31,16 @@ function nextBatch(ready, now) {
   const batch = [];
   const unsure = [];
   let characters = 0;
-  for (const entry of ready.slice(0, MAX_CHANGES_PER_SYNC)) {
-    const { at, sure } = entry.trueAt == null ? trueTime(entry.stamp, now) : { at: entry.trueAt, sure: true };
-    if (!sure && takesItsTime(entry)) unsure.push({ ...entry, state: 'unsure', at: Math.round(at) });
-    const timed = { ...entry, trueAt: Math.round(at) };
-    characters += JSON.stringify(wireChange(timed)).length;
-    if (characters > MAX_BATCH_CHARACTERS && batch.length > 0) break;
-    batch.push(timed);
+  for (const group of inGroups(ready)) {
+    const timed = group.map((entry) => {
+      const { at, sure } = entry.trueAt == null ? trueTime(entry.stamp, now) : { at: entry.trueAt, sure: true };
+      if (!sure && takesItsTime(entry)) unsure.push({ ...entry, state: 'unsure', at: Math.round(at) });
+      return { ...entry, trueAt: Math.round(at) };
+    });
+    characters += JSON.stringify(timed.map(wireChange)).length;
+    const fits = characters <= MAX_BATCH_CHARACTERS && batch.length + timed.length <= MAX_CHANGES_PER_SYNC;
+    if (!fits && batch.length > 0) break;
+    batch.push(...timed);
   }
   return { batch, unsure };
 }

@@ -1,24 +1,28 @@
+import { ENTITIES } from '../../../domain/sync/entities.js';
 import { MINUTE, toIso, toMs } from '../../../domain/time.js';
 import { AppError, isRefusal, offlineError } from '../../api/errors.js';
 import { photoFile } from '../../database/folder.js';
 import { trueTime } from '../clock.js';
-import { nextUpload } from '../queue/entries.js';
+import { nextUpload, uploadedFileId } from '../queue/entries.js';
 import { presentAnchor } from './exchange.js';
 
 const MAX_ATTEMPTS = 3;
 const TIMEOUT = 3 * MINUTE;
 
-async function send(account, { recordId: id, readingId, fields, stamp }, trueAt) {
-  const name = photoFile(id);
+async function send(account, entry, trueAt) {
+  const name = photoFile(uploadedFileId(entry));
   const uri = await account.db.ownPhotos.uriOf(name);
   if (!uri) throw new AppError('missing', 'The photo’s file is no longer on this device.', { status: 404 });
   const part = await account.files.formPart({ uri, name, type: 'image/jpeg' });
 
+  const { file, ancestorFields } = ENTITIES[entry.entity];
+  const [parentField] = ancestorFields;
+  const fields = { ...entry.fields, id: entry.recordId, [parentField]: entry[parentField] };
   // The photo's time came from the same clock as its entry's, and is out by as much.
-  const takenAt = toIso(Math.min(trueAt, toMs(fields.takenAt) + trueAt - stamp.moment.wall));
-  const upload = { fields: { id, readingId, takenAt }, file: { part, name }, timeout: TIMEOUT };
-  const reply = await account.client().upload('/photos', upload);
-  if (reply?.id !== id) throw offlineError();
+  if (fields.takenAt) fields.takenAt = toIso(Math.min(trueAt, toMs(fields.takenAt) + trueAt - entry.stamp.moment.wall));
+  const path = file.upload.replace(':id', entry[parentField]);
+  const reply = await account.client().upload(path, { fields, file: { part, name }, timeout: TIMEOUT });
+  if (reply?.id !== entry.recordId) throw offlineError();
 }
 
 async function uploadNext(account) {

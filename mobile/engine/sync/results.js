@@ -1,4 +1,5 @@
 import { groupBy } from '../../../domain/collections.js';
+import { REFUSED_WITH_GROUP } from '../../../domain/sync/protocol.js';
 import { toMs } from '../../../domain/time.js';
 import { isRefused, needsAnyOf } from '../queue/entries.js';
 
@@ -20,7 +21,8 @@ function judge(queue, batch, reply, { addedIds, siteIds }) {
     if (result.status === 'applied') return { ...timed, state: 'sent' };
 
     // It is not at fault if what it needs was refused, or has only just turned up.
-    const blameless = needsAnyOf(entry, refusedIds) || needsAnyOf(entry, addedIds);
+    const blameless =
+      result.error.code === REFUSED_WITH_GROUP || needsAnyOf(entry, refusedIds) || needsAnyOf(entry, addedIds);
     if (entry.action === 'create') refusedIds.add(entry.recordId);
     if (blameless) return entry;
 

@@ -11,7 +11,8 @@ export function useSave() {
       saveOne({ entity: 'reading', id, fields: { ...fields, gaugeId }, photos });
     return {
       save: (entity, fields, id) => saveOne({ entity, fields, id }),
-      saveMany: (writes) => saveMany(account, writes),
+      saveFile: (entity, fields, file, id) => saveOne({ entity, fields, file, id }),
+      saveMany: (writes, options) => saveMany(account, writes, options),
       saveReading,
       addPhotos: ({ id, gaugeId }, photos) => saveReading({ id, gaugeId, photos }),
       remove: (entity, record) => removeRecord(account, entity, record),

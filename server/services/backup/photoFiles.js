@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { countStoredPhotos, storedPhotos } from '../../data/photos.js';
+import { countStoredPhotos, storedPhotos } from '../../data/files.js';
 import { fileNamesOf } from '../photos/files.js';
 
 const AT_ONCE = 8;

@@ -7,7 +7,7 @@ import { sqliteFile, withDatabase } from '../../data/connection.js';
 import { checkIntegrity, copyDatabase } from '../../data/copy.js';
 import { writeFact } from '../../data/facts.js';
 import { addJobs } from '../../data/jobs.js';
-import { storedPhotos } from '../../data/photos.js';
+import { storedPhotos } from '../../data/files.js';
 import { OperatorError } from '../../errors.js';
 import { withScratchFolder } from '../../gateways/disk.js';
 import { clearDebris, openPhotoStore } from '../../gateways/photoStore.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '../../../domain/time.js';
-import { photos } from '../../data/photos.js';
+import { holdsFiles } from '../../data/files.js';
 import { notFound } from '../../errors.js';
 import { transact } from '../transaction.js';
 import { normalisePhoto } from './normalise.js';
@@ -25,7 +25,7 @@ export async function storePhotoFiles(app, photoId, bytes) {
 
 /** Removes stored files, unless their photo's row names them. */
 export async function removeUnusedFiles(app, { photoId, storageKey }) {
-  if ((await photos.byId(app.db, photoId))?.storageKey === storageKey) return;
+  if (await holdsFiles(app.db, photoId, storageKey)) return;
   for (const name of fileNamesOf(storageKey)) await app.photoStore.remove(name);
 }
 

@@ -1,56 +1,77 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_PHOTOS_PER_READING } from '../../../domain/limits.js';
-import { locate } from '../../data/feed.js';
+import { mayCreate, whyForbidden } from '../../../domain/permissions.js';
+import { ENTITIES } from '../../../domain/sync/entities.js';
+import { locate, rowsUnder } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
-import { photos } from '../../data/photos.js';
-import { readings } from '../../data/readings.js';
-import { badInput, conflict } from '../../errors.js';
+import { badInput, conflict, forbidden } from '../../errors.js';
 import { requireRecord } from '../access.js';
 import { isLoggedId } from '../loggedIds.js';
+import { schedulePurge } from '../purge/purge.js';
 import { writeSites } from '../transaction.js';
 import { storePhotoFiles } from './files.js';
 
-/** Returns the reading and, if this upload is a repeat, its photo. */
-async function checkUpload(db, userId, { id, readingId }) {
-  const { record: reading } = await requireRecord(db, userId, 'reading', readingId);
-  const attached = await photos.whereAny(db, 'readingId', [readingId]);
-  const repeated = attached.find((photo) => photo.id === id);
-  if (repeated) return { reading, repeated };
-  if (isLoggedId(id) || (await locate(db, Object.values(FEED_TABLES), [id])).length > 0) {
+/**
+ * Returns the upload's `parent`, the `others` that the parent has, and the `existing` record with the upload's id.
+ * It `isRepeat` unless it is a new record or a new file for one.
+ */
+async function checkUpload(db, userId, entity, fields) {
+  const { noun, parent: parentEntity, ancestorFields, file } = ENTITIES[entity];
+  const [parentField] = ancestorFields;
+  const { record: parent, role } = await requireRecord(db, userId, parentEntity, fields[parentField]);
+  if (!mayCreate(role, entity)) throw forbidden(whyForbidden(entity, 'create'));
+
+  const attached = await rowsUnder(db, FEED_TABLES[entity], parentField, parent.id);
+  const existing = attached.find(({ id }) => id === fields.id);
+  if (existing) {
+    const isRepeat = !fields.fileId || fields.fileId === existing.fileId || existing.deletedAt !== null;
+    return { parent, existing, isRepeat };
+  }
+  if (isLoggedId(fields.id) || (await locate(db, Object.values(FEED_TABLES), [fields.id])).length > 0) {
     throw conflict('This id belongs to another record');
   }
-  if (attached.filter(({ deletedAt }) => deletedAt === null).length >= MAX_PHOTOS_PER_READING) {
-    throw badInput(`A reading has at most ${MAX_PHOTOS_PER_READING} photos`);
-  }
-  return { reading };
+  const others = attached.filter(({ deletedAt }) => deletedAt === null);
+  if (others.length >= file.most) throw badInput(`A ${parentEntity} has at most ${file.most} ${noun}s`);
+  return { parent, others };
 }
 
-async function addPhoto(transaction, userId, upload, stored) {
-  const { reading, repeated } = await checkUpload(transaction.db, userId, upload);
-  if (repeated) return repeated;
-  const photo = photos.build({
-    id: upload.id,
-    siteId: reading.siteId,
-    gaugeId: reading.gaugeId,
-    readingId: reading.id,
-    authorId: userId,
-    takenAt: upload.takenAt ? Math.min(Date.parse(upload.takenAt), transaction.now) : reading.takenAt,
-    createdAt: transaction.now,
-    ...stored,
-  });
+async function replaceFile(transaction, table, existing, replacement) {
+  transaction.schedule('removePhotoFiles', { photoId: existing.id, storageKey: existing.storageKey });
+  const row = { ...existing, ...replacement };
+  await transaction.save(table, [row]);
+  return row;
+}
+
+async function saveUpload(transaction, userId, entity, fields, stored) {
+  const { db, now } = transaction;
+  const table = FEED_TABLES[entity];
+  const declared = ENTITIES[entity];
+  const { parent, others, existing, isRepeat } = await checkUpload(db, userId, entity, fields);
+  if (isRepeat) return existing;
+  if (existing) return replaceFile(transaction, table, existing, { ...stored, fileId: fields.fileId });
+
+  const row = table.build({ ...table.fromWire({ ...fields }), ...stored, authorId: userId, createdAt: now });
+  for (const name of declared.ancestorFields) row[name] ??= parent[name];
+  if (table.columns.takenAt) row.takenAt = Math.min(row.takenAt ?? parent.takenAt, now);
   // A sensor's or imported reading joins the feed with its first photo.
-  if (reading.seq === null) await transaction.save(readings, [reading]);
-  await transaction.insert(photos, [photo]);
-  return photo;
+  if (parent.seq === null) await transaction.save(FEED_TABLES[declared.parent], [parent]);
+  await transaction.insert(table, [row]);
+
+  const displaced = declared.file.latestOnly
+    ? others.map((other) => ({ ...other, deletedAt: now, deletedBy: userId }))
+    : [];
+  await transaction.save(table, displaced);
+  for (const other of displaced) schedulePurge(transaction, entity, other);
+  return row;
 }
 
-export async function uploadPhoto(app, userId, { id = randomUUID(), file, ...fields }) {
-  const upload = { id, ...fields };
-  const { reading, repeated } = await checkUpload(app.db, userId, upload);
-  if (repeated) return { id, storageKey: repeated.storageKey };
+/** Makes a record of an entity that holds a file, or gives one another file. It is safe to repeat. */
+export async function uploadFile(app, userId, entity, { id = randomUUID(), file, ...given }) {
+  const fields = { id, ...given };
+  const { parent, existing, isRepeat } = await checkUpload(app.db, userId, entity, fields);
+  if (isRepeat) return { id, storageKey: existing.storageKey };
   const stored = await storePhotoFiles(app, id, file);
-  const { storageKey } = await writeSites(app, [reading.siteId], (transaction) =>
-    addPhoto(transaction, userId, upload, stored),
+  const { storageKey } = await writeSites(app, [parent.siteId], (transaction) =>
+    saveUpload(transaction, userId, entity, fields, stored),
   );
   return { id, storageKey };
 }

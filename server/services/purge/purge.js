@@ -20,9 +20,9 @@ const KEPT_WITH = { gauge: ['reading_edits', 'rollups', 'imports'], reading: ['r
 
 export const isPastRetention = ({ deletedAt }, now) => deletedAt !== null && deletedAt + RETENTION <= now;
 
-function removeFiles(transaction, entity, rows) {
+function removeFiles(transaction, rows) {
   for (const { id, storageKey } of rows) {
-    if (storageKey) transaction.schedule('removePhotoFiles', { entity, photoId: id, storageKey });
+    if (storageKey) transaction.schedule('removePhotoFiles', { photoId: id, storageKey });
   }
 }
 
@@ -33,7 +33,7 @@ async function deleteSomeOf(transaction, entity, { siteId, ...under }) {
   // A sensor's readings name only their gauge.
   if (entity === 'reading') return deleteSome(db, table.name, under, ROWS_PER_STEP);
   const rows = await someRowsOfSite(db, table, { siteId, ...under }, ROWS_PER_STEP);
-  removeFiles(transaction, entity, rows);
+  removeFiles(transaction, rows);
   await table.deleteWhere(db, 'id', distinct(rows, 'id'));
   return rows.length === ROWS_PER_STEP;
 }
@@ -70,7 +70,7 @@ async function purgeSite(transaction, siteId) {
 
 async function purgeRecord(transaction, entity, row) {
   if (entity === 'site') return purgeSite(transaction, row.id);
-  removeFiles(transaction, entity, [row]);
+  removeFiles(transaction, [row]);
   await FEED_TABLES[entity].upsert(transaction.db, [{ ...row, ...ENTITIES[entity].erased, storageKey: null }]);
   return deleteAllUnder(transaction, entity, row);
 }

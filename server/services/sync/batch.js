@@ -11,6 +11,7 @@ import { referencesTo } from './references.js';
 class Batch {
   #entries = new Map();
   #steps = 0;
+  #replaced = null;
   history = [];
 
   constructor(transaction, userId, roles, found) {
@@ -40,8 +41,22 @@ class Batch {
 
   /** Takes a new row. A row that the batch gave out is never changed in place. */
   put(entity, row) {
+    this.#replaced?.push([row.id, this.#entries.get(row.id)]);
     const { before = null, step = this.#steps++ } = this.#entries.get(row.id) ?? {};
     this.#entries.set(row.id, { entity, before, after: row, step });
+  }
+
+  /** Returns the function that undoes all that is put from now on. */
+  checkpoint() {
+    const replaced = (this.#replaced = []);
+    const notes = this.history.length;
+    return () => {
+      this.history.length = notes;
+      for (const [id, entry] of replaced.reverse()) {
+        if (entry) this.#entries.set(id, entry);
+        else this.#entries.delete(id);
+      }
+    };
   }
 
   #of(entity) {

@@ -1,6 +1,6 @@
 import { clockShift } from '../../../domain/sync/merge.js';
 import { fieldErrors } from '../../../domain/schemas/fields.js';
-import { changeSchema } from '../../../domain/sync/protocol.js';
+import { changeSchema, inGroups, REFUSED_WITH_GROUP } from '../../../domain/sync/protocol.js';
 import { EARLIEST_TIME } from '../../../domain/time.js';
 import { appliedAmong, rememberApplied } from '../../data/appliedChanges.js';
 import { invalidFields, Refusal } from '../../errors.js';
@@ -18,7 +18,7 @@ function parseChanges(userId, { deviceId, sentAt, changes }, now) {
   const writer = hashSecret(`${userId} ${deviceId}`).slice(0, 8);
   return changes.map((given) => {
     const { data: change, error } = changeSchema.safeParse(given);
-    if (error) return invalidFields(fieldErrors(error));
+    if (error) return Object.assign(invalidFields(fieldErrors(error)), { group: given.group });
     change.at = Math.max(EARLIEST_TIME, Math.min(now, Date.parse(change.at) + shift));
     change.writer = writer;
     return change;
@@ -35,6 +35,33 @@ function refusalOf(batch, change) {
   }
 }
 
+const refusedWithGroup = () =>
+  new Refusal(409, REFUSED_WITH_GROUP, 'A change that was saved with this one was refused');
+
+/** Returns each change's refusal or null, and the ids to remember as `applied`. */
+function applyAll(batch, changes, appliedBefore) {
+  const applied = new Set();
+  function applyOnce(change) {
+    if (change instanceof Refusal) return change;
+    if (appliedBefore.has(change.id) || applied.has(change.id) || batch.madeReading(change)) return null;
+    const refusal = refusalOf(batch, change);
+    // Most changes make a reading, which remembers its own change. That spares a write to a random page for each.
+    if (!refusal && !batch.madeReading(change)) applied.add(change.id);
+    return refusal;
+  }
+  function applyWhole(group) {
+    const fresh = group.filter(({ id }) => !applied.has(id));
+    const undo = batch.checkpoint();
+    const refusals = group.map(applyOnce);
+    if (!refusals.some(Boolean)) return refusals;
+    undo();
+    for (const { id } of fresh) applied.delete(id);
+    return refusals.map((refusal) => refusal ?? refusedWithGroup());
+  }
+  const refusals = inGroups(changes).flatMap((group) => (group.length > 1 ? applyWhole(group) : applyOnce(group[0])));
+  return { refusals, applied };
+}
+
 /** Applies a device's changes in their order, in one transaction. They are merged in memory and written in bulk. */
 export async function pushChanges(app, userId, request) {
   if (request.changes.length === 0) return { results: [] };
@@ -49,19 +76,10 @@ export async function pushChanges(app, userId, request) {
     const fresh = wellFormed.filter(({ id }) => !appliedBefore.has(id));
     const batch = await loadBatch(transaction, userId, fresh);
 
-    const applied = new Set();
-    function applyOnce(change) {
-      if (appliedBefore.has(change.id) || applied.has(change.id) || batch.madeReading(change)) return null;
-      const refusal = refusalOf(batch, change);
-      // Most changes make a reading, which remembers its own change. That spares a write to a random page for each.
-      if (!refusal && !batch.madeReading(change)) applied.add(change.id);
-      return refusal;
-    }
-    const results = parsed.map((change, index) => {
-      const { id } = request.changes[index];
-      const refusal = change instanceof Refusal ? change : applyOnce(change);
-      return refusal ? { id, status: 'refused', error: refusal.toJSON() } : { id, status: 'applied' };
-    });
+    const { refusals, applied } = applyAll(batch, parsed, appliedBefore);
+    const results = request.changes.map(({ id }, index) =>
+      refusals[index] ? { id, status: 'refused', error: refusals[index].toJSON() } : { id, status: 'applied' },
+    );
 
     await commitBatch(transaction, batch);
     await rememberApplied(transaction.db, [...applied]);

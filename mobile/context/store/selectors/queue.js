@@ -35,7 +35,8 @@ function photoOf(entry) {
     readingId,
     gaugeId,
     gaugeLabel,
-    takenAt: fields.takenAt,
+    title: titleOf(entry),
+    takenAt: fields.takenAt ?? toIso(entry.at),
     error,
     uploadState: isRefused(entry) ? 'failed' : 'queued',
   };
