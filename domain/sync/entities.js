@@ -21,6 +21,7 @@ const AUTHOR_OR_ENGINEER = ['author', 'engineer'];
  * - `references`: fields that name another record of the same site, as `zoneId` or `pin.planId`. The field is cleared
  *   when that record is deleted.
  * - `mentions`: ids in lists, as `skipped.gaugeId`. A change waits for those records, and the ids are never cleared.
+ * - `redundant`: by field, whether these fields say the same without it, so that an older server may drop it.
  * - `initial`: what a new record holds in fields that the server owns.
  * - `erased`: what replaces its content 30 days after its deletion.
  * - `file`: it holds a file, and is made by posting that to `upload`, with its schema's fields and any more `fields`.
@@ -115,6 +116,7 @@ export const ENTITIES = defineEntities({
     parent: 'gauge',
     storage: 'gauge',
     schema: READING_SCHEMA,
+    redundant: { unit: () => true, asRead: ({ asRead, value }) => asRead === value },
     writers: { create: ['member'], edit: AUTHOR_OR_ENGINEER, delete: AUTHOR_OR_ENGINEER },
     erased: {
       ...{ value: 0, tempC: null, humidityPct: null, confidence: null, comment: null, guestName: null },

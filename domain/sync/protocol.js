@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { flag, id, oneOf, requiredText, time } from '../schemas/fields.js';
 import { WRITABLE_ENTITIES } from './entities.js';
 
+export const MAX_PAGE_SIZE = 5000;
+
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 export const changeSchema = z.object({
@@ -28,6 +30,17 @@ export function inGroups(changes) {
 
 /** Changes are checked one by one later, so that a bad one does not refuse the others. */
 export const syncRequestSchema = z.object({
+  protocol: z
+    .int('Must be a whole number')
+    .min(1, 'Must be 1 or more')
+    .default(1)
+    .describe('From 2, a reading does not come again when only its compensated value or movement changes'),
+  limit: z
+    .int('Must be a whole number')
+    .min(0, 'Cannot be negative')
+    .default(MAX_PAGE_SIZE)
+    .describe(`The most records wanted, up to ${MAX_PAGE_SIZE}`),
+  compact: flag.default(false).describe('Gives `tables` in place of `records`, and readings without derived values'),
   deviceId: requiredText(100),
   sentAt: time.optional(),
   cursor: z.string('Must be a cursor from an earlier reply').nullish(),

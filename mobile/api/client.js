@@ -2,9 +2,12 @@ import { create, isCancel } from 'axios';
 import { MINUTE } from '../../domain/time.js';
 import { AppError, expiredError, offlineError } from './errors.js';
 import { normaliseServer } from './serverAddress.js';
+import { watchSilence } from './silence.js';
 
+// A call's `timeout` is how long it may be silent. One that keeps moving may take any time.
 const TIMEOUT = MINUTE;
 
+const asJson = (data) => ({ data: JSON.stringify(data), headers: { 'Content-Type': 'application/json' } });
 const isJson = (type) => /^application\/json/.test(type ?? '');
 
 /**
@@ -43,10 +46,21 @@ export function createClient({ server, token, network, onExpired, onReach }) {
     return new AppError(code, message, { status, fields, details, choices });
   }
 
-  async function request({ signal = lifetime.signal, ...config }) {
-    const response = await http.request(target({ ...config, signal })).catch((cause) => {
-      throw isCancel(cause) ? new AppError('cancelled', 'Cancelled.') : noReply(cause);
-    });
+  async function request({ signal, timeout = TIMEOUT, onProgress, ...config }) {
+    const address = target(config);
+    const watch = watchSilence(timeout, [lifetime.signal, signal]);
+    if (typeof config.data === 'string') watch.sent(config.data.length);
+    function onUploadProgress({ loaded, progress }) {
+      watch.sent(loaded);
+      onProgress?.(progress ?? 0);
+    }
+    const response = await http
+      .request({ ...address, signal: watch.signal, onUploadProgress, onDownloadProgress: watch.received })
+      .catch((cause) => {
+        if (isCancel(cause) && !watch.fellSilent) throw new AppError('cancelled', 'Cancelled.');
+        throw Object.assign(noReply(cause), { fellSilent: watch.fellSilent });
+      })
+      .finally(watch.end);
     const { status, data, headers } = response;
     if (status >= 300) throw await failureOf(status, data);
     if (data && !(isJson(headers['content-type']) && typeof data === 'object')) throw noReply();
@@ -55,23 +69,29 @@ export function createClient({ server, token, network, onExpired, onReach }) {
   }
 
   /** Resolves once the headers are in, with `read(onChunk)` for the body, which need not fit in memory. */
-  async function open(path, { params, accept = '*/*', signal = lifetime.signal } = {}) {
-    const lost = (cause) => Promise.reject(offlineError(cause));
+  async function open(path, { params, accept = '*/*', signal, timeout = TIMEOUT } = {}) {
+    const url = http.getUri(target({ url: path, params }));
+    const watch = watchSilence(timeout, [lifetime.signal, signal]);
+    function lost(cause) {
+      watch.end();
+      throw offlineError(cause);
+    }
     const response = await network
-      .fetch(http.getUri(target({ url: path, params })), {
-        headers: { Authorization: `Bearer ${token}`, Accept: accept },
-        signal,
-      })
+      .fetch(url, { headers: { Authorization: `Bearer ${token}`, Accept: accept }, signal: watch.signal })
       .catch(lost);
     const type = response.headers.get('content-type') ?? '';
-    if (!response.ok) throw await failureOf(response.status, isJson(type) ? await response.json().catch(lost) : null);
-    if (type.startsWith('text/html')) throw noReply();
+    if (!response.ok || type.startsWith('text/html')) {
+      const body = isJson(type) ? await response.json().catch(lost) : null;
+      watch.end();
+      throw await failureOf(response.status, body);
+    }
 
     async function read(onChunk) {
       const reader = response.body.getReader();
       for (;;) {
         const { done, value } = await reader.read().catch(lost);
-        if (done) return;
+        if (done) return watch.end();
+        watch.received();
         onChunk(value);
       }
     }
@@ -80,16 +100,15 @@ export function createClient({ server, token, network, onExpired, onReach }) {
 
   return {
     call: (method, url, data, { params, timeout, signal } = {}) =>
-      request({ method, url, data, params, timeout, signal }),
+      request({ method, url, params, timeout, signal, ...(data !== undefined && asJson(data)) }),
 
     /** `file` is `{field, part, name}`, with a part from the file store. It goes last, as the server expects. */
-    upload(url, { fields = {}, file, onProgress, signal, timeout = 0 }) {
+    upload(url, { fields = {}, file, onProgress, signal, timeout }) {
       const data = new FormData();
       for (const [name, value] of Object.entries(fields)) if (value != null) data.append(name, String(value));
       data.append(file.field ?? 'file', file.part, file.name);
-      const onUploadProgress = onProgress && (({ progress }) => onProgress(progress ?? 0));
       const headers = { 'Content-Type': 'multipart/form-data' };
-      return request({ method: 'POST', url, data, headers, onUploadProgress, signal, timeout });
+      return request({ method: 'POST', url, data, headers, onProgress, signal, timeout });
     },
 
     open,

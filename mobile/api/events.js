@@ -1,8 +1,9 @@
 import { createParser } from 'eventsource-parser';
 import { backoff } from './backoff.js';
 
-// The server sends a comment every half minute, so a longer silence is a connection that died unnoticed.
-const SILENCE_LIMIT = 75_000;
+// The server answers at once, and then sends a comment every 25 s. A longer silence is a connection that died unnoticed.
+const OPENING_LIMIT = 10_000;
+const SILENCE_LIMIT = 40_000;
 
 /** Listens to `GET /events`, reconnecting for as long as it takes, until the returned function is called. */
 export function listenForEvents(client, { onOpen, onEvent }) {
@@ -11,15 +12,12 @@ export function listenForEvents(client, { onOpen, onEvent }) {
   let stopped = false;
   let failures = 0;
 
-  function expectLife() {
-    clearTimeout(timer);
-    timer = setTimeout(() => connection.abort(), SILENCE_LIMIT);
-  }
-
   async function listen() {
     connection = new AbortController();
-    expectLife();
-    const { read } = await client.open('/events', { accept: 'text/event-stream', signal: connection.signal });
+    timer = setTimeout(() => connection.abort(), OPENING_LIMIT);
+    const options = { accept: 'text/event-stream', signal: connection.signal, timeout: SILENCE_LIMIT };
+    const { read } = await client.open('/events', options);
+    clearTimeout(timer);
     const parser = createParser({ onEvent });
     const decoder = new TextDecoder();
     const openedAt = performance.now();
@@ -27,7 +25,6 @@ export function listenForEvents(client, { onOpen, onEvent }) {
     await read((chunk) => {
       // A stream that opens and closes at once is no success.
       if (performance.now() - openedAt > 10_000) failures = 0;
-      expectLife();
       parser.feed(decoder.decode(chunk, { stream: true }));
     });
   }

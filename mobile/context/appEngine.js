@@ -1,6 +1,6 @@
 import 'react-native-get-random-values';
 import { fetch } from 'expo/fetch';
-import { v4 as newId } from 'uuid';
+import { v7 as newId } from 'uuid';
 // Without an extension, so that Metro picks the web twin.
 import { DEFAULT_SERVER } from '../api/defaultServer';
 import { files } from '../database/files';
@@ -15,6 +15,7 @@ export const appEngine = createEngine({
   secret,
   network: { fetch: (url, options) => fetch(url, options) },
   clock: { wall: () => Date.now(), monotonic: () => performance.now() },
+  // Ids in time order lie together in the server's indexes.
   newId: () => newId(),
   report: (error) => console.warn(error),
   defaultServer: DEFAULT_SERVER,

@@ -9,7 +9,8 @@ import { openQueue } from './queue/queue.js';
 import { preferencesChanged } from '../context/store/slices/preferences.js';
 import { recordsArrived } from '../context/store/slices/records.js';
 import { syncChanged } from '../context/store/slices/sync.js';
-import { NOWHERE, placeShown, removeUncoveredSites, writePlace } from './sync/place.js';
+import { NOWHERE, bookmarkShown, removeUncoveredSites, writeBookmark } from './sync/bookmark.js';
+import { createLink } from './sync/link.js';
 
 /**
  * One user on one server: the storage, queue and client that every operation of the store works with. Once closed it
@@ -33,7 +34,9 @@ export function createAccount({ platform, store, now, onExpired, onAlerts, onCha
     newId: platform.newId,
     files: platform.files,
     report: platform.report,
+    link: createLink(),
     getState: store.getState,
+    subscribe: store.subscribe,
     dispatch,
     queue: openQueue({ db, dispatch, broadcast, newId: platform.newId }),
     inTurn: createLocks(),
@@ -75,15 +78,15 @@ export async function loadAccount(account) {
   const { db } = account;
   const loadSites = () =>
     db.lock('records', async () => account.dispatch(recordsArrived(await db.records.readSites())));
-  const [place, preferences, queue] = await Promise.all([
+  const [bookmark, preferences, queue] = await Promise.all([
     db.meta.read('place'),
     readPreferences(account),
     account.queue.read(),
     loadSites(),
   ]);
   account.dispatch(preferencesChanged(preferences));
-  if (place) account.dispatch(placeShown(place));
-  account.anchor = place?.anchor ?? null;
+  if (bookmark) account.dispatch(bookmarkShown(bookmark));
+  account.anchor = bookmark?.anchor ?? null;
   return queue;
 }
 
@@ -96,8 +99,8 @@ export function loadGaugesWithUnsent(account, queue) {
 /** Removes what the server can send again. The queue, drafts and the changes kept for a restore stay. */
 export function removeServerCopy(account) {
   return account.db.lock('sync', async () => {
-    const place = await account.db.meta.read('place');
-    if (place) await writePlace(account, { ...place, ...NOWHERE });
+    const bookmark = await account.db.meta.read('place');
+    if (bookmark) await writeBookmark(account, { ...bookmark, ...NOWHERE });
     await removeUncoveredSites(account, NOWHERE);
     await forgetCachedWhere(account, () => true);
   });

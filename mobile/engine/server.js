@@ -1,4 +1,4 @@
-import { exchangeAll } from './sync/exchange.js';
+import { exchangeAll, sendChanges } from './sync/exchange.js';
 import { syncRound } from './sync/round.js';
 
 /** Calls that need the server at once, and are not queued. */
@@ -6,7 +6,7 @@ export function serverCalls(account) {
   /** The queue goes first, so that the server knows a gauge just made. The effects are pulled before resolving. */
   async function synced(wanted, work) {
     if (!wanted) return work();
-    await exchangeAll(account);
+    await sendChanges(account);
     const reply = await work();
     // The call has succeeded, and must not look as if it had failed. The loop brings its effects later.
     await exchangeAll(account).catch(account.requestSync);

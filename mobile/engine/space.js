@@ -30,8 +30,8 @@ export async function measureSpace(account) {
 export function forgetOldChanges(account) {
   const { db } = account;
   return account.queue.update(async (queue) => {
-    const place = await db.meta.read('place');
-    const cutoff = place?.anchor ? serverTimeOf(place.anchor) - RETENTION_DAYS * DAY : -Infinity;
+    const bookmark = await db.meta.read('place');
+    const cutoff = bookmark?.anchor ? serverTimeOf(bookmark.anchor) - RETENTION_DAYS * DAY : -Infinity;
     const kept = await db.kept.readAll();
     await db.kept.remove(kept.filter(({ confirmedAt }) => confirmedAt < cutoff));
     const needed = filesOf([...queue, ...kept.filter(({ confirmedAt }) => confirmedAt >= cutoff)]);

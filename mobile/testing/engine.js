@@ -1,6 +1,6 @@
 import { createEngine } from '../engine/engine.js';
 import { sessionChanged } from '../context/store/slices/session.js';
-import { NOWHERE } from '../engine/sync/place.js';
+import { NOWHERE } from '../engine/sync/bookmark.js';
 import { openAccountDatabase } from '../database/account.js';
 import { openDevice } from '../database/device.js';
 import { memoryDevice } from './memoryDevice.js';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isAnyOf, locking, tableOf, writeRows } from './dialect.js';
+import { isAnyOf, locking, tableOf, updateRows, writeRows } from './dialect.js';
 
 /** Locks the sites in id order, so that two writers never wait on each other, and returns each one's last place. */
 export function lockHeads(db, siteIds) {
@@ -12,27 +12,30 @@ export function lockHeads(db, siteIds) {
 
 export const saveHeads = (db, heads) => writeRows(db, 'feed_heads', ['id', 'head'], heads, { key: ['id'] });
 
-/** All the rows of a table in these windows, each `{siteId, after, upTo}`. */
-export function rowsInWindows(db, table, windows) {
-  const given = tableOf(db, 'windows', { siteId: 'uuid', after: 'bigint', upTo: 'bigint' }, windows);
-  // A cross join tells SQLite to start from the windows.
+/** All the rows of a table whose `column` lies in one of these spans, each `{siteId, after, upTo}`. */
+export function rowsInSpans(db, { table, column }, spans) {
+  const given = tableOf(db, 'spans', { siteId: 'uuid', after: 'bigint', upTo: 'bigint' }, spans);
+  // A cross join tells SQLite to start from the spans.
   const query = db
     .selectFrom(given)
     .crossJoin(table.name)
     .selectAll(table.name)
-    .whereRef(`${table.name}.siteId`, '=', 'windows.siteId')
-    .whereRef('seq', '>', 'windows.after')
-    .whereRef('seq', '<=', 'windows.upTo');
+    .whereRef(`${table.name}.siteId`, '=', 'spans.siteId')
+    .whereRef(column, '>', 'spans.after')
+    .whereRef(column, '<=', 'spans.upTo');
   return table.all(query);
 }
 
-/** The first rows of one window, in feed order, optionally of one gauge. */
-export function firstRowsInWindow(db, table, { siteId, after, upTo, gaugeId }, limit) {
-  const query = table.select(db).where('siteId', '=', siteId).where('seq', '>', after).where('seq', '<=', upTo);
+/** The first rows of one span, in feed order, optionally of one gauge. */
+export function firstRowsInSpan(db, { table, column }, { siteId, after, upTo, gaugeId }, limit) {
+  const query = table.select(db).where('siteId', '=', siteId).where(column, '>', after).where(column, '<=', upTo);
   // Compared as text, so that the feed's index is used and not the gauge's, which holds all its measurements.
   const narrowed = gaugeId ? query.where(sql`cast("gaugeId" as text)`, '=', gaugeId) : query;
-  return table.all(narrowed.orderBy('seq').limit(limit));
+  return table.all(narrowed.orderBy(column).limit(limit));
 }
+
+/** Each is `[seq, readingId]`: the count at which that reading's derived values last changed. */
+export const setDerivedSeqs = (db, counts) => updateRows(db, 'readings', ['derivedSeq'], counts);
 
 /** Up to `limit` rows of a feed table that have these `values`, one of which is `siteId`. */
 export function someRowsOfSite(db, table, values, limit) {

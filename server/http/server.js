@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
 import Fastify, { LogController } from 'fastify';
@@ -38,6 +39,7 @@ export async function buildHttp(app) {
   http.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, done));
   // Calls carry a bearer token and no cookie, so another origin gains nothing that it did not have.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: '*', maxAge: 7200 });
+  await http.register(compress, { encodings: ['br', 'gzip'], threshold: 512, globalDecompression: false });
   await http.register(formbody);
   readJsonBodies(http);
   await spoolUploads(http, app);

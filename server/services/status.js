@@ -1,3 +1,4 @@
+import { PROTOCOL } from '../../domain/sync/versions.js';
 import { tryWriting } from '../data/health.js';
 import { isDiskFull, Refusal } from '../errors.js';
 import { freeBytes, RESERVED_BYTES } from '../gateways/disk.js';
@@ -22,6 +23,7 @@ export function createHealthCheck(app) {
 }
 
 export const publicConfig = ({ config }) => ({
+  protocol: PROTOCOL,
   mapboxToken: config.mapboxToken,
   weather: Boolean(config.weather),
   signUp: config.signUp,

@@ -37,13 +37,17 @@ class Transaction {
     return this.#heads.get(siteId);
   }
 
-  /** Gives a row the next place in its site's feed. Places follow commit order, because the site is locked. */
-  publish(table, row) {
-    const { siteId } = row;
+  /** The next count of a site's feed. Counts follow commit order, because the site is locked. */
+  nextSeq(siteId) {
     const head = this.headOf(siteId);
-    row.seq = head + 1;
-    this.#heads.set(siteId, row.seq);
+    this.#heads.set(siteId, head + 1);
     if (!this.#changedSites.has(siteId)) this.#changedSites.set(siteId, head);
+    return head + 1;
+  }
+
+  /** Puts a row at the end of its site's feed. */
+  publish(table, row) {
+    row.seq = this.nextSeq(row.siteId);
     if (!this.#published.has(table)) this.#published.set(table, new Map());
     this.#published.get(table).set(row.id, row);
   }

@@ -3,9 +3,12 @@ import { backoff } from '../../api/backoff.js';
 import { AppError } from '../../api/errors.js';
 import { listenForEvents } from '../../api/events.js';
 import { refreshKeptSites } from '../offline.js';
+import { nextUpload } from '../queue/entries.js';
 import { retryPhotos } from '../queue/repairs.js';
 import { forgetOldChanges } from '../space.js';
-import { syncRound } from './round.js';
+import { sendChanges } from './exchange.js';
+import { uploadNextFile } from './photos.js';
+import { shownAsSyncing } from './round.js';
 
 // In case a proxy holds back the event stream.
 const POLL_INTERVAL = 2 * MINUTE;
@@ -13,26 +16,59 @@ const POLL_INTERVAL = 2 * MINUTE;
 // Many sensors reporting at once cost one sync.
 const EVENT_INTERVAL = 100;
 
-/** Decides when to sync: after a save, on an event, on reconnection, in the foreground, and with backoff on failure. */
-export function startSyncLoop(account, { onReconnect }) {
+/**
+ * Runs `task` at the earliest time asked for, never twice at once. After a failure it runs again when
+ * `retryDelay(error, earlierFailures)` says.
+ */
+function createRunner(task, retryDelay) {
   let timer;
   let dueAt = Infinity;
   let running = false;
   let wanted = false;
-  let reconnected = false;
   let stopped = false;
-  let failures = 0;
+
+  async function run() {
+    dueAt = Infinity;
+    wanted = running;
+    if (running) return;
+    running = true;
+    try {
+      await task();
+      runner.failures = 0;
+    } catch (error) {
+      runner.runIn(retryDelay(error, runner.failures++));
+    }
+    running = false;
+    if (wanted) runner.runIn(0);
+  }
+
+  const runner = {
+    failures: 0,
+    runIn(delay) {
+      const at = performance.now() + delay;
+      if (stopped || at >= dueAt) return;
+      clearTimeout(timer);
+      dueAt = at;
+      timer = setTimeout(run, delay);
+    },
+    isIdle: () => !running && dueAt === Infinity,
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  };
+  return runner;
+}
+
+/**
+ * Decides when to sync: after a save, on an event, on reconnection, in the foreground, and with backoff on failure.
+ * Files go up beside the changes, so that a reading never waits for a photo, nor a photo for a download.
+ */
+export function startSyncLoop(account, { onReconnect }) {
+  let reconnected = false;
   let lastRunAt = -Infinity;
   let tidiedAt = -Infinity;
   let stopListening = null;
-
-  function schedule(delay) {
-    const at = performance.now() + delay;
-    if (stopped || at >= dueAt) return;
-    clearTimeout(timer);
-    dueAt = at;
-    timer = setTimeout(run, delay);
-  }
 
   async function tidy() {
     tidiedAt = performance.now();
@@ -40,34 +76,46 @@ export function startSyncLoop(account, { onReconnect }) {
     await refreshKeptSites(account);
   }
 
-  async function run() {
-    dueAt = Infinity;
-    wanted = running;
-    if (running) return;
-    running = true;
-    lastRunAt = performance.now();
-    try {
-      if (reconnected) {
-        reconnected = false;
-        await retryPhotos(account);
-      }
-      await syncRound(account);
-      failures = 0;
-      if (performance.now() - tidiedAt > HOUR) tidy().catch(account.report);
-      schedule(wanted ? 0 : POLL_INTERVAL);
-    } catch (error) {
-      // The Sync screen shows the message. Anything but the app's own errors is a fault worth logging too.
-      if (!(error instanceof AppError)) account.report(error);
-      schedule(reconnected ? 0 : backoff(failures++));
-    } finally {
-      running = false;
-    }
+  function afterFailure(error, failures) {
+    // The Sync screen shows the message. Anything but the app's own errors is a fault worth logging too.
+    if (!(error instanceof AppError)) account.report(error);
+    return backoff(failures);
   }
+
+  async function sendFiles() {
+    while (await uploadNextFile(account)) changes.runIn(0);
+  }
+
+  async function syncChanges() {
+    lastRunAt = performance.now();
+    if (reconnected) {
+      reconnected = false;
+      await retryPhotos(account);
+    }
+    for (let more = true; more;) {
+      more = await sendChanges(account);
+      if (files.isIdle() && nextUpload(account.getState().queue)) files.runIn(0);
+    }
+    if (performance.now() - tidiedAt > HOUR) tidy().catch(account.report);
+    changes.runIn(POLL_INTERVAL);
+  }
+
+  const files = createRunner(() => shownAsSyncing(account, sendFiles), afterFailure);
+  const changes = createRunner(
+    () => shownAsSyncing(account, syncChanges),
+    (error, failures) => {
+      if (!error.fellSilent || !account.link.isWorthRetryingAtOnce()) return afterFailure(error, failures);
+      // The stream's connection has most likely hung with this one.
+      setLive(Boolean(stopListening));
+      return 0;
+    },
+  );
 
   function reconnect() {
     reconnected = true;
-    failures = 0;
-    schedule(0);
+    if (files.failures > 0) files.runIn(0);
+    changes.failures = files.failures = 0;
+    changes.runIn(0);
   }
 
   /** The stream is open only in the foreground: phones suspend it, and browsers allow few connections to one host. */
@@ -80,18 +128,18 @@ export function startSyncLoop(account, { onReconnect }) {
         reconnect();
         onReconnect();
       },
-      onEvent: () => schedule(Math.max(0, lastRunAt + EVENT_INTERVAL - performance.now())),
+      onEvent: () => changes.runIn(Math.max(0, lastRunAt + EVENT_INTERVAL - performance.now())),
     });
   }
 
   return {
     // After the frame that shows the save.
-    request: () => schedule(100),
+    request: () => changes.runIn(100),
     reconnect,
     setLive,
     stop() {
-      stopped = true;
-      clearTimeout(timer);
+      changes.stop();
+      files.stop();
       setLive(false);
     },
   };

@@ -1,13 +1,14 @@
 import { ENTITIES } from '../../../domain/sync/entities.js';
-import { MINUTE, toIso, toMs } from '../../../domain/time.js';
+import { toIso, toMs } from '../../../domain/time.js';
 import { AppError, isRefusal, offlineError } from '../../api/errors.js';
 import { photoFile } from '../../database/folder.js';
 import { trueTime } from '../clock.js';
 import { nextUpload, uploadedFileId } from '../queue/entries.js';
-import { presentAnchor } from './exchange.js';
+import { storedBookmark } from './bookmark.js';
+import { sendChanges } from './exchange.js';
+import { holdForProtocol, presentAnchor } from './outgoing.js';
 
 const MAX_ATTEMPTS = 3;
-const TIMEOUT = 3 * MINUTE;
 
 async function send(account, entry, trueAt) {
   const name = photoFile(uploadedFileId(entry));
@@ -21,21 +22,26 @@ async function send(account, entry, trueAt) {
   // The photo's time came from the same clock as its entry's, and is out by as much.
   if (fields.takenAt) fields.takenAt = toIso(Math.min(trueAt, toMs(fields.takenAt) + trueAt - entry.stamp.moment.wall));
   const path = file.upload.replace(':id', entry[parentField]);
-  const reply = await account.client().upload(path, { fields, file: { part, name }, timeout: TIMEOUT });
+  const reply = await account.client().upload(path, { fields, file: { part, name } });
   if (reply?.id !== entry.recordId) throw offlineError();
 }
 
 async function uploadNext(account) {
-  const entry = nextUpload(await account.queue.read());
+  const bookmark = await storedBookmark(account);
+  const entry = nextUpload(await holdForProtocol(account, bookmark?.protocol));
   if (!entry) return false;
-  const now = presentAnchor(account);
-  if (!now) return true;
+  const now = bookmark?.protocol && presentAnchor(account);
+  if (!now) return sendChanges(account).then(() => true);
 
   const trueAt = entry.trueAt ?? Math.round(trueTime(entry.stamp, now).at);
+  // Between two calls of the sync, so that the next reply holds the record. After a restore, the file goes again.
   const mark = (patch) =>
-    account.queue.update((queue) => ({
-      put: queue.filter(({ id }) => id === entry.id).map((current) => ({ ...current, ...patch })),
-    }));
+    account.lock('sync', async () => {
+      if ((await storedBookmark(account))?.epoch !== bookmark.epoch) return;
+      await account.queue.update((queue) => ({
+        put: queue.filter(({ id }) => id === entry.id).map((current) => ({ ...current, ...patch })),
+      }));
+    });
 
   try {
     await send(account, entry, trueAt);
@@ -51,5 +57,5 @@ async function uploadNext(account) {
   return true;
 }
 
-/** Uploads one photo whose reading the server has. Returns whether there was one. */
-export const uploadNextPhoto = (account) => account.lock('sync', () => uploadNext(account));
+/** Uploads one file whose parent the server has, while changes go on syncing. Returns whether there was one. */
+export const uploadNextFile = (account) => account.lock('uploads', () => uploadNext(account));

@@ -1,14 +1,13 @@
 import { syncChanged } from '../../context/store/slices/sync.js';
-import { exchangeAll } from './exchange.js';
-import { uploadNextPhoto } from './photos.js';
+import { sendChanges } from './exchange.js';
+import { uploadNextFile } from './photos.js';
 
-/** A full sync. Changes go again after each photo, so that a new reading never waits behind a long line of them. */
-export async function syncRound(account) {
+/** Runs part of a sync, and shows that it is under way and how it ended. */
+export async function shownAsSyncing(account, task) {
   account.rounds += 1;
   account.dispatch(syncChanged({ syncing: true }));
   try {
-    do await exchangeAll(account);
-    while (await uploadNextPhoto(account));
+    await task();
     account.dispatch(syncChanged({ error: null }));
   } catch (error) {
     account.dispatch(syncChanged({ error: error.message }));
@@ -18,3 +17,12 @@ export async function syncRound(account) {
     account.dispatch(syncChanged({ syncing: account.rounds > 0 }));
   }
 }
+
+/** A full sync, one call at a time. Changes go again after each file, and neither waits for the last page to come down. */
+export const syncRound = (account) =>
+  shownAsSyncing(account, async () => {
+    for (;;) {
+      const more = await sendChanges(account);
+      if (!(await uploadNextFile(account)) && !more) return;
+    }
+  });

@@ -7,14 +7,12 @@ import { gauges } from '../../data/gauges.js';
 import { users } from '../../data/users.js';
 import { presentLink } from '../links/address.js';
 
-export const presentReading = (gauge, reading) => ({
+const storedReading = (gauge, reading) => ({
   entity: 'reading',
   id: reading.id,
   siteId: gauge.siteId,
   gaugeId: gauge.id,
   value: reading.source === 'erased' ? null : reading.value,
-  compensatedValue: compensate(gauge, reading),
-  movement: movementOf(gauge, reading),
   takenAt: toIso(reading.takenAt),
   tempC: reading.tempC ?? null,
   tempOrigin: reading.tempOrigin ?? null,
@@ -29,6 +27,13 @@ export const presentReading = (gauge, reading) => ({
   edited: Boolean(reading.edited),
   commentShared: reading.source === 'guest' ? Boolean(reading.commentShared) : undefined,
 });
+
+export function presentReading(gauge, reading) {
+  const record = storedReading(gauge, reading);
+  record.compensatedValue = compensate(gauge, reading);
+  record.movement = movementOf(gauge, reading);
+  return record;
+}
 
 const tombstone = ({ entity }, { id, siteId, gaugeId, readingId }) => ({
   entity,
@@ -54,14 +59,15 @@ const PRESENTERS = {
 };
 
 /** Rows of one feed table as the records that clients get. What is under a deleted gauge is left out. */
-export async function presentRows(app, table, rows, gaugesAtHand) {
+export async function presentRows(app, table, rows, { gaugesAtHand, derived }) {
   let shown = rows;
   let present = (await PRESENTERS[table.entity]?.(app, rows, table)) ?? table.toWire;
   if (UNDER_A_GAUGE.has(table.entity)) {
     const missing = distinct(rows, 'gaugeId').filter((id) => !gaugesAtHand.has(id));
     const parents = indexById([...gaugesAtHand.values(), ...(await gauges.byIds(app.db, missing))]);
     shown = rows.filter(({ gaugeId }) => parents.get(gaugeId)?.deletedAt === null);
-    if (table.entity === 'reading') present = (reading) => presentReading(parents.get(reading.gaugeId), reading);
+    const presentOne = derived ? presentReading : storedReading;
+    if (table.entity === 'reading') present = (reading) => presentOne(parents.get(reading.gaugeId), reading);
   }
   return shown.map((row) => (row.deletedAt === null ? present(row) : tombstone(table, row)));
 }

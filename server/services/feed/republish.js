@@ -1,4 +1,4 @@
-import { firstRowsInWindow } from '../../data/feed.js';
+import { firstRowsInSpan, setDerivedSeqs } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { writeSites } from '../transaction.js';
 
@@ -6,15 +6,22 @@ const ROWS_PER_STEP = 2000;
 
 async function republishStep(transaction, step) {
   const table = FEED_TABLES[step.entity];
-  const rows = await firstRowsInWindow(transaction.db, table, step, ROWS_PER_STEP);
+  const rows = await firstRowsInSpan(transaction.db, { table, column: 'seq' }, step, ROWS_PER_STEP);
   if (rows.length === ROWS_PER_STEP) transaction.schedule('republish', { ...step, after: rows.at(-1).seq });
-  await transaction.save(table, rows);
+  if (!step.derivedOnly) return transaction.save(table, rows);
+  const counts = rows.map(({ id }) => [transaction.nextSeq(step.siteId), id]);
+  return setDerivedSeqs(transaction.db, counts);
 }
 
+const startRepublishing = (transaction, { id: gaugeId, siteId }, what) =>
+  republishStep(transaction, { ...what, siteId, gaugeId, after: 0, upTo: transaction.headOf(siteId) });
+
 /** Sends a gauge's records of one entity to phones again: the first now, and any more as due work. */
-export function republish(transaction, { id: gaugeId, siteId }, entity) {
-  return republishStep(transaction, { entity, siteId, gaugeId, after: 0, upTo: transaction.headOf(siteId) });
-}
+export const republish = (transaction, gauge, entity) => startRepublishing(transaction, gauge, { entity });
+
+/** As `republish`, when only what derives from a gauge's readings has changed. The app works that out for itself. */
+export const republishDerived = (transaction, gauge) =>
+  startRepublishing(transaction, gauge, { entity: 'reading', derivedOnly: true });
 
 export const continueRepublishing = (app, step) =>
   writeSites(app, [step.siteId], (transaction) => republishStep(transaction, step));

@@ -6,7 +6,7 @@ import { scheduleVerdict } from '../analysis.js';
 import { borrowFromSensors } from '../conditions/nearbySensors.js';
 import { scheduleWeather } from '../conditions/weather.js';
 import { differ } from '../differ.js';
-import { republish } from '../feed/republish.js';
+import { republishDerived } from '../feed/republish.js';
 import { markAllStale, markStale } from '../series/stale.js';
 import { isLoggedSource } from '../../../domain/readings.js';
 import { summarise, SUMMARY_FIELDS } from './summary.js';
@@ -77,7 +77,7 @@ export async function recordReadings(
     const written = outcome.changes.map(({ after }) => after);
     scheduleWeather(transaction, gauge, written);
     scheduleVerdict(transaction, outcome);
-    if (outcome.recomputed) await republish(transaction, gauge, 'reading');
+    if (outcome.recomputed) await republishDerived(transaction, gauge);
   }
   await saveGauges(transaction, outcomes, edits);
 

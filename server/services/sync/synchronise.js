@@ -1,15 +1,36 @@
+import { toTables } from '../../../domain/sync/compact.js';
+import { MAX_PAGE_SIZE } from '../../../domain/sync/protocol.js';
+import { PROTOCOL } from '../../../domain/sync/versions.js';
 import { toIso } from '../../../domain/time.js';
 import { readFact } from '../../data/facts.js';
-import { readCursor, writeCursor } from '../feed/cursor.js';
-import { pullRecords } from '../feed/pull.js';
+import { readCursor, writeCursor } from './cursor.js';
+import { pullRecords } from './pull.js';
 import { pushChanges } from './push.js';
 
 export async function synchronise(app, userId, request) {
   const epoch = await readFact(app.db, 'epoch');
-  const known = readCursor(request.cursor, epoch);
+  const caller = {
+    userId,
+    epoch,
+    deviceId: request.deviceId,
+    compact: request.compact,
+    protocol: Math.min(request.protocol, PROTOCOL),
+    limit: Math.min(request.limit, MAX_PAGE_SIZE),
+  };
+  const known = await readCursor(app.db, caller, request.cursor);
   // A device that names an old epoch has not heard of the restore, and must first send again what came before these.
   const missedRestore = request.epoch != null && request.epoch !== epoch;
   const { results, ...pushed } = missedRestore ? { results: [] } : await pushChanges(app, userId, request);
-  const { sites, ...page } = await pullRecords(app, userId, known, pushed);
-  return { results, ...page, cursor: writeCursor(sites, epoch), epoch, serverTime: toIso(app.now()) };
+  const { records, positions, more, remaining } = await pullRecords(app, caller, known.positions, pushed);
+  return {
+    protocol: PROTOCOL,
+    results,
+    ...(caller.compact ? { tables: toTables(records, request.changes) } : { records }),
+    ...(known.forgotten && { siteIds: positions.map(({ siteId }) => siteId) }),
+    more,
+    remaining,
+    cursor: await writeCursor(app, caller, known.base, positions),
+    epoch,
+    serverTime: toIso(app.now()),
+  };
 }
