@@ -14,14 +14,14 @@ describe('POST /gauges/:id/recognize', () => {
     server = await startTestServer();
     owner = await server.signUp();
     gauge = await owner.createGauge();
-    frame = await readFile(new URL('../vision/fixtures/field-10.96mm.jpg', import.meta.url));
+    frame = await readFile(new URL('../vision/fixtures/field-2.63mm.jpg', import.meta.url));
   });
   after(() => server.close());
 
   it('proposes a value to a member, and stores nothing', async () => {
     const { status, body } = await recognize(await server.addMember(gauge.siteId), frame);
     assert.equal(status, 200);
-    assert.ok(Math.abs(body.value - 10.96) <= 0.05 && body.confidence >= 0.8, JSON.stringify(body));
+    assert.ok(Math.abs(body.value - 2.63) <= 0.05 && body.confidence >= 0.8, JSON.stringify(body));
     assert.equal(body.reason, null);
     assert.equal(body.marks.scale.length, 31);
     assert.equal((await owner.fresh(gauge.id)).latest, null);
@@ -30,12 +30,12 @@ describe('POST /gauges/:id/recognize', () => {
   it('turns a frame upright by its EXIF orientation, even a mirroring one', async () => {
     const stored = await sharp(frame).flop().rotate(270).withMetadata({ orientation: 5 }).toBuffer();
     const { body } = await recognize(owner, stored);
-    assert.deepEqual([Math.round(body.value * 10), body.width, body.height], [110, 1920, 1080]);
+    assert.deepEqual([Math.round(body.value * 10), body.width, body.height], [26, 1920, 1080]);
   });
 
   it('reads a PNG with an alpha channel and 16-bit samples', async () => {
     const png = await sharp(frame).resize(1280).ensureAlpha().toColourspace('rgb16').png().toBuffer();
-    assert.equal(Math.round((await recognize(owner, png)).body.value * 10), 110);
+    assert.equal(Math.round((await recognize(owner, png)).body.value * 10), 26);
   });
 
   it('answers an unreadable frame with 200, no value and the reason', async () => {

@@ -2,7 +2,6 @@ import { MIN_CAMERA_CONFIDENCE } from '../../domain/cameraRead.js';
 import { leastSquares, mean, median, rms } from './fitting.js';
 import { MAIN_SCALE, VERNIER } from './geometry.js';
 import { halvesOf } from './lines.js';
-import { isPointerElsewhere } from './pointer.js';
 import { pixelsPerMm } from './view.js';
 
 /** For each doubt, the size at which the confidence falls to the least that is accepted. Millimetres unless noted. */
@@ -30,7 +29,7 @@ export function measure(scale, vernier) {
     mainScatter: rms(mainErrors),
     vernierScatter: rms(zeros.map((zero) => zero - value)),
     vernierLength: stretch * (VERNIER.lines - 1),
-    pointerOffset: isPointerElsewhere(vernier, value) ? Infinity : zeros[0] - value,
+    pointerOffset: zeros[0] - value,
     // A stray mark taken for an end line would put the value out by a whole division.
     endOffset: Math.max(...[mainErrors[0], mainErrors.at(-1), zeros.at(-1) - value].map(Math.abs)),
     endFaintness: Math.max(...[scale.lines, vernier.lines].flatMap(endFaintness)),

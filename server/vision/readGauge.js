@@ -3,9 +3,11 @@ import { combLength } from './comb.js';
 import { isBlurred, whyNoScale, whyUnreadable } from './diagnosis.js';
 import { MAIN_SCALE, VERNIER } from './geometry.js';
 import { pyramidOf } from './greyImage.js';
+import { landmarkFault } from './landmarks.js';
 import { traceMainScale } from './mainScale.js';
 import { marksOf } from './marks.js';
 import { measure } from './measure.js';
+import { MAX_SLANT, slantAt } from './slant.js';
 import { findStripes } from './stripes.js';
 import { findVernier } from './vernier.js';
 import { isInPicture, viewOfStripes } from './view.js';
@@ -21,7 +23,7 @@ export function readGauge(image) {
   const levels = pyramidOf(image);
   const attempts = [];
   // From the smallest level up, so that a near gauge never costs a search at full size.
-  for (let level = levels.length - 1; level >= 0 && !attempts.some(isAccepted); level--) {
+  for (let level = levels.length - 1; level >= 0 && !attempts.some(isMeasured); level--) {
     attempts.push(...attemptsAt(levels, level));
   }
   const { value = null, confidence = 0, reason = null, marks = null } = conclude(attempts, levels);
@@ -35,15 +37,23 @@ export function readGauge(image) {
   };
 }
 
-const isAccepted = ({ confidence }) => confidence >= MIN_CAMERA_CONFIDENCE;
+/** Both scales were found whole, and fit well. */
+const isMeasured = ({ confidence }) => confidence >= MIN_CAMERA_CONFIDENCE;
 
 function conclude(attempts, levels) {
   const [best, ...others] = attempts.toSorted((a, b) => b.confidence - a.confidence || b.linesSeen - a.linesSeen);
-  if (best && isAccepted(best)) {
-    const rival = others.find((other) => isAccepted(other) && Math.abs(other.value - best.value) > 0.1);
-    return rival ? { reason: 'several-gauges' } : best;
+  if (best && isMeasured(best)) {
+    const rival = others.find((other) => isMeasured(other) && Math.abs(other.value - best.value) > 0.1);
+    const reason = rival ? 'several-gauges' : whyMisleading(best);
+    return reason ? { reason } : { ...best, marks: marksOf(best.scale, best.vernier, best.value) };
   }
   return { confidence: best?.confidence, reason: isBlurred(levels) ? 'blurred' : (best?.reason ?? whyNoScale(levels)) };
+}
+
+/** Lines can fit perfectly and still give a wrong value. */
+function whyMisleading({ scale, vernier, value }) {
+  const isSquare = slantAt(vernier.view, value + VERNIER.length / 2) <= MAX_SLANT;
+  return landmarkFault(scale, vernier, value) ?? (isSquare ? null : 'slanted');
 }
 
 function attemptsAt(levels, level) {
@@ -75,6 +85,6 @@ function readScale(scale) {
   const vernier = findVernier(scale);
   if (!vernier || combLength(vernier.lines) !== VERNIER.lines) return refusal('vernier-hidden');
   const { value, confidence } = measure(scale, vernier);
-  if (!isAccepted({ confidence })) return refusal('unclear', confidence);
-  return { value, confidence, marks: marksOf(scale, vernier, value) };
+  if (!isMeasured({ confidence })) return refusal('unclear', confidence);
+  return { value, confidence, scale, vernier };
 }

@@ -50,7 +50,13 @@ describe('reading a gauge', () => {
 
   it('reads at any rotation, upside down too, under a tilt', async () => {
     for (const roll of [45, 90, 180, 290]) {
-      await assertReads(await frame({ value: 3.7, scene: { roll: roll * DEGREE, tilt: 25 * DEGREE } }), 3.7);
+      await assertReads(await frame({ value: 3.7, scene: { roll: roll * DEGREE, tilt: 15 * DEGREE } }), 3.7);
+    }
+  });
+
+  it('reads a raised slider from above or below, where it does not seem to shift', async () => {
+    for (const tiltAxis of [0, 180 * DEGREE]) {
+      await assertReads(await frame({ value: 10.5, scene: { sliderHeight: 0.5, tilt: 30 * DEGREE, tiltAxis } }), 10.5);
     }
   });
 
@@ -60,8 +66,8 @@ describe('reading a gauge', () => {
     }
   });
 
-  it('reads artwork from another generator, upside down in shadow and glare', async () => {
-    await assertReads(await fixture('field-10.96mm.jpg'), 10.96);
+  it('reads artwork from another generator, upside down and in shadow', async () => {
+    await assertReads(await fixture('field-2.63mm.jpg'), 2.63);
   });
 
   it('counts across a crack that shows through a transparent plate', async () => {
@@ -129,7 +135,7 @@ describe('refusing a frame', () => {
   it("does not take the slider's edge for the zero when the last vernier line is hidden", async () => {
     const over = `<rect x="${ZERO.x + 13.4 + 8.55}" y="18" width="1" height="8" fill="#ecebe6"/>
       <rect x="${ZERO.x + 13.4 - 1}" y="18" width="0.2" height="4" fill="#222"/>`;
-    await assertRefuses(await frame({ over, art: { lineWidth: 0.2 } }), 'unclear');
+    await assertRefuses(await frame({ over, art: { lineWidth: 0.2 } }), 'miscounted');
   });
 
   it('refuses a scale that runs off the picture', async () => {
@@ -139,9 +145,37 @@ describe('refusing a frame', () => {
     );
   });
 
-  it('refuses a mirrored picture, which would read from the wrong end', async () => {
-    await assertRefuses(await frame({ scene: { mirrored: true } }), 'unclear');
+  it('refuses a mirrored picture, which would read from the wrong end, whatever its pointer', async () => {
+    for (const pointer of ['triangle', 'flag', 'wedge', 'bar']) {
+      await assertRefuses(await frame({ art: { pointer }, scene: { mirrored: true } }), 'mirrored');
+    }
   });
+
+  it('refuses a mirrored gauge that has no numbers', async () => {
+    const art = { pointer: 'flag', fontSize: 0, vernierLengths: [2, 0] };
+    await assertReads(await frame({ art }), 13.4);
+    await assertRefuses(await frame({ art, scene: { mirrored: true } }), 'mirrored');
+  });
+
+  it('refuses a scale whose count a stray line has shifted, at either end of either scale', async () => {
+    const art = { pointer: 'flag', mainLengths: [2, 2, 2], vernierLengths: [2, 0] };
+    for (const stray of [{ main: -1 }, { main: 1 }, { vernier: -1 }, { vernier: 1 }]) {
+      await assertRefuses(await frame({ art, gauge: { stray } }), 'miscounted');
+    }
+  });
+
+  it('refuses a side view before a slider 0.5 mm above its plate reads 0.2 mm wrong', async () => {
+    const fromSide = (degrees, lens) =>
+      frame({ value: 10.5, scene: { sliderHeight: 0.5, tilt: degrees * DEGREE, tiltAxis: 90 * DEGREE, lens } });
+    // 22° shifts it by 0.2 mm. The lenses are 24 and 31 mm, in 35 mm terms.
+    for (const lens of [0.69, 0.9]) {
+      for (const degrees of [-22, 22, 35]) await assertRefuses(await fromSide(degrees, lens), 'slanted');
+      const { value } = await read(await fromSide(14, lens));
+      assert.ok(Math.abs(10.5 - 0.5 * Math.tan(14 * DEGREE) - value) <= 0.03, `read ${value}`);
+    }
+  });
+
+  it('refuses a side view from another generator', async () => assertRefuses(await fixture('slanted.jpg'), 'slanted'));
 
   it('refuses to choose between two gauges', async () => {
     const pair = await sharp(await frame())

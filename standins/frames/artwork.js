@@ -57,39 +57,46 @@ export function chooseArtwork(random, family) {
   };
 }
 
-/** `without` names parts to leave out: 'scale' or 'slider'. `vernier` can give another model's divisions. */
-export function gaugeSvg(art, { model, value, without, vernier = { divisions: 10, pitch: 0.9 } }) {
+/**
+ * The gauge as `{plate, slider}`. `without` names a part to leave out: 'scale' or 'slider'. `vernier` can give another
+ * model's divisions. `stray: {main: -1}` adds a line before that scale and hides its last; 1 does the opposite.
+ */
+export function gaugeSvg(art, { model, value, without, stray = {}, vernier = { divisions: 10, pitch: 0.9 } }) {
   const { fill, opacity } = PLATES[model];
   const plastic = `fill="${fill}" fill-opacity="${opacity}" stroke="#555" stroke-opacity="0.6" stroke-width="0.12"`;
   const slider = `<g transform="translate(${art.zero.x + value} ${art.zero.y})">
     <rect x="${-art.sliderLead}" width="${132 - art.zero.x + art.sliderLead}" height="11" rx="0.6" ${plastic}/>
     <circle cx="${126 - art.zero.x}" cy="5.5" r="2" fill="#444"/>
-    <g transform="translate(0 ${art.gap})">${vernierSvg(art, vernier)}</g></g>`;
-  return `<g fill="${art.ink}" font-family="${art.font}" font-weight="${art.weight}" font-size="${art.fontSize}" text-anchor="middle">
-    <rect width="100" height="40" rx="2" ${plastic}/><circle cx="7" cy="20" r="2" fill="#444"/>
+    <g transform="translate(0 ${art.gap})">${vernierSvg(art, vernier, stray.vernier)}</g></g>`;
+  const plate = `<rect width="100" height="40" rx="2" ${plastic}/><circle cx="7" cy="20" r="2" fill="#444"/>
     <text x="12" y="7" font-size="4">${model}</text><text x="84" y="4.5">No 1101</text>
     ${tableSvg(art)}${art.barcode ? barcodeSvg() : ''}
-    ${without === 'scale' ? '' : `<g transform="translate(${art.zero.x} ${art.zero.y})">${mainScaleSvg(art)}</g>`}
-    ${without === 'slider' ? '' : slider}</g>`;
+    ${without === 'scale' ? '' : `<g transform="translate(${art.zero.x} ${art.zero.y})">${mainScaleSvg(art, stray.main)}</g>`}`;
+  const inked = (svg) =>
+    `<g fill="${art.ink}" font-family="${art.font}" font-weight="${art.weight}" font-size="${art.fontSize}" text-anchor="middle">${svg}</g>`;
+  return { plate: inked(plate), slider: without === 'slider' ? '' : inked(slider) };
 }
 
 const repeat = (count, draw) => Array.from({ length: count }, (_, index) => draw(index)).join('');
 const line = (x, y, width, length) => `<rect x="${x - width / 2}" y="${y}" width="${width}" height="${length}"/>`;
 
-function mainScaleSvg({ mainLengths: [short, middle, long], lineWidth, longLineWidth, labelEvery }) {
+/** Where line `index` of 0 to `last` is drawn: the hidden end line serves as the stray one beyond the other end. */
+const drawnAt = (index, last, stray) => (index === (stray < 0 ? last : 0) ? index + stray * (last + 1) : index);
+
+function mainScaleSvg({ mainLengths: [short, middle, long], lineWidth, longLineWidth, labelEvery }, stray = 0) {
   return repeat(31, (mm) => {
     const length = mm % 10 === 0 ? long : mm % 5 === 0 ? middle : short;
     const label = mm % labelEvery === 0 ? `<text x="${mm}" y="${-long - 0.6}">${mm}</text>` : '';
-    return line(mm, -length, lineWidth * (mm % 5 ? 1 : longLineWidth), length) + label;
+    return line(drawnAt(mm, 30, stray), -length, lineWidth * (mm % 5 ? 1 : longLineWidth), length) + label;
   });
 }
 
-function vernierSvg(art, { divisions, pitch }) {
+function vernierSvg(art, { divisions, pitch }, stray = 0) {
   const [short, extra] = art.vernierLengths;
   const lines = repeat(divisions + 1, (index) => {
     const baseline = short + extra + art.fontSize;
     const label = art.vernierLabels.includes(index) ? `<text x="${index * pitch}" y="${baseline}">${index}</text>` : '';
-    return line(index * pitch, 0, art.lineWidth, index % 5 ? short : short + extra) + label;
+    return line(drawnAt(index, divisions, stray) * pitch, 0, art.lineWidth, index % 5 ? short : short + extra) + label;
   });
   return `${lines}<g fill="${art.pointerInk ?? art.ink}">${POINTERS[art.pointer](short + extra)}</g>`;
 }

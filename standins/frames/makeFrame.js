@@ -28,12 +28,18 @@ const FLAWS = {
   'too far': ({ random }) => ({ scene: { pixelsPerMm: random.between(1.5, 2.6) } }),
   'burnt out': ({ zero, value }) => ({ scene: { glare: { x: zero.x + value, y: zero.y, radius: 7, strength: 1.8 } } }),
   'other vernier': () => ({ gauge: { vernier: { divisions: 20, pitch: 0.95 } } }),
+  slanted: ({ random }) => ({
+    scene: { tilt: random.between(28, 40) * DEGREE, tiltAxis: random.pick([90, 270]) * DEGREE, sliderHeight: 0.5 },
+  }),
+  mirrored: () => ({ scene: { mirrored: true } }),
+  'scale miscounted': ({ random }) => ({ gauge: { stray: { main: random.pick([-1, 1]) } } }),
+  'vernier miscounted': ({ random }) => ({ gauge: { stray: { vernier: random.pick([-1, 1]) } } }),
 };
 export const FLAW_NAMES = Object.keys(FLAWS);
 
 /**
  * A synthetic camera frame of a G1, the same for the same options: `{jpeg, value, model}`.
- * `set` is 'clear' or 'field'. `flaw` is one of FLAW_NAMES. `art` and `scene` override what the seed chose.
+ * `set` is 'clear' or 'field'. `flaw` is one of FLAW_NAMES. `art`, `gauge` and `scene` override what the seed chose.
  */
 export async function makeFrame({
   seed,
@@ -50,9 +56,9 @@ export async function makeFrame({
   const value = given.value ?? Number(random.between(0, 21).toFixed(2));
   const scene = { width, height, ...(set === 'field' ? fieldScene : clearScene)(random, art.zero, width) };
   const spoilt = flaw ? FLAWS[flaw]({ scene, zero: art.zero, value, random }) : {};
-  const gauge = spoilt.bare ? '' : gaugeSvg(art, { model, value, ...spoilt.gauge });
-  const svg = crackSvg(random) + gauge + (spoilt.over ?? '') + (given.over ?? '');
-  return { jpeg: await photograph(svg, { ...scene, ...spoilt.scene, ...given.scene }, random), value, model };
+  const { plate = '', slider = '' } = spoilt.bare ? {} : gaugeSvg(art, { model, value, ...spoilt.gauge, ...given.gauge });
+  const layers = { flat: crackSvg(random) + plate, raised: slider + (spoilt.over ?? '') + (given.over ?? '') };
+  return { jpeg: await photograph(layers, { ...scene, ...spoilt.scene, ...given.scene }, random), value, model };
 }
 
 function clearScene({ between, pick }, zero, width) {
@@ -69,6 +75,7 @@ function clearScene({ between, pick }, zero, width) {
     noise: between(1, 3),
     quality: 88,
     mirrored: false,
+    sliderHeight: 0,
   };
 }
 

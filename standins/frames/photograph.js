@@ -3,24 +3,33 @@ import { SHEET } from './artwork.js';
 
 const OVERSAMPLING = 2;
 const TEXTURE_SIDE = 256;
+/** The focal length, in widths of the picture. */
+const LENS = 0.8;
 
-/** Photographs SVG artwork on a wall with a pinhole camera, and gives a JPEG. Lengths on the wall are millimetres. */
-export async function photograph(svg, scene, random) {
+/**
+ * Photographs SVG artwork with a pinhole camera, and gives a JPEG. `flat` lies on the wall, and `raised` stands
+ * `scene.sliderHeight` above it. Lengths on the wall are millimetres.
+ */
+export async function photograph({ flat, raised }, scene, random) {
   const { width, height, wall, exposure, noise } = scene;
-  const sheet = await rasterise(svg, OVERSAMPLING * scene.pixelsPerMm);
+  const [lower, upper] = await Promise.all([flat, raised].map((svg) => rasterise(svg, OVERSAMPLING * scene.pixelsPerMm)));
   const texture = Float32Array.from({ length: TEXTURE_SIDE ** 2 }, () => random.next() - 0.5);
   const toWall = camera(scene);
   const pixels = new Uint8ClampedArray(width * height * 3);
-  const ink = new Float32Array(4);
+  const lens = lensOf(scene);
+  const rise = scene.sliderHeight / lens.height;
+  const [ink, upperInk] = [new Float32Array(4), new Float32Array(4)];
   for (let row = 0, at = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
       const [x, y] = toWall(column - width / 2, row - height / 2);
       const grain = 1 + scene.roughness * (grainAt(texture, x / 9, y / 9) + grainAt(texture, x * 2, y * 2));
       const light = exposure * shadeAt(scene.shadow, x, y);
       const glare = glareAt(scene.glare, x, y);
-      sampleSheet(sheet, x, y, ink);
+      sampleSheet(lower, x, y, ink);
+      sampleSheet(upper, x + rise * (lens.x - x), y + rise * (lens.y - y), upperInk);
       for (let channel = 0; channel < 3; channel++) {
-        const lit = light * (ink[channel] + (1 - ink[3] / 255) * wall[channel] * grain);
+        const below = ink[channel] + (1 - ink[3] / 255) * wall[channel] * grain;
+        const lit = light * (upperInk[channel] + (1 - upperInk[3] / 255) * below);
         pixels[at++] = lit + (255 - lit) * glare;
       }
     }
@@ -42,9 +51,16 @@ async function rasterise(svg, scale) {
   return { data: await sharp(Buffer.from(page)).ensureAlpha().raw().toBuffer(), width, height, scale };
 }
 
+/** The point of the wall that the lens is over, and its `height` above it. */
+function lensOf({ width, lens = LENS, pixelsPerMm, tilt, tiltAxis, aim }) {
+  const distance = (lens * width) / pixelsPerMm;
+  const aside = distance * Math.sin(tilt);
+  return { x: aim.x + aside * Math.sin(tiltAxis), y: aim.y - aside * Math.cos(tiltAxis), height: distance * Math.cos(tilt) };
+}
+
 /** From a pixel, counted from the middle of the picture, to the point of the wall that it sees. */
-function camera({ width, pixelsPerMm, roll, tilt, tiltAxis, aim }) {
-  const focal = 0.8 * width;
+function camera({ width, lens = LENS, pixelsPerMm, roll, tilt, tiltAxis, aim }) {
+  const focal = lens * width;
   const [cosIn, sinIn] = [Math.cos(roll + tiltAxis), Math.sin(roll + tiltAxis)];
   const [cosOut, sinOut] = [Math.cos(tiltAxis), Math.sin(tiltAxis)];
   const [cosTilt, tanTilt] = [Math.cos(tilt), Math.tan(tilt)];
