@@ -1,12 +1,13 @@
 import ipaddr from 'ipaddr.js';
 import { invalidError } from './errors.js';
+import localNetworks from './localNetworks.cjs';
 
-const LOCAL_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal'];
-const LOCAL_NAME = /^[^.]+$|\.(localhost|local|internal|home\.arpa)$/;
+const RANGES = { local: localNetworks.ranges.map((range) => ipaddr.parseCIDR(range)) };
 
 function isLocal(hostname) {
   const host = hostname.replace(/^\[|\]$/g, '');
-  return ipaddr.isValid(host) ? LOCAL_RANGES.includes(ipaddr.process(host).range()) : LOCAL_NAME.test(host);
+  if (ipaddr.isValid(host)) return ipaddr.subnetMatch(ipaddr.process(host), RANGES) === 'local';
+  return !host.includes('.') || localNetworks.domains.some((domain) => host.endsWith(`.${domain}`));
 }
 
 const refuse = (server) => invalidError({ server });

@@ -41,7 +41,8 @@ export const files = {
 
   /** A download to hand to another app. The system may delete it later. */
   async receiveTemporary(name, { read }) {
-    const file = new File(Paths.cache, 'downloads', name);
+    // expo-file-system leaves [ ] ^ and | in a joined path as they are, and Android's URI parser throws on them.
+    const file = new File(`${Paths.join(Paths.cache, 'downloads')}/${encodeURIComponent(name)}`);
     await stream(file, read);
     return file.uri;
   },

@@ -34,3 +34,14 @@ test('a download that is cut off never passes for the photo', async () => {
   await folder.receive('site/two.jpg', download([1], [2, 3]));
   expect(await folder.list()).toEqual([{ name: 'site/two.jpg', size: 3 }]);
 });
+
+test.each(['Block [A].csv', 'Pier^2 {east} 100% #3.zip', 'Façade 裂缝.xlsx'])(
+  'the export %s keeps its name, at an address that Android can parse',
+  async (name) => {
+    const uri = await files.receiveTemporary(name, download([1, 2]));
+    // The characters of a path in RFC 2396, which java.net.URI follows.
+    expect(uri).toMatch(/^file:([\w\-.!~*'():@&=+$,;/]|%[0-9A-F]{2})+$/);
+    expect(new File(uri).name).toBe(name);
+    expect([...(await new File(uri).bytes())]).toEqual([1, 2]);
+  },
+);

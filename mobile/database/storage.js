@@ -19,11 +19,29 @@ function changing(work) {
   });
 }
 
+// AsyncStorage takes time in the square of a read's keys, and older Android's SQLite takes 999 in one statement.
+const KEYS_PER_CALL = 500;
+
+async function inBatches(items, call) {
+  const results = [];
+  for (let start = 0; start < items.length; start += KEYS_PER_CALL) {
+    results.push(await call(items.slice(start, start + KEYS_PER_CALL)));
+  }
+  return results.flat();
+}
+
+// Android stores a larger value without complaint, and then fails every read that includes it.
+const LARGEST_VALUE = 2_000_000;
+
+// A UTF-16 unit takes at most 3 bytes, so few texts need counting.
+const isTooLarge = (text) => text.length * 3 > LARGEST_VALUE && new TextEncoder().encode(text).length > LARGEST_VALUE;
+
 /** Text by key. A write of several keys is not assumed to be atomic. */
 export const storage = {
-  getMany: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, text]) => text),
+  getMany: async (keys) => (await inBatches(keys, (batch) => AsyncStorage.multiGet(batch))).map(([, text]) => text),
   setMany: (entries) =>
     changing(async () => {
+      if (entries.some(([, text]) => isTooLarge(text))) throw new Error('One entry is larger than 2 MB.');
       await AsyncStorage.multiSet(entries);
       for (const [key] of entries) knownKeys.add(key);
     }),
@@ -33,7 +51,7 @@ export const storage = {
   },
   removeMany: (keys) =>
     changing(async () => {
-      await AsyncStorage.multiRemove(keys);
+      await inBatches(keys, (batch) => AsyncStorage.multiRemove(batch));
       for (const key of keys) knownKeys.delete(key);
     }),
   keys: (prefix) => changing(() => [...knownKeys].filter((key) => key.startsWith(prefix))),

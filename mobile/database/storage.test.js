@@ -27,3 +27,22 @@ test('a write that fails half way names the cause, and what it did write is stil
   await expect(table.writeMany(Object.entries({ a: 1, b: 2 }))).rejects.toThrow(/Could not save.*disk is full/);
   expect(await table.keys()).toEqual(['a']);
 });
+
+test('thousands of queued changes are read and removed within the 999 keys that older Android takes at once', async () => {
+  const table = openTable(storage, 'queue:');
+  const changes = Array.from({ length: 2500 }, (_, seq) => [String(seq), { seq }]);
+  await table.writeMany(changes);
+  expect(await table.readAll()).toEqual(changes.map(([, change]) => change));
+  await table.clear();
+  expect(await table.keys()).toEqual([]);
+
+  const calls = [AsyncStorage.multiGet, AsyncStorage.multiRemove].flatMap(({ mock }) => mock.calls);
+  expect(Math.max(...calls.map(([keys]) => keys.length))).toBeLessThanOrEqual(999);
+});
+
+test('a value that Android could never read back is refused, and the earlier one stays', async () => {
+  const table = openTable(storage, 'large:');
+  await table.write('page', 'x'.repeat(1_900_000));
+  await expect(table.write('page', '裂'.repeat(700_000))).rejects.toThrow(/Could not save.*2 MB/);
+  expect(await table.read('page')).toHaveLength(1_900_000);
+});
