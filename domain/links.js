@@ -13,3 +13,6 @@ export function linkState({ revokedAt, expiresAt, paused }, now) {
 /** A reading's comment as a client may see it, on a link or in a report. A guest's needs its approver's consent. */
 export const sharedComment = ({ source, comment, commentShared }) =>
   source === 'guest' && !commentShared ? null : comment;
+
+/** Whether an address leads nowhere from any other device. */
+export const isLoopback = (url) => /^(127\.[\d.]+|\[::1\]|(.+\.)?localhost)$/.test(new URL(url).hostname);

@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, afterEach, test } from 'node:test';
 import sharp from 'sharp';
+import { eventually } from '../server/testing/process.js';
 import { temporaryFolder } from '../server/testing/server.js';
 import { startApp } from './support/app.js';
 import { button, field, fill, goOffline, goOnline, press, screenshot, see, waitUntilSynced } from './support/page.js';
@@ -96,10 +97,10 @@ test('a blurred frame proposes nothing and says why, and a retake from Add readi
   assert.equal(await button(page, 'Confirm').count(), 0);
   await screenshot(page, 'camera-refused');
 
-  await pointCameraAt(await fixture('field-10.96mm.jpg'));
+  await pointCameraAt(await fixture('field-2.63mm.jpg'));
   await press(page, 'Retake');
   await press(page, 'Read the gauge');
-  await see(page, /^10\.9\d mm$/);
+  await see(page, /^2\.6\d mm$/);
   await screenshot(page, 'camera-upside-down');
   await press(page, 'Confirm');
   await page.getByRole('button', { name: /^Remove photo/ }).waitFor();
@@ -119,6 +120,45 @@ test("offline, the frame becomes the reading's photo and the value is typed", as
   await fill(page, { Value: '13.5' });
   const { reading, photos } = await save(page, owner, { thenGoOnline: true });
   assert.deepEqual([reading.value, reading.source, reading.confidence, photos.length], [13.5, 'manual', null, 1]);
+});
+
+test('after a dropped upload, a retake is sent at once', async () => {
+  const { page } = await openGauge();
+  await page.context().route('**/recognize', (route) => route.abort(), { times: 1 });
+  await press(page, 'Camera read');
+  await press(page, 'Read the gauge');
+  await see(page, 'No connection');
+  await press(page, 'Retake');
+  await press(page, 'Read the gauge');
+  await see(page, 'Proposed value');
+});
+
+test('a second camera read replaces the first one’s frame, with its value', async () => {
+  const { page, owner } = await openGauge();
+  async function readAt(frame, outcome, choice) {
+    await pointCameraAt(frame);
+    await press(page, 'Camera read');
+    await press(page, 'Read the gauge');
+    await see(page, outcome);
+    await press(page, choice);
+    await see(page, 'Photos (1 of');
+  }
+  const valueIs = (pattern) => eventually(async () => pattern.test(await field(page, 'Value').inputValue()));
+
+  await readAt(CLEAR, 'Proposed value', 'Confirm');
+  await valueIs(/^13\.4/);
+  await readAt(await fixture('slanted.jpg'), 'The view is slanted', 'Enter manually');
+  await valueIs(/^$/);
+  await readAt(
+    await sharp(await fixture('field-2.63mm.jpg'))
+      .resize(1600)
+      .toBuffer(),
+    'Proposed value',
+    'Confirm',
+  );
+  await valueIs(/^2\.6/);
+  const { reading, photos } = await save(page, owner);
+  assert.deepEqual([reading.source, photos.map(({ width }) => width)], ['camera', [1600]]);
 });
 
 test('other models are not offered a camera read', async () => {

@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OneTab } from './components/Device/OneTab.js';
 import { FeedbackProvider } from './components/Modal/FeedbackProvider.js';
 import { DoubleTapGuard } from './components/ui/DoubleTapGuard.js';
 import { EmptyState, Loading } from './components/ui/index.js';
@@ -41,9 +42,11 @@ function ThemedApp({ engine, initialState }) {
       <DoubleTapGuard style={styles.app}>
         <StatusBar style="auto" />
         <FeedbackProvider>
-          <StoreProvider engine={engine} fallback={<Loading />} renderError={renderStorageError}>
-            {fontsReady ? <AppNavigator initialState={initialState} /> : <Loading />}
-          </StoreProvider>
+          <OneTab>
+            <StoreProvider engine={engine} fallback={<Loading />} renderError={renderStorageError}>
+              {fontsReady ? <AppNavigator initialState={initialState} /> : <Loading />}
+            </StoreProvider>
+          </OneTab>
         </FeedbackProvider>
       </DoubleTapGuard>
     </SafeAreaProvider>

@@ -17,12 +17,17 @@ test.each([
   expect(normaliseServer(typed)).toBe(server);
 });
 
-test.each(['http://example.com', 'http://100.128.0.1', 'http://notfritz.box', 'http://nas.lan.example.com', 'http://203.0.113.9:4180', 'http://192.168.1.1.example.com', 'http://[2001:db8::1]'])(
-  'plain HTTP to the public host %s is refused',
-  (typed) => {
-    expect(() => normaliseServer(typed)).toThrow(/Use https/);
-  },
-);
+test.each([
+  'http://example.com',
+  'http://100.128.0.1',
+  'http://notfritz.box',
+  'http://nas.lan.example.com',
+  'http://203.0.113.9:4180',
+  'http://192.168.1.1.example.com',
+  'http://[2001:db8::1]',
+])('plain HTTP to the public host %s is refused', (typed) => {
+  expect(() => normaliseServer(typed)).toThrow(/Use https/);
+});
 
 test.each(['', 'not an address', 'ftp://example.com', 'https://ada:secret@example.com'])(
   '"%s" is no address',

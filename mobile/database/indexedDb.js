@@ -1,19 +1,49 @@
 import { createStore, promisifyRequest } from 'idb-keyval';
+import { v4 as newId } from 'uuid';
+
+const WRITER = 'writing tab';
+const THIS_TAB = newId();
 
 export const startingWith = (prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+
+/**
+ * Without Web Locks, two tabs would overwrite each other's queue. So a tab puts its name in the store as it opens, and
+ * each write checks that name in its own transaction: even a tab that slept through being replaced can change nothing.
+ */
+function asOnlyWriter(write) {
+  let claimed = false;
+  const claim = () => write((store) => store.put(THIS_TAB, WRITER)).then(() => (claimed = true));
+  // If this fails, as on a full disk, the first write tries again and reports why.
+  const opening = Promise.allSettled([claim()]);
+
+  return async (change) => {
+    await opening;
+    if (!claimed) await claim();
+    let writer = THIS_TAB;
+    await write((store) => {
+      store.get(WRITER).onsuccess = ({ target }) => {
+        writer = target.result;
+        if (writer !== THIS_TAB) store.transaction.abort();
+      };
+      change(store);
+    }).catch((error) => {
+      throw writer === THIS_TAB ? error : new Error('Hairline is open in a newer tab. Reload this one to use it.');
+    });
+  };
+}
 
 /** One IndexedDB object store, for the web twins of the storage and the file store. */
 export function openObjectStore(name) {
   const withStore = createStore(`hairline-${name}`, name);
-  return {
-    read: (ask) => withStore('readonly', (store) => Promise.all(ask(store).map(promisifyRequest))),
+  const read = (ask) => withStore('readonly', (store) => Promise.all(ask(store).map(promisifyRequest)));
 
-    // By default a browser reports a commit before it has reached the disk.
-    write: (change) =>
-      withStore('readonly', ({ transaction: { db } }) => {
-        const transaction = db.transaction(name, 'readwrite', { durability: 'strict' });
-        change(transaction.objectStore(name));
-        return promisifyRequest(transaction);
-      }),
-  };
+  // By default a browser reports a commit before it has reached the disk.
+  const write = (change) =>
+    withStore('readonly', ({ transaction: { db } }) => {
+      const transaction = db.transaction(name, 'readwrite', { durability: 'strict' });
+      change(transaction.objectStore(name));
+      return promisifyRequest(transaction);
+    });
+
+  return { read, write: window.isSecureContext ? write : asOnlyWriter(write) };
 }

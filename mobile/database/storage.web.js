@@ -1,3 +1,4 @@
+import { webApp } from '../utils/webApp.js';
 import { openObjectStore, startingWith } from './indexedDb.js';
 import { createLocks } from './locks.js';
 
@@ -13,9 +14,9 @@ export const storage = {
   removeMany: (keys) => write((store) => keys.forEach((key) => store.delete(key))),
   keys: async (prefix) => (await read((store) => [store.getAllKeys(startingWith(prefix))]))[0],
 
-  // Browsers offer Web Locks and persistence only on HTTPS and localhost.
+  // Browsers offer Web Locks and persistence only on HTTPS and localhost. Elsewhere, only one tab writes.
   exclusive: window.isSecureContext ? (name, work) => navigator.locks.request(name, work) : createLocks(),
-  requestPersistence: async () => window.isSecureContext && navigator.storage.persist(),
+  requestPersistence: webApp.requestPersistence,
 
   broadcast: (message) => tabs.postMessage(message),
   onBroadcast(handler) {

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { DARK } from '../../domain/palette.js';
 import { AlertNotifier } from '../components/Alerts/AlertNotifier.js';
+import { MailedLink } from '../components/Device/MailedLink.js';
 import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { useSessionStatus } from '../hooks/Account/useSession.js';
 import { SignInScreen } from '../screens/Account/SignInScreen.js';
@@ -19,9 +20,14 @@ const SCREEN_OPTIONS = {
 };
 const DOCUMENT_TITLE = { formatter: (options, route) => `${options?.title ?? route?.name} · Hairline` };
 
-const pacedLayout = ({ navigation, children }) => (
+// Where a link in a mail can land before anyone has signed in.
+const OPEN_TO_ANYONE = ['SignIn', ...SCREENS.filter(({ anyone }) => anyone).map(({ name }) => name)];
+
+const pacedLayout = ({ navigation, route, children }) => (
   <PacedScreen navigation={navigation}>
-    <CrashBoundary>{children}</CrashBoundary>
+    <CrashBoundary>
+      {OPEN_TO_ANYONE.includes(route.name) ? <MailedLink>{children}</MailedLink> : children}
+    </CrashBoundary>
   </PacedScreen>
 );
 

@@ -1,3 +1,4 @@
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { accountScreens } from './groups/account.js';
 import { alertsScreens } from './groups/alerts.js';
 import { fieldWorkScreens } from './groups/fieldWork.js';
@@ -24,6 +25,15 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
 /** Each screen has an address: under /app/ in a browser, and hairline://app/ on a phone. */
 export const LINKING = {
   prefixes: ['hairline://'],
+  // React Navigation drops a last slash, and /app lies outside the scope of the service worker that starts us offline.
+  getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app(?!\/)/, '/app/'),
+  getStateFromPath(path, config) {
+    // On a phone, the path still holds a mailed link's "#token".
+    const state = getStateFromPath(path.split('#')[0], config);
+    // A route's own copy of the path, without its last slash, would be shown in place of the one above.
+    if (state) delete findFocusedRoute(state).path;
+    return state;
+  },
   config: {
     path: 'app',
     initialRouteName: 'Tabs',

@@ -8,6 +8,9 @@
     />
     <meta name="color-scheme" content="light dark" />
     <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icon-full.png" />
+    <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1b2530" media="(prefers-color-scheme: dark)" />
     <title>Hairline</title>
     <style>
       html,

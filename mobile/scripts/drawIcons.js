@@ -16,6 +16,8 @@ const ICONS = [
   ['assets/icon-foreground.png', 1024, mark(0.7)],
   ['assets/icon-rounded.png', 512, ground(22) + mark(1)],
   ['public/icon.png', 512, ground(22) + mark(1)],
+  // For home screens, which cut their own shape out of it.
+  ['public/icon-full.png', 512, ground(0) + mark(0.85)],
 ];
 
 for (const [file, size, body] of ICONS) {

@@ -22,6 +22,8 @@ const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
 function setHeaders(response, file) {
   response.setHeader('content-security-policy', POLICY);
+  // Mapbox checks a restricted token against the referrer. It gets the origin, and never a screen's address.
+  response.setHeader('referrer-policy', 'strict-origin');
   const lasting = HAS_CONTENT_HASH.test(path.basename(file));
   response.setHeader('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
 }

@@ -23,7 +23,8 @@ export function landmarkFault(scale, vernier, zero) {
   if (direction < 0) return 'mirrored';
 
   const neighbours = [zero - VERNIER.pitch, zero + VERNIER.pitch];
-  if (markBelow(vernier, zero) === 'beside' || neighbours.some((x) => isPointerAt(vernier, x, zero))) return 'miscounted';
+  if (markBelow(vernier, zero) === 'beside' || neighbours.some((x) => isPointerAt(vernier, x, zero)))
+    return 'miscounted';
   return direction > 0 ? null : 'unclear';
 }
 
@@ -62,7 +63,11 @@ function numbersOver(scale, view) {
     steps(0, MAIN_SCALE.length, 10).map((x) => extentOf(inkAround(view, x, -scale.edge - above, NUMBER.height), faint)),
   );
   // Numbers are bulkier than the long lines under them, and stand level with each other, unlike a stain over one.
-  const bulkAt = (level) => quantile(level.map(({ bulk }) => bulk), 0.25);
+  const bulkAt = (level) =>
+    quantile(
+      level.map(({ bulk }) => bulk),
+      0.25,
+    );
   return levels.sort((a, b) => bulkAt(b) - bulkAt(a))[0];
 }
 
@@ -78,7 +83,9 @@ function extentOf(ink, faint) {
 function markBelow(vernier, x) {
   for (const top of steps(vernier.edge + 0.4, vernier.edge + 3, 0.5)) {
     const ink = inkAround(vernier.view, x, top, 0.5);
-    const [left, centre, right] = [-1, 0, 1].map((lines) => ink[Math.round((INK_REACH + lines * VERNIER.pitch) / PROFILE_STEP)]);
+    const [left, centre, right] = [-1, 0, 1].map(
+      (lines) => ink[Math.round((INK_REACH + lines * VERNIER.pitch) / PROFILE_STEP)],
+    );
     if (Math.max(left, centre, right) < CLEARLY_INKED * lineContrast(vernier)) continue;
     return Math.max(left, right) < centre / 2 ? 'centred' : 'beside';
   }

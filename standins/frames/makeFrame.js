@@ -56,7 +56,9 @@ export async function makeFrame({
   const value = given.value ?? Number(random.between(0, 21).toFixed(2));
   const scene = { width, height, ...(set === 'field' ? fieldScene : clearScene)(random, art.zero, width) };
   const spoilt = flaw ? FLAWS[flaw]({ scene, zero: art.zero, value, random }) : {};
-  const { plate = '', slider = '' } = spoilt.bare ? {} : gaugeSvg(art, { model, value, ...spoilt.gauge, ...given.gauge });
+  const { plate = '', slider = '' } = spoilt.bare
+    ? {}
+    : gaugeSvg(art, { model, value, ...spoilt.gauge, ...given.gauge });
   const layers = { flat: crackSvg(random) + plate, raised: slider + (spoilt.over ?? '') + (given.over ?? '') };
   return { jpeg: await photograph(layers, { ...scene, ...spoilt.scene, ...given.scene }, random), value, model };
 }

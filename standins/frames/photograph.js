@@ -12,7 +12,9 @@ const LENS = 0.8;
  */
 export async function photograph({ flat, raised }, scene, random) {
   const { width, height, wall, exposure, noise } = scene;
-  const [lower, upper] = await Promise.all([flat, raised].map((svg) => rasterise(svg, OVERSAMPLING * scene.pixelsPerMm)));
+  const [lower, upper] = await Promise.all(
+    [flat, raised].map((svg) => rasterise(svg, OVERSAMPLING * scene.pixelsPerMm)),
+  );
   const texture = Float32Array.from({ length: TEXTURE_SIDE ** 2 }, () => random.next() - 0.5);
   const toWall = camera(scene);
   const pixels = new Uint8ClampedArray(width * height * 3);
@@ -55,7 +57,11 @@ async function rasterise(svg, scale) {
 function lensOf({ width, lens = LENS, pixelsPerMm, tilt, tiltAxis, aim }) {
   const distance = (lens * width) / pixelsPerMm;
   const aside = distance * Math.sin(tilt);
-  return { x: aim.x + aside * Math.sin(tiltAxis), y: aim.y - aside * Math.cos(tiltAxis), height: distance * Math.cos(tilt) };
+  return {
+    x: aim.x + aside * Math.sin(tiltAxis),
+    y: aim.y - aside * Math.cos(tiltAxis),
+    height: distance * Math.cos(tilt),
+  };
 }
 
 /** From a pixel, counted from the middle of the picture, to the point of the wall that it sees. */

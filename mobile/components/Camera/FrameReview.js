@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { CAMERA_REFUSALS } from '../../../domain/cameraRead.js';
 import { RADIUS, themed } from '../../styles/theme.js';
-import { Banner, Button, Inline, Screen } from '../ui/index.js';
+import { Banner, Button, Inline, ProgressBar, Screen } from '../ui/index.js';
 import { ProposedValue } from './ProposedValue.js';
 
 const PHOTO_IS_KEPT = 'Type the value: this photo stays with the reading.';
@@ -38,7 +38,9 @@ export function FrameReview({ gauge, attempt, onRetake, onManual, onConfirm }) {
       {status === 'proposed' ? (
         <ProposedValue gauge={gauge} photo={photo} result={result} />
       ) : (
-        <Banner {...bannerOf(attempt)} />
+        <Banner {...bannerOf(attempt)}>
+          {status === 'reading' && <ProgressBar label="Picture sent" value={attempt.sent} />}
+        </Banner>
       )}
       <Image source={photo} contentFit="contain" accessibilityLabel="The captured frame" style={styles.frame} />
     </Screen>

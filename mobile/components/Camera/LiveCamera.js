@@ -51,7 +51,7 @@ export function LiveCamera({ gauge, onCapture, onManual, onFail }) {
             {gauge.label}
           </Text>
           <Text variant="caption" tone="onFill" style={styles.centred}>
-            Face the gauge squarely and fill the outline.
+            Fill the outline, from straight in front of the pointer.
           </Text>
         </View>
       </View>

@@ -1,20 +1,26 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
+import { useWebApp } from '../../hooks/Device/useWebApp.js';
 import { Button, Loading, Screen } from '../ui/index.js';
 import { LiveCamera } from './LiveCamera.js';
 import { NoCamera } from './NoCamera.js';
 
 const IN_BROWSER = Platform.OS === 'web';
 const HOW_TO_ALLOW = IN_BROWSER
-  ? "Allow it in the browser's settings for this site (it needs an https address)"
+  ? "Allow it in the browser's settings for this site"
   : "Allow it in the phone's settings";
 
 /** The live camera, or the reason why there is none. */
 export function Viewfinder({ gauge, onCapture, onManual }) {
   const [permission, requestPermission] = useCameraPermissions({ request: true });
   const [failed, setFailed] = useState(false);
+  const { secure } = useWebApp();
 
+  if (!secure) {
+    const message = 'A browser gives the live camera only to an https:// address. Type the value yourself.';
+    return <NoCamera title="Camera read needs HTTPS" message={message} onManual={onManual} />;
+  }
   if (!permission) {
     return (
       <Screen footer={<Button title="Enter manually" variant="secondary" onPress={onManual} />}>

@@ -50,8 +50,8 @@ function PinMap({ mapbox }) {
   }
 
   async function showPosition() {
-    const position = await locate();
-    map.current?.show({ ...position, zoom: STREET_ZOOM });
+    const { lat, lng } = await locate();
+    map.current?.show({ lat, lng, zoom: STREET_ZOOM });
   }
 
   return (

@@ -1,14 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { useOnline } from '../Sync/useOnline.js';
 import { useServer } from '../Sync/useServer.js';
 
 /**
- * Sends a frame to the server's reader. `attempt` is null, or `{photo, status}` with a status of `reading`,
- * `proposed` or `refused` (both with the server's `result`), `offline`, or `failed` (with a `message`).
+ * Sends a frame to the server's reader. `attempt` is null, or `{photo, status}` with a status of `reading` (with the
+ * share `sent`), `proposed` or `refused` (both with the server's `result`), `offline`, or `failed` (with a `message`).
  */
 export function useCameraRead(gauge) {
   const server = useServer();
-  const online = useOnline();
   const [attempt, setAttempt] = useState(null);
   const upload = useRef(null);
 
@@ -21,6 +19,7 @@ export function useCameraRead(gauge) {
         // The queue goes first only if the server may not know this gauge, or its model, yet.
         sync: gauge.syncState !== 'synced',
         signal,
+        onProgress: (sent) => setAttempt((shown) => (shown?.photo === photo ? { ...shown, sent } : shown)),
       });
       return { status: result.value === null ? 'refused' : 'proposed', result };
     } catch ({ code, message }) {
@@ -28,8 +27,8 @@ export function useCameraRead(gauge) {
     }
   }
 
+  // Every frame is tried, even if the last call failed: on one bar of signal, the next often gets through.
   async function read(photo) {
-    if (!online) return setAttempt({ photo, status: 'offline' });
     upload.current = new AbortController();
     const { signal } = upload.current;
     setAttempt({ photo, status: 'reading' });

@@ -4,6 +4,7 @@ import { Logo } from '../../components/Account/Logo.js';
 import { SignInPanel } from '../../components/Account/SignInPanel.js';
 import { Banner, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useAccountDeleted } from '../../hooks/Account/useSession.js';
+import { InsecureNotice } from '../../components/Device/BrowserNotices.js';
 import { SPACE } from '../../styles/theme.js';
 
 export function SignInScreen() {
@@ -28,6 +29,7 @@ export function SignInScreen() {
             message="Its sites and any unsent work have been erased from this device."
           />
         )}
+        <InsecureNotice />
         <SignInPanel />
       </Stack>
     </Screen>

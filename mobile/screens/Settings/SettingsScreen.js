@@ -1,4 +1,5 @@
 import { OrganisationsCard } from '../../components/Organisation/OrganisationsCard.js';
+import { PhoneCard } from '../../components/Device/PhoneCard.js';
 import { AccountCard } from '../../components/Settings/AccountCard.js';
 import { LeaveCard } from '../../components/Settings/LeaveCard.js';
 import { NotificationsCard, UnitsCard } from '../../components/Settings/PreferenceCards.js';
@@ -11,6 +12,7 @@ export function SettingsScreen() {
       <NotificationsCard />
       <OrganisationsCard />
       <AccountCard />
+      <PhoneCard />
       <LeaveCard />
     </Screen>
   );

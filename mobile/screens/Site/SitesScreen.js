@@ -1,5 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { ConfirmEmailPrompt } from '../../components/Account/ConfirmEmailPrompt.js';
+import { BrowserNotices } from '../../components/Device/BrowserNotices.js';
+import { InstallBanner } from '../../components/Device/Install.js';
 import { SitesMap } from '../../components/Map/SitesMap.js';
 import { SiteRow } from '../../components/Site/SiteRow.js';
 import { ConnectionBanner } from '../../components/Sync/ConnectionBanner.js';
@@ -37,6 +39,8 @@ export function SitesScreen({ navigation }) {
       header={
         <>
           <ConnectionBanner />
+          <BrowserNotices />
+          <InstallBanner />
           <ConfirmEmailPrompt />
         </>
       }

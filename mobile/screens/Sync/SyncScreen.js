@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { BrowserNotices } from '../../components/Device/BrowserNotices.js';
 import { StuckChange, WaitingChange } from '../../components/Sync/ChangeCard.js';
 import { ConnectionBanner } from '../../components/Sync/ConnectionBanner.js';
 import { CorrectionSheet } from '../../components/Sync/CorrectionSheet.js';
@@ -91,6 +92,7 @@ function Sync() {
           <>
             <ConnectionBanner />
             <StatusCard status={status} />
+            <BrowserNotices />
           </>
         }
         footer={<SpaceCard />}
