@@ -2,7 +2,7 @@ import { compensate, expansionPerDegree } from './compensation.js';
 import { GAUGE_TYPES } from './gauges.js';
 import { movementOf } from './movement.js';
 import { tidy } from './numbers.js';
-import { displayUnit } from './units.js';
+import { isCounted } from './readings.js';
 
 /** Over fewer days than this, scaling a change to a month would make an alarm of a small one. */
 export const SHORT_SPAN_DAYS = 14;
@@ -75,13 +75,24 @@ export const describeRule = (rule, unit) => `${RULE_SERIES[rule.series].name} ${
 export const describeCrossing = (rule, value, unit) =>
   `${RULE_SERIES[rule.series].name} is ${formatSeriesValue(rule.series, value, unit)}, ${describeLimit(rule, unit)}.`;
 
-export const ALERT_TITLES = {
-  threshold: 'Threshold crossed',
-  battery: 'Sensor battery low',
-  subscription: 'Sensor subscription',
-  offline: 'Sensor offline',
-};
+const LEAST_FOR_NOISE = 12;
 
-/** An alert's sentence in the reader's own units. */
-export const describeAlert = (alert, gauge, unitChoices) =>
-  alert.rule ? describeCrossing(alert.rule, alert.value, displayUnit(gauge.unit, unitChoices)) : alert.message;
+/**
+ * A reset margin wide enough that a sensor's noise alone seldom re-arms the rule: six standard deviations, to two
+ * digits. Noise is taken from the steps between successive measurements, which slow movement hardly touches, without the
+ * largest 2%, which may be knocks. `readings` are in time order, either way. Null if they are too few, or do not vary.
+ */
+export function proposeResetMargin({ series, op, value }, gauge, readings) {
+  const { valueOf } = RULE_SERIES[series === 'rate' ? 'raw' : series];
+  const values = readings
+    .filter((reading) => reading.source === 'sensor' && isCounted(reading))
+    .flatMap((reading) => valueOf(gauge, reading) ?? []);
+  if (values.length < LEAST_FOR_NOISE) return null;
+  const squares = values.slice(1).map((next, index) => (next - values[index]) ** 2);
+  const kept = squares.sort((a, b) => a - b).slice(0, Math.floor(0.98 * squares.length));
+  const stepVariance = kept.reduce((sum, square) => sum + square) / kept.length;
+  // A step has the noise of two measurements in it, and so has a rate.
+  const margin = Number((6 * Math.sqrt(series === 'rate' ? stepVariance : stepVariance / 2)).toPrecision(2));
+  // With a limit on both sides, a band must be left between them to come back to.
+  return (op === 'absGt' && value > 0 ? Math.min(margin, value / 2) : margin) || null;
+}

@@ -57,7 +57,7 @@ test('pins show their state, and a tap opens the site or the gauge', async () =>
 
   const { page, mapbox } = await open(owner);
   await press(page, 'Map');
-  await button(page, 'Mill house, open alert').waitFor();
+  await button(page, 'Mill house, red').waitFor();
   await button(page, 'Old bridge over the canal').waitFor();
   await eventually(async () => {
     const pixel = await page.screenshot({ clip: { x: 20, y: 400, width: 1, height: 1 } });
@@ -65,10 +65,10 @@ test('pins show their state, and a tap opens the site or the gauge', async () =>
   });
   await screenshot(page, 'map');
 
-  await press(page, 'North crack, open alert');
+  await press(page, 'North crack, red');
   await page.waitForURL(app.urlOf(`gauges/${gauge.id}`));
   await goBack(page);
-  await press(page, 'Mill house, open alert');
+  await press(page, 'Mill house, red');
   await page.waitForURL(app.urlOf(`sites/${site.id}`));
   assert.ok(mapbox.requests.some((request) => request.includes('/styles/')));
   assert.doesNotMatch(mapbox.requests.join('\n'), /gljs\.performance|Mill house|48\.85/);

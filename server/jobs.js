@@ -1,10 +1,14 @@
 import { DAY, HOUR, MINUTE } from '../domain/time.js';
 import { sendMailedCode } from './services/accounts/mailedCodes.js';
-import { sendAlertMail } from './services/alerts/mail.js';
+import { storeLevels } from './services/alerts/judge.js';
+import { sendAlertDigest, sendAlertMail } from './services/alerts/mail.js';
+import { showDelivery } from './services/alerts/recipients.js';
+import { sendReminders } from './services/alerts/reminders.js';
 import { storeVerdict } from './services/analysis.js';
 import { forgetExpired } from './services/expiry.js';
 import { continueRepublishing } from './services/feed/republish.js';
 import { continueUndoing } from './services/imports/undo.js';
+import { deliver } from './services/mail/deliver.js';
 import { removeUnusedFiles } from './services/photos/files.js';
 import { forgetUserOnSite } from './services/purge/forgetUser.js';
 import { purge } from './services/purge/purge.js';
@@ -32,13 +36,17 @@ export const JOB_KINDS = {
     urgent: true,
     concurrency: 2,
   },
-  mail: { run: (app, mail) => app.mailer.send(mail), concurrency: 2 },
+  mail: { run: deliver, concurrency: 2 },
+  alertDigest: { run: sendAlertDigest, concurrency: 2 },
+  remind: { run: sendReminders },
+  showDelivery: { run: showDelivery },
 
   weather: { run: fillNewWeather, retryDelays: WEATHER_RETRIES, concurrency: 3 },
   pastWeather: { run: fillPastWeather, retryDelays: WEATHER_RETRIES },
   redoConditions: { run: continueRedoing, onStart: fillBlanksFromNewSource },
 
   rollUp: { run: rollUp },
+  levels: { run: storeLevels },
   verdict: { run: storeVerdict },
   republish: { run: continueRepublishing },
   undoImport: { run: continueUndoing },

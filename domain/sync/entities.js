@@ -1,6 +1,6 @@
 import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_READING } from '../limits.js';
-import { ALERT_SCHEMA, THRESHOLD_SCHEMA } from '../schemas/alerts.js';
 import { id, requiredText, time, writable } from '../schemas/fields.js';
+import { ALERT_SCHEMA, THRESHOLD_SCHEMA, TRIGGER_SCHEMA } from '../schemas/alerts.js';
 import { GAUGE_SCHEMA, READING_SCHEMA } from '../schemas/gauges.js';
 import { SITE_SCHEMA } from '../schemas/sites.js';
 import { defineEntities } from './defineEntities.js';
@@ -20,6 +20,7 @@ const AUTHOR_OR_ENGINEER = ['author', 'engineer'];
  * - `readers`: the least role that is sent it, `member` by default.
  * - `references`: fields that name another record of the same site, as `zoneId` or `pin.planId`. The field is cleared
  *   when that record is deleted.
+ * - `goesWith`: one of its `references` that is never cleared. The record is deleted with the one that it names.
  * - `mentions`: ids in lists, as `skipped.gaugeId`. A change waits for those records, and the ids are never cleared.
  * - `redundant`: by field, whether these fields say the same without it, so that an older server may drop it.
  * - `initial`: what a new record holds in fields that the server owns.
@@ -73,6 +74,7 @@ export const ENTITIES = defineEntities({
     initial: {
       sensorId: null,
       verdict: null,
+      level: null,
       latest: null,
       rate: null,
       readingCount: 0,
@@ -99,8 +101,29 @@ export const ENTITIES = defineEntities({
     parent: 'gauge',
     schema: THRESHOLD_SCHEMA,
     writers: BY_ENGINEERS,
-    erased: { recipients: [], optedOut: null },
+    erased: { recipients: [], optedOut: null, action: null },
     example: { series: 'raw', op: 'gt', value: 0.25, recipients: ['office@example.org'] },
+  },
+
+  trigger: {
+    noun: 'trigger level',
+    plural: 'triggers',
+    parent: 'site',
+    schema: TRIGGER_SCHEMA,
+    writers: BY_ENGINEERS,
+    references: { zoneId: 'zone' },
+    // Without its zone it would cover the whole site.
+    goesWith: 'zoneId',
+    erased: { recipients: [], optedOut: null, action: null },
+    example: {
+      level: 'amber',
+      type: 'crack',
+      series: 'raw',
+      op: 'gt',
+      value: 3,
+      recipients: [],
+      action: 'Read weekly',
+    },
   },
 
   // A sensor outlives its gauge.

@@ -97,7 +97,7 @@ for (const entity of MADE_ON_A_PHONE) {
     });
   }
 
-  for (const { field, target } of references.filter(({ key }) => !key)) {
+  for (const { field, target } of references.filter((one) => !one.key && one.field !== ENTITIES[entity].goesWith)) {
     test(`a ${noun} names only a ${target} of its own site, and outlives it`, async (t) => {
       const [phone] = await twoPhones(t);
       const ids = await saveExample(phone, entity);

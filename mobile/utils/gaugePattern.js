@@ -4,7 +4,7 @@ import { pick } from './records.js';
 
 const MOST_AT_ONCE = 1000;
 const GAUGE_FIELDS = ['siteId', 'type', 'kind', 'model', 'unit', 'baseLengthMm', 'alphaPerC', 'refTempC', 'indoor'];
-const THRESHOLD_FIELDS = ['series', 'op', 'value', 'recipients', 'enabled', 'resetMargin'];
+const THRESHOLD_FIELDS = ['level', 'action', 'series', 'op', 'value', 'recipients', 'enabled', 'resetMargin'];
 
 const whole = (min, max) => numberBetween(min, max).int('Must be a whole number');
 

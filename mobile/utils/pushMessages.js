@@ -1,4 +1,4 @@
-import { ALERT_TITLES, describeAlert } from '../../domain/thresholds.js';
+import { ALERT_TITLES, describeAlert } from '../../domain/alerts.js';
 import { plural } from './format.js';
 import { NOTIFICATIONS_KEY, wantsNotification } from './notificationChoices.js';
 

@@ -1,8 +1,15 @@
+import { sql } from 'kysely';
+import { tableOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
+/** Later than any reading. */
+export const END_OF_TIME = Number.MAX_SAFE_INTEGER;
+
 /**
- * A threshold alert keeps its `rule` as it was when it fired, its cause (`readingId`, `takenAt` and `value`) and the
- * `run` of readings that it stands for (see domain/runs.js).
+ * An alert says what happened with a `code` and `params` (see domain/alerts.js), and `message` is that in metric units.
+ * One from a rule names its threshold or trigger in `thresholdId`. It keeps the `rule`, `level` and `action` as they were
+ * when it fired, its cause (`readingId`, `takenAt` and `value`) and the `run` of readings that it stands for (see
+ * domain/runs.js). Runs are found by `runEnd`, which for an open one is `END_OF_TIME`.
  */
 export const alerts = defineFeedTable(
   'alert',
@@ -11,18 +18,60 @@ export const alerts = defineFeedTable(
     gaugeId: 'plain',
     thresholdId: 'plain',
     kind: 'plain',
+    code: 'plain',
+    params: 'json',
     value: 'plain',
     message: 'plain',
     rule: 'json',
+    level: 'plain',
+    action: 'plain',
     readingId: 'plain',
     takenAt: 'time',
     run: 'json',
+    runEnd: 'time',
     acknowledgedBy: 'plain',
+    acknowledgedAt: 'time',
+    note: 'plain',
+    remindAt: 'time',
+    reminders: 'plain',
     withdrawnAt: 'time',
     createdAt: 'time',
   },
-  { hidden: ['run'] },
+  { hidden: ['run', 'runEnd', 'remindAt', 'reminders'] },
 );
 
-export const alertsWithRuns = (db, thresholdId) =>
-  alerts.all(alerts.select(db).where('thresholdId', '=', thresholdId).where('run', 'is not', null));
+/** For each `{ruleId, gaugeId, since}`, the alerts whose runs reach that time or later. */
+export function alertsRunningSince(db, wanted) {
+  if (wanted.length === 0) return [];
+  // A cross join tells SQLite to start from what is wanted.
+  const query = db
+    .selectFrom(tableOf(db, 'wanted', { ruleId: 'uuid', gaugeId: 'uuid', since: 'bigint' }, wanted))
+    .crossJoin('alerts')
+    .selectAll('alerts')
+    .whereRef('alerts.thresholdId', '=', 'wanted.ruleId')
+    .whereRef('alerts.gaugeId', '=', 'wanted.gaugeId')
+    .whereRef('alerts.runEnd', '>=', 'wanted.since');
+  return alerts.all(query);
+}
+
+/** A rule's alerts on a gauge whose runs end between two times, and the next, which may have begun by then. */
+export function alertsRunningBetween(db, ruleId, gaugeId, { from = -END_OF_TIME, to = END_OF_TIME } = {}) {
+  const ofRule = db.selectFrom('alerts').where('thresholdId', '=', ruleId).where('gaugeId', '=', gaugeId);
+  const nextEnd = ofRule.select('runEnd').where('runEnd', '>', to).orderBy('runEnd').limit(1);
+  const upTo = sql`coalesce(${nextEnd}, ${to})`;
+  return alerts.all(ofRule.selectAll().where('runEnd', '>=', from).where('runEnd', '<=', upTo));
+}
+
+/** The rule's alerts stay, but no longer stand for any readings. */
+export const forgetRuns = (db, ruleId) =>
+  db
+    .updateTable('alerts')
+    .set({ run: null, runEnd: null })
+    .where('thresholdId', '=', ruleId)
+    .where('runEnd', 'is not', null)
+    .execute();
+
+export const alertsToRemindOf = (db, siteId, limit) =>
+  alerts.all(
+    alerts.select(db).where('siteId', '=', siteId).where('remindAt', 'is not', null).orderBy('remindAt').limit(limit),
+  );

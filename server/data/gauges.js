@@ -31,6 +31,7 @@ export const gauges = defineFeedTable(
     denseCount: 'plain',
     stale: 'json',
     verdict: 'plain',
+    level: 'plain',
     createdAt: 'time',
   },
   { hidden: ['stale'] },

@@ -6,5 +6,6 @@ export async function forgetExpired({ db, now }) {
   await deleteOlderThan(db, 'sessions', 'lastUsedAt', now() - SESSION_IDLE_LIMIT);
   await deleteOlderThan(db, 'proofs', 'expiresAt', now());
   await deleteOlderThan(db, 'throttles', 'resetAt', now());
+  await deleteOlderThan(db, 'undeliverable', 'refusedAt', now() - 365 * DAY);
   await deleteOlderThan(db, 'weather', 'fetchedAt', now() - 14 * DAY);
 }

@@ -62,6 +62,7 @@ export async function buildScene(
     reading,
     formerReading,
     threshold,
+    trigger: await owner.create('trigger', { ...rule, siteId, level: 'amber', type: 'tilt' }),
     colleague,
     link: view,
     zone: await owner.create('zone', { siteId, name: 'Cellar' }),

@@ -233,6 +233,11 @@ export const ENTITIES = {
     edit: [BY_ENGINEERS, () => ({ value: 9 })],
     delete: [BY_ENGINEERS],
   },
+  trigger: {
+    create: [BY_ENGINEERS, ({ trigger }) => trigger],
+    edit: [BY_ENGINEERS, () => ({ value: 9 })],
+    delete: [BY_ENGINEERS],
+  },
   alert: {
     create: [each('not_found'), ({ gauge }) => ({ gaugeId: gauge.id })],
     edit: [BY_MEMBERS, (scene, { user }) => ({ acknowledgedBy: user.id })],

@@ -16,6 +16,7 @@ export async function furnishSite(url) {
   const zone = await owner.create('zone', { siteId, name: 'North' });
   const rule = { gaugeId, op: 'absGt', value: 1, resetMargin: 0.1, enabled: true, recipients: ['a@example.org'] };
   for (const series of ['raw', 'compensated', 'movement', 'rate']) await owner.create('threshold', { ...rule, series });
+  await owner.create('trigger', { ...rule, siteId, type: 'crack', series: 'movement', level: 'amber' });
   const conditions = { tempC: 12, tempOrigin: 'typed', humidityPct: 60, humidityOrigin: 'typed' };
   const measured = {
     gaugeId,
@@ -40,8 +41,9 @@ export async function furnishSite(url) {
     reading: { ...measured, approval: 'approved' },
     reply: { readingId: reading.id, text: 'Agreed' },
     photo: { readingId: reading.id },
-    threshold: { ...rule, series: 'rate' },
-    alert: { acknowledgedBy: owner.user.id },
+    threshold: { ...rule, series: 'rate', level: 'amber', action: 'Read weekly' },
+    trigger: { ...rule, siteId, zoneId: zone.id, type: 'crack', series: 'raw', level: 'red', action: 'Stop work' },
+    alert: { acknowledgedBy: owner.user.id, note: 'Propped' },
   };
   const ids = { siteId, gaugeId, readingId: reading.id };
   for (const entity in await createMissingExamples(owner, ids)) fields[entity] = exampleFields(entity, ids);

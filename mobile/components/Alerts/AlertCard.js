@@ -1,6 +1,8 @@
+import { useSession } from '../../hooks/Account/useSession.js';
 import { formatDateTime } from '../../utils/format.js';
 import { SyncChip } from '../Sync/SyncChip.js';
 import { Button, Card, Chip, Inline, ListItem, Text } from '../ui/index.js';
+import { LevelChip } from './LevelChip.js';
 
 const ICONS = {
   threshold: 'alert-circle',
@@ -9,33 +11,38 @@ const ICONS = {
   offline: 'cloud-offline',
 };
 
-function Outcome({ alert }) {
-  const acknowledged = alert.acknowledger ? `Acknowledged by ${alert.acknowledger}` : 'Acknowledged';
-  return (
-    <Inline>
-      {alert.withdrawnAt && <Chip icon="arrow-undo" label="Withdrawn: reading corrected or deleted" />}
-      {alert.acknowledgedBy && <Chip icon="checkmark" label={acknowledged} />}
-      <SyncChip record={alert} />
-    </Inline>
-  );
-}
-
 /** An alert of `useInbox`. */
-export function AlertCard({ alert, onOpen, onAcknowledge }) {
+export function AlertCard({ alert, onOpen, onAcknowledge, onNote }) {
+  const { user } = useSession();
+  const { open, level, action, note, acknowledger, acknowledgedBy, acknowledgedAt } = alert;
   return (
     <Card>
       <ListItem
         icon={ICONS[alert.kind]}
-        tone={alert.open ? 'danger' : 'secondary'}
+        tone={open ? alert.tone : 'secondary'}
         title={`${alert.title}: ${alert.gaugeLabel}`}
         subtitle={[alert.siteName, formatDateTime(alert.at)].filter(Boolean).join(' · ')}
         onPress={onOpen}
       />
       <Text>{alert.description}</Text>
-      {alert.open ? (
-        <Button variant="secondary" icon="checkmark" title="Acknowledge" onPress={onAcknowledge} />
-      ) : (
-        <Outcome alert={alert} />
+      {action ? <Text>Action agreed: {action}</Text> : null}
+      {(level || !open) && (
+        <Inline>
+          <LevelChip level={level} />
+          {alert.withdrawnAt && <Chip icon="arrow-undo" label="Withdrawn: reading corrected or deleted" />}
+          {acknowledgedBy && (
+            <Chip icon="checkmark" label={acknowledger ? `Acknowledged by ${acknowledger}` : 'Acknowledged'} />
+          )}
+          {acknowledgedAt && <Text variant="caption">{formatDateTime(acknowledgedAt)}</Text>}
+          <SyncChip record={alert} />
+        </Inline>
+      )}
+      {note ? <Text>Note: {note}</Text> : null}
+      {(open || acknowledgedBy === user.id) && (
+        <Inline>
+          {open && <Button variant="secondary" icon="checkmark" title="Acknowledge" onPress={onAcknowledge} />}
+          <Button variant="text" icon="create-outline" title={note ? 'Edit note' : 'Add a note'} onPress={onNote} />
+        </Inline>
       )}
     </Card>
   );

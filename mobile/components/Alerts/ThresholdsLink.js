@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { describeRule } from '../../../domain/thresholds.js';
-import { useThresholds } from '../../hooks/Alerts/useThresholds.js';
+import { useRules } from '../../hooks/Alerts/useRules.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { SPACE } from '../../styles/theme.js';
 import { plural } from '../../utils/format.js';
 import { Card, ListItem } from '../ui/index.js';
+import { CurrentLevel } from './LevelChip.js';
 
 function summaryOf(rules, unit) {
   const enabled = rules.filter((rule) => rule.enabled);
@@ -15,7 +16,7 @@ function summaryOf(rules, unit) {
 
 export function ThresholdsLink({ gauge }) {
   const navigation = useNavigation();
-  const rules = useThresholds(gauge.id);
+  const rules = useRules(gauge);
   const unit = useUnits().unit(gauge.unit);
   return (
     <Card style={styles.link}>
@@ -23,6 +24,7 @@ export function ThresholdsLink({ gauge }) {
         icon="notifications-outline"
         title="Thresholds"
         subtitle={summaryOf(rules, unit)}
+        right={<CurrentLevel of={gauge} />}
         onPress={() => navigation.navigate('Thresholds', { gaugeId: gauge.id })}
       />
     </Card>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useWithLevels } from '../../hooks/Alerts/useRules.js';
 import { useDevicePosition } from '../../hooks/Map/useDevicePosition.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useSites } from '../../hooks/Site/useSites.js';
@@ -31,7 +32,7 @@ function PinMap({ mapbox }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const locate = useDevicePosition();
-  const [sites, gauges] = [useSites(), useGauges()];
+  const [sites, gauges] = [useWithLevels(useSites()), useWithLevels(useGauges())];
   const pins = useMemo(() => pinsOf(sites, gauges), [sites, gauges]);
   const map = useRef(null);
   const [choices, setChoices] = useState(null);

@@ -1,4 +1,4 @@
-import { ALERT_TITLES } from '../../../domain/thresholds.js';
+import { ALERT_TITLES } from '../../../domain/alerts.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useNotificationChoices } from '../../hooks/Alerts/useNotificationChoices.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';

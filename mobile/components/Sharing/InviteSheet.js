@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { UNCONFIRMED_MAILS_A_DAY } from '../../../domain/limits.js';
 import { INVITE_DAYS } from '../../../domain/links.js';
 import { staffInviteSchema } from '../../../domain/schemas/organisations.js';
+import { useSession } from '../../hooks/Account/useSession.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 import { blankToNull } from '../../utils/records.js';
@@ -54,8 +56,13 @@ export function InviteSheet({ title, scope, roles, usualRole = 'member', onInvit
 
 function Invitation({ invite: { email, mailed, url } }) {
   const config = useServerConfig();
+  const { user } = useSession();
   const sendsNoMail = config.known && !config.mail;
-  const cause = sendsNoMail ? 'This server sends no mail.' : 'Too many invitations were mailed in the last hour.';
+  const cause = sendsNoMail
+    ? 'This server sends no mail.'
+    : user.emailConfirmed
+      ? 'Too many invitations were mailed in the last hour.'
+      : `Until you confirm your address, you can mail others ${UNCONFIRMED_MAILS_A_DAY} times a day.`;
   return (
     <>
       {email &&

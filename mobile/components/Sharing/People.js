@@ -8,12 +8,12 @@ import { InviteSheet } from './InviteSheet.js';
 
 // The parts that a site's people and an organisation's staff have in common.
 
-export function PersonRow({ person: { displayName, email, role, paused }, isMe, onPress }) {
+export function PersonRow({ person: { displayName, email, role, paused, undeliverable }, isMe, onPress }) {
   return (
     <ListItem
       icon="person-circle-outline"
       title={isMe ? `${displayName} (you)` : displayName}
-      subtitle={email}
+      subtitle={undeliverable ? `${email} (undeliverable)` : email}
       right={paused ? <Chip tone="warning" label="paused" /> : role !== 'member' && <Chip tone="accent" label={role} />}
       onPress={onPress}
     />
@@ -61,7 +61,11 @@ export function Invitations({ invites, ...sheet }) {
           key={invite.id}
           icon="mail-outline"
           title={invite.email ?? 'Invitation link'}
-          subtitle={`Invited as ${invite.role ?? 'member'}, until ${formatDate(invite.expiresAt)}`}
+          subtitle={
+            invite.undeliverable
+              ? 'Undeliverable: check the address'
+              : `Invited as ${invite.role ?? 'member'}, until ${formatDate(invite.expiresAt)}`
+          }
           right={
             <Button
               variant="dangerText"

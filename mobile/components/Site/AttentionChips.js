@@ -1,10 +1,13 @@
 import { plural } from '../../utils/format.js';
+import { CurrentLevel } from '../Alerts/LevelChip.js';
 import { Chip } from '../ui/index.js';
 
-/** What waits for someone on a site or a gauge. */
-export function AttentionChips({ record: { openAlerts, pendingCount } }) {
+/** The level of a site or a gauge, and what waits for someone on it. */
+export function AttentionChips({ record }) {
+  const { openAlerts, pendingCount } = record;
   return (
     <>
+      <CurrentLevel of={record} />
       {openAlerts > 0 && <Chip tone="danger" icon="notifications" label={plural(openAlerts, 'open alert')} />}
       {pendingCount > 0 && <Chip tone="warning" icon="hourglass-outline" label={`${pendingCount} to approve`} />}
     </>

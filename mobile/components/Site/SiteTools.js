@@ -8,6 +8,12 @@ export function SiteTools({ site }) {
   const opens = (route) => () => navigation.navigate(route, { siteId: site.id });
   return (
     <Card>
+      <ListItem
+        icon="flag-outline"
+        title="Trigger levels"
+        subtitle="Amber and red limits for all gauges"
+        onPress={opens('Triggers')}
+      />
       <ExportAction site={site} />
       <ListItem icon="time-outline" title="Activity" subtitle="Who did what, and when" onPress={opens('Activity')} />
       <ListItem icon="search" title="Search" subtitle="Labels, comments and replies" onPress={opens('SiteSearch')} />

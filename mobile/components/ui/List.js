@@ -23,16 +23,17 @@ function withHeadings(items, sectionOf) {
 /**
  * A virtual list of items that have an `id`, for a `Screen` that does not scroll. `search` is `{label, textOf(item)}`.
  * `sectionOf(item)` names the heading over each run of items. Rows are recycled, so they should hold no state.
+ * A `header` that acts on the items is a function, which is given those that the search found.
  */
 export function List({ items, renderItem, search, sectionOf, header, footer, empty, wide, onEndReached }) {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const textOf = search?.textOf;
-  const rows = useMemo(() => {
+  const found = useMemo(() => {
     const matches = matcher(query);
-    const found = query && textOf ? items.filter((item) => matches(textOf(item))) : items;
-    return sectionOf ? withHeadings(found, sectionOf) : found;
-  }, [items, query, textOf, sectionOf]);
+    return query && textOf ? items.filter((item) => matches(textOf(item))) : items;
+  }, [items, query, textOf]);
+  const rows = useMemo(() => (sectionOf ? withHeadings(found, sectionOf) : found), [found, sectionOf]);
 
   const cell = [styles.cell, wide ? WIDE_COLUMN : COLUMN];
   const searchable = search && (items.length >= SEARCH_FROM || typed !== '');
@@ -54,7 +55,7 @@ export function List({ items, renderItem, search, sectionOf, header, footer, emp
       )}
       ListHeaderComponent={
         <View style={[cell, styles.header]}>
-          {header}
+          {typeof header === 'function' ? header(found) : header}
           {searchable ? <SearchBox label={search.label} value={typed} onChange={setTyped} /> : null}
         </View>
       }

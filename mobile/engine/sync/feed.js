@@ -1,6 +1,6 @@
+import { isOpenAlert } from '../../../domain/alerts.js';
 import { siteIdOf } from '../../../domain/sync/entities.js';
 import { isRefused, needsAnyOf, waitingAgain } from '../queue/entries.js';
-import { isOpenAlert } from '../../context/store/selectors/records.js';
 import { recordsArrived } from '../../context/store/slices/records.js';
 import { removeUncoveredSites, writeBookmark } from './bookmark.js';
 

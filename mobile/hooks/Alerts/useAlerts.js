@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { indexById } from '../../../domain/collections.js';
-import { ALERT_TITLES, describeAlert } from '../../../domain/thresholds.js';
-import { isOpenAlert } from '../../context/store/selectors/records.js';
+import { ALERT_TITLES, describeAlert, isOpenAlert } from '../../../domain/alerts.js';
+import { levelRank, LEVELS } from '../../../domain/levels.js';
 import { useGauges } from '../Gauge/useGauges.js';
 import { useRecords } from '../Sync/useRecords.js';
 import { useSave } from '../Sync/useSave.js';
@@ -11,25 +11,29 @@ import { useUnits } from '../Settings/useUnits.js';
 
 const timeOf = ({ takenAt, createdAt }) => takenAt ?? createdAt;
 
-const openThenNewest = (a, b) =>
-  b.open - a.open || Date.parse(b.createdAt) - Date.parse(a.createdAt) || Date.parse(b.at) - Date.parse(a.at);
+const mostUrgentFirst = (a, b) =>
+  b.open - a.open ||
+  (a.open && levelRank(a.level) - levelRank(b.level)) ||
+  Date.parse(b.createdAt) - Date.parse(a.createdAt) ||
+  Date.parse(b.at) - Date.parse(a.at);
 
 const present = (alert, gauge, units) => ({
   ...alert,
   open: isOpenAlert(alert),
   at: timeOf(alert),
+  tone: LEVELS[alert.level ?? 'red'].tone,
   title: ALERT_TITLES[alert.kind],
   description: describeAlert(alert, gauge, units),
 });
 
-/** A gauge's open alerts, newest first, each with its `title`, `description` and time (`at`). */
+/** A gauge's open alerts, worst and newest first, each with its `title`, `description` and time (`at`). */
 export function useOpenAlerts(gauge) {
   const alerts = useRecords('alert', { gaugeId: gauge.id });
   const { choices } = useUnits();
   return alerts
     .filter(isOpenAlert)
     .map((alert) => present(alert, gauge, choices))
-    .sort(openThenNewest);
+    .sort(mostUrgentFirst);
 }
 
 /** Every alert, open ones first, as `useOpenAlerts` gives them and with where it is and who acknowledged it. */
@@ -48,13 +52,14 @@ export function useInbox() {
         siteName: sitesById.get(alert.siteId)?.name,
         acknowledger: names.get(alert.acknowledgedBy),
       }))
-      .sort(openThenNewest);
+      .sort(mostUrgentFirst);
   }, [alerts, members, gauges, sites, choices]);
 }
 
-/** `acknowledge(alerts)` is queued like any edit, so it works offline. */
+/** `acknowledge(alerts, {note})` is queued like any edit, so it works offline. */
 export function useAcknowledge() {
   const { saveMany } = useSave();
   const { user } = useSession();
-  return (alerts) => saveMany(alerts.map(({ id }) => ({ entity: 'alert', id, fields: { acknowledgedBy: user.id } })));
+  return (alerts, more) =>
+    saveMany(alerts.map(({ id }) => ({ entity: 'alert', id, fields: { acknowledgedBy: user.id, ...more } })));
 }

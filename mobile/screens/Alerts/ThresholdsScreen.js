@@ -1,10 +1,11 @@
-import { MailNotice } from '../../components/Account/MailNotice.js';
+import { AlertMailNotice } from '../../components/Alerts/AlertMailNotice.js';
 import { NotificationPermission } from '../../components/Alerts/NotificationPermission.js';
-import { ThresholdCard } from '../../components/Alerts/ThresholdCard.js';
+import { RuleCard } from '../../components/Alerts/RuleCard.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
-import { Button, EmptyState, Screen, Text } from '../../components/ui/index.js';
+import { Button, EmptyState, Row, Screen, Text } from '../../components/ui/index.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
-import { useAudience, useThresholds } from '../../hooks/Alerts/useThresholds.js';
+import { useAudience, useRules } from '../../hooks/Alerts/useRules.js';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 
 export function ThresholdsScreen({ navigation, route }) {
   return (
@@ -15,16 +16,19 @@ export function ThresholdsScreen({ navigation, route }) {
 }
 
 function Thresholds({ gauge, navigation }) {
-  const rules = useThresholds(gauge.id);
+  const rules = useRules(gauge);
+  const unit = useUnits().unit(gauge.unit);
   const audience = useAudience(gauge.siteId);
   const { mayManage } = useActor(gauge.siteId);
   const openForm = (params) => navigation.navigate('ThresholdForm', { gaugeId: gauge.id, ...params });
+  const open = ({ entity, id, siteId }) =>
+    entity === 'trigger' ? navigation.navigate('Triggers', { siteId }) : openForm({ thresholdId: id });
   return (
     <Screen footer={mayManage && <Button icon="add" title="Add threshold" onPress={() => openForm()} />}>
       <Text variant="caption">
         {mayManage ? gauge.label : `${gauge.label} · Only the site’s owner sets thresholds.`}
       </Text>
-      <MailNotice so="Alerts show only in the app." />
+      <AlertMailNotice />
       {rules.length === 0 ? (
         <EmptyState
           icon="notifications-outline"
@@ -35,13 +39,18 @@ function Thresholds({ gauge, navigation }) {
         <NotificationPermission />
       )}
       {rules.map((rule) => (
-        <ThresholdCard
+        <RuleCard
           key={rule.id}
           rule={rule}
+          unit={unit}
           gauge={gauge}
           audience={audience}
-          onPress={mayManage ? () => openForm({ thresholdId: rule.id }) : undefined}
-        />
+          onPress={mayManage ? () => open(rule) : undefined}
+        >
+          {rule.entity === 'trigger' && (
+            <Row label="Set for" value={rule.zoneId ? 'The whole zone' : 'The whole site'} />
+          )}
+        </RuleCard>
       ))}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { users } from '../../data/users.js';
 import { holdUser } from '../access.js';
+import { releaseHeldMail } from '../mail/allowance.js';
 import { throttleMail } from '../throttle.js';
 import { transact } from '../transaction.js';
 import { presentUser } from './profile.js';
@@ -19,6 +20,7 @@ export async function confirmAddress(app, userId, linkOrCode) {
     const user = await holdUser(transaction, userId);
     user.emailConfirmedAt ??= transaction.now;
     await users.upsert(transaction.db, [user]);
+    await releaseHeldMail(transaction, userId);
     return { user: presentUser(user) };
   });
 }

@@ -1,4 +1,5 @@
 import { userByEmail, users } from '../../data/users.js';
+import { releaseHeldMail } from '../mail/allowance.js';
 import { throttleMail } from '../throttle.js';
 import { transact } from '../transaction.js';
 import { holdUser } from '../access.js';
@@ -27,6 +28,7 @@ export function signInByMagic(app, linkOrCode, caller) {
     const passwordCleared = user.emailConfirmedAt === null && user.passwordHash !== null;
     if (user.emailConfirmedAt === null) {
       Object.assign(user, { emailConfirmedAt: transaction.now, passwordHash: null });
+      await releaseHeldMail(transaction, user.id);
       await users.upsert(transaction.db, [user]);
       await endSessions(transaction, user.id);
     }

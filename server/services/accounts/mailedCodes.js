@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { DAY, MINUTE } from '../../../domain/time.js';
 import { lockMailedCode, mailedCodes } from '../../data/mailedCodes.js';
 import { Refusal } from '../../errors.js';
+import { deliver } from '../mail/deliver.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { throttle } from '../throttle.js';
 import { transact } from '../transaction.js';
@@ -44,7 +45,7 @@ export async function sendMailedCode(app, { purpose, to, invite }) {
     `Or type this code in the app: ${code}`,
     `They work once, for ${lasts}.\nIf you did not ask for this, ignore this mail.`,
   ].join('\n\n');
-  await app.mailer.send({ to, subject, text });
+  await deliver(app, { to, subject, text });
 }
 
 /** Uses up the link or code given as `{token}` or `{email, code}`, and runs `grant(transaction, email)` in the same transaction. */

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { rateAt } from '../../../domain/rate.js';
 import { judge } from '../../../domain/thresholds.js';
 import { toMs } from '../../../domain/time.js';
-import { alertsWithRuns } from '../../data/alerts.js';
+import { alertsRunningBetween } from '../../data/alerts.js';
 import { startTestServer } from '../../testing/server.js';
 import { dayToIso, watchedGauge } from './fixtures/watchedGauge.js';
 
@@ -70,7 +70,7 @@ function trueRuns(watched) {
 
 async function assertEveryRunHasAnAlert(watched) {
   const outside = trueRuns(watched).flat();
-  const alerts = await alertsWithRuns(server.app.db, watched.ruleId);
+  const alerts = await alertsRunningBetween(server.app.db, watched.ruleId, watched.gauge.id);
   assert.equal(alerts.length, watched.standing().length);
   for (const { takenAt } of outside) {
     const covering = alerts.filter(({ run }) => run.first.takenAt <= takenAt && !(run.last?.takenAt < takenAt));
@@ -131,3 +131,20 @@ test('after any corrections and deletions, every run has an alert and every stan
     }),
     SETTINGS,
   ));
+
+test('so it is after corrections far apart in a long series, sent in one sync', () => {
+  const stretches = fc.array(fc.tuple(value, fc.integer({ min: 1, max: 40 })), { minLength: 30, maxLength: 40 });
+  const corrections = fc.array(fc.tuple(fc.nat(), fc.option(value)), { minLength: 2, maxLength: 8 });
+  return fc.assert(
+    fc.asyncProperty(rule, stretches, corrections, async (fields, parts, edits) => {
+      const values = parts.flatMap(([one, length]) => Array(length).fill(one)).slice(0, 600);
+      const watched = await watch(fields);
+      await watched.addTogether(...values.map((one, day) => [day, one, { tempC: 20 }]));
+      const changeOf = ([index, one]) =>
+        owner.change('reading', watched.idOf(index % values.length), { value: one }, { deleted: one === null });
+      await owner.sync(edits.map(changeOf));
+      await assertEveryRunHasAnAlert(watched);
+    }),
+    { ...SETTINGS, numRuns: SETTINGS.numRuns / 2 },
+  );
+});

@@ -1,11 +1,13 @@
-import { anchorsAfter } from '../../../domain/movement.js';
+import { distinct } from '../../../domain/collections.js';
 import { MIN_RATE_SPAN, RATE_PERIOD, rateReference } from '../../../domain/rate.js';
+import { isCounted } from '../../../domain/readings.js';
 import { RULE_SERIES } from '../../../domain/thresholds.js';
 import { byTakenAt } from '../../../domain/time.js';
-import { readingsAround } from '../../data/readings.js';
-import { isCounted } from '../../../domain/readings.js';
+import { pointsPage, readingsAround } from '../../data/readings.js';
+import { mergeSpans } from '../series/spans.js';
 import { bracket } from './points.js';
-import { readingsBetween } from './window.js';
+
+const READINGS_PER_PAGE = 5000;
 
 /**
  * What changes to readings mean for one series. `arrived` are readings that have a new value in it, and `revised` are
@@ -24,30 +26,38 @@ export function effectsOn(series, gauge, changes) {
   return effects;
 }
 
-/** Whether a reading that other readings' values are counted from was corrected: the baseline, or a replacement. */
-export function correctsAnchor(series, gauge, { arrived, revised }) {
-  if (series !== 'movement' && series !== 'rate') return false;
-  const revisedIds = new Set(revised.map(({ id }) => id));
-  return arrived.some((reading) => revisedIds.has(reading.id) && anchorsAfter(gauge, reading) !== null);
+/** A gauge's approved readings between two times, both included. */
+async function readingsBetween(db, gaugeId, [from, to]) {
+  const readings = [];
+  for (;;) {
+    const page = await pointsPage(db, gaugeId, { from, to, after: readings.at(-1), limit: READINGS_PER_PAGE });
+    readings.push(...page);
+    if (page.length < READINGS_PER_PAGE) return readings;
+  }
 }
 
-/** The other readings whose rate is, or was, taken against one of these changed readings. */
+/**
+ * The other readings whose rate is, or was, taken against one of these changed readings. A reading is the nearest only
+ * to times between its two neighbours, so its dependants lie 30 days after those.
+ */
 export async function rateDependants(db, gauge, { arrived, revised }) {
-  const changed = [...arrived, ...revised].sort(byTakenAt);
-  const [first, last] = [changed[0].takenAt, changed.at(-1).takenAt];
-  const targets = [first - 1, last].map((at) => ({ gaugeId: gauge.id, at }));
-  const neighbours = (await readingsAround(db, targets)).get(gauge.id) ?? [];
-  // A reading is the reference only for times between its two neighbours.
-  const before = neighbours.findLast(({ takenAt }) => takenAt < first);
-  const after = neighbours.find(({ takenAt }) => takenAt > last);
-  const from = Math.max(first + MIN_RATE_SPAN, before ? before.takenAt + RATE_PERIOD : -Infinity);
-  const candidates = await readingsBetween(db, gauge.id, from, after && after.takenAt + RATE_PERIOD);
-  if (candidates.length === 0) return [];
+  const end = gauge.latest?.takenAt ?? -Infinity;
+  const times = distinct([...arrived, ...revised], 'takenAt').filter((time) => time + MIN_RATE_SPAN <= end);
+  const targets = times.flatMap((time) => [time - 1, time]).map((at) => ({ gaugeId: gauge.id, at }));
+  const nearby = (await readingsAround(db, targets)).get(gauge.id) ?? [];
+  const spans = times.map((time) => {
+    const before = bracket(nearby, time - 1).find(({ takenAt }) => takenAt < time)?.takenAt ?? -Infinity;
+    const after = bracket(nearby, time).find(({ takenAt }) => takenAt > time)?.takenAt ?? Infinity;
+    return [Math.max(time + MIN_RATE_SPAN, before + RATE_PERIOD), Math.min(end, after + RATE_PERIOD)];
+  });
+  const candidates = [];
+  for (const span of mergeSpans(spans.filter(([from, to]) => from <= to))) {
+    candidates.push(await readingsBetween(db, gauge.id, span));
+  }
 
-  const changedIds = new Set(changed.map(({ id }) => id));
-  const stored = await readingsBetween(db, gauge.id, before?.takenAt ?? first, after?.takenAt ?? last);
-  const references = [...stored, ...revised].sort(byTakenAt);
-  return candidates.filter((reading) => {
+  const changedIds = new Set(distinct([...arrived, ...revised], 'id'));
+  const references = [...nearby, ...revised].sort(byTakenAt);
+  return candidates.flat().filter((reading) => {
     const reference = rateReference(reading, bracket(references, reading.takenAt - RATE_PERIOD));
     return !changedIds.has(reading.id) && changedIds.has(reference?.id);
   });

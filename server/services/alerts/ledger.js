@@ -1,59 +1,80 @@
 import { isDeepStrictEqual } from 'node:util';
-import { openRunOf } from '../../../domain/runs.js';
-import { describeCrossing } from '../../../domain/thresholds.js';
+import { describeAlert } from '../../../domain/alerts.js';
+import { groupBy } from '../../../domain/collections.js';
 import { byTakenAt } from '../../../domain/time.js';
-import { displayUnit } from '../../../domain/units.js';
-import { alerts, alertsWithRuns } from '../../data/alerts.js';
-import { thresholds } from '../../data/thresholds.js';
+import { alerts, alertsRunningBetween, alertsRunningSince, END_OF_TIME } from '../../data/alerts.js';
+import { differ } from '../differ.js';
 import { raiseAlerts } from './raise.js';
 
-/** A rule's alerts as the runs of domain/runs.js, to be changed and then given to `saveLedgers`. */
-export async function openLedger(db, rule, gauge) {
-  const runs = (await alertsWithRuns(db, rule.id)).map((alert) => {
-    // What the rule found while it watched something else says nothing about it now.
-    const current = alert.rule.series === rule.series && alert.rule.op === rule.op;
-    const cause = { id: alert.readingId, takenAt: alert.takenAt, value: alert.value };
-    return { ...(current ? alert.run : { first: null, last: null }), cause, alert };
-  });
-  return { rule, gauge, runs };
+/**
+ * The alerts of one rule on one gauge, as the `runs` of domain/runs.js, to be changed and then given to `saveLedgers`.
+ * A sensor that hovers at a limit gathers thousands, so only those near the readings in question are loaded.
+ */
+class Ledger {
+  #runsByAlert = new Map();
+  runs = [];
+
+  constructor(rule, gauge, rows) {
+    Object.assign(this, { rule, gauge });
+    for (const alert of rows) this.#runOf(alert);
+  }
+
+  #runOf(alert) {
+    if (!this.#runsByAlert.has(alert.id)) {
+      const run = { ...alert.run, cause: { id: alert.readingId, takenAt: alert.takenAt, value: alert.value }, alert };
+      this.#runsByAlert.set(alert.id, run);
+      this.runs.push(run);
+    }
+    return this.#runsByAlert.get(alert.id);
+  }
+
+  /** Adds the stored runs that touch `{from, to}`, or all of them, and gives those. */
+  async load(db, range) {
+    return (await alertsRunningBetween(db, this.rule.id, this.gauge.id, range)).map((alert) => this.#runOf(alert));
+  }
 }
 
-const spanOf = ({ first, last }) => first && { first, last };
+/** In one query, a ledger for each `{rule, gauge, was}`, holding the runs at the latest reading as it is and as it was. */
+export async function openLedgers(db, pairs) {
+  const timeOfLatest = (gauge) => gauge?.latest?.takenAt ?? END_OF_TIME;
+  const wanted = pairs.map(({ rule, gauge, was }) => ({
+    ruleId: rule.id,
+    gaugeId: gauge.id,
+    since: Math.min(timeOfLatest(gauge), timeOfLatest(was)),
+  }));
+  const rows = groupBy(await alertsRunningSince(db, wanted), ({ thresholdId, gaugeId }) => thresholdId + gaugeId);
+  return pairs.map(({ rule, gauge }) => new Ledger(rule, gauge, rows.get(rule.id + gauge.id) ?? []));
+}
 
-const causeColumns = (gauge, rule, cause) => ({
+const columnsOf = ({ first, last, cause }) => ({
   readingId: cause.id,
   takenAt: cause.takenAt,
   value: cause.value,
-  message: describeCrossing(rule, cause.value, displayUnit(gauge.unit)),
+  run: first && { first, last },
+  runEnd: first && (last?.takenAt ?? END_OF_TIME),
 });
 
-function newAlert({ rule: { id, series, op, value, recipients }, gauge }, run) {
-  const rule = { series, op, value };
-  const columns = { thresholdId: id, rule, run: spanOf(run), ...causeColumns(gauge, rule, run.cause) };
-  return { gauge, kind: 'threshold', recipients, ...columns };
+function newAlert({ id, series, op, value, level, action, recipients }, gauge, run) {
+  const fromRule = { thresholdId: id, rule: { series, op, value }, level, action, recipients };
+  return { gauge, kind: 'threshold', code: 'limit_crossed', ...fromRule, ...columnsOf(run) };
 }
 
 /** Writes only what has changed, and sends phones only what they can see. */
 export async function saveLedgers(transaction, ledgers) {
-  const [raised, shown, hidden, rules] = [[], [], [], []];
-  for (const ledger of ledgers) {
-    const { rule, gauge, runs } = ledger;
+  const [raised, reworded, resized] = [[], [], []];
+  for (const { rule, gauge, runs } of ledgers) {
     for (const run of runs) {
-      const { alert } = run;
-      if (!alert) {
-        raised.push(newAlert(ledger, run));
+      if (!run.alert) {
+        if (!run.withdrawn) raised.push(newAlert(rule, gauge, run));
         continue;
       }
-      const withdrawnAt = run.withdrawn ? transaction.now : null;
-      const seen = { ...alert, ...causeColumns(gauge, alert.rule, run.cause), withdrawnAt };
-      if (!isDeepStrictEqual(seen, alert)) shown.push({ ...seen, run: spanOf(run) });
-      else if (!isDeepStrictEqual(spanOf(run), alert.run)) hidden.push({ ...alert, run: spanOf(run) });
+      const alert = { ...run.alert, ...columnsOf(run), withdrawnAt: run.withdrawn ? transaction.now : null };
+      if (differ(alert, run.alert, ['readingId', 'takenAt', 'value', 'withdrawnAt'])) {
+        reworded.push({ ...alert, message: describeAlert(alert, gauge) });
+      } else if (!isDeepStrictEqual(alert.run, run.alert.run)) resized.push(alert);
     }
-    const openSince = openRunOf(runs)?.first ?? null;
-    if (!isDeepStrictEqual(openSince, rule.openSince)) rules.push({ ...rule, openSince });
   }
-  await thresholds.upsert(transaction.db, rules);
-  await alerts.upsert(transaction.db, hidden);
-  await transaction.save(alerts, shown);
+  await alerts.update(transaction.db, resized, ['run', 'runEnd']);
+  await transaction.save(alerts, reworded);
   await raiseAlerts(transaction, raised.sort(byTakenAt));
 }

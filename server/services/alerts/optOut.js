@@ -1,21 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
 import { alertRecipients } from '../../data/alertRecipients.js';
 import { sites } from '../../data/sites.js';
-import { thresholds, thresholdsOnSite } from '../../data/thresholds.js';
 import { gone } from '../../errors.js';
 import { writeSites } from '../transaction.js';
+import { showOptOuts } from './recipients.js';
 
 export const OPT_OUT_PATH = '/stop';
-
-/** Puts the addresses that have stopped a site's mail on its rules, where the owner sees them. */
-export async function showOptOuts(transaction, siteId) {
-  const recipients = await alertRecipients.whereAny(transaction.db, 'siteId', [siteId]);
-  const optedOut = recipients.flatMap(({ email, optedOutAt }) => (optedOutAt === null ? [] : email)).sort();
-  const behind = (await thresholdsOnSite(transaction.db, siteId))
-    .filter((rule) => rule.deletedAt === null && !isDeepStrictEqual(rule.optedOut ?? [], optedOut))
-    .map((rule) => ({ ...rule, optedOut }));
-  await transaction.save(thresholds, behind);
-}
 
 async function requireRecipient(db, token) {
   const recipient = await alertRecipients.byId(db, token);

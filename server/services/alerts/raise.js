@@ -1,37 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { describeAlert } from '../../../domain/alerts.js';
 import { alerts } from '../../data/alerts.js';
-import { recipientsOf } from './recipients.js';
-
-/** For each transaction, the mail that each address is to get. */
-const outboxes = new WeakMap();
-
-function addToMail(transaction, recipient, alert) {
-  if (!outboxes.has(transaction)) outboxes.set(transaction, new Map());
-  const outbox = outboxes.get(transaction);
-  if (!outbox.has(recipient.email)) {
-    const mail = { id: randomUUID(), items: [] };
-    outbox.set(recipient.email, mail);
-    // The payload is written at the commit, with all that has been added by then.
-    transaction.schedule('alertMail', mail);
-  }
-  outbox.get(recipient.email).items.push({ alertId: alert.id, recipientId: recipient.id });
-}
+import { queueMail } from './outbox.js';
+import { planReminders } from './reminders.js';
 
 /**
  * Records alerts and their mail in the caller's transaction, with the gauges' sites locked. Each is `{gauge, kind,
- * value, message}`, where `message` is one sentence that does not name the gauge. It may have `recipients` (else the
- * site's owner is mailed) and other columns of an alert. A transaction's alerts share one mail per address.
+ * code}`, with what its code needs in domain/alerts.js. It may have `recipients` (else the site's owners are mailed) and
+ * other columns of an alert.
  */
 export async function raiseAlerts(transaction, raised) {
   if (raised.length === 0) return;
-  const rows = raised.map(({ gauge, recipients, ...fields }) =>
-    alerts.build({ id: randomUUID(), siteId: gauge.siteId, gaugeId: gauge.id, createdAt: transaction.now, ...fields }),
-  );
+  const notices = raised.map(({ gauge, recipients = [], ...fields }) => {
+    const where = { id: randomUUID(), siteId: gauge.siteId, gaugeId: gauge.id };
+    const message = describeAlert(fields, gauge);
+    return { alert: alerts.build({ ...where, ...fields, message, createdAt: transaction.now }), emails: recipients };
+  });
+  const rows = notices.map(({ alert }) => alert);
+  planReminders(transaction, rows);
   await transaction.insert(alerts, rows);
-
-  const audiences = raised.map(({ gauge, recipients = [] }) => ({ siteId: gauge.siteId, emails: recipients }));
-  for (const [index, recipients] of (await recipientsOf(transaction, audiences)).entries()) {
-    for (const recipient of recipients)
-      if (recipient.optedOutAt === null) addToMail(transaction, recipient, rows[index]);
-  }
+  await queueMail(transaction, notices);
 }

@@ -1,45 +1,78 @@
-import { isBarrier } from '../../../domain/runs.js';
+import { isBarrier, runFinder } from '../../../domain/runs.js';
 import { pointsPage } from '../../data/readings.js';
 import { loadPoints } from './points.js';
 
-const LARGEST_PAGE = 5000;
 // The reading next door is nearly always a barrier, so a walk starts small.
 const FIRST_PAGE = 8;
+const LARGEST_PAGE = 4096;
+// Reading this many costs about as much as the queries that would skip them.
+const WORTH_SKIPPING = 100;
 
-/** A gauge's approved readings between two times, both included. */
-export async function readingsBetween(db, gaugeId, from, to) {
-  const readings = [];
-  for (;;) {
-    const page = await pointsPage(db, gaugeId, { from, to, after: readings.at(-1), limit: LARGEST_PAGE });
-    readings.push(...page);
-    if (page.length < LARGEST_PAGE) return readings;
-  }
-}
-
-/** The points in one direction up to the first barrier, and whether the series ended before there was one. */
-async function walk(db, { rule, gauge, runs }, range) {
-  const points = [];
-  for (let limit = FIRST_PAGE; ; limit = Math.min(limit * 8, LARGEST_PAGE)) {
-    const page = await pointsPage(db, gauge.id, { ...range, after: points.at(-1), limit });
-    for (const point of await loadPoints(db, rule, gauge, page)) {
-      points.push(point);
-      if (isBarrier(runs, point)) return { points, ended: false };
-    }
-    if (page.length < limit) return { points, ended: true };
-  }
-}
-
-/** The window that `settleRuns` needs around these places. */
-export async function loadWindow(db, ledger, places) {
+/**
+ * Walks away from `from`, or back from `to`, in growing pages. Each is `{points, barriers, page, isLast}`, where the
+ * points are those readings of the page that the rule can judge. The runs that they touch are added to the ledger.
+ */
+async function* walk(db, ledger, knownRuns, { from, to }) {
   const { rule, gauge } = ledger;
-  const times = places.map(({ takenAt }) => takenAt).sort((a, b) => a - b);
-  const [from, to] = [times[0], times.at(-1)];
-  const earlier = await walk(db, ledger, { to: from - 1, newestFirst: true });
-  const middle = await loadPoints(db, rule, gauge, await readingsBetween(db, gauge.id, from, to));
-  const later = gauge.latest?.takenAt > to ? await walk(db, ledger, { from: to + 1 }) : { points: [], ended: true };
-  return {
-    points: [...earlier.points.reverse(), ...middle, ...later.points].filter(({ state }) => state !== null),
-    atStart: earlier.ended,
-    atEnd: later.ended,
-  };
+  const newestFirst = from === undefined;
+  let after;
+  for (let limit = FIRST_PAGE; ; limit = Math.min(limit * 8, LARGEST_PAGE)) {
+    const page = await pointsPage(db, gauge.id, { from, to, newestFirst, after, limit });
+    const isLast = page.length < limit;
+    const [near, far] = [after?.takenAt ?? from ?? to, isLast ? undefined : page.at(-1).takenAt];
+    const stored = await ledger.load(db, newestFirst ? { from: far, to: near } : { from: near, to: far });
+    const runAt = runFinder([...knownRuns, ...stored]);
+    const points = (await loadPoints(db, rule, gauge, page)).filter(({ state }) => state !== null);
+    yield { points, barriers: points.filter((point) => isBarrier(point, runAt)), page, isLast };
+    if (isLast) return;
+    after = page.at(-1);
+  }
+}
+
+/** The points before a time, oldest first, from the nearest barrier or the start of the series. */
+async function pointsBefore(pages) {
+  const found = [];
+  for await (const { points, barriers } of pages) {
+    const [barrier] = barriers;
+    found.push(...(barrier ? points.slice(0, points.indexOf(barrier)) : points));
+    if (barrier) return [{ ...barrier, gapBefore: true }, ...found.reverse()];
+  }
+  return found.reverse();
+}
+
+/**
+ * The points from the earliest of the `waiting` times, which are latest first, to a barrier after which no change comes
+ * soon, or to the end of the series. The times that it passes are taken off the list.
+ */
+async function pointsThrough(pages, waiting) {
+  const found = [];
+  let lastChange = waiting.at(-1);
+  for await (const { points, barriers, page, isLast } of pages) {
+    const reached = isLast ? Infinity : page.at(-1).takenAt;
+    while (waiting.at(-1) <= reached) lastChange = waiting.pop();
+    const goesOn = isLast || waiting.at(-1) - reached < (WORTH_SKIPPING * (reached - page[0].takenAt)) / page.length;
+    const barrier = !goesOn && barriers.find(({ takenAt }) => takenAt > lastChange);
+    found.push(...(barrier ? points.slice(0, points.indexOf(barrier)) : points));
+    if (barrier) return [...found, { ...barrier, gapAfter: true }];
+  }
+  return found;
+}
+
+/**
+ * The points that `followChanges` needs around these changed readings. A change reaches no further than the nearest
+ * barrier on each side, so correcting the first and the last reading of five years reads a handful at each end.
+ */
+export async function loadWindow(db, ledger, changed) {
+  const waiting = changed.map(({ takenAt }) => takenAt).sort((a, b) => b - a);
+  const knownRuns = [...ledger.runs];
+  const window = [];
+  while (waiting.length > 0) {
+    const from = waiting.at(-1);
+    const earlier = await pointsBefore(walk(db, ledger, knownRuns, { to: from - 1 }));
+    // Two parts that end and start at one barrier have no gap between them.
+    if (window.length > 0 && earlier[0].id === window.at(-1).id) earlier[0] = { ...window.pop(), gapAfter: false };
+    const later = await pointsThrough(walk(db, ledger, knownRuns, { from }), waiting);
+    for (const point of [...earlier, ...later]) window.push(point);
+  }
+  return window;
 }

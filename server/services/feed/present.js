@@ -4,6 +4,7 @@ import { movementOf } from '../../../domain/movement.js';
 import { toIso } from '../../../domain/time.js';
 import { UNDER_A_GAUGE } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
+import { undeliverableAmong } from '../../data/undeliverable.js';
 import { users } from '../../data/users.js';
 import { presentLink } from '../links/address.js';
 
@@ -44,16 +45,27 @@ const tombstone = ({ entity }, { id, siteId, gaugeId, readingId }) => ({
   readingId,
 });
 
+async function presentRules({ db }, rows, table) {
+  const refused = await undeliverableAmong(
+    db,
+    rows.flatMap(({ recipients }) => recipients),
+  );
+  return (rule) => ({ ...table.toWire(rule), undeliverable: rule.recipients.filter((email) => refused.has(email)) });
+}
+
 // For entities whose record is more than their row: `(app, rows)` gives the function that presents one.
 const PRESENTERS = {
   gauge: () => (gauge) =>
     Object.assign(gauges.toWire(gauge), { latest: gauge.latest && presentReading(gauge, gauge.latest) }),
+  threshold: presentRules,
+  trigger: presentRules,
   link: (app) => (link) => presentLink(app, link),
   async member({ db }, rows, table) {
     const people = indexById(await users.byIds(db, distinct(rows, 'userId')));
+    const refused = await undeliverableAmong(db, distinct([...people.values()], 'email'));
     return (member) => {
       const { displayName = null, email = null } = people.get(member.userId) ?? {};
-      return { ...table.toWire(member), displayName, email };
+      return { ...table.toWire(member), displayName, email, undeliverable: refused.has(email) };
     };
   },
 };

@@ -13,8 +13,6 @@ const allowedSilenceMin = ({ transmitIntervalMin, offeredIntervalMin }) =>
 
 const silentAt = (sensor) => sensor.quietSince + allowedSilenceMin(sensor) * MINUTE;
 
-const inWords = (minutes) => (minutes < 120 ? `${minutes} minutes` : `${Math.floor(minutes / 60)} hours`);
-
 /** The next time at which the passing of time alone can raise an alert, or null. */
 export function nextCheck(sensor) {
   const times = subscriptionMilestones(sensor).slice(sensor.subscriptionAlerted);
@@ -30,24 +28,27 @@ export function checkBattery(sensor) {
   const stage = batteryStage(sensor);
   if (stage <= sensor.batteryAlerted) return null;
   sensor.batteryAlerted = stage;
-  const state = stage === 1 ? 'low' : 'nearly empty';
-  return { kind: 'battery', value: batteryPct, message: `The battery of sensor ${serial} is ${state}: ${batteryPct}%` };
+  return {
+    kind: 'battery',
+    code: stage === 1 ? 'battery_low' : 'battery_empty',
+    params: { serial },
+    value: batteryPct,
+  };
 }
 
 function checkSubscription(sensor, now) {
   const stage = subscriptionStage(sensor, now);
   if (stage <= sensor.subscriptionAlerted) return null;
   sensor.subscriptionAlerted = stage;
-  const ending = `${stage === 1 ? 'ends on' : 'has reached its end,'} ${sensor.subscriptionEnd.slice(0, 10)}`;
-  return { kind: 'subscription', value: null, message: `The subscription of sensor ${sensor.serial} ${ending}` };
+  const params = { serial: sensor.serial, date: sensor.subscriptionEnd.slice(0, 10) };
+  return { kind: 'subscription', code: stage === 1 ? 'subscription_ending' : 'subscription_ended', params };
 }
 
 function checkSilence(sensor, now) {
   if (sensor.offline || now < silentAt(sensor)) return null;
   sensor.offline = true;
-  const problem = sensor.refusing ? 'has sent only measurements that were refused' : 'has been silent';
-  const message = `Sensor ${sensor.serial} ${problem} for ${inWords(allowedSilenceMin(sensor))}`;
-  return { kind: 'offline', value: null, message };
+  const params = { serial: sensor.serial, minutes: allowedSilenceMin(sensor) };
+  return { kind: 'offline', code: sensor.refusing ? 'sensor_refused' : 'sensor_silent', params };
 }
 
 /** Raises the alerts that time has made due for each `{sensor, gauge}`. The caller saves the sensors. */

@@ -67,7 +67,7 @@ function edit(batch, change, current) {
     delete fields[name];
   }
   checkReferences(batch, entity, current.siteId, fields);
-  const { values = fields, derive } = rules.edit?.(batch, current, fields, actor) ?? {};
+  const { values = fields, derive } = rules.edit?.(batch, current, fields, actor, change) ?? {};
   FEED_TABLES[entity].fromWire(values);
   if (isGone(batch, current)) return rules.recordEdit?.(batch, change, current, { won: {}, lost: values });
 

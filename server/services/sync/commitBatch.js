@@ -1,7 +1,7 @@
 import { indexById } from '../../../domain/collections.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { readingEdits } from '../../data/readingEdits.js';
-import { afterRulesChanged } from '../alerts/judge.js';
+import { afterRulesChanged, forgetOutdatedRuns } from '../alerts/judge.js';
 import { redoConditionsAfterEdits } from '../weather/redo.js';
 import { schedulePurge } from '../purge/purge.js';
 import { recordReadings } from '../readings/record.js';
@@ -25,10 +25,11 @@ export async function commitBatch(transaction, batch) {
 
   const gaugeChanges = batch.changed('gauge');
   const gauges = indexById(batch.all('gauge').map((gauge) => ({ ...gauge })));
-  const ruleChanges = batch.changed('threshold');
+  const ruleChanges = [...batch.changed('threshold'), ...batch.changed('trigger')];
+  await forgetOutdatedRuns(transaction, ruleChanges);
   await recordReadings(transaction, gauges, batch.changed('reading'), { gaugeChanges, ruleChanges, publish: true });
   await readingEdits.insert(transaction.db, batch.history);
-  await afterRulesChanged(transaction, gauges, ruleChanges);
+  await afterRulesChanged(transaction, ruleChanges);
 
   for (const { entity, after } of batch.deleted()) schedulePurge(transaction, entity, after);
   await redoConditionsAfterEdits(transaction, gaugeChanges, batch.changed('site'));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { toIso } from '../../../domain/time.js';
 import { members } from '../../data/members.js';
 import { conflict, invalidFields } from '../../errors.js';
 import { readingRules } from './readingRules.js';
@@ -6,7 +7,7 @@ import { readingRules } from './readingRules.js';
 /**
  * What a sync does for an entity beyond what its entry declares. A plain one needs nothing here.
  * - `create(batch, row, change, parent)` completes a new row.
- * - `edit(batch, current, fields, actor)` may give the `values` to merge, and `derive(row, won)` to run afterwards.
+ * - `edit(batch, current, fields, actor, change)` may give the `values` to merge, and `derive(row, won)` to run afterwards.
  * - `remove(batch, current, change)` runs before a deletion.
  */
 export const ENTITY_RULES = {
@@ -40,11 +41,21 @@ export const ENTITY_RULES = {
     },
   },
   alert: {
-    edit(batch, current, { acknowledgedBy }) {
+    edit(batch, current, { acknowledgedBy, note }, actor, change) {
       if (acknowledgedBy && acknowledgedBy !== batch.userId)
         throw invalidFields({ acknowledgedBy: 'Must be your own id' });
-      // The first to acknowledge stays on the record.
-      return { values: acknowledgedBy && !current.acknowledgedBy ? { acknowledgedBy } : {} };
+      // The first to acknowledge stays on the record, and the note is theirs.
+      const first = current.acknowledgedBy ?? acknowledgedBy;
+      if (first !== batch.userId) {
+        if (!note) return { values: {} };
+        throw conflict(
+          first
+            ? 'A colleague acknowledged this alert first, so your note was not added'
+            : 'A note needs an acknowledgement',
+        );
+      }
+      const acknowledgement = current.acknowledgedBy ? {} : { acknowledgedBy, acknowledgedAt: toIso(change.at) };
+      return { values: { ...acknowledgement, ...(note !== undefined && { note }) } };
     },
   },
 };

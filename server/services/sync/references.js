@@ -16,7 +16,10 @@ export function checkReferences(batch, entity, siteId, fields) {
     for (const id of idsIn(fields)) {
       const named = batch.get(target, id);
       if (named?.siteId !== siteId) throw invalidFields({ [field]: `Not a ${ENTITIES[target].noun} of this site` });
-      if (named.deletedAt !== null) fields[field] = null;
+      if (named.deletedAt === null) continue;
+      if (field === ENTITIES[entity].goesWith)
+        throw invalidFields({ [field]: `This ${ENTITIES[target].noun} was deleted` });
+      fields[field] = null;
     }
   }
 }
@@ -24,6 +27,10 @@ export function checkReferences(batch, entity, siteId, fields) {
 /** Deleted records lose the reference too, as they may be restored. */
 export function clearReferencesTo(batch, target, id) {
   for (const { entity, field, idsIn } of referencesTo(target)) {
-    for (const row of batch.all(entity)) if (idsIn(row).includes(id)) batch.put(entity, { ...row, [field]: null });
+    const goesToo = field === ENTITIES[entity].goesWith;
+    for (const row of batch.all(entity).filter((one) => idsIn(one).includes(id))) {
+      if (!goesToo) batch.put(entity, { ...row, [field]: null });
+      else if (row.deletedAt === null) batch.put(entity, { ...row, deletedAt: batch.now, deletedBy: batch.userId });
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { distinct } from '../../../domain/collections.js';
 import { INVITE_DAYS } from '../../../domain/links.js';
 import { atLeast, mayOwn, siteRoleOf } from '../../../domain/roles.js';
 import { DAY, HOUR, toIso } from '../../../domain/time.js';
@@ -7,12 +8,14 @@ import { inviteByHash, invites, openInvites } from '../../data/invites.js';
 import { membership } from '../../data/members.js';
 import { lockOrganisations, organisations, staffMember } from '../../data/organisations.js';
 import { sites } from '../../data/sites.js';
+import { undeliverableAmong } from '../../data/undeliverable.js';
 import { users } from '../../data/users.js';
-import { gone, notFound, Refusal } from '../../errors.js';
+import { gone, notFound } from '../../errors.js';
 import { holdUser, organisationRole, rolesBySite, writeAs } from '../access.js';
+import { spendMail } from '../mail/allowance.js';
 import { oneLine } from '../oneLine.js';
 import { hashSecret, newSecret } from '../secrets.js';
-import { throttle } from '../throttle.js';
+import { spend } from '../throttle.js';
 import { transact } from '../transaction.js';
 import { grantRoles } from './memberships.js';
 import { addToStaff, writeOrganisation } from './staff.js';
@@ -20,19 +23,12 @@ import { addToStaff, writeOrganisation } from './staff.js';
 // An invitation has one `target`: `{siteId}` or `{organisationId}`.
 
 // Counted apart from sign-in mail, so that invitations cannot use up someone's magic links.
-const MAILS_FROM_ONE_USER = { what: 'invitations mailed', max: 200, windowMs: HOUR };
 const MAILS_TO_ONE_ADDRESS = { what: 'invitations to this address', max: 20, windowMs: HOUR };
 
 /** Past the limits the invitation is still made, and its link has to be passed on by hand. */
 async function mayMail(app, userId, email) {
-  try {
-    await throttle(app, MAILS_FROM_ONE_USER, userId);
-    await throttle(app, MAILS_TO_ONE_ADDRESS, email);
-    return true;
-  } catch (error) {
-    if (error instanceof Refusal) return false;
-    throw error;
-  }
+  if ((await spend(app, MAILS_TO_ONE_ADDRESS, email)).refusedUntil) return false;
+  return !(await spendMail(app, await users.byId(app.db, userId), email)).refusedUntil;
 }
 
 const invitationMail = ({ to, url, noun, name, sender }) => ({
@@ -81,9 +77,11 @@ export function inviteToStaff(app, userId, { id: organisationId, name }, given) 
   return invite(app, userId, { target: { organisationId }, noun: 'organisation', name, write }, given);
 }
 
-export const listInvites = async ({ db, now }, target) => ({
-  invites: (await openInvites(db, target, now())).map(invites.toWire),
-});
+export async function listInvites({ db, now }, target) {
+  const rows = await openInvites(db, target, now());
+  const refused = await undeliverableAmong(db, distinct(rows, 'email'));
+  return { invites: rows.map((invite) => ({ ...invites.toWire(invite), undeliverable: refused.has(invite.email) })) };
+}
 
 export function withdrawInvite(app, target, id) {
   return transact(app, async ({ db }) => {

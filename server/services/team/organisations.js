@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { distinct } from '../../../domain/collections.js';
 import { invites } from '../../data/invites.js';
 import { organisations, postsOf, staff, staffOf } from '../../data/organisations.js';
+import { undeliverableAmong } from '../../data/undeliverable.js';
 import { holdUser, requireOrganisation } from '../access.js';
 import { decodePhoto } from '../photos/normalise.js';
 import { noteEvents } from '../siteEvents.js';
@@ -31,6 +33,7 @@ export async function listOrganisations({ db }, userId) {
 
 export async function describeOrganisation({ db }, organisation) {
   const people = await staffOf(db, organisation.id);
+  const refused = await undeliverableAmong(db, distinct(people, 'email'));
   return {
     ...organisations.toWire(organisation),
     members: people.map(({ userId, displayName, email, role, paused }) => ({
@@ -39,6 +42,7 @@ export async function describeOrganisation({ db }, organisation) {
       email,
       role,
       paused,
+      undeliverable: refused.has(email),
     })),
   };
 }

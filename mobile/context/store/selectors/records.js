@@ -1,3 +1,4 @@
+import { isOpenAlert } from '../../../../domain/alerts.js';
 import { groupBy } from '../../../../domain/collections.js';
 import { ENTITIES } from '../../../../domain/sync/entities.js';
 import { mayManage, mayOwn } from '../../../../domain/roles.js';
@@ -57,8 +58,6 @@ export function selectActor(state, siteId) {
   const role = member?.role ?? (site ? (site.isNew ? 'owner' : 'member') : null);
   return { role, userId, mayManage: mayManage(role), mayOwn: mayOwn(role) };
 }
-
-export const isOpenAlert = ({ acknowledgedBy, withdrawnAt, deleted }) => !acknowledgedBy && !withdrawnAt && !deleted;
 
 export const selectOpenAlertCount = (state, field, id) =>
   selectGroup(state, 'alert', field, id).filter(isOpenAlert).length;

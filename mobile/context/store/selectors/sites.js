@@ -23,7 +23,8 @@ export function selectSite(state, siteId) {
   const openAlerts = selectOpenAlertCount(state, 'siteId', siteId);
   const pendingCount = gauges.reduce((sum, gauge) => sum + gauge.pendingCount, 0);
   const unsentCount = selectUnsentBySite(state).get(siteId)?.length ?? 0;
-  return rememberSite(site, [role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
+  const inBreach = gauges.some(({ status, level }) => status !== 'archived' && (level === 'red' || level === 'amber'));
+  return rememberSite(site, [inBreach, role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
     ...site,
     role,
     mayManage,
@@ -32,7 +33,7 @@ export function selectSite(state, siteId) {
     openAlerts,
     pendingCount,
     unsentCount,
-    attention: openAlerts > 0 || (mayManage && pendingCount > 0) || site.syncState === 'refused',
+    attention: inBreach || openAlerts > 0 || (mayManage && pendingCount > 0) || site.syncState === 'refused',
   }));
 }
 

@@ -1,11 +1,20 @@
 import { useState } from 'react';
 import { checkFields, RECORD_SCHEMAS } from '../../../domain/schemas/records.js';
-import { changedFields, startingValues } from '../../utils/records.js';
+import { blankToNull, changedFields, startingValues } from '../../utils/records.js';
 import { useDraftForm } from '../Form/useDraftForm.js';
 import { useSave } from '../Sync/useSave.js';
 
 // Movement is proposed because a raw value depends on where the gauge happened to be fitted.
-const BLANK = { series: 'movement', op: 'absGt', value: null, resetMargin: null, recipients: [], enabled: true };
+const BLANK = {
+  level: 'red',
+  series: 'movement',
+  op: 'absGt',
+  value: null,
+  resetMargin: null,
+  action: null,
+  recipients: [],
+  enabled: true,
+};
 
 /** The list with one more address, once, as `{recipients}`, or an `{error}`. */
 function withRecipient(recipients, address) {
@@ -15,21 +24,29 @@ function withRecipient(recipients, address) {
   return all.success ? { recipients: all.data } : { error: all.error.issues[0].message };
 }
 
-/** The form of a new rule, or of `rule`. An address that was typed but not yet added is saved too. */
-export function useThresholdForm(gauge, rule, onSaved) {
+/**
+ * The form of `rule`, a threshold or a trigger, or of a new one with any `proposed` values. `parent` is its `{gaugeId}` or
+ * `{siteId}`. An address that was typed but not yet added is saved too.
+ */
+export function useRuleForm(entity, { parent, rule, proposed, onSaved }) {
   const { save } = useSave();
   const [refusal, setRefusal] = useState(null);
 
-  const form = useDraftForm(`threshold:${gauge.id}:${rule?.id ?? 'new'}`, {
-    initial: { ...startingValues(BLANK, rule), newRecipient: '' },
+  const form = useDraftForm(`${entity}:${parent.gaugeId ?? parent.siteId}:${rule?.id ?? 'new'}`, {
+    initial: { ...startingValues({ ...BLANK, ...proposed }, rule), newRecipient: '' },
+    editing: Boolean(rule),
     check({ newRecipient, ...values }) {
       const { recipients, error } = newRecipient.trim() ? withRecipient(values.recipients, newRecipient) : values;
       if (error) return { errors: { newRecipient: error } };
-      return checkFields('threshold', { ...values, recipients, gaugeId: gauge.id }, { current: rule });
+      return checkFields(
+        entity,
+        { ...values, ...parent, recipients, action: blankToNull(values.action) },
+        { current: rule },
+      );
     },
     async onSubmit(fields, { changes: { newRecipient, ...changes }, draft }) {
       const changed = changedFields(fields, newRecipient ? { ...changes, recipients: true } : changes);
-      await save('threshold', rule ? changed : fields, rule?.id ?? draft.id);
+      await save(entity, rule ? changed : fields, rule?.id ?? draft.id);
       await draft.clear();
       onSaved();
     },
