@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
-import { DAY } from '../domain/time.js';
+import { DAY, HOUR } from '../domain/time.js';
+import { linkTestSensor, measurement } from '../server/testing/sensors.js';
 import { startApp } from './support/app.js';
 import * as on from './support/page.js';
 
@@ -34,7 +35,7 @@ async function addReading(page, value) {
   await on.seeNo(page, 'not synced');
 }
 
-test('acceptance check 4: crossing a threshold gives one alert and a notification, and the next reading none', async () => {
+test('crossing a threshold gives one alert and a notification, and the next reading none', async () => {
   const owner = await app.server.signUp();
   const gauge = await owner.createGauge();
   const page = await app.open(owner, { path: `gauges/${gauge.id}`, permissions: ['notifications'] });
@@ -63,7 +64,7 @@ test('acceptance check 4: crossing a threshold gives one alert and a notificatio
   await page.getByRole('tab', { name: '1 alerts open' }).waitFor();
 });
 
-test('acceptance check 5: a sixth recipient is blocked', async () => {
+test('a sixth recipient is blocked', async () => {
   const owner = await app.server.signUp();
   const gauge = await owner.createGauge();
   const colleague = await app.server.addMember(gauge.siteId, { displayName: 'Ines Duarte' });
@@ -153,4 +154,50 @@ test('a recipient opts out with the button behind the link in the mail, and the 
   await on.press(visitor, 'Stop alert mail');
   await on.see(visitor, 'Alert mail is stopped');
   await on.see(page, 'Opted out');
+});
+
+test("a site's trigger levels are set once, and a breach stays on the lists after it is acknowledged", async () => {
+  const owner = await app.server.signUp();
+  const sensor = await linkTestSensor(app.server, owner);
+  const { siteId } = sensor.gauge;
+  const noisy = (_, hours) => measurement(Date.now() - hours * HOUR, hours % 2 ? 0.51 : 0.5);
+  await sensor.send({ measurements: Array.from({ length: 30 }, noisy) });
+  const wall = await owner.createGauge({ siteId, label: 'Party wall' });
+  await owner.createReading(wall, { value: 10, takenAt: daysAgo(9) });
+  await owner.createReading(wall, { value: 13.2 });
+
+  const page = await app.open(owner, { path: `sites/${siteId}/triggers` });
+  await on.press(page, 'Add trigger level');
+  await on.fill(page, { Limit: '2', 'Action agreed': 'Read twice a week' });
+  await on.see(page, /^The noise of the sensor/);
+  await on.screenshot(page, 'trigger-form', { height: 1700 });
+  await on.press(page, 'Use a margin of 0.042 mm');
+  await on.press(page, 'Save');
+  await on.press(page, 'Add trigger level');
+  await on.fill(page, { Limit: '3', 'Action agreed': 'Stop work and call the engineer' });
+  await on.press(page, 'Save');
+  await on.see(page, 'Red limit');
+  await on.seeNo(page, 'not synced');
+  await on.screenshot(page, 'triggers');
+
+  await page.goto(app.urlOf('alerts'));
+  await on.button(page, 'Acknowledge all').waitFor();
+  await on.screenshot(page, 'alerts-open');
+  await on.press(page, 'Acknowledge all');
+  await on.fill(page, { Note: 'Work stopped at 10:00' });
+  await on.screenshot(page, 'acknowledge');
+  await on.press(page, 'Acknowledge');
+  await on.see(page, 'Note: Work stopped at 10:00');
+  await on.seeNo(page, 'not synced');
+  await on.screenshot(page, 'alerts-acknowledged');
+  for (const [name, path, words] of [
+    ['sites', '', /^Red$/],
+    ['site', `sites/${siteId}`, /^Red$/],
+    ['gauge', `gauges/${wall.id}`, 'Action agreed: Stop work and call the engineer'],
+    ['thresholds', `gauges/${wall.id}/thresholds`, 'The whole site'],
+  ]) {
+    await page.goto(app.urlOf(path));
+    await on.see(page, words);
+    await on.screenshot(page, `level-${name}`);
+  }
 });
