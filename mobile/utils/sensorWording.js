@@ -1,6 +1,7 @@
+import { datesIn } from '../../domain/dates.js';
 import { SENSOR_PROTOCOLS, SILENT_INTERVALS } from '../../domain/sensors.js';
 import { toIso } from '../../domain/time.js';
-import { formatAgo, plural, timeFormat } from './format.js';
+import { formatAgo, plural } from './format.js';
 
 const problem = (tone, icon, label, advice) => ({ tone, icon, label, advice });
 const REFUSAL_ADVICE = 'The reasons are under Refused messages.';
@@ -52,7 +53,7 @@ export const formatSignal = ({ signalDbm }) =>
   signalDbm == null ? 'Not reported' : `${signalDbm} dBm`.replace('-', '−');
 
 // A subscription ends on a calendar day, which must not shift with the device's zone.
-export const formatSubscriptionEnd = timeFormat({ day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' });
+export const formatSubscriptionEnd = datesIn('UTC').formatDate;
 
 const forShell = (text) => `'${text.replaceAll("'", "'\\''")}'`;
 
