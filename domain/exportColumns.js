@@ -22,6 +22,8 @@ export function exportColumns(units) {
     { key: 'photos', header: 'Photos' },
     // Labels need not be unique, so only this can keep two gauges of one name apart.
     { key: 'gaugeId', header: 'Gauge id' },
+    // In the instrument's own units, before the gauge's zero and factor.
+    { key: 'asRead', header: 'As read' },
   ];
 }
 

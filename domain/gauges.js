@@ -1,3 +1,5 @@
+import { instrumentOf } from './instruments.js';
+
 export const GAUGE_TYPES = {
   crack: { name: 'Crack monitor', unit: 'mm', min: -50, max: 50, compensated: true },
   tilt: { name: 'Tiltmeter', unit: 'deg', min: -90, max: 90, compensated: false },
@@ -12,16 +14,6 @@ export const UNIT_SYMBOLS = { mm: 'mm', deg: '°', pctRH: '%RH' };
 export const DEFAULT_ALPHA_PER_C = 1.2e-5;
 export const DEFAULT_REF_TEMP_C = 20;
 
-/** Offered in the gauge form; any other model can be typed. */
-export const KNOWN_MODELS = [
-  { model: 'G1', type: 'crack', resolution: 0.1, cameraRead: true },
-  { model: 'G1.1', type: 'crack', resolution: 0.1, cameraRead: true },
-  { model: 'G1.2', type: 'crack', resolution: 0.1, cameraRead: true },
-  { model: 'G1+', type: 'crack', resolution: 0.05 },
-  { model: 'G1.5', type: 'crack', resolution: 0.02 },
-  { model: 'E1', type: 'extenso', resolution: 0.01 },
-];
-
 /** Typical linear expansion coefficients, per °C. */
 export const MATERIALS = [
   { name: 'Concrete or steel', alphaPerC: DEFAULT_ALPHA_PER_C },
@@ -32,5 +24,7 @@ export const MATERIALS = [
   { name: 'PVC (G1 gauge body)', alphaPerC: 7e-5 },
 ];
 
-export const supportsCameraRead = (gauge) =>
-  KNOWN_MODELS.some(({ model, cameraRead }) => cameraRead && model === gauge.model.trim().toUpperCase());
+export const supportsCameraRead = (gauge) => Boolean(instrumentOf(gauge)?.cameraRead);
+
+/** The smallest step that a gauge shows, as set or as its model has it; null if neither is known. */
+export const resolutionOf = (gauge) => gauge.resolution ?? (gauge.model && instrumentOf(gauge)?.resolution) ?? null;

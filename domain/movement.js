@@ -1,35 +1,43 @@
 import { tidy } from './numbers.js';
 import { toIso, toMs } from './time.js';
 
+/**
+ * Whether a reading was taken on the instrument that a replacement brought in. Its own two readings stay on their
+ * sides whatever their dates. The shape of a replacement is written down in replacement.js.
+ */
+export function isAfterReplacement({ at, closingId, openingId }, { id, takenAt }) {
+  if (id && (id === openingId || id === closingId)) return id === openingId;
+  return toMs(at) <= toMs(takenAt);
+}
+
+/** Whether a new reading would be the first of an instrument whose change, after the `last` reading, awaits one. */
+export function opensReplacement({ replacements = [] }, reading, last) {
+  const awaiting = replacements.filter((step) => step.opening == null && !step.openingId && !step.converted);
+  return awaiting.some((step) => isAfterReplacement(step, reading) && !isAfterReplacement(step, last));
+}
+
+/** The replacements that make a step in the gauge's values, oldest first. */
+export const stepsOf = (gauge) => (gauge.replacements ?? []).filter(({ opening }) => opening != null);
+
 /** The value on the scale of the gauge as first fitted: each replacement up to then is taken out as a step. */
-export function continuousValue(gauge, { value, takenAt }) {
-  let continuous = value;
-  for (const { at, closing, opening } of gauge.replacements ?? []) {
-    if (toMs(at) <= toMs(takenAt)) continuous += closing - opening;
+export function continuousValue(gauge, reading) {
+  let continuous = reading.value;
+  for (const step of gauge.replacements ?? []) {
+    if (step.opening != null && isAfterReplacement(step, reading)) continuous += step.closing - step.opening;
   }
   return continuous;
 }
 
-export function movementOf(gauge, reading) {
-  if (!gauge.baseline || reading.value === null) return null;
-  return tidy(continuousValue(gauge, reading) - continuousValue(gauge, gauge.baseline));
-}
+export const changeBetween = (gauge, earlier, later) =>
+  tidy(continuousValue(gauge, later) - continuousValue(gauge, earlier));
 
-/**
- * The gauge fields that change when this approved reading is added or corrected, or null if none does. The first
- * reading sets the baseline, and the baseline and replacements follow the readings that they came from.
- */
-export function anchorsAfter(gauge, { id, value, takenAt }) {
-  const at = () => toIso(toMs(takenAt));
-  const changed = {};
-  if (!gauge.baseline || gauge.baselineReadingId === id) {
-    Object.assign(changed, { baseline: { value, takenAt: at() }, baselineReadingId: id });
-  }
-  if (gauge.replacements?.some(({ closingId, openingId }) => id === closingId || id === openingId)) {
-    changed.replacements = gauge.replacements.map((step) => {
-      if (step.openingId === id) return { ...step, opening: value, at: at() };
-      return step.closingId === id ? { ...step, closing: value } : step;
-    });
-  }
-  return Object.keys(changed).length > 0 ? changed : null;
-}
+/** The baseline as `{id, value, takenAt}`. It has no id if its value was typed in. */
+export const baselineReading = ({ baseline, baselineReadingId }) =>
+  baseline && { id: baselineReadingId ?? baseline.readingId, value: baseline.value, takenAt: baseline.takenAt };
+
+export const movementOf = (gauge, reading) =>
+  gauge.baseline && reading.value !== null ? changeBetween(gauge, baselineReading(gauge), reading) : null;
+
+/** `{change, since}` from the reading before the latest, given approved readings newest first; null with only one. */
+export const lastChangeOf = (gauge, [latest, previous]) =>
+  previous ? { change: changeBetween(gauge, previous, latest), since: toIso(toMs(previous.takenAt)) } : null;

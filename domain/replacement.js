@@ -1,32 +1,79 @@
-import { checkFields } from './schemas/records.js';
-import { toIso, toMs } from './time.js';
+import { isAfterReplacement } from './movement.js';
+import { toMs } from './time.js';
 
-// A replacement counts from its opening reading, so the closing one must come before that.
-const CLOSING_LEAD = 1000;
+// A gauge's `replacements` are the times at which its instrument changed, oldest first:
+//   at                    readings from this time on were taken on the new instrument
+//   closingId, openingId  the readings taken for the purpose on the old and the new one; either may be missing
+//   closing, opening      the values on its two sides, whose difference is no movement; null while it makes no step
+//   entered               the opening value as first entered
+//   before                the calibration until then, if that changed too
+//   converted             only the calibration changed, so there is never a step
 
-/** Checks `{closing, opening, tempC, comment, takenAt}`, where a blank time is now. Gives `{fields}` or `{errors}`. */
-export function checkReplacement(gauge, { closing, opening, ...shared }, now) {
-  const takenAt = shared.takenAt ?? toIso(now);
-  const errors = {};
-  for (const [name, value] of Object.entries({ closing, opening })) {
-    const checked = checkFields('reading', { ...shared, gaugeId: gauge.id, value, takenAt }, { gauge, now });
-    const { value: valueError, ...others } = checked.errors ?? {};
-    Object.assign(errors, others, valueError && { [name]: valueError });
-  }
-  return Object.keys(errors).length > 0 ? { errors } : { fields: { ...shared, closing, opening, takenAt } };
-}
+export const replacementKey = ({ openingId, at }) => openingId ?? toMs(at);
 
-/** The two readings and the edit of the gauge that record a replacement, as `{entity, id, fields}`. */
-export function replacementWrites(gauge, { closing, opening, tempC, comment, takenAt }, [closingId, openingId]) {
-  const reading = (id, value, at, note) => ({
-    entity: 'reading',
-    id,
-    fields: { gaugeId: gauge.id, value, takenAt: toIso(at), comment: note, ...(tempC != null && { tempC }) },
+const byTime = (a, b) => toMs(a.at) - toMs(b.at);
+const isNearer = (value, one, other) => Math.abs(value - one) <= Math.abs(value - other);
+
+/**
+ * The gauge's replacements with their values taken from approved `readings`, oldest first, that include those named by
+ * a replacement and the nearest on either side of each.
+ *
+ * Where a closing or opening reading is missing, its neighbour stands in: with 10.0, then 3.0 deleted, then 3.1, the
+ * step is from 10.0 to 3.1. Once all its own readings are deleted, a replacement counts only if the next reading looks
+ * like the new instrument's, so that 10.5 in place of that 3.1 is half a millimetre of movement.
+ */
+export function replacementsFrom({ replacements }, readings) {
+  const find = (wanted) => wanted && readings.find(({ id }) => id === wanted);
+  return replacements.map((step, index) => {
+    const following = replacements[index + 1];
+    const isOnNew = (reading) =>
+      isAfterReplacement(step, reading) && !(following && isAfterReplacement(following, reading));
+    const [ownClosing, ownOpening] = [find(step.closingId), find(step.openingId)];
+    const closing = (ownClosing || readings.findLast((reading) => !isAfterReplacement(step, reading)))?.value;
+    const opening = (ownOpening || readings.find(isOnNew))?.value;
+    const entered = step.entered ?? step.opening ?? null;
+    const isWithdrawn =
+      step.openingId && !step.before && !ownClosing && !ownOpening && !isNearer(opening, entered, closing);
+    const makesStep = closing !== undefined && opening !== undefined && !step.converted && !isWithdrawn;
+    return { ...step, entered, closing: makesStep ? closing : null, opening: makesStep ? opening : null };
   });
-  const step = { at: takenAt, closingId, openingId, closing, opening };
-  return [
-    reading(closingId, closing, toMs(takenAt) - CLOSING_LEAD, 'Last reading before the gauge was replaced.'),
-    reading(openingId, opening, toMs(takenAt), comment?.trim() || 'First reading after the gauge was replaced.'),
-    { entity: 'gauge', id: gauge.id, fields: { replacements: [...(gauge.replacements ?? []), step] } },
-  ];
 }
+
+export function addsReplacement(stored, written) {
+  const known = new Set(stored.map(replacementKey));
+  return written.some((step) => !known.has(replacementKey(step)));
+}
+
+/** Of two replacements entered without knowledge of each other, whether the later also closes on the old instrument. */
+const repeats = (later, earlier) =>
+  later.closing != null && earlier.closing != null && isNearer(later.closing, earlier.closing, earlier.opening);
+
+/**
+ * A device writes the whole list as it knows it. A list that adds a replacement never removes a colleague's, and one
+ * replacement entered on two devices counts once, from the earlier time. Gives `{replacements, repeated}`, where each of
+ * `repeated` is `{closingId, at}`: a reading of the old instrument that is dated after that was taken off.
+ */
+export function mergeReplacements(stored, written) {
+  const [storedByKey, writtenKeys] = [
+    new Map(stored.map((step) => [replacementKey(step), step])),
+    new Set(written.map(replacementKey)),
+  ];
+  if (!addsReplacement(stored, written)) {
+    const kept = written.map((step) => ({ ...storedByKey.get(replacementKey(step)), at: step.at }));
+    return { replacements: kept.sort(byTime), repeated: [] };
+  }
+  const added = written.filter((step) => !storedByKey.has(replacementKey(step)));
+  const merged = new Set([...stored, ...added]);
+  const repeated = [];
+  for (const unseen of stored.filter((step) => !writtenKeys.has(replacementKey(step)))) {
+    for (const step of added) {
+      const [earlier, later] = [unseen, step].sort(byTime);
+      if (!merged.has(earlier) || !repeats(later, earlier) || !merged.delete(later)) continue;
+      if (later.closingId) repeated.push({ closingId: later.closingId, at: earlier.at });
+    }
+  }
+  return { replacements: [...merged].sort(byTime), repeated };
+}
+
+/** A replacement counts from its opening reading, so the closing one is dated a second before. */
+export const closingTimeOf = ({ at }) => toMs(at) - 1000;

@@ -16,6 +16,7 @@ import {
   photoFile,
   press,
   see,
+  select,
   seeNo,
   waitUntilSynced,
 } from './support/page.js';
@@ -52,8 +53,9 @@ test('acceptance check 2: 0.50 mm at 30 °C on a 100 mm gauge is compensated to 
   await press(page, 'Save');
 
   await press(page, 'Add gauge');
+  await select(page, 'Instrument', /^G1$/);
+  await press(page, 'More settings');
   await fill(page, { Label: 'North crack', Zone: 'North façade', 'Base length': '100' });
-  await choose(page, 'G1');
   await press(page, 'Save');
 
   await press(page, 'Add reading');

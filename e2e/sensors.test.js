@@ -96,7 +96,7 @@ test('the gauge form checks a serial, links it, and shows its key once; the key 
   const site = await owner.createSite();
   const page = await app.open(owner, { path: `sites/${site.id}` });
   await press(page, 'Add gauge');
-  await choose(page, 'Connected');
+  await select(page, 'Instrument', 'Connected sensor');
   await fill(page, { Label: 'Belfry', Model: 'R1', 'Sensor serial': 'UNKNOWN-1' });
   await press(page, 'Save');
   await see(page, 'The sensor network does not know this serial');

@@ -38,8 +38,9 @@ async function setUpSite({ page, look, emailOf }) {
   await look('no-gauges');
 
   await on.press(page, 'Add gauge');
+  await on.select(page, 'Instrument', /^G1$/);
+  await on.press(page, 'More settings');
   await on.fill(page, { Label: 'Pier 1', Zone: 'Crypt', 'Base length': '100' });
-  await on.choose(page, 'G1');
   await look('gauge-form');
   await on.press(page, 'Save');
   await on.press(page, /^Thresholds/);
@@ -150,7 +151,7 @@ async function approveTenant(job) {
 async function linkSensor({ page, look }) {
   const serial = newSerial();
   await on.press(page, 'Add gauge');
-  await on.choose(page, 'Connected');
+  await on.select(page, 'Instrument', 'Connected sensor');
   await on.fill(page, { Label: 'Tower', Model: 'R1', 'Sensor serial': serial });
   await on.press(page, 'Save');
   const key = await on.text(page, /^[\w-]{32}$/).textContent();

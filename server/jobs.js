@@ -12,6 +12,7 @@ import { deliver } from './services/mail/deliver.js';
 import { removeUnusedFiles } from './services/photos/files.js';
 import { forgetUserOnSite } from './services/purge/forgetUser.js';
 import { purge } from './services/purge/purge.js';
+import { continueRecalibrating, summariseGauges } from './services/readings/record.js';
 import { continueResettling } from './services/sensors/resettle.js';
 import { excuseDowntime, WATCH_EVERY, watchSensors } from './services/sensors/watch.js';
 import { rollUp } from './services/series/rollUp.js';
@@ -49,6 +50,8 @@ export const JOB_KINDS = {
   levels: { run: storeLevels },
   verdict: { run: storeVerdict },
   republish: { run: continueRepublishing },
+  recalibrate: { run: continueRecalibrating },
+  summariseGauges: { run: summariseGauges },
   undoImport: { run: continueUndoing },
 
   watchSensors: { run: watchSensors, every: WATCH_EVERY, onStart: excuseDowntime },

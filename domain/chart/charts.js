@@ -1,7 +1,7 @@
 import { hasVerdict } from '../analysis/limits.js';
 import { groupBy } from '../collections.js';
 import { expansionPerDegree } from '../compensation.js';
-import { movementOf } from '../movement.js';
+import { movementOf, stepsOf } from '../movement.js';
 import { toMs } from '../time.js';
 import { limitsOf } from './limits.js';
 import { MEASURED_LINES, fittedLines } from './lines.js';
@@ -32,7 +32,7 @@ function linesWanted(gauge, series) {
   return Object.keys(MEASURED_LINES).filter((name) => wanted[name]);
 }
 
-const replacementsOf = (gauge, text) => (gauge.replacements ?? []).map(({ at }) => ({ at, text }));
+const replacementsOf = (gauge, text) => stepsOf(gauge).map(({ at }) => ({ at, text }));
 
 /**
  * One gauge over time. `series` is as DEFAULT_SERIES, `rules` are what judges the gauge, and `diary` holds the site's

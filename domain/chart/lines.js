@@ -1,4 +1,4 @@
-import { movementOf } from '../movement.js';
+import { movementOf, stepsOf } from '../movement.js';
 import { toMs } from '../time.js';
 
 // The lines that charts are made of, from a gauge's buckets (series.js) or its analysis. `unit(storedUnit)` gives the
@@ -37,7 +37,7 @@ function bucketPoints(gauge, buckets, spreadOf, convert = (value) => value) {
 /** Values as read belong to one instrument, so their line ends where it was replaced. */
 const asReadPoints = (gauge, buckets, spreadOf) =>
   withGaps(bucketPoints(gauge, buckets, spreadOf), (from, to) =>
-    gauge.replacements?.some(({ at }) => toMs(at) > from && toMs(at) <= to),
+    stepsOf(gauge).some(({ at }) => toMs(at) > from && toMs(at) <= to),
   );
 
 /** Each takes `(gauge, buckets, unit)`. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SENSOR_PROTOCOLS } from '../sensors.js';
 import { toMs } from '../time.js';
-import { id, number, numberBetween, oneOf, requiredText, scale, text, time } from './fields.js';
+import { flag, id, number, numberBetween, oneOf, requiredText, scale, text, time } from './fields.js';
 import { takenAtError } from './gauges.js';
 
 export const DEFAULT_INTERVAL_MIN = 60;
@@ -37,6 +37,12 @@ export const settingsSchema = z
     batteryField: decodedField,
   })
   .partial();
+
+export const settingsChangeSchema = settingsSchema.extend({
+  recompute: flag
+    .optional()
+    .describe('True if the old offset or scale was a mistake, to recompute stored readings. Otherwise a step starts.'),
+});
 
 export const DEFAULT_SETTINGS = { offset: 0, scale: 1, valueField: 'value', tempField: null, batteryField: null };
 

@@ -2,6 +2,7 @@ import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_READING } from '../limits.js';
 import { id, requiredText, time, writable } from '../schemas/fields.js';
 import { ALERT_SCHEMA, THRESHOLD_SCHEMA, TRIGGER_SCHEMA } from '../schemas/alerts.js';
 import { GAUGE_SCHEMA, READING_SCHEMA } from '../schemas/gauges.js';
+import { POINT_SCHEMA } from '../schemas/points.js';
 import { SITE_SCHEMA } from '../schemas/sites.js';
 import { defineEntities } from './defineEntities.js';
 
@@ -63,13 +64,23 @@ export const ENTITIES = defineEntities({
     example: { name: 'North façade' },
   },
 
+  point: {
+    noun: 'point',
+    plural: 'points',
+    parent: 'site',
+    schema: POINT_SCHEMA,
+    writers: BY_ENGINEERS,
+    erased: { label: '', directionNames: null },
+    example: { label: 'Gable', layout: 'two-axis' },
+  },
+
   gauge: {
     noun: 'gauge',
     plural: 'gauges',
     parent: 'site',
     schema: GAUGE_SCHEMA,
     writers: BY_ENGINEERS,
-    references: { zoneId: 'zone', 'pin.planId': 'plan' },
+    references: { zoneId: 'zone', 'pin.planId': 'plan', pointId: 'point' },
     mentions: ['replacements.closingId', 'replacements.openingId'],
     initial: {
       sensorId: null,
@@ -142,7 +153,7 @@ export const ENTITIES = defineEntities({
     redundant: { unit: () => true, asRead: ({ asRead, value }) => asRead === value },
     writers: { create: ['member'], edit: AUTHOR_OR_ENGINEER, delete: AUTHOR_OR_ENGINEER },
     erased: {
-      ...{ value: 0, tempC: null, humidityPct: null, confidence: null, comment: null, guestName: null },
+      ...{ value: 0, asRead: null, tempC: null, humidityPct: null, confidence: null, comment: null, guestName: null },
       // Without these it leaves the site's activity too.
       ...{ createdAt: null, deletedBy: null, clocks: null },
     },

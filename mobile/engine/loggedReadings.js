@@ -54,6 +54,17 @@ export const loadOlderLogged = (account, gaugeId) =>
     await show(account, gaugeId, { readings: [...(shownPages(account, gaugeId)?.readings ?? []), ...readings], next });
   });
 
+/** Fetches a reading from beyond the pages at hand, as when its address is opened. */
+export const loadOneLogged = (account, gaugeId, readingId) =>
+  inTurn(account, gaugeId, async () => {
+    const { readings } = await account
+      .client()
+      .call('GET', readingsPath(gaugeId), undefined, { params: { readingId } });
+    const found = readings.filter(({ id }) => id === readingId);
+    const shown = shownPages(account, gaugeId);
+    if (found.length > 0) await show(account, gaugeId, { ...shown, readings: [...(shown?.readings ?? []), ...found] });
+  });
+
 export const isWithin = (time, { from, to }) => (!from || toMs(time) >= toMs(from)) && (!to || toMs(time) <= toMs(to));
 
 // Two charts are kept per gauge: the whole history, and the last range that was asked for.

@@ -3,7 +3,19 @@ import { numberBetween, text } from '../../domain/schemas/fields.js';
 import { pick } from './records.js';
 
 const MOST_AT_ONCE = 1000;
-const GAUGE_FIELDS = ['siteId', 'type', 'kind', 'model', 'unit', 'baseLengthMm', 'alphaPerC', 'refTempC', 'indoor'];
+const GAUGE_FIELDS = [
+  'siteId',
+  'type',
+  'kind',
+  'model',
+  'unit',
+  'baseLengthMm',
+  'alphaPerC',
+  'refTempC',
+  'indoor',
+  'factor',
+  'resolution',
+];
 const THRESHOLD_FIELDS = ['level', 'action', 'series', 'op', 'value', 'recipients', 'enabled', 'resetMargin'];
 
 const whole = (min, max) => numberBetween(min, max).int('Must be a whole number');
@@ -11,23 +23,24 @@ const whole = (min, max) => numberBetween(min, max).int('Must be a whole number'
 export const patternSchema = z.object({
   stem: text(110),
   first: whole(0, 1_000_000),
+  digits: whole(1, 6).default(1),
   count: whole(1, MOST_AT_ONCE),
   zoneId: z.string().nullable(),
   withThresholds: z.boolean(),
 });
 
-/** Carries on from a label: after "Pier 3" comes "Pier 4", or the first number that no label in `taken` has passed. */
+/** Carries on from a label: after "F-01" comes "F-02", or the first number that no label in `taken` has passed. */
 export function nextInSeries(label, taken) {
   const split = (name) => /^(.*?)(\d{1,6})$/.exec(name)?.slice(1) ?? [`${name} `, 1];
-  const [stem] = split(label);
+  const [stem, own] = split(label);
   const numbers = [label, ...taken].map(split).filter(([other]) => other === stem);
-  return { stem, first: Math.max(...numbers.map(([, number]) => Number(number))) + 1 };
+  return { stem, first: Math.max(...numbers.map(([, number]) => Number(number))) + 1, digits: String(own).length };
 }
 
-export const labelsOf = ({ stem, first, count }) =>
-  Array.from({ length: count }, (_, index) => `${stem}${first + index}`.trim());
+export const labelsOf = ({ stem, first, count, digits }) =>
+  Array.from({ length: count }, (_, index) => `${stem}${String(first + index).padStart(digits, '0')}`.trim());
 
-/** The new gauges and their thresholds. Readings, baseline, position and sensor belong to the original alone. */
+/** The new gauges and their thresholds. Readings, baseline, zero, position and sensor belong to the original alone. */
 export function copiesOf(gauge, thresholds, pattern, newId) {
   return labelsOf(pattern).flatMap((label) => {
     const id = newId();

@@ -1,14 +1,20 @@
+import { figuresOf } from '../../domain/calibration.js';
+import { checkFields } from '../../domain/schemas/records.js';
 import { toMs } from '../../domain/time.js';
 import { blankToNull } from './records.js';
 
-export const BLANK_READING = { value: null, tempC: null, humidityPct: null, takenAt: null, comment: null };
+export const BLANK_DETAILS = { tempC: null, humidityPct: null, takenAt: null, comment: null };
 
 const ORIGIN_FIELDS = { tempC: 'tempOrigin', humidityPct: 'humidityOrigin' };
 
-/** What a reading form's values give to the domain's check. With no time, the reading is taken when it is saved. */
-export function readingFields({ value, tempC, humidityPct, takenAt, comment }) {
-  return { value, tempC, humidityPct, comment: blankToNull(comment), ...(takenAt && { takenAt }) };
+/** Checks all of a reading's form but its figures. With no `takenAt`, the reading is dated by its change. */
+export function checkDetails({ tempC, humidityPct, takenAt, comment }, now) {
+  const details = { tempC, humidityPct, comment: blankToNull(comment), ...(takenAt && { takenAt }) };
+  return checkFields('reading', details, { current: {}, now });
 }
+
+/** The fields for a figure as typed. The server goes by `asRead`, and refuses it if the gauge's unit has changed. */
+export const typedFigures = (gauge, reading) => ({ ...figuresOf(gauge, reading), unit: gauge.unit });
 
 /** Marks the temperature and humidity among `fields` as typed, or else as coming from `origin`. */
 export function withOrigins(fields, typed, origin) {
@@ -30,3 +36,24 @@ export function nearestReading(readings, { id, takenAt }) {
   }
   return nearest;
 }
+
+export const COMMENT_HINT = 'Shown on share links and in reports. Put what only the team should read in a reply.';
+
+/** `{errors}` with those of these errors that hold, or null if none does. */
+export function refusing(errors) {
+  const held = Object.entries(errors).filter(([, error]) => error);
+  return held.length > 0 ? { errors: Object.fromEntries(held) } : null;
+}
+
+export const STUD_WARNINGS = {
+  'ab-changed': {
+    title: 'AB has changed',
+    message:
+      'A and B are on the same side of the crack, so it should not. Check the figure, and that neither stud is loose.',
+  },
+  'no-triangle': {
+    title: 'Not a triangle',
+    message:
+      'One distance is at least as long as the other two together, here or in the baseline, so they give no opening or shear.',
+  },
+};

@@ -8,6 +8,7 @@ export const readings = defineFeedTable('reading', 'readings', {
   gaugeId: 'plain',
   takenAt: 'time',
   value: 'plain',
+  asRead: 'plain',
   tempC: 'plain',
   tempOrigin: 'plain',
   humidityPct: 'plain',
@@ -55,7 +56,7 @@ export function pointsPage(db, gaugeId, page) {
 
 /** As `readingsPage`, with only the columns that an export holds. */
 export function exportPage(db, gaugeId, page) {
-  const columns = ['id', 'takenAt', 'value', 'tempC', 'tempOrigin', 'humidityPct', 'source', 'comment'];
+  const columns = ['id', 'takenAt', 'value', 'asRead', 'tempC', 'tempOrigin', 'humidityPct', 'source', 'comment'];
   return pageQuery(counted(db.selectFrom('readings').select(columns)), gaugeId, page).execute();
 }
 
@@ -76,7 +77,7 @@ export async function readingsAround(db, targets) {
       );
   const found = await db
     .selectFrom('readings')
-    .select(['id', 'gaugeId', 'takenAt', 'value'])
+    .select(['id', 'gaugeId', 'takenAt', 'value', 'asRead'])
     .where('id', 'in', nearest('<=', 'desc').unionAll(nearest('>', 'asc')))
     .execute();
   return groupBy(found.sort(byTakenAt), ({ gaugeId }) => gaugeId);

@@ -6,7 +6,7 @@ import { GAUGE_TYPES } from '../../domain/gauges.js';
 import { MAX_COMMENT_LENGTH } from '../../domain/limits.js';
 import { MAX_GUEST_NAME_LENGTH, MAX_SEARCH_LENGTH } from '../../domain/schemas/sharing.js';
 import { siteUnits, siteZone } from '../../domain/sites.js';
-import { displayUnit } from '../../domain/units.js';
+import { gaugeFigures } from '../../domain/figures.js';
 import { NO_LONGER_VALID } from '../services/links/access.js';
 import { linkPath } from '../services/links/address.js';
 import { countOf, gaugeView } from './gaugeView.js';
@@ -66,7 +66,7 @@ export function guestForm({ link, letterhead, gauge }, typed = {}, refusal) {
     letterhead,
     action: linkPath(link),
     label: gauge.label,
-    symbol: displayUnit(gauge.unit).symbol,
+    symbol: gaugeFigures(gauge).readUnit().symbol,
     // A phone's decimal keypad may have no minus key.
     inputMode: GAUGE_TYPES[gauge.type].min < 0 ? 'text' : 'decimal',
     limits: { name: MAX_GUEST_NAME_LENGTH, comment: MAX_COMMENT_LENGTH },
@@ -77,13 +77,13 @@ export function guestForm({ link, letterhead, gauge }, typed = {}, refusal) {
   });
 }
 
-export const guestReceipt = ({ link, gauge }, { value }) =>
+export const guestReceipt = ({ link, gauge }, reading) =>
   render('guestReceipt', {
     title: 'Sent for approval',
     narrow: true,
     action: linkPath(link),
     label: gauge.label,
-    value: displayUnit(gauge.unit).format(value),
+    value: gaugeFigures(gauge).formatRead(reading),
   });
 
 export function refusalPage({ message }) {

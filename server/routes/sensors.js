@@ -4,7 +4,7 @@ import {
   reassignmentSchema,
   renewalSchema,
   serialSchema,
-  settingsSchema,
+  settingsChangeSchema,
 } from '../../domain/schemas/sensors.js';
 import { engineerOf, signedIn } from '../http/access.js';
 import { changeSettings, setIntervals } from '../services/sensors/configure.js';
@@ -33,7 +33,7 @@ export function register(http, app) {
       handler: ({ userId, record, body: given }) => service(app, { userId, record }, given),
     });
 
-  route('PATCH', '', "Change a sensor's offset, scale or decoded fields", changeSettings, settingsSchema);
+  route('PATCH', '', "Change a sensor's offset, scale or decoded fields", changeSettings, settingsChangeSchema);
   route('DELETE', '', 'Unlink a sensor; its gauge keeps the readings', unlinkSensor);
   route('POST', '/key', "Replace a sensor's key; the old one stops working", replaceKey);
   route('PUT', '/config', "Change a sensor's intervals", setIntervals, intervalsSchema);

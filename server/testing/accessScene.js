@@ -65,6 +65,7 @@ export async function buildScene(
     trigger: await owner.create('trigger', { ...rule, siteId, level: 'amber', type: 'tilt' }),
     colleague,
     link: view,
+    point: await owner.create('point', { siteId, label: 'Gable', layout: 'two-axis' }),
     zone: await owner.create('zone', { siteId, name: 'Cellar' }),
     reply: await owner.create('reply', { readingId: reading.id, text: 'Seen' }),
     photo: await succeeds(owner.uploadPhoto(reading, await plainJpeg())),

@@ -66,6 +66,7 @@ export const ROUTES = {
 
   'GET /gauges/:id/readings': [MEMBERS],
   'GET /gauges/:id/series': [MEMBERS],
+  'GET /points/:id/movement': [MEMBERS],
   'GET /gauges/:id/conditions': [MEMBERS],
   'GET /gauges/:id/analysis': [MEMBERS],
   'POST /gauges/:id/recognize': [MEMBERS, { body: () => formOf({ file: jpeg }) }],
@@ -192,6 +193,11 @@ export const ENTITIES = {
     edit: [BY_ENGINEERS, () => ({ name: 'Renamed' })],
     // The owner is let in, and is told that the site still has gauges.
     delete: [{ ...BY_OWNER, owner: 'conflict' }],
+  },
+  point: {
+    create: [BY_ENGINEERS, ({ site }) => ({ siteId: site.id, label: 'Bay', layout: 'three-stud' })],
+    edit: [BY_ENGINEERS, () => ({ label: 'Renamed' })],
+    delete: [BY_ENGINEERS],
   },
   zone: {
     create: [BY_ENGINEERS, ({ site }) => ({ siteId: site.id, name: 'Attic' })],

@@ -37,6 +37,7 @@ export async function furnishSite(url) {
   const fields = {
     site: { name: 'Barn', address: 'Mill lane', lat: 1, lng: 2 },
     zone: { siteId, name: 'South' },
+    point: { siteId, label: 'Bay', layout: 'two-axis', directionNames: { x: { plus: 'opening', minus: 'closing' } } },
     gauge: { ...gauge, zoneId: zone.id, baseline: { value: 1, takenAt: TIME }, replacements },
     reading: { ...measured, approval: 'approved' },
     reply: { readingId: reading.id, text: 'Agreed' },
@@ -68,6 +69,7 @@ export async function exampleCalls(url) {
   const ids = {
     organisation: organisation.id,
     site: siteId,
+    point: (await owner.create('point', fields.point)).id,
     gauge: gauge.id,
     reading: reading.id,
     photo: photoId,
@@ -120,7 +122,8 @@ export async function exampleCalls(url) {
     'GET /plans/:id': { query: { size: 'thumb' } },
     'POST /gauges/:id/location-photo': { form: { id: randomUUID(), file: jpeg } },
     'GET /location-photos/:id': { query: { size: 'thumb' } },
-    'GET /gauges/:id/readings': { query: { ...range, ...page } },
+    'GET /gauges/:id/readings': { query: { ...range, ...page, readingId: undefined } },
+    'GET /points/:id/movement': { query: { ...range, limit: 10 } },
     'GET /gauges/:id/series': { query: { ...range, points: 50 } },
     'GET /gauges/:id/conditions': { query: { time: TIME } },
     'POST /gauges/:id/recognize': { form: { file: jpeg } },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { isDerived, isStud } from '../../../domain/points.js';
 import { useSite } from '../../hooks/Site/useSites.js';
 import { ThresholdsLink } from '../Alerts/ThresholdsLink.js';
 import { HistoryActions } from '../Analysis/HistoryActions.js';
@@ -19,15 +20,15 @@ export const GaugeDetails = memo(function GaugeDetails({ gauge }) {
     <>
       {gauge.latest && <GaugeChart gauge={gauge} />}
       <ThresholdsLink gauge={gauge} />
-      <VerdictCard gauge={gauge} />
-      <SensorCard gauge={gauge} />
+      {!isStud(gauge) && <VerdictCard gauge={gauge} />}
+      {!isDerived(gauge) && <SensorCard gauge={gauge} />}
       <PhotoTimelineLink gauge={gauge} />
       <RecentReadings gauge={gauge} />
       {site && (
         <Card title="Tools">
           <ExportAction site={site} gauge={gauge} />
-          <HistoryActions gauge={gauge} />
-          {site.mayManage && (
+          {!isDerived(gauge) && <HistoryActions gauge={gauge} />}
+          {site.mayManage && !gauge.pointId && (
             <ListItem
               icon="copy-outline"
               title="Add more gauges like this"

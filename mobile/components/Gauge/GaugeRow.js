@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
-import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatAgo } from '../../utils/format.js';
 import { VerdictChip } from '../Analysis/VerdictChip.js';
 import { ReadingFigures } from '../Reading/ReadingFigures.js';
@@ -11,13 +10,12 @@ import { Chip, SummaryCard } from '../ui/index.js';
 
 export const GaugeRow = memo(function GaugeRow({ gauge }) {
   const navigation = useNavigation();
-  const unit = useUnits().unit(gauge.unit);
   const { latest } = gauge;
   return (
     <SummaryCard
       title={gauge.label}
       caption={`${GAUGE_TYPES[gauge.type].name} · ${gauge.model}`}
-      figures={latest && <ReadingFigures reading={latest} unit={unit} />}
+      figures={latest && <ReadingFigures gauge={gauge} reading={latest} change={gauge.lastChange?.change} />}
       onPress={() => navigation.navigate('Gauge', { gaugeId: gauge.id })}
     >
       <Chip

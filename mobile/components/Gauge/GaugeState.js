@@ -3,6 +3,7 @@ import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { GaugeAlerts } from '../Alerts/GaugeAlerts.js';
 import { ApprovalBanner } from '../Sharing/ApprovalBanner.js';
 import { Card, EmptyState } from '../ui/index.js';
+import { OlderReadingsOffer } from './BaselineActions.js';
 import { GaugeDetails } from './GaugeDetails.js';
 import { LatestCard } from './LatestCard.js';
 
@@ -25,6 +26,7 @@ export function GaugeState({ gaugeId }) {
           />
         </Card>
       )}
+      {deferred?.baseline && <OlderReadingsOffer gauge={deferred} />}
       {deferred && <GaugeDetails gauge={deferred} />}
     </>
   );

@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { NEW_ZONE } from '../../hooks/Gauge/useGaugeForm.js';
 import { useSite } from '../../hooks/Site/useSites.js';
 import { useZones } from '../../hooks/Site/useZones.js';
+import { NEW_ZONE } from '../../utils/gaugeEntry.js';
 import { SelectField, SwitchField, TextField } from '../Form/index.js';
 import { PositionFields } from '../Site/PositionFields.js';
 import { Card } from '../ui/index.js';
+
+export const INDOORS = { label: 'Indoors', hint: 'An indoor gauge never takes the outdoor weather.' };
 
 export const zoneOptions = (zones) => [
   { value: null, label: 'No zone' },
@@ -40,7 +42,7 @@ export function PlacementFields({ form, siteId }) {
           onChange={(zoneName) => form.set({ zoneName, zoneId: NEW_ZONE })}
         />
       )}
-      <SwitchField label="Indoors" hint="An indoor gauge never takes the outdoor weather." {...form.field('indoor')} />
+      <SwitchField {...INDOORS} {...form.field('indoor')} />
       <SwitchField
         label="Own position"
         hint="Otherwise it has the site’s."

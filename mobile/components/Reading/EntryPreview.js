@@ -1,54 +1,42 @@
 import { View } from 'react-native';
+import { figuresOf } from '../../../domain/calibration.js';
+import { mayBecomeZero } from '../../../domain/figures.js';
 import { compensate } from '../../../domain/compensation.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
-import { movementOf } from '../../../domain/movement.js';
-import { useUnits } from '../../hooks/Settings/useUnits.js';
+import { movementOf, opensReplacement } from '../../../domain/movement.js';
+import { useFigures } from '../../hooks/Gauge/useFigures.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { formatAgo } from '../../utils/format.js';
-import { Text } from '../ui/index.js';
 import { whyUncompensated } from './ReadingFacts.js';
+import { Figure } from './ReadingFigures.js';
 
 const numberOrNull = (entry) => (typeof entry === 'number' ? entry : null);
 
 /** The last value, and what the one being typed comes to. */
-export function EntryPreview({ gauge, values }) {
+export function EntryPreview({ gauge, entry: typedEntry }) {
   const styles = useStyles();
-  const unit = useUnits().unit(gauge.unit);
+  const figures = useFigures(gauge);
   const { latest } = gauge;
-  const entry = {
-    value: numberOrNull(values.value),
-    tempC: numberOrNull(values.tempC),
-    takenAt: values.takenAt ?? Infinity,
-  };
-  const typed = entry.value !== null;
+  const typed = numberOrNull(typedEntry.asRead) !== null && !mayBecomeZero(gauge, typedEntry.asRead);
+  const entry = typed && { ...typedEntry, ...figuresOf(gauge, typedEntry), tempC: numberOrNull(typedEntry.tempC) };
   const compensated = typed ? compensate(gauge, entry) : null;
+  // A new instrument's first reading carries on from the old one's last.
+  const measured = typed && (latest && opensReplacement(gauge, entry, latest) ? latest : entry);
   return (
     <View style={styles.preview}>
-      <Figure label="Last" value={unit.format(latest?.value)} note={latest ? formatAgo(latest.takenAt) : 'none yet'} />
+      <Figure label="Last" value={figures.formatRead(latest)} note={latest ? formatAgo(latest.takenAt) : 'none yet'} />
       <Figure
         label="Movement"
-        value={unit.formatChange(typed ? movementOf(gauge, entry) : null)}
+        value={figures.formatChange(typed ? movementOf(gauge, measured) : null)}
         note={gauge.baseline ? 'from baseline' : 'first reading'}
       />
       {GAUGE_TYPES[gauge.type].compensated && (
         <Figure
           label="Compensated"
-          value={unit.format(compensated)}
+          value={figures.formatCompensated(compensated)}
           note={typed && compensated === null && whyUncompensated(gauge)}
         />
       )}
-    </View>
-  );
-}
-
-function Figure({ label, value, note }) {
-  return (
-    <View accessible style={useStyles().figure}>
-      <Text variant="small" tone="accent">
-        {label}
-      </Text>
-      <Text variant="strong">{value}</Text>
-      {note ? <Text variant="caption">{note}</Text> : null}
     </View>
   );
 }
@@ -62,5 +50,4 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.card,
   },
-  figure: { flexGrow: 1, minWidth: '28%' },
 }));

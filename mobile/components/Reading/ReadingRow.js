@@ -37,7 +37,7 @@ export const ReadingRow = memo(function ReadingRow({ gauge, reading, onPress }) 
   const open = () => navigation.navigate('Reading', { gaugeId: gauge.id, readingId: reading.id });
   return (
     <Card onPress={onPress ?? open} style={styles.card}>
-      <Beside aside={<ReadingFigures reading={reading} unit={measure} />}>
+      <Beside aside={<ReadingFigures gauge={gauge} reading={reading} />}>
         <Text variant="label">{formatDateTime(reading.takenAt)}</Text>
         <Text variant="caption">
           {tempC == null ? 'No temperature' : `${unit('C').format(tempC)} ${ORIGINS[reading.tempOrigin] ?? ''}`}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatBattery, formatContact } from '../../utils/sensorWording.js';
 import { ReadingFigures } from '../Reading/ReadingFigures.js';
 import { Chip, SummaryCard } from '../ui/index.js';
@@ -7,12 +6,11 @@ import { HealthChips } from './HealthChips.js';
 
 export function SensorRow({ sensor, gauge, site, problems, now }) {
   const navigation = useNavigation();
-  const { unit } = useUnits();
   return (
     <SummaryCard
       title={gauge?.label ?? sensor.serial}
       caption={`${site.name} · ${sensor.serial}`}
-      figures={gauge?.latest && <ReadingFigures reading={gauge.latest} unit={unit(gauge.unit)} />}
+      figures={gauge?.latest && <ReadingFigures gauge={gauge} reading={gauge.latest} />}
       onPress={() => navigation.navigate('Sensor', { sensorId: sensor.id })}
     >
       <HealthChips problems={problems} />

@@ -28,7 +28,7 @@ export function CalibrationFields({ form }) {
       </FieldPair>
       <Text variant="caption">
         A reading is (reported value − offset) × scale, in metric units. For a crackmeter that reports about 78 mm, an
-        offset of 78 brings it into range. Readings already stored do not change.
+        offset of 78 brings it into range. They are the gauge’s zero and factor.
       </Text>
     </Card>
   );

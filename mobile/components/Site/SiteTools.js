@@ -17,6 +17,14 @@ export function SiteTools({ site }) {
       <ExportAction site={site} />
       <ListItem icon="time-outline" title="Activity" subtitle="Who did what, and when" onPress={opens('Activity')} />
       <ListItem icon="search" title="Search" subtitle="Labels, comments and replies" onPress={opens('SiteSearch')} />
+      {site.mayManage && site.gaugeCount > 1 && (
+        <ListItem
+          icon="git-merge-outline"
+          title="Group gauges into a point"
+          subtitle="Two or three axes, or three studs"
+          onPress={opens('PointForm')}
+        />
+      )}
       {site.mayManage && (
         <ListItem
           icon="trash-outline"

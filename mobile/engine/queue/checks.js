@@ -10,11 +10,13 @@ const ORIGINS = { tempOrigin: 'tempC', humidityOrigin: 'humidityPct' };
 
 export const forbiddenError = (entity, action) => new AppError('forbidden', `${whyForbidden(entity, action)}.`);
 
-/** Finds records as the user sees them, and those that earlier writes of the same save create. */
+/** Finds records as the user sees them, and those that earlier writes of the same save create or edit. */
 export function openLookup(state) {
   const created = new Map();
+  const edited = new Map();
 
   function find(entity, id, gaugeId) {
+    if (edited.has(id)) return edited.get(id);
     if (created.has(id)) return created.get(id);
     if (entity === 'gauge') return selectGauge(state, id);
     const { storage, plural } = ENTITIES[entity];
@@ -40,7 +42,7 @@ export function openLookup(state) {
     return { siteId, gaugeId, readingId: record.readingId, label, unit: gauge?.unit };
   }
 
-  return { state, find, placeOf, created };
+  return { state, find, placeOf, created, edited };
 }
 
 /** The fields that the form gave, cleaned by the schema that the server uses. Throws `invalid`. */
@@ -71,6 +73,7 @@ export function checkWrite(account, lookup, { entity, id, fields: given }) {
   const allowed = ownSite || (current ? mayEdit(actor, entity, current) : mayCreate(actor.role, entity));
   if (!allowed) throw forbiddenError(entity, current ? 'edit' : 'create');
 
+  if (current) lookup.edited.set(id, { ...current, ...fields, ...ENTITIES[entity].schema.implied?.(current, fields) });
   if (current) return { action: 'edit', entity, recordId: id, fields: differing(entity, fields, current), ...place };
   lookup.created.set(id, { ...record, authorId: actor.userId });
   return { action: 'create', entity, recordId: id, fields, ...place };

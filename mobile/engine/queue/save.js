@@ -13,7 +13,7 @@ import { checkWrite, forbiddenError, openLookup } from './checks.js';
 import { creates, isRefused, isUnsent, isUpload, uploadedFileId, waitingAgain } from './entries.js';
 
 function newEntry(account, entry) {
-  const stamp = { moment: account.now(), anchor: account.anchor };
+  const stamp = entry.stamp ?? { moment: account.now(), anchor: account.anchor };
   return { id: account.newId(), state: 'waiting', stamp, at: Math.round(presumedTime(stamp)), ...entry };
 }
 
@@ -86,7 +86,7 @@ function apartFromUploads(change, queue) {
 /**
  * Checks and queues `[{entity, fields, id?, photos?, file?}]`, and resolves with their ids once all are stored. Nothing
  * is stored unless all are valid. `photos` go on a reading, and `file` is `{uri}` for an entity that holds one.
- * With `whole`, the server too takes all of the changes or none.
+ * A `stamp` dates a change earlier than now. With `whole`, the server too takes all of the changes or none.
  */
 export async function saveMany(account, writes, { whole = false } = {}) {
   const together = whole ? { group: account.newId() } : {};
@@ -110,7 +110,7 @@ export async function saveMany(account, writes, { whole = false } = {}) {
       const folded = last?.action === 'create' && isRefused(last) && !last.replayed;
       put.push(...corrected);
       const [first, ...rest] = folded ? [] : apartFromUploads(change, queue).filter(hasFields);
-      if (first) add.push(newEntry(account, { ...first, ...together }));
+      if (first) add.push(newEntry(account, { ...first, ...together, ...(write.stamp && { stamp: write.stamp }) }));
       afterwards.push(...rest.map((edit) => newEntry(account, edit)));
     }
     add.push(...afterwards);

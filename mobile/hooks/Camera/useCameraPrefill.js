@@ -16,7 +16,7 @@ export function useCameraPrefill(form) {
 
   const take = useEffectEvent(async ({ photo, value, source, confidence }) => {
     navigation.setParams({ prefill: undefined });
-    if (value != null) form.set({ value, camera: { value, source, confidence }, enteredAt: Date.now() });
+    if (value != null) form.set({ value, camera: { value, source, confidence } });
     if (!photo) return;
     const { camera } = form.values;
     // A value that was read from the earlier frame goes with it.

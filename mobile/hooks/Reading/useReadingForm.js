@@ -1,97 +1,111 @@
-import { useEffect, useEffectEvent } from 'react';
-import { isSurprising } from '../../../domain/plausibility.js';
-import { checkFields } from '../../../domain/schemas/records.js';
+import { useEffect, useState } from 'react';
+import { figureError, mayBecomeZero } from '../../../domain/figures.js';
 import { CLOCK_TOLERANCE, toIso } from '../../../domain/time.js';
-import { formatDate } from '../../utils/format.js';
-import { BLANK_READING, nearestReading, readingFields, withOrigins } from '../../utils/readingEntry.js';
-import { changedFields, startingValues } from '../../utils/records.js';
-import { useConditions } from './useConditions.js';
+import { invalidError } from '../../api/errors.js';
+import {
+  BLANK_DETAILS,
+  checkDetails,
+  nearestReading,
+  refusing,
+  typedFigures,
+  withOrigins,
+} from '../../utils/readingEntry.js';
+import { idsFrom, startingValues } from '../../utils/records.js';
 import { useDraft } from '../Form/useDraft.js';
-import { UNTOUCHED, useFormOnDraft } from '../Form/useDraftForm.js';
-import { useDialog } from '../Modal/useFeedback.js';
-import { useReadings } from './useReadings.js';
+import { useFormOnDraft } from '../Form/useDraftForm.js';
+import { useActor } from '../Sharing/useActor.js';
+import { useClock } from '../Sync/useClock.js';
 import { useSave } from '../Sync/useSave.js';
-import { useUnits } from '../Settings/useUnits.js';
-
-/** Asks before saving what may be a slipped decimal point, or a reading of the wrong gauge. */
-function useSecondLook(gauge, readings) {
-  const { confirm } = useDialog();
-  const { format } = useUnits().unit(gauge.unit);
-  return (entry) => {
-    const neighbour = nearestReading([gauge.latest, ...readings], entry);
-    if (!isSurprising(gauge, entry, neighbour)) return true;
-    return confirm({
-      title: `Is ${format(entry.value)} right?`,
-      message: `${gauge.label} read ${format(neighbour.value)} on ${formatDate(neighbour.takenAt)}. Check the decimal point, and that this is the right gauge.`,
-      confirmTitle: 'Save anyway',
-      cancelTitle: 'Check again',
-    });
-  };
-}
-
-/** A value that was typed yesterday and saved today was read yesterday. */
-function useTimeOfRestoredDraft(draft) {
-  const dateDraft = useEffectEvent(() => {
-    const { enteredAt, takenAt } = draft.values;
-    if (!takenAt && Date.now() - enteredAt > CLOCK_TOLERANCE) draft.setValues({ takenAt: toIso(enteredAt) });
-  });
-  useEffect(() => {
-    if (draft.restored) dateDraft();
-  }, [draft.restored]);
-}
+import { useConditions } from './useConditions.js';
+import { useEntryQuestions } from './useEntryQuestions.js';
+import { useReadings, useReadingsLookup } from './useReadings.js';
+import { timeOfEntry, typedStampOf, useTimedForm } from './useTimedForm.js';
 
 /** A kill just after a save leaves its draft behind, and the next value typed into that would replace the saved one. */
-function useSpentDraft({ id, restored, clear }, readings) {
+function useSpentDraft({ id, restored, clear }, gaugeId) {
+  const { readings } = useReadings(gaugeId);
   const spent = restored && readings.some((reading) => reading.id === id);
   useEffect(() => {
     if (spent) clear();
   }, [spent, clear]);
 }
 
-/** Adds a reading to `gauge`, or edits `reading`. `onSaved(intent)` runs once it is stored. */
-export function useReadingForm({ gauge, reading, onSaved }) {
-  const { saveReading, remove } = useSave();
-  const { readings } = useReadings(gauge.id);
-  const looksRight = useSecondLook(gauge, readings);
-  const draft = useDraft(`reading:${gauge.id}:${reading?.id ?? 'new'}`, UNTOUCHED);
-  const conditions = useConditions(gauge.id, draft.values.takenAt ?? undefined, { enabled: !reading && draft.ready });
-  useTimeOfRestoredDraft(draft);
-  useSpentDraft(draft, readings);
+/** The conditions at the time of the entry. It is rounded, so that typing does not ask again at every key. */
+function useConditionsOfEntry(gaugeId, draft) {
+  const time = timeOfEntry(draft.values, useClock());
+  const [askedFor, setAskedFor] = useState(time);
+  if (Math.abs(time - askedFor) > CLOCK_TOLERANCE) setAskedFor(time);
+  return useConditions(gaugeId, toIso(askedFor), { enabled: draft.ready });
+}
 
-  const { removedPhotoIds = [], camera } = draft.values;
-  const isRemoved = (photo) => removedPhotoIds.includes(photo.id);
-  const storedPhotos = reading?.photos ?? [];
+/**
+ * Takes a reading of each of `gauges`, which maps a field's name to its gauge: `{value: gauge}` for one, and one an axis
+ * for a point. They share their time and conditions, the first holds the comment and photos, and all are saved or none.
+ *
+ * `approve(figures, takenAt)` may ask a last question, and `onSaved(intent, readings)` runs once they are stored; both go
+ * by field name. With `zeroesItself`, a first figure out of range becomes the zero with no question.
+ */
+export function useReadingForm({ gauges, approve, zeroesItself, onSaved }) {
+  const names = Object.keys(gauges);
+  const first = gauges[names[0]];
+  const { saveMany } = useSave();
+  const { mayManage } = useActor(first.siteId);
+  const clock = useClock();
+  const questions = useEntryQuestions();
+  const readingsOf = useReadingsLookup();
+  const draft = useDraft(`reading:${first.id}:${names.length > 1 ? 'point' : 'new'}`);
+  const conditions = useConditionsOfEntry(first.id, draft);
   const found = conditions.status === 'ready' ? conditions : undefined;
+  useSpentDraft(draft, first.id);
 
-  const form = useFormOnDraft(draft, {
-    initial: startingValues(BLANK_READING, reading ?? found),
-    check: (values) =>
-      checkFields('reading', { ...readingFields(values), gaugeId: gauge.id }, { gauge, now: Date.now() }),
-    async onSubmit({ source, approval, ...checked }, { changes, intent }) {
-      const id = reading?.id ?? draft.id;
-      const entry = { id, value: checked.value, takenAt: checked.takenAt ?? Date.now() };
-      if ('value' in changes && !(await looksRight(entry))) return;
+  function errorOf(gauge, asRead, takenAt) {
+    if (!mayBecomeZero(gauge, asRead)) return figureError(gauge, { asRead, takenAt });
+    return !mayManage && 'Out of range. If it is right, an engineer must first give this gauge a zero';
+  }
 
-      const fields = withOrigins(reading ? changedFields(checked, changes) : checked, draft.values, found?.origin);
-      if (!reading && camera?.value === checked.value) Object.assign(fields, camera);
-      for (const photo of storedPhotos.filter(isRemoved)) await remove('photo', photo);
-      const photos = draft.photos.map((photo) =>
-        checked.takenAt && !reading ? { ...photo, takenAt: checked.takenAt } : photo,
-      );
-      await saveReading({ gaugeId: gauge.id, id, fields, photos });
-      await onSaved(intent, checked.value);
-      await draft.clear();
-    },
-  });
+  function check(values) {
+    const { fields, errors } = checkDetails(values, clock.now());
+    const figureErrors = names.map((name) => [name, errorOf(gauges[name], values[name], timeOfEntry(values, clock))]);
+    return refusing({ ...Object.fromEntries(figureErrors), ...errors }) ?? { fields };
+  }
 
-  return {
-    form,
-    conditions,
-    photos: [...storedPhotos.filter((photo) => !isRemoved(photo)), ...draft.photos],
-    setValue: (value) => form.set(reading ? { value } : { value, enteredAt: value === null ? undefined : Date.now() }),
-    removePhoto: (photo) =>
-      draft.photos.includes(photo)
-        ? draft.removePhoto(photo)
-        : form.set({ removedPhotoIds: [...removedPhotoIds, photo.id] }),
-  };
+  /** `{zeroEdit, reading}` for one field once any question about it is answered, or null to stop. */
+  async function agreedEntry(name, takenAt) {
+    const [gauge, asRead] = [gauges[name], draft.values[name]];
+    const zero = mayBecomeZero(gauge, asRead) && { zero: asRead };
+    if (zero && !zeroesItself && !(await questions.acceptsZero(gauge, asRead))) {
+      throw invalidError({ [name]: figureError(gauge, { asRead }) });
+    }
+    const id = idsFrom(draft.id)(gauge !== first && name);
+    const reading = { id, takenAt, ...typedFigures({ ...gauge, ...zero }, { asRead, takenAt }) };
+    const neighbour = nearestReading([gauge.latest, ...(await readingsOf(gauge.id))], reading);
+    if (!(await questions.looksRight(gauge, reading, neighbour))) return null;
+    return { reading, zeroEdit: zero && { entity: 'gauge', id: gauge.id, fields: zero } };
+  }
+
+  async function onSubmit({ comment, ...details }, { intent }) {
+    const { camera, takenAt } = draft.values;
+    const shared = withOrigins(details, draft.values, found?.origin);
+    const stamp = typedStampOf(draft.values) ?? clock.stamp();
+    const [readings, writes] = [{}, []];
+    for (const name of names) {
+      const entry = await agreedEntry(name, timeOfEntry(draft.values, clock));
+      if (!entry) return;
+      readings[name] = entry.reading;
+      const { id, takenAt: _shown, ...figures } = entry.reading;
+      const fields = { ...shared, ...figures, gaugeId: gauges[name].id };
+      if (camera?.value === figures.asRead)
+        Object.assign(fields, { source: camera.source, confidence: camera.confidence });
+      const own = name === names[0] && { fields: { ...fields, comment }, photos: draft.photos };
+      writes.push(entry.zeroEdit, { entity: 'reading', id, fields, ...own, ...(!takenAt && { stamp }) });
+    }
+    if (approve && !(await approve(draft.values, timeOfEntry(draft.values, clock)))) return;
+    await saveMany(writes.filter(Boolean), { whole: true });
+    await onSaved(intent, readings);
+    await draft.clear();
+  }
+
+  const initial = { ...Object.fromEntries(names.map((name) => [name, null])), ...startingValues(BLANK_DETAILS, found) };
+  const form = useTimedForm(useFormOnDraft(draft, { initial, check, onSubmit }), names);
+  return { form, conditions, photos: draft.photos, removePhoto: draft.removePhoto };
 }

@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { loadOlderLogged, refreshLogged } from '../../engine/loggedReadings.js';
 import { loadGauges } from '../../engine/details.js';
+import { counts } from '../../context/store/selectors/details.js';
 import { selectReadings } from '../../context/store/selectors/readings.js';
 import { selectRecord } from '../../context/store/selectors/records.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
@@ -22,20 +23,20 @@ export function useLoadedGauge(gaugeId) {
   return { loading: missing && !error, error };
 }
 
-function useLoggedPages(gaugeId, wanted) {
+function useLoggedPages(gaugeId) {
   const account = useOpenAccount();
   const isLogged = useIsLogged(gaugeId);
   const hasPages = useSelector(({ records }) => Boolean(records.logged[gaugeId]));
   const refresh = useCallback(() => refreshLogged(account, gaugeId), [account, gaugeId]);
   const again = `${usePacedRevision({ gaugeId })}:${useReconnections()}`;
-  const { running, error } = useTask(isLogged && wanted ? refresh : null, again);
+  const { running, error } = useTask(isLogged ? refresh : null, again);
   return { loading: running && !hasPages, error };
 }
 
 export function useReadings(gaugeId) {
   const account = useOpenAccount();
   const local = useLoadedGauge(gaugeId);
-  const logged = useLoggedPages(gaugeId, true);
+  const logged = useLoggedPages(gaugeId);
   const readings = useSelector((state) => selectReadings(state, gaugeId), shallowEqual);
   const isLogged = useIsLogged(gaugeId);
   const hasMore = useSelector(({ records }) => isLogged && Boolean(records.logged[gaugeId]?.next));
@@ -53,11 +54,32 @@ export function useReadings(gaugeId) {
   };
 }
 
+/** The readings that count in figures, newest first, as far as the phone has them. */
+export function useCountedReadings(gaugeId) {
+  const { readings } = useReadings(gaugeId);
+  return useMemo(() => readings.filter(counts), [readings]);
+}
+
+/** Gives a function that resolves with any gauge's readings on this phone. */
+export function useReadingsLookup() {
+  const account = useOpenAccount();
+  return async (gaugeId) => {
+    await loadGauges(account, [gaugeId]);
+    return selectReadings(account.getState(), gaugeId);
+  };
+}
+
 export function useReading(gaugeId, readingId) {
   const local = useLoadedGauge(gaugeId);
   const reading = useSelector(
     (state) => readingId && selectReadings(state, gaugeId).find(({ id }) => id === readingId),
   );
-  const logged = useLoggedPages(gaugeId, Boolean(readingId) && !reading && !local.loading);
-  return { reading: reading || undefined, loading: local.loading || logged.loading };
+  const account = useOpenAccount();
+  const fetchIt = useCallback(async () => {
+    await refreshLogged(account, gaugeId);
+    await loadOneLogged(account, gaugeId, readingId);
+  }, [account, gaugeId, readingId]);
+  const mayBeLogged = useIsLogged(gaugeId) && Boolean(readingId) && !reading && !local.loading;
+  const { running, error } = useTask(mayBeLogged ? fetchIt : null, useReconnections());
+  return { reading: reading || undefined, loading: local.loading || running, error: local.error ?? error };
 }

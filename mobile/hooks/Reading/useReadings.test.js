@@ -23,6 +23,7 @@ const first = {
 const gauge = {
   ...{ entity: 'gauge', id: gaugeId, siteId, label: 'North', type: 'crack', unit: 'mm', latest: first },
   ...{ baseLengthMm: 100, alphaPerC: 1.2e-5, refTempC: 20, readingCount: 1, pendingCount: 0, denseCount: 0 },
+  replacements: [],
   baseline: { value: 0.2, takenAt: first.takenAt },
 };
 const other = { ...gauge, id: otherId, label: 'South', latest: null };

@@ -4,6 +4,9 @@ import { GaugeCopiesScreen } from '../../screens/Gauge/GaugeCopiesScreen.js';
 import { GaugeFormScreen } from '../../screens/Gauge/GaugeFormScreen.js';
 import { GaugeScreen } from '../../screens/Gauge/GaugeScreen.js';
 import { OfflineSitesScreen } from '../../screens/Sync/OfflineSitesScreen.js';
+import { PointFormScreen } from '../../screens/Point/PointFormScreen.js';
+import { PointReadingScreen } from '../../screens/Point/PointReadingScreen.js';
+import { PointScreen } from '../../screens/Point/PointScreen.js';
 import { ReadingFormScreen } from '../../screens/Reading/ReadingFormScreen.js';
 import { ReadingsScreen } from '../../screens/Reading/ReadingsScreen.js';
 import { SiteFormScreen } from '../../screens/Site/SiteFormScreen.js';
@@ -32,6 +35,14 @@ export const fieldWorkScreens = [
     options: titled('reading', 'readingId', 'Add'),
     path: 'gauges/:gaugeId/reading-form',
   },
+  { name: 'Point', component: PointScreen, title: 'Point', path: 'points/:pointId' },
+  {
+    name: 'PointForm',
+    component: PointFormScreen,
+    options: titled('point', 'pointId'),
+    path: 'sites/:siteId/point-form',
+  },
+  { name: 'PointReading', component: PointReadingScreen, title: 'Add reading', path: 'points/:pointId/reading-form' },
   { name: 'CameraRead', component: CameraReadScreen, title: 'Camera read', path: 'gauges/:gaugeId/camera' },
   { name: 'OfflineSites', component: OfflineSitesScreen, title: 'Keep sites offline', path: 'sync/sites' },
 ];

@@ -1,19 +1,30 @@
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
+import { AXIS_NAMES, isDerived } from '../../../domain/points.js';
 import { DecimalField, FieldPair, FormScreen, TextField } from '../../components/Form/index.js';
+import { CalibrationFields } from '../../components/Gauge/CalibrationFields.js';
 import { CompensationFields } from '../../components/Gauge/CompensationFields.js';
+import { Fold } from '../../components/Gauge/Fold.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
-import { InstrumentFields } from '../../components/Gauge/InstrumentFields.js';
+import { InstrumentChoice, InstrumentFields } from '../../components/Gauge/InstrumentFields.js';
 import { PlacementFields } from '../../components/Gauge/PlacementFields.js';
 import { RetireGauge } from '../../components/Gauge/RetireGauge.js';
+import { StudDiagram } from '../../components/Point/StudDiagram.js';
+import { EntryTime } from '../../components/Reading/EntryTime.js';
 import { SiteGate } from '../../components/Site/SiteGate.js';
 import { Card, Text } from '../../components/ui/index.js';
+import { useFigures } from '../../hooks/Gauge/useFigures.js';
 import { useGaugeForm } from '../../hooks/Gauge/useGaugeForm.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
+import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { formatDate } from '../../utils/format.js';
+import { ALL_FIRST_FIELDS, CONNECTED, firstFields, hasOwnBaseline, OTHER } from '../../utils/gaugeEntry.js';
+
+const ALWAYS_SHOWN = ['label', 'instrument', 'firstTempC', ...ALL_FIRST_FIELDS];
+const INSTRUMENT_FIELDS = ['type', 'kind', 'model', 'serial', 'layout', 'resolution'];
 
 export function GaugeFormScreen({ navigation, route }) {
   const { siteId, gaugeId } = route.params;
-  const onSaved = (id) => navigation.popTo('Gauge', { gaugeId: id });
+  const onSaved = (screen, params) => navigation.popTo(screen, params);
   if (!gaugeId) return <SiteGate siteId={siteId}>{() => <GaugeForm siteId={siteId} onSaved={onSaved} />}</SiteGate>;
   return (
     <GaugeGate gaugeId={gaugeId}>
@@ -23,36 +34,102 @@ export function GaugeFormScreen({ navigation, route }) {
 }
 
 function GaugeForm({ siteId, gauge, onSaved }) {
-  const { unit } = useUnits();
   const form = useGaugeForm({ siteId, gauge, onSaved });
+  const summary = useSummary(form.values);
   const type = GAUGE_TYPES[form.values.type];
-  const measure = { unit: unit(type.unit), signed: type.min < 0 };
-  return (
-    <FormScreen form={form}>
-      <TextField label="Label" placeholder="e.g. Crack above the door" autoFocus={!gauge} {...form.field('label')} />
-      <InstrumentFields form={form} gauge={gauge} />
+  const isUnlisted = [CONNECTED, OTHER].includes(form.values.instrument);
+  const isRead = !(gauge && isDerived(gauge));
+  const shown = [...ALWAYS_SHOWN, ...(isUnlisted ? INSTRUMENT_FIELDS : [])];
+
+  const settings = (
+    <>
       <PlacementFields form={form} siteId={siteId} />
       {type.compensated && <CompensationFields form={form} />}
-      {!gauge && (
-        <Card title="First reading">
-          <FieldPair>
-            <DecimalField label="Initial reading" {...measure} {...form.field('firstValue')} />
-            <DecimalField label="Temperature now" signed unit={unit('C')} {...form.field('firstTempC')} />
-          </FieldPair>
-          <Text variant="caption">Movement is measured from the first reading. You can also take it later.</Text>
+      {isRead && !isUnlisted && <InstrumentFields form={form} gauge={gauge} />}
+      {isRead && (
+        <Card title="Calibration">
+          <CalibrationFields form={form} unit={type.unit} />
         </Card>
       )}
-      {gauge?.baseline && (
-        <Card title="Movement">
-          <DecimalField
-            label="Baseline"
-            hint={`Movement is measured from this value, of ${formatDate(gauge.baseline.takenAt)}.`}
-            {...measure}
-            {...form.field('baselineValue')}
-          />
-        </Card>
+    </>
+  );
+  return (
+    <FormScreen form={form}>
+      <TextField
+        label="Label"
+        placeholder="e.g. Crack above the door"
+        hint="Shown on share links and in reports."
+        autoFocus={!gauge}
+        {...form.field('label')}
+      />
+      {isRead && <InstrumentChoice form={form} gauge={gauge} />}
+      {isRead && isUnlisted && <InstrumentFields form={form} gauge={gauge} />}
+      {gauge ? (
+        <>
+          {settings}
+          {hasOwnBaseline(gauge) && <BaselineField form={form} gauge={gauge} />}
+          <RetireGauge gauge={gauge} onStatus={form.submit} />
+        </>
+      ) : (
+        <>
+          <FirstReadingFields form={form} type={type} />
+          <Fold
+            title="More settings"
+            summary={summary}
+            needed={Object.keys(form.errors).some((name) => !shown.includes(name))}
+          >
+            {settings}
+          </Fold>
+        </>
       )}
-      {gauge && <RetireGauge gauge={gauge} />}
     </FormScreen>
+  );
+}
+
+/** "No zone · outdoors · base length 140.00 mm" */
+function useSummary({ type, zoneId, zoneName, indoor, baseLengthMm }) {
+  const { format } = useUnits().unit('mm');
+  const zone = useRecord('zone', zoneId)?.name ?? (zoneName.trim() || 'No zone');
+  const base = typeof baseLengthMm === 'number' ? `base length ${format(baseLengthMm)}` : 'no base length';
+  return [zone, indoor ? 'indoors' : 'outdoors', ...(GAUGE_TYPES[type].compensated ? [base] : [])].join(' · ');
+}
+
+function FirstReadingFields({ form, type }) {
+  const { unit } = useUnits();
+  const { readUnit } = useFigures({ unit: type.unit, factor: Number(form.values.factor) || 1 });
+  return (
+    <Card title="First reading">
+      {form.values.layout === 'three-stud' && <StudDiagram />}
+      <FieldPair>
+        {firstFields(form.values).map((name) => (
+          <DecimalField
+            key={name}
+            label={AXIS_NAMES[name] ?? 'Initial reading'}
+            unit={readUnit()}
+            signed={type.min < 0}
+            {...form.field(name)}
+          />
+        ))}
+        <DecimalField label="Temperature now" signed unit={unit('C')} {...form.field('firstTempC')} />
+      </FieldPair>
+      <EntryTime form={form} />
+      <Text variant="caption">
+        Type what the instrument shows. Movement is measured from it. You can also take it later.
+      </Text>
+    </Card>
+  );
+}
+
+function BaselineField({ form, gauge }) {
+  return (
+    <Card title="Movement">
+      <DecimalField
+        signed
+        label="Baseline"
+        hint={`Movement is measured from this figure, of ${formatDate(gauge.baseline.takenAt)}. To measure from another reading, open that reading.`}
+        unit={useFigures(gauge).readUnit(gauge.baseline)}
+        {...form.field('baselineFigure')}
+      />
+    </Card>
   );
 }

@@ -1,38 +1,42 @@
-import { checkReplacement } from '../../../domain/replacement.js';
-import { DateField, DecimalField, FormScreen, TextField } from '../../components/Form/index.js';
+import { isSameCalibration } from '../../../domain/calibration.js';
+import { DateField, DecimalField, FormScreen, SwitchField, TextField } from '../../components/Form/index.js';
+import { CalibrationFields, useCalibrationSummary } from '../../components/Gauge/CalibrationFields.js';
+import { EarlierReplacements } from '../../components/Gauge/EarlierReplacements.js';
+import { Fold } from '../../components/Gauge/Fold.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
-import { Button, Card, Inline, ListItem, Stack, Text } from '../../components/ui/index.js';
-import { useDraftForm } from '../../hooks/Form/useDraftForm.js';
-import { useDialog, useToast } from '../../hooks/Modal/useFeedback.js';
-import { useReplacements } from '../../hooks/Gauge/useReplacements.js';
+import { EntryTime } from '../../components/Reading/EntryTime.js';
+import { Stack, Text } from '../../components/ui/index.js';
+import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useReplacementForm } from '../../hooks/Gauge/useReplacementForm.js';
+import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatDate } from '../../utils/format.js';
+import { COMMENT_HINT } from '../../utils/readingEntry.js';
 
-const BLANK = { closing: null, opening: null, tempC: null, comment: '', takenAt: null };
-
+/** The route may propose the new instrument's `zero` and `factor`. */
 export function ReplaceGaugeScreen({ navigation, route }) {
+  const { gaugeId, zero, factor } = route.params;
+  const calibration = factor && { zero: Number(zero), factor: Number(factor) };
   return (
-    <GaugeGate gaugeId={route.params.gaugeId}>
-      {(gauge) => <ReplaceGauge gauge={gauge} navigation={navigation} />}
+    <GaugeGate gaugeId={gaugeId}>
+      {(gauge) => <ReplaceGauge gauge={gauge} calibration={calibration} navigation={navigation} />}
     </GaugeGate>
   );
 }
 
-function ReplaceGauge({ gauge, navigation }) {
+function ReplaceGauge({ gauge, calibration, navigation }) {
   const { unit } = useUnits();
   const toast = useToast();
-  const { replace } = useReplacements(gauge);
-  const form = useDraftForm(`replacement:${gauge.id}`, {
-    initial: BLANK,
-    check: (values) => checkReplacement(gauge, values, Date.now()),
-    async onSubmit(fields, { draft }) {
-      await replace(fields);
-      await draft.clear();
-      toast(`${gauge.label} carries on from the new gauge`);
-      navigation.goBack();
-    },
-  });
-  const value = { signed: true, unit: unit(gauge.unit) };
+  function onSaved() {
+    toast(`${gauge.label} carries on from the new gauge`);
+    navigation.popTo('Gauge', { gaugeId: gauge.id });
+  }
+  const { form, standIn } = useReplacementForm({ gauge, calibration, onSaved });
+  const { unreadable, factor } = form.values;
+  const old = useFigures(gauge);
+  const fitted = useFigures({ unit: gauge.unit, factor: Number(factor) || 1 });
+  const summary = useCalibrationSummary(gauge.unit, form.values);
+  const last = standIn && `${old.formatRead(standIn)} on ${formatDate(standIn.takenAt)}`;
   return (
     <FormScreen form={form}>
       <Stack gap="sm">
@@ -41,53 +45,51 @@ function ReplaceGauge({ gauge, navigation }) {
           Read the old gauge once more, then the new or re-zeroed one. The step between them does not count as movement.
         </Text>
       </Stack>
-      <Stack gap={null}>
-        <DecimalField label="Closing reading" hint="On the old gauge." {...value} {...form.field('closing')} />
-        {gauge.latest && form.values.closing === null && form.values.takenAt === null ? (
-          <Inline>
-            <Button
-              variant="text"
-              title={`Unreadable? Use the last, ${value.unit.format(gauge.latest.value)}`}
-              onPress={() => form.set({ closing: gauge.latest.value })}
-            />
-          </Inline>
-        ) : null}
-      </Stack>
-      <DecimalField label="Opening reading" hint="On the new gauge, as fitted." {...value} {...form.field('opening')} />
-      <DecimalField signed label="Temperature" hint="Optional." unit={unit('C')} {...form.field('tempC')} />
-      <TextField label="Comment" multiline placeholder="Why was it replaced?" {...form.field('comment')} />
-      <DateField label="Replaced at" withTime emptyText="Now" {...form.field('takenAt')} />
-      {gauge.replacements?.length > 0 && <EarlierReplacements gauge={gauge} />}
-    </FormScreen>
-  );
-}
-
-function EarlierReplacements({ gauge }) {
-  const { format } = useUnits().unit(gauge.unit);
-  const { confirm } = useDialog();
-  const { undo } = useReplacements(gauge);
-  async function askAndUndo(step) {
-    const message = 'Its closing and opening readings are deleted, and any later readings count as the old gauge’s.';
-    if (await confirm({ title: 'Undo this replacement?', message, confirmTitle: 'Undo', destructive: true }))
-      await undo(step);
-  }
-  return (
-    <Card title="Earlier replacements">
-      {gauge.replacements.map((step) => (
-        <ListItem
-          key={step.openingId}
-          title={formatDate(step.at)}
-          subtitle={`From ${format(step.closing)} to ${format(step.opening)}`}
-          right={
-            <Button
-              variant="dangerText"
-              title="Undo"
-              label={`Undo the replacement of ${formatDate(step.at)}`}
-              onPress={() => askAndUndo(step)}
-            />
+      <Stack gap="xs">
+        {!unreadable && (
+          <DecimalField
+            signed
+            label="Closing reading"
+            hint={last ? `On the old gauge, which read ${last}.` : 'On the old gauge.'}
+            unit={old.readUnit()}
+            {...form.field('closing')}
+          />
+        )}
+        <SwitchField
+          label="The old gauge cannot be read"
+          hint={
+            unreadable
+              ? `Its last reading${last ? `, ${last},` : ''} stands in. Any movement since then is lost.`
+              : undefined
           }
+          {...form.field('unreadable')}
         />
-      ))}
-    </Card>
+      </Stack>
+      <DecimalField
+        signed
+        label="Opening reading"
+        hint="On the new gauge, as fitted."
+        unit={fitted.readUnit()}
+        {...form.field('opening')}
+      />
+      <EntryTime form={form} />
+      <Fold
+        title="Calibration of the new gauge"
+        summary={summary}
+        needed={Boolean(form.errors.zero ?? form.errors.factor) || !isSameCalibration(gauge, form.values)}
+      >
+        <CalibrationFields form={form} unit={gauge.unit} />
+      </Fold>
+      <DecimalField signed label="Temperature" hint="Optional." unit={unit('C')} {...form.field('tempC')} />
+      <TextField
+        label="Comment"
+        multiline
+        placeholder="Why was it replaced?"
+        hint={COMMENT_HINT}
+        {...form.field('comment')}
+      />
+      <DateField label="Replaced at" withTime emptyText="When typed" {...form.field('takenAt')} />
+      <EarlierReplacements gauge={gauge} />
+    </FormScreen>
   );
 }

@@ -1,107 +1,86 @@
 import { View } from 'react-native';
-import { GAUGE_TYPES } from '../../../domain/gauges.js';
 import { CameraReadButton } from '../../components/Camera/CameraReadButton.js';
-import { DateField, DecimalField, FormScreen, TextField } from '../../components/Form/index.js';
+import { FormScreen } from '../../components/Form/index.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
-import { PhotoField } from '../../components/Photo/PhotoField.js';
-import { ConditionFields } from '../../components/Reading/ConditionFields.js';
 import { DeleteReading } from '../../components/Reading/DeleteReading.js';
-import { EntryPreview } from '../../components/Reading/EntryPreview.js';
-import { Missing } from '../../components/Sync/Missing.js';
+import { DetailFields } from '../../components/Reading/DetailFields.js';
+import { EntryTime } from '../../components/Reading/EntryTime.js';
+import { FigureField } from '../../components/Reading/FigureField.js';
+import { ReadingGate } from '../../components/Reading/ReadingGate.js';
+import { RoundForm } from '../../components/Reading/RoundForm.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
-import { Button, Inline, Loading, Stack, Text } from '../../components/ui/index.js';
+import { Inline, Text } from '../../components/ui/index.js';
 import { useCameraPrefill } from '../../hooks/Camera/useCameraPrefill.js';
+import { useFigures } from '../../hooks/Gauge/useFigures.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
+import { useReadingEdit } from '../../hooks/Reading/useReadingEdit.js';
 import { useReadingForm } from '../../hooks/Reading/useReadingForm.js';
-import { useReading } from '../../hooks/Reading/useReadings.js';
-import { useRound } from '../../hooks/Reading/useRound.js';
-import { useUnits } from '../../hooks/Settings/useUnits.js';
+import { useStop } from '../../hooks/Reading/useRound.js';
 import { buzzSaved } from '../../utils/haptics.js';
 
 export function ReadingFormScreen({ navigation, route }) {
   const { gaugeId, readingId } = route.params;
-  const Form = readingId ? EditReading : ReadingForm;
+  if (!readingId)
+    return <GaugeGate gaugeId={gaugeId}>{(gauge) => <AddReading key={gauge.id} gauge={gauge} />}</GaugeGate>;
   return (
-    <GaugeGate gaugeId={gaugeId}>
-      {(gauge) => <Form key={gauge.id} gauge={gauge} readingId={readingId} navigation={navigation} />}
-    </GaugeGate>
+    <ReadingGate gaugeId={gaugeId} readingId={readingId}>
+      {(gauge, reading) => <EditReading key={reading.id} gauge={gauge} reading={reading} navigation={navigation} />}
+    </ReadingGate>
   );
 }
 
-function EditReading({ gauge, readingId, navigation }) {
-  const { reading, loading } = useReading(gauge.id, readingId);
-  if (!reading) return loading ? <Loading /> : <Missing noun="reading" />;
-  return <ReadingForm gauge={gauge} reading={reading} navigation={navigation} />;
-}
-
-function ReadingForm({ gauge, reading, navigation }) {
-  const unit = useUnits().unit(gauge.unit);
-  const toast = useToast();
-  const { stops, zoneOf } = useRound(gauge.siteId);
-  const stop = reading ? -1 : stops.findIndex(({ id }) => id === gauge.id);
-  const next = stop >= 0 && stops[stop + 1];
-
-  function onSaved(intent, value) {
-    if (intent === 'next') navigation.setParams({ gaugeId: next.id });
-    else if (navigation.isFocused()) navigation.goBack();
-    buzzSaved();
-    toast(`Saved ${unit.format(value)} on ${gauge.label}`);
-  }
-
-  const { form, conditions, photos, setValue, removePhoto } = useReadingForm({ gauge, reading, onSaved });
+function AddReading({ gauge }) {
+  const { formatRead } = useFigures(gauge);
+  const stop = useStop(gauge);
+  const entry = useReadingForm({
+    gauges: { value: gauge },
+    onSaved: (intent, { value }) => stop.leave(intent, `Saved ${formatRead(value)} on ${gauge.label}`),
+  });
+  const { form } = entry;
   useCameraPrefill(form);
-
-  const place = [
-    zoneOf(gauge),
-    stop >= 0 && stops.length > 1 && `gauge ${stop + 1} of ${stops.length}`,
-    next && `next: ${next.label}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const onward = next && (
-    <Button
-      variant="secondary"
-      icon="play-skip-forward-outline"
-      title="Save and next gauge"
-      onPress={() => void form.submit('next')}
-    />
-  );
   return (
-    <FormScreen form={form} footer={onward}>
-      <RefusalBanner record={reading} />
-      <Stack gap="sm">
-        <View>
-          <Text variant="heading">{gauge.label}</Text>
-          {place ? <Text variant="caption">{place}</Text> : null}
-        </View>
-        <DecimalField
-          large
-          label="Value"
-          unit={unit}
-          signed={GAUGE_TYPES[gauge.type].min < 0}
-          autoFocus={!reading}
-          onSubmitEditing={() => form.submit()}
-          {...form.field('value')}
-          onChange={setValue}
-        />
-        <EntryPreview gauge={gauge} values={form.values} />
-      </Stack>
-      <ConditionFields form={form} gauge={gauge} reading={reading} conditions={conditions} />
-      <PhotoField photos={photos} onAdd={form.draft.addPhoto} onRemove={removePhoto} error={form.errors.photos} />
-      <TextField
-        label="Comment"
-        multiline
-        placeholder="What has changed around the crack?"
-        {...form.field('comment')}
+    <RoundForm form={form} stop={stop}>
+      <FigureField
+        autoFocus
+        label="Value"
+        name="value"
+        form={form}
+        gauge={gauge}
+        onSubmitEditing={() => form.submit()}
       />
-      <DateField label="Taken at" withTime emptyText={reading ? undefined : 'Now'} {...form.field('takenAt')} />
-      {reading ? (
-        <DeleteReading reading={reading} />
-      ) : (
-        <Inline>
-          <CameraReadButton gauge={gauge} />
-        </Inline>
-      )}
+      <EntryTime form={form} />
+      <DetailFields entry={entry} gauge={gauge} />
+      <Inline>
+        <CameraReadButton gauge={gauge} />
+      </Inline>
+    </RoundForm>
+  );
+}
+
+function EditReading({ gauge, reading, navigation }) {
+  const { formatRead } = useFigures(gauge);
+  const toast = useToast();
+  function onSaved(saved) {
+    if (navigation.isFocused()) navigation.goBack();
+    buzzSaved();
+    toast(`Saved ${formatRead(saved)} on ${gauge.label}`);
+  }
+  const entry = useReadingEdit({ gauge, reading, onSaved });
+  const { form } = entry;
+  return (
+    <FormScreen form={form}>
+      <RefusalBanner record={reading} />
+      <Text variant="heading">{gauge.label}</Text>
+      <FigureField
+        label="Value"
+        name="value"
+        form={form}
+        gauge={gauge}
+        reading={reading}
+        onSubmitEditing={() => form.submit()}
+      />
+      <DetailFields entry={entry} gauge={gauge} reading={reading} />
+      <DeleteReading reading={reading} />
     </FormScreen>
   );
 }

@@ -32,7 +32,7 @@ test.each([
   [{ Value: '51' }, 'Must be between -50 and 50 mm'],
   [{ Value: '1', Temperature: '101' }, 'Must be between -60 and 100 °C'],
 ])('refuses %j beside the field, and keeps what was typed', async (entries, message) => {
-  await openForm([aGauge()]);
+  await openForm(aGaugeRead(1));
   await fill(entries);
   await press('Save');
   await see(message);

@@ -1,21 +1,21 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { mayEdit } from '../../../domain/permissions.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { isDerived } from '../../../domain/points.js';
+import { ReadingAsBaseline } from '../../components/Gauge/BaselineActions.js';
+import { ReadingGate } from '../../components/Reading/ReadingGate.js';
 import { ReadingFacts } from '../../components/Reading/ReadingFacts.js';
 import { ApprovalButtons } from '../../components/Sharing/ApprovalButtons.js';
 import { ReadingHistory } from '../../components/Sharing/ReadingHistory.js';
 import { ReadingPhotos } from '../../components/Photo/ReadingPhotos.js';
 import { Replies } from '../../components/Sharing/Replies.js';
-import { Missing } from '../../components/Sync/Missing.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
 import { SyncChip } from '../../components/Sync/SyncChip.js';
-import { Banner, Card, Loading, Row, Screen, Text } from '../../components/ui/index.js';
+import { Banner, Card, Row, Screen, Text } from '../../components/ui/index.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
 import { useHeader } from '../../navigation/useHeader.js';
 import { useNames } from '../../hooks/Sharing/useNames.js';
-import { useReading } from '../../hooks/Reading/useReadings.js';
-import { useUnits } from '../../hooks/Settings/useUnits.js';
+import { useFigures } from '../../hooks/Gauge/useFigures.js';
 import { formatDateTime } from '../../utils/format.js';
 
 const NOT_COUNTED = 'It is left out of charts, alerts, exports and share links.';
@@ -31,18 +31,21 @@ const APPROVAL_BANNERS = {
 
 export function ReadingScreen({ route }) {
   const { gaugeId, readingId } = route.params;
-  return <GaugeGate gaugeId={gaugeId}>{(gauge) => <Reading gauge={gauge} readingId={readingId} />}</GaugeGate>;
+  return (
+    <ReadingGate gaugeId={gaugeId} readingId={readingId}>
+      {(gauge, reading) => <Reading gauge={gauge} reading={reading} />}
+    </ReadingGate>
+  );
 }
 
-function Reading({ gauge, readingId }) {
-  const { reading, loading } = useReading(gauge.id, readingId);
+function Reading({ gauge, reading }) {
   const { nameOf, authorOf } = useNames(gauge.siteId);
-  const { unit } = useUnits();
+  const { formatMain } = useFigures(gauge);
   const actor = useActor(gauge.siteId);
-  const ids = useMemo(() => ({ gaugeId: gauge.id, readingId }), [gauge.id, readingId]);
-  const erased = reading?.source === 'erased';
-  useHeader('Reading', 'Edit reading', reading && !erased && mayEdit(actor, 'reading', reading) && 'ReadingForm', ids);
-  if (!reading) return loading ? <Loading message="Loading the reading" /> : <Missing noun="reading" />;
+  const ids = useMemo(() => ({ gaugeId: gauge.id, readingId: reading.id }), [gauge.id, reading.id]);
+  const erased = reading.source === 'erased';
+  const editable = !erased && !isDerived(gauge) && mayEdit(actor, 'reading', reading);
+  useHeader('Reading', 'Edit reading', editable && 'ReadingForm', ids);
 
   const banner = erased ? ERASED : APPROVAL_BANNERS[reading.approval];
   const cameraNote =
@@ -54,12 +57,13 @@ function Reading({ gauge, readingId }) {
       {banner && <Banner {...banner} />}
       <Card title={gauge.label} action={<SyncChip always record={reading} />}>
         <View>
-          <Text variant="figure">{unit(gauge.unit).format(reading.value)}</Text>
+          <Text variant="figure">{formatMain(reading)}</Text>
           <Text variant="caption">{`${formatDateTime(reading.takenAt)}${reading.edited ? ' · edited' : ''}`}</Text>
         </View>
         {reading.comment ? <Text selectable>{reading.comment}</Text> : null}
         <ReadingFacts gauge={gauge} reading={reading} />
         <Row label="Taken by" value={authorOf(reading)} note={cameraNote} />
+        <ReadingAsBaseline gauge={gauge} reading={reading} />
         <ApprovalButtons gauge={gauge} reading={reading} />
       </Card>
       <ReadingPhotos gauge={gauge} reading={reading} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { calibrationOf } from '../../../domain/calibration.js';
 import { DEFAULT_INTERVAL_MIN, DEFAULT_SETTINGS, linkSchema } from '../../../domain/schemas/sensors.js';
 import { SENSOR_PROTOCOLS, usesWebhook } from '../../../domain/sensors.js';
 import { ChoiceField, FormScreen, TextField } from '../../components/Form/index.js';
@@ -26,8 +27,9 @@ export function SensorLinkScreen({ route }) {
 function LinkForm({ gauge }) {
   const navigation = useNavigation();
   const { link } = useSensorLink();
+  const { zero, factor } = calibrationOf(gauge);
   const form = useForm({
-    initial: { ...BLANK, gaugeId: gauge.id },
+    initial: { ...BLANK, gaugeId: gauge.id, offset: zero, scale: factor },
     check: checkWith(linkSchema),
     async onSubmit({ gaugeId, serial, ...settings }) {
       await link(gaugeId, serial, settings);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY, HOUR, toIso } from '../../../domain/time.js';
-import { aGaugeRead, choose, fill, openApp, press, see, SITE } from '../../testing/app.js';
+import { aGaugeRead, fill, openApp, press, see, SITE } from '../../testing/app.js';
+import { pickOption } from '../../testing/gauges.js';
 
 const ago = (ms) => toIso(Date.now() - ms);
 const sensorId = crypto.randomUUID();
@@ -43,7 +44,7 @@ test('the owner is told when the gauge was deleted, and can still reassign the s
 
 test('with no connection, a connected gauge is saved without its sensor, and the user is told', async () => {
   await openApp({ records: [SITE], routes: [{ name: 'GaugeForm', params: { siteId: SITE.id } }] });
-  await choose('Connected');
+  await pickOption('Instrument', 'Connected sensor');
   await fill({ Label: 'Belfry', Model: 'R1', 'Sensor serial': 'R1-0042' });
   await press('Save');
   await see('The gauge was saved without its sensor');

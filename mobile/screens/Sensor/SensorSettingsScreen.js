@@ -5,6 +5,8 @@ import { FormScreen } from '../../components/Form/index.js';
 import { SensorGate } from '../../components/Sensor/SensorGate.js';
 import { CalibrationFields, DecodedFields } from '../../components/Sensor/SettingsFields.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
+import { useGaugeQuestions } from '../../hooks/Gauge/useGaugeQuestions.js';
+import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { useSensorActions } from '../../hooks/Sensor/useSensorActions.js';
 
 export function SensorSettingsScreen({ route }) {
@@ -14,12 +16,19 @@ export function SensorSettingsScreen({ route }) {
 function SettingsForm({ sensor }) {
   const navigation = useNavigation();
   const { changeSettings } = useSensorActions(sensor);
+  const gauge = useGauge(sensor.gaugeId);
+  const { askWhyRecalibrated } = useGaugeQuestions(sensor.siteId);
   const { valueField, tempField, batteryField, offset, scale } = sensor;
   const form = useForm({
     initial: { valueField, tempField, batteryField, offset, scale },
     check: checkWith(settingsSchema),
-    async onSubmit(settings) {
-      await changeSettings(settings);
+    async onSubmit(settings, { changes }) {
+      const reason =
+        Boolean(gauge?.latest) &&
+        ('offset' in changes || 'scale' in changes) &&
+        (await askWhyRecalibrated(gauge, { byHand: false }));
+      if (reason === null) return;
+      await changeSettings({ ...settings, recompute: reason === 'mistake' });
       navigation.goBack();
     },
   });

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { ChoiceField } from '../../components/Form/index.js';
 import { GaugeRow } from '../../components/Gauge/GaugeRow.js';
+import { PointRow } from '../../components/Point/PointRow.js';
 import { LinksCard } from '../../components/Sharing/LinksCard.js';
 import { TeamCard } from '../../components/Sharing/TeamCard.js';
 import { SiteGate } from '../../components/Site/SiteGate.js';
@@ -8,7 +9,7 @@ import { SiteTools } from '../../components/Site/SiteTools.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
 import { Button, EmptyState, Inline, List, Screen, Text } from '../../components/ui/index.js';
 import { useHeader } from '../../navigation/useHeader.js';
-import { useRound } from '../../hooks/Reading/useRound.js';
+import { readingRoute, useRound } from '../../hooks/Reading/useRound.js';
 
 const PARTS = [
   { value: 'gauges', label: 'Gauges' },
@@ -24,7 +25,7 @@ export function SiteScreen({ navigation, route }) {
 function Site({ site, part, navigation }) {
   const { mayManage } = site;
   const ids = useMemo(() => ({ siteId: site.id }), [site.id]);
-  const { gauges, stops, zoneOf } = useRound(site.id);
+  const { rows, stops, zoneOf } = useRound(site.id);
   useHeader(site.name, 'Edit site', mayManage && 'SiteForm', ids);
 
   const header = (
@@ -71,21 +72,16 @@ function Site({ site, part, navigation }) {
         />
       )}
       {stops.length > 1 && (
-        <Button
-          grow
-          icon="walk"
-          title="Start a round"
-          onPress={() => navigation.navigate('ReadingForm', { gaugeId: stops[0].id })}
-        />
+        <Button grow icon="walk" title="Start a round" onPress={() => navigation.navigate(...readingRoute(stops[0]))} />
       )}
     </Inline>
   );
-  const noZone = gauges.some(zoneOf) ? 'No zone' : null;
+  const noZone = rows.some(zoneOf) ? 'No zone' : null;
   return (
     <Screen scroll={false} footer={actions}>
       <List
-        items={gauges}
-        renderItem={(gauge) => <GaugeRow gauge={gauge} />}
+        items={rows}
+        renderItem={(row) => (row.entity === 'point' ? <PointRow point={row} /> : <GaugeRow gauge={row} />)}
         sectionOf={(gauge) => (gauge.status === 'archived' ? 'Archived' : (zoneOf(gauge) ?? noZone))}
         search={{ label: 'Search gauges', textOf: (gauge) => `${gauge.label} ${gauge.model} ${zoneOf(gauge) ?? ''}` }}
         header={header}

@@ -1,4 +1,5 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { figureAsRead } from '../../../domain/calibration.js';
 import { groupBy } from '../../../domain/collections.js';
 import { compensate } from '../../../domain/compensation.js';
 import { UNIT_SYMBOLS } from '../../../domain/gauges.js';
@@ -45,6 +46,7 @@ export function exportRows(db, { from, to }) {
     comment: reading.comment,
     photos: attached?.map((photo) => listPhoto(gauge, photo)).join('; '),
     gaugeId: gauge.id,
+    asRead: figureAsRead(reading),
   });
 
   async function* pagesOf(gauge) {

@@ -14,6 +14,7 @@ const storedReading = (gauge, reading) => ({
   siteId: gauge.siteId,
   gaugeId: gauge.id,
   value: reading.source === 'erased' ? null : reading.value,
+  asRead: reading.asRead ?? null,
   takenAt: toIso(reading.takenAt),
   tempC: reading.tempC ?? null,
   tempOrigin: reading.tempOrigin ?? null,

@@ -7,7 +7,6 @@ import { schedulePurge } from '../purge/purge.js';
 import { loggedIdRange } from '../loggedIds.js';
 import { differences, historyEntry } from '../readings/history.js';
 import { recordReadings } from '../readings/record.js';
-import { earliestAsBaseline } from '../readings/summary.js';
 import { writeSites } from '../transaction.js';
 import { presentImport } from './list.js';
 
@@ -52,15 +51,7 @@ async function undoStep(transaction, target) {
   for (const reading of deleted) schedulePurge(transaction, 'reading', reading);
 
   if (!isLast) transaction.schedule('undoImport', target, { key: entry.id });
-  else if (gauge.baselineReadingId >= idRange[0] && gauge.baselineReadingId <= idRange[1])
-    await rebase(transaction, gauge);
   const updated = { ...entry, status: isLast ? 'undone' : 'undoing', updatedAt: now };
   await imports.upsert(db, [updated]);
   return updated;
-}
-
-/** A baseline that came from the import goes with it, to the earliest reading that is left. */
-async function rebase(transaction, before) {
-  const after = { ...before, ...(await earliestAsBaseline(transaction.db, before)) };
-  await recordReadings(transaction, indexById([after]), [], { gaugeChanges: [{ before, after }] });
 }

@@ -1,4 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { figuresOf } from '../../../domain/calibration.js';
+import { figureError } from '../../../domain/figures.js';
 import { indexById } from '../../../domain/collections.js';
 import { MAX_PHOTO_BYTES } from '../../../domain/limits.js';
 import { GUEST_READINGS_PER_HOUR } from '../../../domain/links.js';
@@ -18,13 +20,15 @@ import { requireLink } from './access.js';
 const refusedPhoto = ({ status, code, message }) => new Refusal(status, code, message, { fields: { photo: message } });
 
 function checkForm(gauge, { fields: typed, file, tooLarge }) {
-  const value = parseDecimal(String(typed.value ?? ''));
+  const asRead = parseDecimal(String(typed.value ?? ''));
   // A browser counts a line break as one character, and sends two.
   const comment =
     String(typed.comment ?? '')
       .replaceAll('\r\n', '\n')
       .trim() || null;
-  const { fields, errors = {} } = checkFields('reading', { gaugeId: gauge.id, value, comment }, { gauge });
+  const { fields, errors = {} } = checkFields('reading', { comment }, { current: {} });
+  const valueError = figureError(gauge, { asRead });
+  if (valueError) errors.value = valueError;
   const name = guestName.safeParse(typed.name ?? '');
   if (name.error) errors.name = name.error.issues[0].message;
   if (tooLarge) {
@@ -33,7 +37,7 @@ function checkForm(gauge, { fields: typed, file, tooLarge }) {
   }
   if (!file?.size) errors.photo = 'A photo of the gauge is required';
   if (Object.keys(errors).length > 0) throw invalidFields(errors);
-  return { ...fields, guestName: name.data || null };
+  return { ...fields, asRead, guestName: name.data || null };
 }
 
 /** The times of the link's accepted readings in the last hour. Refuses if there is no room for another. */
@@ -73,7 +77,14 @@ export async function contribute(app, { link: opened, gauge }, upload) {
     if (!admitted) return;
     const { link, uses } = admitted;
     const common = { siteId: link.siteId, gaugeId: gauge.id, takenAt: transaction.now, createdAt: transaction.now };
-    const reading = readings.build({ ...fields, ...common, id, source: 'guest', approval: 'pending' });
+    const reading = readings.build({
+      ...fields,
+      ...figuresOf(admitted.gauge, fields),
+      ...common,
+      id,
+      source: 'guest',
+      approval: 'pending',
+    });
     await recordReadings(transaction, indexById([admitted.gauge]), [{ before: null, after: reading }]);
     await transaction.insert(photos, [photos.build({ ...common, ...stored, id: photoId, readingId: id })]);
     await links.upsert(transaction.db, [{ ...link, recentUses: [...uses, transaction.now] }]);

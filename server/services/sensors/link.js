@@ -10,6 +10,7 @@ import { lookUpDevice } from '../../gateways/sensorNetwork.js';
 import { requireRecord, rolesBySite } from '../access.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { transact } from '../transaction.js';
+import { calibrateGauge } from './configure.js';
 import { networkRefusal } from './network.js';
 import { releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './ownSensor.js';
 import { installedOn, removedFrom, withSensor } from './places.js';
@@ -84,6 +85,7 @@ export async function linkSensor(app, userId, given) {
     const sensor = sensors.build({
       ...DEFAULT_SETTINGS,
       ...given,
+      ...(await calibrateGauge(transaction, gauge, given, 'converted')),
       ...pastOf(earlier, gauge, transaction.now),
       ...installedOn(gauge, transaction.now, transaction.now),
       serialKey: serialKeyOf(given.serial),

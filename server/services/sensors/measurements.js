@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { fromInstrument } from '../../../domain/calibration.js';
 import { number, plausibleHumidity, plausibleTemperature, time } from '../../../domain/schemas/fields.js';
 import { takenAtError, valueError } from '../../../domain/schemas/gauges.js';
 import { withOrigins } from '../../../domain/conditions.js';
-import { calibrate } from '../../../domain/sensors.js';
 import { EARLIEST_TIME } from '../../../domain/time.js';
 import { readings } from '../../data/readings.js';
 import { loggedId } from '../loggedIds.js';
@@ -33,7 +33,7 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
   const { gaugeId, approval } = placeAt(sensor, takenAt);
   const gauge = gaugeFor(gaugeId);
   if (!gauge) return { error: NO_GAUGE };
-  const value = calibrate(sensor, givenValue);
+  const { value, asRead } = fromInstrument(gauge, givenValue, takenAt);
   const valueProblem = valueError(gauge, value);
   if (valueProblem) return outOfRange(givenValue, value, valueProblem);
 
@@ -44,6 +44,7 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
     gaugeId,
     takenAt,
     value,
+    asRead,
     ...withOrigins(gauge, { tempC, humidityPct }, 'sensor'),
     source: 'sensor',
     approval,

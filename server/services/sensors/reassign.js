@@ -1,9 +1,11 @@
+import { isCalibrated } from '../../../domain/calibration.js';
 import { reassignmentTimes } from '../../../domain/schemas/sensors.js';
 import { gauges } from '../../data/gauges.js';
 import { sensors } from '../../data/sensors.js';
 import { accountOf, sites } from '../../data/sites.js';
 import { invalidFields } from '../../errors.js';
 import { requireRecord, requireRole } from '../access.js';
+import { calibrateGauge } from './configure.js';
 import { releaseGauge, requireFreeGauge, saveSensor, withOwnSensor } from './ownSensor.js';
 import { installedOn, removedFrom, sitesOf, withSensor } from './places.js';
 import { resettleReadings } from './resettle.js';
@@ -22,6 +24,7 @@ async function move(transaction, userId, sensor, given) {
 
   const moved = {
     ...sensor,
+    ...(await calibrateGauge(transaction, gauge, isCalibrated(gauge) ? {} : sensor, 'converted')),
     ...removedFrom(sensor, removedAt, installedAt),
     ...installedOn(gauge, installedAt, transaction.now),
   };

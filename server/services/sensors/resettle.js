@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { figureAsRead, fromInstrument } from '../../../domain/calibration.js';
 import { distinct, indexById } from '../../../domain/collections.js';
 import { weatherCleared } from '../../../domain/conditions.js';
 import { gauges } from '../../data/gauges.js';
@@ -6,7 +7,6 @@ import { readings, readingsPage } from '../../data/readings.js';
 import { sensors } from '../../data/sensors.js';
 import { loggedIdRange, isLoggedId } from '../loggedIds.js';
 import { recordReadings } from '../readings/record.js';
-import { earliestAsBaseline } from '../readings/summary.js';
 import { writeSites } from '../transaction.js';
 import { placeAt, sitesOf } from './places.js';
 
@@ -18,8 +18,8 @@ function measuredBy(sensor) {
 }
 
 function movedCopy(reading, place) {
-  const { value, takenAt, tempC, tempOrigin, humidityPct, humidityOrigin, source } = reading;
-  const measured = { value, takenAt, tempC, tempOrigin, humidityPct, humidityOrigin, source };
+  const { value, asRead, takenAt, tempC, tempOrigin, humidityPct, humidityOrigin, source } = reading;
+  const measured = { value, asRead, takenAt, tempC, tempOrigin, humidityPct, humidityOrigin, source };
   const id = reading.seq === null ? reading.id : randomUUID();
   return readings.build({ id, ...measured, ...weatherCleared(reading), ...place });
 }
@@ -48,13 +48,11 @@ export async function resettleReadings(transaction, sensor, { gaugeId, from, aft
   }
 
   const gaugesById = indexById(await gauges.byIds(transaction.db, [gaugeId, ...distinct(arriving, 'gaugeId')]));
-  const gauge = gaugesById.get(gaugeId);
-  // A baseline measured elsewhere gives way to the gauge's first reading from before the sensor left, if it has one.
-  if (leaving.some(({ before }) => before.id === gauge.baselineReadingId)) {
-    Object.assign(gauge, await earliestAsBaseline(transaction.db, gauge, from - 1));
-  }
   await recordReadings(transaction, gaugesById, leaving);
-  const arrivals = arriving.map((reading) => ({ before: null, after: reading }));
+  const arrivals = arriving.map((reading) => {
+    const figures = fromInstrument(gaugesById.get(reading.gaugeId), figureAsRead(reading), reading.takenAt);
+    return { before: null, after: { ...reading, ...figures } };
+  });
   await recordReadings(transaction, gaugesById, arrivals);
   sensor.receivedCount += arriving.filter((reading) => reading.takenAt >= sensor.installedAt).length;
 

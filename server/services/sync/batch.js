@@ -5,6 +5,7 @@ import { locate, rowsWithValue } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { gauges, gaugesOnSites } from '../../data/gauges.js';
 import { rolesBySite } from '../access.js';
+import { loadGaugeContext } from './gaugeRules.js';
 import { referencesTo } from './references.js';
 
 /** The records that a sync touches, as they were and as its changes have left them so far. */
@@ -128,5 +129,6 @@ export async function loadBatch(transaction, userId, changes) {
   const loaded = [...reachable.map(({ entity, id }) => batch.get(entity, id)).filter(Boolean), ...dependants];
   const missingGaugeIds = distinct(loaded, 'gaugeId').filter((id) => !batch.get('gauge', id));
   batch.load('gauge', await gauges.byIds(db, missingGaugeIds));
+  await loadGaugeContext(db, batch, changes);
   return batch;
 }

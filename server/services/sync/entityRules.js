@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toIso } from '../../../domain/time.js';
 import { members } from '../../data/members.js';
 import { conflict, invalidFields } from '../../errors.js';
+import { gaugeRules } from './gaugeRules.js';
 import { readingRules } from './readingRules.js';
 
 /**
@@ -24,14 +25,7 @@ export const ENTITY_RULES = {
       if (hasGauges) throw conflict('This site still has gauges. Delete them first.');
     },
   },
-  gauge: {
-    edit: () => ({
-      derive(gauge, won) {
-        // A baseline that the owner chose no longer follows the first reading.
-        if ('baseline' in won) gauge.baselineReadingId = null;
-      },
-    }),
-  },
+  gauge: gaugeRules,
   reading: readingRules,
   reply: {
     create(batch, reply, change, reading) {

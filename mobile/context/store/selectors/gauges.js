@@ -1,21 +1,29 @@
+import { baselineFrom } from '../../../../domain/baseline.js';
+import { recalibrated } from '../../../../domain/calibration.js';
 import { compensate } from '../../../../domain/compensation.js';
-import { anchorsAfter, movementOf } from '../../../../domain/movement.js';
+import { baselineReading, lastChangeOf, movementOf, stepsOf } from '../../../../domain/movement.js';
 import { RATE_PERIOD, rateAt } from '../../../../domain/rate.js';
-import { toMs } from '../../../../domain/time.js';
+import { closingTimeOf, replacementsFrom } from '../../../../domain/replacement.js';
+import { byTakenAt, toIso, toMs } from '../../../../domain/time.js';
 import { isUnsent } from '../../../engine/queue/entries.js';
 import { counts, selectDetailEntries, selectDetails } from './details.js';
-import { createMemo } from './memo.js';
+import { createMemo, NONE } from './memo.js';
 import { selectGroup, selectOpenAlertCount, selectRecord } from './records.js';
 
 const rememberGauge = createMemo();
+const rememberEdited = createMemo();
 const rememberList = createMemo();
 
-export const withDerived = (gauge, reading) => ({
-  syncState: 'synced',
-  ...reading,
-  compensatedValue: compensate(gauge, reading),
-  movement: movementOf(gauge, reading),
-});
+/** A reading with all that follows from its gauge, which may have a calibration that the server has not heard of. */
+export function withDerived(gauge, stored) {
+  const reading = recalibrated(gauge, stored);
+  return {
+    syncState: 'synced',
+    ...reading,
+    compensatedValue: compensate(gauge, reading),
+    movement: movementOf(gauge, reading),
+  };
+}
 
 /** The rate at the first of `approved`, which are newest first. None beyond the first that is a period older can count. */
 function latestRate(gauge, approved) {
@@ -24,33 +32,57 @@ function latestRate(gauge, approved) {
   return rateAt(gauge, approved[0], last < 0 ? approved : approved.slice(0, last + 1));
 }
 
-/** Works out on the phone what the server will say once it has the queued readings. */
-function withQueuedReadings(gauge, { readings, stored, queued }, entries) {
-  const approved = readings.filter(counts);
+/** Where the phone holds only part of a history, the gauge's own record tells of the readings that it is measured from. */
+function withAnchorReadings(gauge, held, isHeld) {
+  const named = stepsOf(gauge).flatMap((step) => [
+    { id: step.closingId, value: step.closing, takenAt: closingTimeOf(step) },
+    { id: step.openingId, value: step.opening, takenAt: step.at },
+  ]);
+  if (gauge.baselineReadingId) named.push(baselineReading(gauge));
+  return [...held, ...named.filter(({ id }) => !isHeld(id))].sort(byTakenAt);
+}
+
+/** Works out on the phone what the server will say once it has the queued readings and edits. */
+function withQueuedWork(gauge, { readings, stored, queued }, entries, isLoaded) {
+  const approved = readings.filter(counts).map((reading) => recalibrated(gauge, reading));
   const shown = { ...gauge, latest: approved[0] ?? null };
 
-  for (const id of new Set(entries.filter(({ entity }) => entity === 'reading').map(({ recordId }) => recordId))) {
+  const touched = new Set(entries.filter(({ entity }) => entity === 'reading').map(({ recordId }) => recordId));
+  for (const id of touched) {
     const [before, after] = [stored[id], queued.get(id)];
-    const isCounted = Boolean(after && counts(after));
-    shown.readingCount += isCounted - (before?.approval === 'approved');
+    shown.readingCount += Boolean(after && counts(after)) - (before?.approval === 'approved');
     shown.pendingCount += (after?.approval === 'pending') - (before?.approval === 'pending');
-    if (isCounted) Object.assign(shown, anchorsAfter(shown, after));
   }
 
-  // The phone holds only part of a logged series, so the server's rate stands while its reading is the latest.
-  const serverKnowsBest = gauge.denseCount > 0 && shown.latest?.id === gauge.latest?.id;
-  return serverKnowsBest ? shown : { ...shown, rate: shown.latest && latestRate(shown, approved) };
+  const isPartial = gauge.denseCount > 0 || (!isLoaded && !gauge.isNew);
+  const held = [...approved].reverse();
+  const known = isPartial ? withAnchorReadings(gauge, held, (id) => id in stored || touched.has(id)) : held;
+  const firstId = gauge.latest ? null : [...touched].find((id) => !queued.has(id) || counts(queued.get(id)));
+  Object.assign(shown, baselineFrom(gauge, known, firstId), { replacements: replacementsFrom(gauge, known) });
+
+  const earliest = [held[0]?.takenAt, isPartial && gauge.firstTakenAt].filter(Boolean).map(toMs);
+  shown.firstTakenAt = earliest.length > 0 ? toIso(Math.min(...earliest)) : null;
+
+  // With part of the history, the server's rate stands while its reading is the latest.
+  if (isPartial && shown.latest?.id === gauge.latest?.id) return shown;
+  return { ...shown, rate: shown.latest && latestRate(shown, approved), lastChange: lastChangeOf(shown, approved) };
+}
+
+function isEdited({ queue }, gaugeId) {
+  const editedIds = () => new Set(queue.filter(({ entity }) => entity === 'gauge').map(({ recordId }) => recordId));
+  return rememberEdited(queue, NONE, editedIds).has(gaugeId);
 }
 
 export function selectGauge(state, gaugeId) {
   const gauge = selectRecord(state, 'gauge', gaugeId);
   if (!gauge) return undefined;
   const entries = selectDetailEntries(state, gaugeId);
-  const details = entries.length > 0 ? selectDetails(state, gauge) : null;
+  const details = entries.length > 0 || isEdited(state, gaugeId) ? selectDetails(state, gauge) : null;
+  const isLoaded = Boolean(state.records.details[gaugeId]);
   const openAlerts = selectOpenAlertCount(state, 'gaugeId', gaugeId);
 
   return rememberGauge(gauge, [details, openAlerts], () => {
-    const shown = details ? withQueuedReadings(gauge, details, entries) : gauge;
+    const shown = details ? withQueuedWork(gauge, details, entries, isLoaded) : gauge;
     const latest = shown.latest && withDerived(shown, shown.latest);
     return {
       ...shown,

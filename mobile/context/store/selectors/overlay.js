@@ -26,20 +26,18 @@ function newRecord(entry, userId) {
   };
 }
 
-/** The fields that the server will set along with those written. */
-function implied(fields) {
-  return {
-    ...withOrigins(null, fields),
-    ...('baseline' in fields && { baselineReadingId: null }),
-  };
-}
-
 function overlay(stored, entries, userId) {
   let record = stored;
   for (const entry of entries) {
     if (entry.action === 'delete' && !isRefused(entry)) return undefined;
     const base = creates(entry) ? !record && newRecord(entry, userId) : record;
-    if (base) record = { ...base, ...implied(entry.fields), ...entry.fields };
+    if (base)
+      record = {
+        ...base,
+        ...withOrigins(null, entry.fields),
+        ...entry.fields,
+        ...ENTITIES[entry.entity].schema.implied?.(base, entry.fields),
+      };
   }
   if (!record) return undefined;
   const refused = entries.find(isRefused);

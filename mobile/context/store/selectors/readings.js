@@ -17,8 +17,8 @@ const withUploadState = (photo) => ({
 });
 
 /** Everything about a gauge that a reading's derived values depend on. */
-const derivationOf = ({ type, alphaPerC, baseLengthMm, refTempC, baseline, replacements }) =>
-  JSON.stringify([type, alphaPerC, baseLengthMm, refTempC, baseline, replacements]);
+const derivationOf = ({ type, alphaPerC, baseLengthMm, refTempC, baseline, replacements, zero, factor }) =>
+  JSON.stringify([type, alphaPerC, baseLengthMm, refTempC, baseline, replacements, zero, factor]);
 
 /** A gauge's readings, newest first, each with its derived values, photos and replies. */
 export function selectReadings(state, gaugeId) {

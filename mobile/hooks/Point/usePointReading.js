@@ -1,0 +1,32 @@
+import { figuresOf } from '../../../domain/calibration.js';
+import { hasAllAxes, studMovement, studPosition } from '../../../domain/points.js';
+import { useEntryQuestions } from '../Reading/useEntryQuestions.js';
+import { useReadingForm } from '../Reading/useReadingForm.js';
+
+/** What three studs' `figures`, by axis, come to as they are typed. Null for another layout, or until all are there. */
+export function typedStudMovement(point, figures, takenAt) {
+  const { layout, gauges, read } = point;
+  if (
+    layout !== 'three-stud' ||
+    !hasAllAxes(point, gauges) ||
+    read.some(({ axis }) => typeof figures[axis] !== 'number')
+  )
+    return null;
+  if (read.some(({ baseline }) => !baseline)) return studPosition(figures) ? null : { warning: 'no-triangle' };
+  const readings = read.map((gauge) => [
+    gauge.axis,
+    { ...figuresOf(gauge, { asRead: figures[gauge.axis], takenAt }), takenAt },
+  ]);
+  return studMovement(gauges, Object.fromEntries(readings));
+}
+
+/** `useReadingForm` for the axes of a point that are in use, which it gives as `gauges`. */
+export function usePointReading({ point, onSaved }) {
+  const { acceptsStuds } = useEntryQuestions();
+  const gauges = Object.fromEntries(
+    point.read.filter(({ status }) => status === 'active').map((gauge) => [gauge.axis, gauge]),
+  );
+  const approve = (figures, takenAt) => acceptsStuds(typedStudMovement(point, figures, takenAt)?.warning);
+  // Studs are nearly always further apart than a value may be.
+  return { gauges, ...useReadingForm({ gauges, approve, zeroesItself: point.layout === 'three-stud', onSaved }) };
+}
