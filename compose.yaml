@@ -39,5 +39,6 @@ services:
 
 volumes:
   data:
+  backups:
   postgres:
   caddy:

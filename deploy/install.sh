@@ -19,7 +19,7 @@ DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends \
 # The running version is replaced only once the new one has been built, and its data backed up.
 rm -rf /opt/hairline.new
 ./build.sh /opt/hairline.new
-if systemctl is-active --quiet hairline; then
+if [ -e /etc/hairline.env ] && systemctl is-active --quiet hairline; then
   hairline backup /var/backups/hairline/before-upgrade --keep 1 || [ $? = 2 ]
   systemctl stop hairline
 fi

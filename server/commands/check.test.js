@@ -98,6 +98,14 @@ test("the recipe's settings are valid with every line turned on", async () => {
   assert.deepEqual([config.trustProxy, config.signUp], [['loopback'], 'invited']);
 });
 
+test('Compose fixes the port that Caddy calls, keeps backups in a volume, and builds from the lockfile', async () => {
+  const compose = await projectFile('compose.yaml');
+  assert.match(compose, /environment:[^]* PORT: (\d+)\n[^]*--to hairline:\1\n/);
+  assert.match(compose, /(\w+):\/backups[^]*^volumes:[^]*^ +\1:$/m);
+  assert.match(await projectFile('Dockerfile'), /^RUN deploy\/build.sh/m);
+  assert.match(await projectFile('deploy/build.sh'), /^npm ci/m);
+});
+
 test("live events, the largest photo and the check pass through the recipe's Caddy", { skip: noCaddy }, async (t) => {
   const server = await startTestServer();
   const [port] = await freePorts(1);
