@@ -38,7 +38,6 @@ if [ ! -e /etc/hairline.env ]; then
 fi
 
 systemctl daemon-reload
-systemctl enable --now hairline-backup.timer
-systemctl enable hairline caddy
-systemctl reload-or-restart hairline caddy
+systemctl enable hairline caddy hairline-backup.timer
+systemctl reload-or-restart hairline caddy hairline-backup.timer
 echo 'Installed. Settings are in /etc/hairline.env. Give Caddy a minute to get its certificate, then run: hairline check'
