@@ -1,6 +1,6 @@
 import { HOUR, toIso, toMs } from '../../domain/time.js';
 import { photoUri } from './cache.js';
-import { fetchSeries, refreshLogged } from './loggedReadings.js';
+import { fetchSeries, keepNewestLogged } from './loggedReadings.js';
 import { setPreference } from './preferences.js';
 import { selectGroup, selectRecords } from '../context/store/selectors/records.js';
 
@@ -26,7 +26,7 @@ export async function keepSiteOffline(account, siteId, onProgress) {
     ...logged.map(
       ({ id }) =>
         () =>
-          refreshLogged(account, id),
+          keepNewestLogged(account, id),
     ),
     ...photos.map(
       ({ id }) =>

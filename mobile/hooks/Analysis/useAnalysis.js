@@ -5,7 +5,7 @@ import { hasVerdict } from '../../../domain/analysis/limits.js';
 import { counts } from '../../context/store/selectors/details.js';
 import { selectReadings } from '../../context/store/selectors/readings.js';
 import { useIsLogged, useLoadedGauge } from '../Reading/useReadings.js';
-import { usePacedRevision } from '../Sync/useRevision.js';
+import { useHistoryRevision } from '../Sync/useRevision.js';
 import { useServerQuery } from '../Sync/useServerQuery.js';
 
 /**
@@ -17,7 +17,7 @@ export function useAnalysis(gauge) {
   const stored = useLoadedGauge(gauge.id);
   const readings = useSelector((state) => selectReadings(state, gauge.id), shallowEqual);
   const fetched = useServerQuery(hasVerdict(gauge) && isLogged ? `/gauges/${gauge.id}/analysis` : null, {
-    refreshKey: usePacedRevision({ gaugeId: gauge.id }),
+    refreshKey: useHistoryRevision(gauge.id),
   });
   const isLocal = hasVerdict(gauge) && !isLogged && !stored.loading && !stored.error;
   const local = useMemo(

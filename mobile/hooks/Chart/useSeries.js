@@ -9,10 +9,10 @@ import { useOpenAccount } from '../Sync/useEngine.js';
 import { useGauge } from '../Gauge/useGauges.js';
 import { useReconnections } from '../Sync/useOnline.js';
 import { useIsLogged, useLoadedGauge } from '../Reading/useReadings.js';
-import { usePacedRevision } from '../Sync/useRevision.js';
+import { useHistoryRevision } from '../Sync/useRevision.js';
 import { useTask } from '../ui/useTask.js';
 
-/** A chart's buckets: a typed gauge's from the phone, and a logged one's from the server plus the unsent readings. */
+/** A chart's buckets: a typed gauge's from the phone, and a logged one's from the server plus the readings since. */
 export function useSeries(gaugeId, { from, to, points } = {}) {
   const account = useOpenAccount();
   const gauge = useGauge(gaugeId);
@@ -23,20 +23,21 @@ export function useSeries(gaugeId, { from, to, points } = {}) {
   const load = useCallback(
     async (show) => {
       const stored = await storedSeries(account, gaugeId, { from, to });
-      if (stored) show(stored);
-      const { buckets, keep } = await fetchSeries(account, gaugeId, { from, to, points });
+      if (stored) show({ buckets: stored });
+      const { keep, ...fetched } = await fetchSeries(account, gaugeId, { from, to, points });
       keep().catch(account.report);
-      return buckets;
+      return fetched;
     },
     [account, gaugeId, from, to, points],
   );
-  const again = `${usePacedRevision({ gaugeId })}:${useReconnections()}`;
+  const again = `${useHistoryRevision(gaugeId)}:${useReconnections()}`;
   const { data, error, running } = useTask(isLogged ? load : null, again);
 
   const buckets = useMemo(() => {
-    const own = readings.filter((reading) => counts(reading) && (!isLogged || reading.isNew));
+    const isMissing = (reading) => !isLogged || reading.isNew || toMs(reading.takenAt) > toMs(data?.until);
+    const own = readings.filter((reading) => counts(reading) && isMissing(reading));
     const inRange = own.filter(({ takenAt }) => isWithin(takenAt, { from, to }));
-    const all = [...(data ?? []), ...inRange.reverse().map((reading) => bucketOfReading(gauge, reading))];
+    const all = [...(data?.buckets ?? []), ...inRange.reverse().map((reading) => bucketOfReading(gauge, reading))];
     return data ? all.sort((a, b) => toMs(a.at) - toMs(b.at)) : all;
   }, [readings, isLogged, data, gauge, from, to]);
 

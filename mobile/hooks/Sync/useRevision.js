@@ -7,9 +7,8 @@ const REFETCH_INTERVAL = 2000;
 export const useRevision = ({ siteId, gaugeId }) =>
   useSelector(({ records }) => records.revisions[gaugeId ?? siteId] ?? 0);
 
-/** The same, at most every two seconds, for fetches that must not compete with a live sensor's latest value. */
-export function usePacedRevision(where) {
-  const revision = useRevision(where);
+/** Follows at most every two seconds, for fetches that must not compete with a live sensor's latest value. */
+function usePaced(revision) {
   const [paced, setPaced] = useState(revision);
   const followedAt = useRef(-Infinity);
   useEffect(() => {
@@ -23,3 +22,9 @@ export function usePacedRevision(where) {
   }, [revision, paced]);
   return paced;
 }
+
+export const usePacedRevision = (where) => usePaced(useRevision(where));
+
+/** Rises when a gauge's chart and verdict are worth fetching again, which a few new measurements are not. */
+export const useHistoryRevision = (gaugeId) =>
+  usePaced(useSelector(({ records }) => records.histories[gaugeId]?.revision ?? 0));

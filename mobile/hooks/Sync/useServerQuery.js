@@ -4,6 +4,21 @@ import { useOpenAccount } from './useEngine.js';
 import { useReconnections } from './useOnline.js';
 import { useTask } from '../ui/useTask.js';
 
+const underWay = new Map();
+
+/** Components that ask for the same thing, for the same reason, share one call. */
+function sharedGet(account, path, query, reason) {
+  const key = [account.db.name, path, query, reason].join(' ');
+  if (!underWay.has(key)) {
+    const reply = account.client().call('GET', path, undefined, { params: JSON.parse(query) });
+    underWay.set(
+      key,
+      reply.finally(() => underWay.delete(key)),
+    );
+  }
+  return underWay.get(key);
+}
+
 /** A `GET` that shows its stored copy at once. It is fetched again on reconnection and when `refreshKey` changes. */
 export function useServerQuery(path, { params = {}, cache = true, refreshKey } = {}) {
   const account = useOpenAccount();
@@ -11,11 +26,11 @@ export function useServerQuery(path, { params = {}, cache = true, refreshKey } =
   const [refreshes, setRefreshes] = useState(0);
 
   const load = useCallback(
-    async (show) => {
+    async (show, reason) => {
       const slot = cache ? cacheSlot(account, path, query) : null;
       const stored = await slot?.read();
       if (stored) show(stored);
-      const body = await account.client().call('GET', path, undefined, { params: JSON.parse(query) });
+      const body = await sharedGet(account, path, query, reason);
       slot?.write(body).catch(account.report);
       return body;
     },

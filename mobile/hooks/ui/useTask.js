@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const IDLE = { data: undefined, error: null, done: false };
 
 /**
- * Runs `task(show)`, a memoised function or null, and again whenever it or `again` changes. `show` gives a provisional
+ * Runs `task(show, again)`, a memoised function or null, and again whenever it or `again` changes. `show` gives a provisional
  * result. Data stays on screen while the same task runs again, and is never shown for another task.
  */
 export function useTask(task, again) {
@@ -16,7 +16,7 @@ export function useTask(task, again) {
       current &&
       setResult((last) => ({ ...IDLE, data: last.task === task ? last.data : undefined, task, again, ...patch(last) }));
     const show = (data) => update((last) => (last.task === task && last.data !== undefined ? {} : { data }));
-    task(show).then(
+    task(show, again).then(
       (data) => update(() => ({ data, done: true })),
       (error) => update(() => ({ error, done: true })),
     );

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { groupBy } from '../../../../domain/collections.js';
-import { siteIdOf } from '../../../../domain/sync/entities.js';
+import { ENTITIES, siteIdOf } from '../../../../domain/sync/entities.js';
 import { isGaugeDetail } from '../../../database/records.js';
 import { accountClosed } from './session.js';
 
@@ -20,6 +20,8 @@ const initialState = {
   logged: {},
   /** Site or gauge id → how many syncs have brought something for it. */
   revisions: {},
+  /** Gauge id → `{revision, added}`: how often its history has changed, and the measurements added at its end since. */
+  histories: {},
 };
 
 function merged(byId, records) {
@@ -38,6 +40,33 @@ function withoutGauges(state, gone) {
   if (gone.size === 0) return state;
   const stays = (value, gaugeId) => !gone.has(gaugeId);
   return { ...state, details: filtered(state.details, stays), logged: filtered(state.logged, stays) };
+}
+
+// Fewer than a page of readings, so that the phone holds them all and can add them to a chart by itself.
+const MOST_ADDED = 50;
+const HISTORY_FIELDS = [...Object.keys(ENTITIES.gauge.schema.edit.shape), 'firstTakenAt', 'verdict'];
+
+/**
+ * A sensor's message seldom changes what the server would say of its gauge's history. It counts as a change only once
+ * the measurements added at the end come to a hundredth of it.
+ */
+function historyAfter({ revision, added } = { revision: 0, added: 0 }, before, record) {
+  const changed = { revision: revision + 1, added: 0 };
+  if (record.entity !== 'gauge' || !before?.latest || !record.latest) return changed;
+  const growth = record.readingCount - before.readingCount;
+  const isAtEnd = growth === 0 || (growth > 0 && record.latest.takenAt > before.latest.takenAt);
+  const isFew = added + growth > 0 && added + growth < Math.min(MOST_ADDED, record.readingCount / 100);
+  const isSame = (name) => JSON.stringify(record[name]) === JSON.stringify(before[name]);
+  return isAtEnd && isFew && HISTORY_FIELDS.every(isSame) ? { revision, added: added + growth } : changed;
+}
+
+function historiesAfter({ histories, entities }, records) {
+  const next = { ...histories };
+  for (const record of records) {
+    const gaugeId = (record.entity === 'gauge' && record.id) || (record.entity === 'reading' && record.gaugeId);
+    if (gaugeId) next[gaugeId] = historyAfter(next[gaugeId], entities.gauge?.[gaugeId], record);
+  }
+  return next;
 }
 
 function arrive(state, records) {
@@ -60,6 +89,7 @@ function arrive(state, records) {
       if (id) next.revisions[id] = (state.revisions[id] ?? 0) + 1;
     }
   }
+  next.histories = historiesAfter(state, records);
   const deletedGauges = kinds.get('gauge')?.filter(({ deleted }) => deleted);
   return withoutGauges(next, new Set(deletedGauges?.map(({ id }) => id)));
 }
