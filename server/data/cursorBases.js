@@ -17,3 +17,5 @@ export const basesOfUser = (db, userId) =>
     .where('userId', '=', userId)
     .orderBy('createdAt', 'desc')
     .execute();
+
+export const baseOfUser = (db, userId, id) => cursorBases.first(cursorBases.select(db).where('id', '=', id).where('userId', '=', userId));

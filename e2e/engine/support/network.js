@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 // A request is `{method, url, headers, body}`, and its answer `{status, headers, body}`, where the body is bytes.
 
 export async function overHttp({ url, ...request }) {
@@ -27,6 +29,8 @@ export const adapterFor = (send) => async (config) => {
   // A form's boundary is added with its type by whatever encodes it.
   if (typeof config.data !== 'string') delete headers['Content-Type'];
   const url = config.baseURL + config.url + (query.size > 0 ? `?${query}` : '');
-  const { body, ...reply } = await send({ method: config.method.toUpperCase(), url, headers, body: config.data });
+  const { body, ...reply } = await Promise.race([
+ send({ method: config.method.toUpperCase(), url, headers, body: config.data }),
+ once(config.signal, 'abort').then(noAnswer)]);
   return { ...reply, data: body.toString(), config };
 };

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { LRUCache } from 'lru-cache';
 import { distinct } from '../../../domain/collections.js';
-import { basesOfUser, cursorBases } from '../../data/cursorBases.js';
+import { baseOfUser, basesOfUser, cursorBases } from '../../data/cursorBases.js';
 import { badInput } from '../../errors.js';
 import { holdUser } from '../access.js';
 import { transact } from '../transaction.js';
@@ -24,16 +23,6 @@ const BASES_PER_DEVICE = 3;
 const BASES_PER_USER = 100;
 
 const NO_BASE = { id: '', positions: [] };
-
-// A base never changes.
-const recentBases = new LRUCache({ maxSize: 50_000, sizeCalculation: ({ positions }) => positions.length });
-
-async function loadBase(db, userId, id) {
-  const base = recentBases.get(id) ?? (await cursorBases.byId(db, id));
-  if (base?.userId !== userId) return null;
-  recentBases.set(id, base);
-  return base;
-}
 
 export function saveBase(app, base, idInUse) {
   return transact(app, async (transaction) => {
@@ -61,7 +50,7 @@ export async function readCursor(db, { userId, protocol, epoch }, cursor) {
     throw badInput('The cursor is not one that this server gave. Send null to start again.');
   }
   if (itsEpoch !== epoch) return none;
-  const base = baseId ? await loadBase(db, userId, baseId) : NO_BASE;
+  const base = baseId ? await baseOfUser(db, userId, baseId) : NO_BASE;
   if (!base) return { ...none, forgotten: true };
 
   const positions = new Map(base.positions.map((position) => [position.siteId, position]));
