@@ -5,6 +5,7 @@ import { ENTITIES, entitiesWhere, WRITABLE_ENTITIES } from '../../domain/sync/en
 import { DAY } from '../../domain/time.js';
 import { saveMany } from '../../mobile/engine/queue/save.js';
 import { FEED_TABLES } from '../../server/data/feedTables.js';
+import { createMissingExamples } from '../../server/testing/examples.js';
 import { plainJpeg } from '../../server/testing/images.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { everythingStored, storedPhotoFiles } from '../../server/testing/stored.js';
@@ -115,3 +116,14 @@ for (const entity of MADE_ON_A_PHONE) {
     });
   }
 }
+
+test("no record of any entity names its maker once the maker's account is deleted", async () => {
+  const { id: gaugeId, siteId } = await (await server.signUp()).createGauge();
+  const engineer = await server.addMember(siteId, { role: 'engineer' });
+  const reading = await engineer.createReading({ id: gaugeId });
+  const made = await createMissingExamples(engineer, { siteId, gaugeId, readingId: reading.id });
+  for (const [entity, { id }] of Object.entries({ ...made, reading })) await engineer.remove(entity, id);
+  await engineer.delete('/account');
+  await server.advance(DAY);
+  assert.ok(!(await everythingStored(server)).includes(engineer.user.id));
+});

@@ -29,7 +29,7 @@ export const alerts = defineFeedTable(
     takenAt: 'time',
     run: 'json',
     runEnd: 'time',
-    acknowledgedBy: 'plain',
+    acknowledgedBy: 'user',
     acknowledgedAt: 'time',
     note: 'plain',
     remindAt: 'time',

@@ -12,8 +12,6 @@ export async function listTables(db) {
     .map(({ name, columns }) => ({ name, columns: columns.map((column) => column.name) }));
 }
 
-export const namesAUser = (column) => /^(userId|authorId)$|By$/.test(column);
-
 const matching = (query, values) => query.where((is) => is.and(values));
 
 export const deleteMatching = (db, table, values) => matching(db.deleteFrom(table), values).execute();

@@ -3,7 +3,7 @@ import { defineTable } from './table.js';
 /** A device's positions in all its sites' feeds, kept here so that its cursor need hold only what has moved since. */
 export const cursorBases = defineTable('cursor_bases', {
   id: 'plain',
-  userId: 'plain',
+  userId: 'user',
   deviceId: 'plain',
   positions: 'json',
   createdAt: 'time',

@@ -11,7 +11,7 @@ export const invites = defineTable(
     role: 'plain',
     tokenHash: 'plain',
     email: 'plain',
-    createdBy: 'plain',
+    createdBy: 'user',
     createdAt: 'time',
     expiresAt: 'time',
   },

@@ -2,7 +2,7 @@ import { isAnyOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
 export const members = defineFeedTable('member', 'members', {
-  userId: 'plain',
+  userId: 'user',
   role: 'plain',
   // What they may have seen: only an owner is sent the links.
   highestRole: 'plain',

@@ -13,7 +13,7 @@ export const organisations = defineTable('organisations', {
 export const staff = defineTable('staff', {
   id: 'plain',
   organisationId: 'plain',
-  userId: 'plain',
+  userId: 'user',
   role: 'plain',
   paused: 'flag',
   createdAt: 'time',

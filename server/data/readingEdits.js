@@ -9,7 +9,7 @@ export const readingEdits = defineTable('reading_edits', {
   siteId: 'plain',
   gaugeId: 'plain',
   readingId: 'plain',
-  userId: 'plain',
+  userId: 'user',
   action: 'plain',
   changes: 'json',
   at: 'time',

@@ -18,7 +18,7 @@ export const readings = defineFeedTable('reading', 'readings', {
   confidence: 'plain',
   comment: 'plain',
   commentShared: 'flag',
-  authorId: 'plain',
+  authorId: 'user',
   guestName: 'plain',
   edited: 'flag',
   // The change that made it, if a sync did.

@@ -3,7 +3,7 @@ import { defineFeedTable } from './table.js';
 export const replies = defineFeedTable('reply', 'replies', {
   gaugeId: 'plain',
   readingId: 'plain',
-  authorId: 'plain',
+  authorId: 'user',
   text: 'plain',
   createdAt: 'time',
 });

@@ -2,7 +2,7 @@ import { defineTable } from './table.js';
 
 export const sessions = defineTable('sessions', {
   id: 'plain',
-  userId: 'plain',
+  userId: 'user',
   tokenHash: 'plain',
   device: 'plain',
   provedAt: 'time',

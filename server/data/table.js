@@ -1,10 +1,13 @@
 import { toIso } from '../../domain/time.js';
 import { isAnyOf, updateRows, writeRows } from './dialect.js';
 
+/** Every table that a query file has defined. */
+export const DEFINED_TABLES = [];
+
 /**
  * The queries that every table with an `id` needs. `columns` maps each name to how it is kept: `plain`, `time`
- * (epoch milliseconds), `flag` (0 or 1) or `json` (text). The `hidden` ones never go to a client,
- * and `toWire` adds `labels` to every record.
+ * (epoch milliseconds), `flag` (0 or 1), `json` (text) or `user` (an account's id, which is taken off a site when the
+ * account is deleted). The `hidden` ones never go to a client, and `toWire` adds `labels` to every record.
  */
 export function defineTable(name, columns, { hidden = [], labels } = {}) {
   const names = Object.keys(columns);
@@ -43,9 +46,10 @@ export function defineTable(name, columns, { hidden = [], labels } = {}) {
   const first = async (query) => (await all(query.limit(1)))[0] ?? null;
   const whereAny = (db, column, values) => (values.length ? all(select(db).where(isAnyOf(db, column, values))) : []);
 
-  return {
+  const table = {
     name,
     columns,
+    userColumns: ofKind('user'),
     select,
     all,
     first,
@@ -73,18 +77,20 @@ export function defineTable(name, columns, { hidden = [], labels } = {}) {
       return record;
     },
   };
+  DEFINED_TABLES.push(table);
+  return table;
 }
 
 /** What an upload stores about its picture. */
 export const PICTURE_COLUMNS = {
-  authorId: 'plain',
+  authorId: 'user',
   storageKey: 'plain',
   width: 'plain',
   height: 'plain',
   createdAt: 'time',
 };
 
-const FEED_COLUMNS = { seq: 'plain', clocks: 'json', deletedAt: 'time', deletedBy: 'plain' };
+const FEED_COLUMNS = { seq: 'plain', clocks: 'json', deletedAt: 'time', deletedBy: 'user' };
 
 /** A table whose rows reach phones. `seq` is a row's place in its site's feed, and `clocks` is for merging edits. */
 export function defineFeedTable(entity, name, columns, { hidden = [] } = {}) {
@@ -93,5 +99,5 @@ export function defineFeedTable(entity, name, columns, { hidden = [] } = {}) {
     { id: 'plain', siteId: 'plain', ...columns, ...FEED_COLUMNS },
     { hidden: [...hidden, ...Object.keys(FEED_COLUMNS)], labels: { entity } },
   );
-  return { ...table, entity };
+  return Object.assign(table, { entity });
 }

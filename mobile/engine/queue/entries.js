@@ -85,7 +85,7 @@ export const waitingAgain = ({ error, attempts, ...entry }) => ({ ...entry, stat
 const withoutReferencesTo = (queue, recordId) =>
   queue.flatMap((entry) =>
     ENTITIES[entry.entity].references
-      .filter(({ idsIn }) => idsIn(entry.fields).includes(recordId))
+      .filter(({ field, idsIn }) => field !== ENTITIES[entry.entity].goesWith && idsIn(entry.fields).includes(recordId))
       .map(({ field }) => ({ ...entry, fields: { ...entry.fields, [field]: null } })),
   );
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { mayCreate, whyForbidden } from '../../../domain/permissions.js';
 import { ENTITIES } from '../../../domain/sync/entities.js';
+import { isMeasurementId } from '../../../domain/sync/ids.js';
 import { locate, rowsUnder } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { badInput, conflict, forbidden } from '../../errors.js';
 import { requireRecord } from '../access.js';
-import { isLoggedId } from '../loggedIds.js';
 import { schedulePurge } from '../purge/purge.js';
 import { writeSites } from '../transaction.js';
 import { storePhotoFiles } from './files.js';
@@ -26,7 +26,7 @@ async function checkUpload(db, userId, entity, fields) {
     const isRepeat = !fields.fileId || fields.fileId === existing.fileId || existing.deletedAt !== null;
     return { parent, existing, isRepeat };
   }
-  if (isLoggedId(fields.id) || (await locate(db, Object.values(FEED_TABLES), [fields.id])).length > 0) {
+  if (isMeasurementId(fields.id) || (await locate(db, Object.values(FEED_TABLES), [fields.id])).length > 0) {
     throw conflict('This id belongs to another record');
   }
   const others = attached.filter(({ deletedAt }) => deletedAt === null);

@@ -1,11 +1,12 @@
 import { distinct, indexById } from '../../../domain/collections.js';
 import { entitiesUnder } from '../../../domain/sync/entities.js';
-import { listTables, namesAUser, updateMatching } from '../../data/anyTable.js';
+import { updateMatching } from '../../data/anyTable.js';
 import { someRowsOfSite } from '../../data/feed.js';
 import { FEED_TABLES, LOG_TABLES } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { readings } from '../../data/readings.js';
+import { DEFINED_TABLES } from '../../data/table.js';
 import { recordReadings } from '../readings/record.js';
 import { noteEvent } from '../siteEvents.js';
 import { writeSites } from '../transaction.js';
@@ -90,16 +91,14 @@ async function deleteSomeContributions(transaction, { siteId, userId }) {
 }
 
 async function clearSomeMentions(transaction, { siteId, userId }) {
-  for (const { name, columns } of await listTables(transaction.db)) {
-    if (!columns.includes('siteId')) continue;
-    const feedTable = Object.values(FEED_TABLES).find((table) => table.name === name);
-    for (const column of columns.filter(namesAUser)) {
+  for (const table of DEFINED_TABLES.filter(({ columns }) => columns.siteId)) {
+    for (const column of table.userColumns) {
       const [values, cleared] = [
         { siteId, [column]: userId },
         { [column]: column === 'acknowledgedBy' ? NOBODY : null },
       ];
-      if (!feedTable) await updateMatching(transaction.db, name, values, cleared);
-      else if ((await rewriteSome(transaction, feedTable, values, cleared)).length === ROWS_PER_STEP) return true;
+      if (!table.entity) await updateMatching(transaction.db, table.name, values, cleared);
+      else if ((await rewriteSome(transaction, table, values, cleared)).length === ROWS_PER_STEP) return true;
     }
   }
   return false;

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { figureAsRead, fromInstrument } from '../../../domain/calibration.js';
 import { distinct, indexById } from '../../../domain/collections.js';
 import { weatherCleared } from '../../../domain/conditions.js';
+import { isMeasurementId } from '../../../domain/sync/ids.js';
 import { gauges } from '../../data/gauges.js';
 import { readings, readingsPage } from '../../data/readings.js';
 import { sensors } from '../../data/sensors.js';
-import { loggedIdRange, isLoggedId } from '../loggedIds.js';
+import { loggedIdRange } from '../loggedIds.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../transaction.js';
 import { placeAt, sitesOf } from './places.js';
@@ -14,7 +15,7 @@ const READINGS_PER_STEP = 5000;
 
 function measuredBy(sensor) {
   const [lowest, highest] = loggedIdRange(sensor.id);
-  return ({ id, source }) => source === 'sensor' && (!isLoggedId(id) || (id >= lowest && id <= highest));
+  return ({ id, source }) => source === 'sensor' && (!isMeasurementId(id) || (id >= lowest && id <= highest));
 }
 
 function movedCopy(reading, place) {

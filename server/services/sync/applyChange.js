@@ -2,9 +2,9 @@ import { creationClocks, mergeFields } from '../../../domain/sync/merge.js';
 import { mayCreate, mayDelete, mayEdit, whyForbidden } from '../../../domain/permissions.js';
 import { checkFields } from '../../../domain/schemas/records.js';
 import { ENTITIES } from '../../../domain/sync/entities.js';
+import { isMeasurementId } from '../../../domain/sync/ids.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { badInput, conflict, forbidden, invalidFields, notFound } from '../../errors.js';
-import { isLoggedId } from '../loggedIds.js';
 import { ENTITY_RULES } from './entityRules.js';
 import { checkReferences, clearReferencesTo } from './references.js';
 
@@ -37,7 +37,7 @@ const isMadeBySync = ({ parent, writers, file }) => !parent || (writers.create.l
 function create(batch, change) {
   const { entity, recordId } = change;
   const declared = ENTITIES[entity];
-  if (change.deleted || !isMadeBySync(declared) || isLoggedId(recordId)) throw missing(entity);
+  if (change.deleted || !isMadeBySync(declared) || isMeasurementId(recordId)) throw missing(entity);
   const parent = declared.parent && findParent(batch, change);
   if (batch.isTaken(recordId)) throw parent ? conflict('This id belongs to another record') : missing(entity);
 
