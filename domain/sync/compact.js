@@ -7,7 +7,7 @@ import { groupBy } from '../collections.js';
 //
 // Without `changes`, the ids are a column like any other.
 
-/** The records all have the same fields. */
+/** The records all have the same fields, and none is undefined. */
 function toTable(records, changes, indexOf) {
   const table = { count: records.length, same: {}, columns: {} };
   let names = Object.keys(records[0]);

@@ -49,7 +49,14 @@ test('what an older server would drop waits for its upgrade, and the rest goes',
   const readingId = await phone.save('reading', { gaugeId, value: 1 }, undefined, [phone.takePhoto(await plainJpeg())]);
 
   await (await phone.start()).sync();
-  assert.deepEqual(phone.state.queue.map((entry) => [entry.state, Boolean(entry.needsNewerServer)]), [['waiting', true], ['waiting', false], ['waiting', true]]);
+  assert.deepEqual(
+    phone.state.queue.map((entry) => [entry.state, Boolean(entry.needsNewerServer)]),
+    [
+      ['waiting', true],
+      ['waiting', false],
+      ['waiting', true],
+    ],
+  );
   const site = await owner.fresh(siteId);
   assert.deepEqual([site.name, site.client, site.address], ['Mill house', null, 'Mill lane']);
   assert.equal(owner.all('photo')[0].readingId, readingId);
@@ -57,7 +64,10 @@ test('what an older server would drop waits for its upgrade, and the rest goes',
   phone.intercept = asItIs;
   await phone.sync();
   const upgraded = await owner.fresh(siteId);
-  assert.deepEqual([upgraded.name, upgraded.client, owner.records.get(planId).name], ['Last name', 'The parish', 'Nave']);
+  assert.deepEqual(
+    [upgraded.name, upgraded.client, owner.records.get(planId).name],
+    ['Last name', 'The parish', 'Nave'],
+  );
   assert.deepEqual(phone.state.queue, []);
 });
 

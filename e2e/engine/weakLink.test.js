@@ -19,7 +19,9 @@ after(() => server.close());
 const never = () => new Promise(() => {});
 
 const addReadings = (device, gaugeId, count) =>
-  device.sync(Array.from({ length: count }, () => device.change('reading', randomUUID(), { gaugeId, value: 1, tempC: 30 })));
+  device.sync(
+    Array.from({ length: count }, () => device.change('reading', randomUUID(), { gaugeId, value: 1, tempC: 30 })),
+  );
 
 /** Collects the phone's calls from now on, as `{url, body, reply}`. */
 function watchCalls(phone) {
@@ -79,7 +81,8 @@ test('a call may outlast its time-out while bytes arrive, and fails once they st
 test('pages grow on a quick link, and shrink on a slow or failing one', () => {
   const link = createLink();
   const pullAt = (recordsPerSecond) => {
-    for (let page = 0; page < 3; page++) link.succeeded({ changes: 0, records: link.pageSize(), elapsed: (1000 * link.pageSize()) / recordsPerSecond });
+    for (let page = 0; page < 3; page++)
+      link.succeeded({ changes: 0, records: link.pageSize(), elapsed: (1000 * link.pageSize()) / recordsPerSecond });
     return link.pageSize();
   };
   assert.deepEqual([pullAt(50_000), pullAt(300)], [5000, 1200]);
@@ -94,15 +97,26 @@ test("a gauge's new base length brings the app no readings, and a client at prot
   await owner.edit('gauge', gaugeId, { baseLengthMm: 1000 });
   const calls = watchCalls(phone);
   await phone.sync();
-  assert.deepEqual(JSON.parse(calls[0].reply).tables.map(({ same }) => same.entity), ['gauge']);
+  assert.deepEqual(
+    JSON.parse(calls[0].reply).tables.map(({ same }) => same.entity),
+    ['gauge'],
+  );
   for (const readings of [await phone.readings(gaugeId), owner.all('reading')]) {
-    assert.deepEqual(readings.map(({ compensatedValue }) => compensatedValue), Array(30).fill(0.88));
+    assert.deepEqual(
+      readings.map(({ compensatedValue }) => compensatedValue),
+      Array(30).fill(0.88),
+    );
   }
 });
 
 test('a reply does not repeat what the phone sent', async (t) => {
   const { phone, gaugeId } = await openScene(server, t);
-  const id = await phone.save('reading', { gaugeId, value: 1, comment: 'Fresh dust', takenAt: '2024-01-01T00:00:00.000Z' });
+  const id = await phone.save('reading', {
+    gaugeId,
+    value: 1,
+    comment: 'Fresh dust',
+    takenAt: '2024-01-01T00:00:00.000Z',
+  });
   await phone.save('reading', { gaugeId, value: 2, comment: 'The latest' });
   const calls = watchCalls(phone);
   await phone.sync();

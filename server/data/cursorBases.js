@@ -18,4 +18,5 @@ export const basesOfUser = (db, userId) =>
     .orderBy('createdAt', 'desc')
     .execute();
 
-export const baseOfUser = (db, userId, id) => cursorBases.first(cursorBases.select(db).where('id', '=', id).where('userId', '=', userId));
+export const baseOfUser = (db, userId, id) =>
+  cursorBases.first(cursorBases.select(db).where('id', '=', id).where('userId', '=', userId));

@@ -4,7 +4,8 @@ import { EARLIEST_TIME } from '../../domain/time.js';
 // A sensor's or an imported reading has an id made of its source's id and its time. The same measurement always gets
 // the same id, and one source's ids lie together in the index.
 
-const prefixOf = (sourceId) => sourceId.slice(0, VERSION_INDEX) + MEASUREMENT_ID_VERSION + sourceId.slice(VERSION_INDEX + 1, 24);
+const prefixOf = (sourceId) =>
+  sourceId.slice(0, VERSION_INDEX) + MEASUREMENT_ID_VERSION + sourceId.slice(VERSION_INDEX + 1, 24);
 
 // In two halves, because numbers of more than 32 bits are slow to write in hexadecimal.
 const HALF = 2 ** 24;

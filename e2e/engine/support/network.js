@@ -30,7 +30,8 @@ export const adapterFor = (send) => async (config) => {
   if (typeof config.data !== 'string') delete headers['Content-Type'];
   const url = config.baseURL + config.url + (query.size > 0 ? `?${query}` : '');
   const { body, ...reply } = await Promise.race([
- send({ method: config.method.toUpperCase(), url, headers, body: config.data }),
- once(config.signal, 'abort').then(noAnswer)]);
+    send({ method: config.method.toUpperCase(), url, headers, body: config.data }),
+    once(config.signal, 'abort').then(noAnswer),
+  ]);
   return { ...reply, data: body.toString(), config };
 };

@@ -27,7 +27,7 @@ const storedReading = (gauge, reading) => ({
   authorId: reading.authorId ?? null,
   guestName: reading.guestName ?? null,
   edited: Boolean(reading.edited),
-  commentShared: reading.source === 'guest' ? Boolean(reading.commentShared) : undefined,
+  commentShared: reading.source === 'guest' ? Boolean(reading.commentShared) : null,
 });
 
 export function presentReading(gauge, reading) {

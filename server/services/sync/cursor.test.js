@@ -10,7 +10,8 @@ let server;
 before(async () => (server = await startTestServer()));
 after(() => server.close());
 
-const ask = async (device, body) => (await device.post('/sync', { protocol: 2, deviceId: device.deviceId, ...body })).body;
+const ask = async (device, body) =>
+  (await device.post('/sync', { protocol: 2, deviceId: device.deviceId, ...body })).body;
 const idsOf = (records) => records.map(({ id }) => id);
 
 async function ownerOfSites(count) {
