@@ -26,17 +26,19 @@ test('a caliper’s history is imported with an offset, gives a verdict, and can
 
   await press(page, /Import history/);
   await attach(page, 'Choose a file', file);
-  await see(page, 'Check the columns');
-  await screenshot(page, 'import-columns', { height: 1100 });
+  await see(page, 'Zero at 91');
+  await press(page, /Zero at 91/);
+  await fill(page, { Zero: '' });
+  await press(page, 'Done');
   await press(page, 'Preview');
   await see(page, 'beyond this gauge’s range');
   await screenshot(page, 'import-offset');
-  await press(page, 'Use an offset of 91');
+  await press(page, 'Use a zero of 91');
   await see(page, '79 readings to import');
   await see(page, 'Line 83: “NAN” is not a number');
   await screenshot(page, 'import-preview');
   await press(page, 'Import');
-  await see(page, '79 readings from Width (mm) · offset 91');
+  await see(page, '79 readings on 1 gauge');
   await screenshot(page, 'import-done');
 
   await attach(page, 'Choose a file', file);

@@ -1,58 +1,50 @@
-import { FILE_UNITS } from '../../domain/importUnits.js';
-import { parseDecimal } from '../../domain/numbers.js';
-import { fieldErrors } from '../../domain/schemas/fields.js';
-import { importOptions } from '../../domain/schemas/imports.js';
+import { GAUGE_TYPES } from '../../domain/gauges.js';
+import { FILE_UNITS, fileUnit, TEMPERATURE_UNITS } from '../../domain/importUnits.js';
 
-export const OTHER_UNIT = 'Logger digits or another unit';
+// Reading and editing the mapping of an import, whose shape is in domain/schemas/imports.js.
 
-// No caliper spans a crack with this many millimetres: such values are a logger's raw counts.
-const SURELY_DIGITS = 500;
+export const replaceAt = (list, index, patch) => list.map((one, at) => (at === index ? { ...one, ...patch } : one));
 
-const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** The gauge that a series goes to, existing or new, or undefined if it is left out. */
+export const destinationOf = ({ gaugeId, newGauge }, gauges) =>
+  gauges.find(({ id }) => id === gaugeId) ?? newGauge ?? undefined;
 
-export function zoneOptions(chosen) {
-  const offsets = Array.from({ length: 27 }, (unused, index) => index - 12)
+export const unitsFor = ({ type }) => FILE_UNITS[GAUGE_TYPES[type].unit];
+
+/** The unit that a series keeps when it is given to this gauge. One that the file states is never swapped for another. */
+export const unitAfterMove = (gauge, series, statedUnit) =>
+  fileUnit(GAUGE_TYPES[gauge.type].unit, statedUnit ?? series.unit)?.id ?? (statedUnit ? null : unitsFor(gauge)[0].id);
+
+export function describeSeries(series, gauge) {
+  if (!gauge) return 'Not imported';
+  const { newGauge, unit, scale, offset, tempColumn, tempUnit } = series;
+  return [
+    newGauge ? `New ${GAUGE_TYPES[gauge.type].name.toLowerCase()} “${gauge.label}”` : `Into ${gauge.label}`,
+    unitsFor(gauge).find(({ id }) => id === unit)?.name ??
+      (scale || (gauge.factor ?? 1) !== 1 ? `Scale ${scale ?? gauge.factor}` : 'Needs a scale'),
+    offset != null && `Zero at ${offset}`,
+    tempColumn ? `${TEMPERATURE_UNITS[tempUnit].name} from “${tempColumn}”` : 'No temperature',
+  ]
     .filter(Boolean)
-    .map((hours) => `UTC${hours > 0 ? '+' : ''}${hours}`);
-  const note = (zone) => (zone === deviceZone() ? 'This device' : offsets.includes(zone) ? 'No summer time' : null);
-  const zones = new Set([deviceZone(), 'UTC', chosen, ...offsets, ...(Intl.supportedValuesOf?.('timeZone') ?? [])]);
-  return [...zones].map((zone) => ({ value: zone, label: zone, note: note(zone) }));
+    .join(' · ');
 }
 
-/** The unit and offset to propose for a column: as it was last imported, or else as the file states. */
-export function conversionFor(gauge, column, imports) {
-  const earlier = imports.find(({ options, status }) => status !== 'undone' && options.valueColumn === column?.name);
-  const looksLikeDigits = Math.abs(parseDecimal(column?.examples[0] ?? '')) > SURELY_DIGITS;
-  const scale = earlier?.options.scale ?? column?.scale ?? (looksLikeDigits ? null : 1);
-  const unit = FILE_UNITS[gauge.unit].find((known) => known.scale === scale);
-  return { unit: unit?.name ?? OTHER_UNIT, scale: unit ? null : scale, offset: earlier?.options.offset || null };
+/** A fresh proposal in which each series that was there before keeps the gauge and the conversion that the user gave it. */
+export function keepingChoices(proposal, mapping) {
+  const identity = ({ table, key, valueColumn }) => JSON.stringify([table, key, valueColumn]);
+  const before = new Map(mapping.series.map((series) => [identity(series), series]));
+  const series = proposal.series.map((one) => {
+    if (!before.has(identity(one))) return one;
+    const { gaugeId, newGauge, unit, scale, offset } = before.get(identity(one));
+    return { ...one, gaugeId, newGauge, unit, scale, offset };
+  });
+  return { ...proposal, series };
 }
 
-/** What the form starts with, in the order of its fields. A file like the last one is read as that one was. */
-export function proposedValues(gauge, { columns, proposal }, imports) {
-  const named = (name) => columns.find((column) => column.name === name);
-  const { options: last } =
-    imports.find(
-      ({ status, options }) => status !== 'undone' && named(options.valueColumn) && named(options.timeColumn),
-    ) ?? {};
-  const { timeColumn, valueColumn, tempColumn, timeZone } = last ?? proposal;
-  return {
-    dateOrder: null,
-    decimalMark: null,
-    fileGauge: null,
-    sheet: proposal.sheet,
-    timeColumn,
-    timeZone: timeZone ?? deviceZone(),
-    valueColumn,
-    ...conversionFor(gauge, named(valueColumn), imports),
-    tempColumn: named(tempColumn)?.name ?? '',
-  };
-}
-
-/** A form's check: its values as the options of the import call. */
-export function checkImport(gauge, { unit, ...values }) {
-  const scale = FILE_UNITS[gauge.unit].find(({ name }) => name === unit)?.scale ?? values.scale;
-  const parsed = importOptions.safeParse({ ...values, scale });
-  const errors = { ...(parsed.error && fieldErrors(parsed.error)), ...(scale === null && { scale: 'Required' }) };
-  return Object.keys(errors).length > 0 ? { errors } : { fields: parsed.data };
+/** The list with one series edited. With `forAll`, the others that had its units get its new ones. */
+export function withSeries(list, index, edited, forAll) {
+  const follow = (other, name) => (forAll && other[name] === list[index][name] ? edited[name] : other[name]);
+  return list.map((other, at) =>
+    at === index ? edited : { ...other, unit: follow(other, 'unit'), tempUnit: follow(other, 'tempUnit') },
+  );
 }

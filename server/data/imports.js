@@ -3,39 +3,72 @@ import { isAnyOf, isSqlite } from './dialect.js';
 import { readings } from './readings.js';
 import { defineTable } from './table.js';
 
+/** What one uploaded file brought into one gauge. */
 export const imports = defineTable('imports', {
   id: 'plain',
   siteId: 'plain',
   gaugeId: 'plain',
+  uploadId: 'plain',
   fileName: 'plain',
   options: 'json',
   status: 'plain',
   total: 'plain',
   processed: 'plain',
   imported: 'plain',
+  corrected: 'plain',
   skippedCount: 'plain',
   createdAt: 'time',
   updatedAt: 'time',
 });
 
+/** How an upload was read, for the next file like it. Its id is the upload's. */
+export const importMappings = defineTable('import_mappings', {
+  id: 'plain',
+  siteId: 'plain',
+  mapping: 'json',
+  createdAt: 'time',
+});
+
+/** What a reading held before an import corrected it. Its id is the reading's. */
+export const importCorrections = defineTable('import_corrections', {
+  id: 'plain',
+  importId: 'plain',
+  gaugeId: 'plain',
+  siteId: 'plain',
+  value: 'plain',
+  asRead: 'plain',
+});
+
+export const lastMappings = (db, siteId, limit) =>
+  importMappings.all(importMappings.select(db).where('siteId', '=', siteId).orderBy('createdAt', 'desc').limit(limit));
+
+/** Removes up to `limit` of an import's corrections, and returns them. */
+export async function takeCorrections(db, { id, gaugeId }, limit) {
+  const ofImport = (query) => query.where('gaugeId', '=', gaugeId).where('importId', '=', id);
+  const rows = await importCorrections.all(ofImport(importCorrections.select(db)).orderBy('id').limit(limit));
+  if (rows.length > 0) await ofImport(db.deleteFrom('import_corrections')).where('id', '<=', rows.at(-1).id).execute();
+  return rows;
+}
+
+export function importsOfSite(db, siteId, uploadId) {
+  const query = imports.select(db).where('siteId', '=', siteId).orderBy('createdAt', 'desc');
+  return imports.all(uploadId ? query.where('uploadId', '=', uploadId) : query);
+}
+
 export const importsOf = (db, gaugeId) =>
   imports.all(imports.select(db).where('gaugeId', '=', gaugeId).orderBy('createdAt', 'desc'));
 
-/** Those of `times` at which the gauge already has a reading. */
-export async function timesTaken(db, gaugeId, times) {
-  if (times.length === 0) return new Set();
-  const rows = await db
-    .selectFrom('readings')
-    .select('takenAt')
-    .where('gaugeId', '=', gaugeId)
-    // Without these bounds PostgreSQL reads all of the gauge's readings.
-    .where('takenAt', '>=', Math.min(...times))
-    .where('takenAt', '<=', Math.max(...times))
-    .where(isAnyOf(db, 'takenAt', times))
-    .where('deletedAt', 'is', null)
-    .execute();
-  return new Set(rows.map(({ takenAt }) => takenAt));
-}
+/** The gauge's readings at any of `times`, which are in order. Deleted ones come too. */
+export const readingsAt = (db, gaugeId, times) =>
+  readings.all(
+    readings
+      .select(db)
+      .where('gaugeId', '=', gaugeId)
+      // Without these bounds PostgreSQL reads all of the gauge's readings.
+      .where('takenAt', '>=', times[0])
+      .where('takenAt', '<=', times.at(-1))
+      .where(isAnyOf(db, 'takenAt', times)),
+  );
 
 export function liveReadingsBetweenIds(db, [lowest, highest], limit) {
   const query = readings.select(db).where('id', '>=', lowest).where('id', '<=', highest);

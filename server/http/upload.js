@@ -58,9 +58,9 @@ async function spool(request, part) {
  * Reads a multipart body with one file, in any order. Returns `{fields, file, tooLarge}`, unchecked: `file` is on disk,
  * as `{path, folder, name, size, sha256, sender}`, and an empty field counts as not given.
  */
-export async function readParts(request, { fileField, maxBytes }) {
+export async function readParts(request, { fileField, maxBytes, maxFieldBytes = 64 * 1024 }) {
   if (!request.isMultipart()) throw badInput('Send this as multipart/form-data');
-  const limits = { fileSize: maxBytes, files: 1, fields: 30, fieldSize: 64 * 1024 };
+  const limits = { fileSize: maxBytes, files: 1, fields: 30, fieldSize: maxFieldBytes };
   const upload = { fields: {}, file: null, tooLarge: false };
   try {
     for await (const part of request.parts({ limits })) {
@@ -84,9 +84,9 @@ export async function readParts(request, { fileField, maxBytes }) {
 }
 
 /** Reads and checks the upload that the route's schema declares. Returns its fields with `file`. */
-export async function readUpload(request, { maxBytes }) {
+export async function readUpload(request, { maxBytes, maxFieldBytes }) {
   const { fields: schema, file: fileField } = request.routeOptions.schema.upload;
-  const upload = await readParts(request, { fileField, maxBytes });
+  const upload = await readParts(request, { fileField, maxBytes, maxFieldBytes });
   if (upload.tooLarge) throw tooLarge(`The file is larger than ${maxBytes / MB} MB`);
   const fields = parseOrRefuse(schema, upload.fields);
   if (!upload.file) throw invalidFields({ [fileField]: 'Required' });

@@ -1,18 +1,17 @@
-import { Info } from 'luxon';
-import { DAY, HOUR, MINUTE } from '../../domain/time.js';
+import { LRUCache } from 'lru-cache';
+import { DateTime, Info } from 'luxon';
 import { parseDecimal } from '../../domain/numbers.js';
+import { DAY, HOUR, MINUTE } from '../../domain/time.js';
+import { OFFSET_PATTERN, offsetOf } from './zones.js';
 
-// Luxon's own parsers take some 20 µs a call and one format at a time, which is too slow for half a million rows.
-
-const CLOCK = /(\d{1,2})[:h](\d{2})(?::(\d{2}(?:[.,]\d+)?))? ?(?:([ap])\.?m\.?)?/.source;
-const ZONE = /(z|(?:utc|gmt)?(?:[+-]\d{1,2}(?::?\d{2})?)?)/.source;
-const DATE_AND_TIME = new RegExp(
-  `^(\\d{1,4}|\\p{L}{3,10})\\.?([-/. ]) ?(\\d{1,2}|\\p{L}{3,10})\\.?[-/., ] ?(\\d{1,4})(?:(?:t|_|,? +)${CLOCK} ?${ZONE})?$`,
-  'iu',
+const HALF_DAY = String.raw`([ap])\.?\s?m\b\.?`;
+const CLOCK = new RegExp(
+  String.raw`(?<![\d:])(\d{1,2})(?:(?::| ?h ?)(\d{1,2})(?::(\d{1,2}(?:[.,]\d+)?))?|h\b|(?=\s*[ap]\.?\s?m\b))` +
+    String.raw`\s*(?:${HALF_DAY})?\s*(${OFFSET_PATTERN})?(?!\d)`,
+  'i',
 );
-const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T _]?(\d\d)(\d\d)(\d\d)?(Z?))?$/;
-const CLOCK_ONLY = new RegExp(`^${CLOCK}$`, 'i');
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
+const CLOCK_WITHOUT_COLONS = /(?<=\d[ _T]+\d{1,2})[.-](\d\d)(?:[.-](\d\d))?$/;
+const COMPACT = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:[T _]?(\d\d):?(\d\d):?(\d\d)?(Z?))?$/;
 const LONGEST_TIME = 60;
 
 // Serial days from 1954 to 2064, and Unix seconds from 1990 on: no gauge shows such values.
@@ -20,8 +19,9 @@ const SERIAL_DAYS = [20_000, 60_000];
 const UNIX_SECONDS = [6.3e8, 4e9];
 const within = (number, [low, high]) => number >= low && number < high;
 
+const LOCALES = ['nl', 'pt', 'it', 'es', 'de', 'fr', 'en'];
 const MONTHS = new Map(
-  ['nl', 'pt', 'it', 'es', 'de', 'fr', 'en'].flatMap((locale) =>
+  LOCALES.flatMap((locale) =>
     Info.months('long', { locale }).flatMap((name, index) =>
       [3, 4, 10].map((length) => [name.toLowerCase().slice(0, length), index + 1]),
     ),
@@ -30,49 +30,82 @@ const MONTHS = new Map(
 // French June and July share these letters.
 MONTHS.delete('jui');
 
+const FILLER = new Set([
+  ...'t st nd rd th er of at de à um uhr h hrs 年 月 日'.split(' '),
+  ...[
+    ...LOCALES.flatMap((locale) => Info.weekdays('long', { locale })),
+    ...Info.weekdays('short', { locale: 'en' }),
+  ].map((name) => name.toLowerCase()),
+]);
+
+const wordsOf = (text) => (text.toLowerCase().match(/\d+|\p{L}+/gu) ?? []).filter((word) => !FILLER.has(word));
+
+const PARSERS = { 2: DateTime.buildFormatParser('yy M d'), 4: DateTime.buildFormatParser('yyyy M d') };
+
+function midnight(year, month, day) {
+  const parser = PARSERS[year.length];
+  return parser ? DateTime.fromFormatParser(`${year} ${month} ${day}`, parser, { zone: 'utc' }).toMillis() : NaN;
+}
+
+function parseDay(text) {
+  const words = wordsOf(text);
+  if (words.length !== 3) return false;
+  const named = words.findIndex((word) => MONTHS.has(word));
+  const [a, b, c] = words.map((word, index) => (index === named ? String(MONTHS.get(word)) : word));
+  if (!/^(\d{4} \d\d? \d\d?|\d\d? \d\d? (\d\d)?\d\d)$/.test(`${a} ${b} ${c}`)) return false;
+  if (a.length === 4) return { any: midnight(a, b, c) };
+  if (named >= 0) return { any: named === 0 ? midnight(c, a, b) : midnight(c, b, a) };
+  if (!/\d([-/.]) ?\d+\1 ?\d/.test(text)) return false;
+  return { dmy: midnight(c, b, a), mdy: midnight(c, a, b), ymd: midnight(a, b, c) };
+}
+
+// A logger writes the same day many times over, and parsing it is most of the cost of a row.
+const days = new LRUCache({ max: 20_000, memoMethod: parseDay });
+
 /**
- * Takes a cell apart, or gives null if it is no time. The result has `clock` (ms into the day), `offset` (ms, if the cell
- * names its zone) and either `date` as `[year, month, day]`, `unordered` as three numbers whose order is open, or
- * `midnight` (ms). `isNumeric` marks a bare number. A serial date also has `exactClock`, with its milliseconds.
+ * Takes a cell apart, or gives null if it is no time. The result has `day` (see `midnightOf`), `clock` (ms into the day,
+ * if the cell has one) and `offset` (ms, if the cell names its zone). `isNumeric` marks a bare number. A serial date also
+ * has `exactClock`, with its milliseconds.
  */
 export function splitTime(cell = '', date1904 = false) {
   if (cell.length > LONGEST_TIME) return null;
   const text = String(cell);
-  const match = DATE_AND_TIME.exec(text) ?? DATE_AND_TIME.exec(text.normalize('NFKC').replace(WEEKDAY, ''));
-  if (match) return splitWritten(match);
+  if (text.length < 5) return null;
   const compact = COMPACT.exec(text);
-  if (!compact) return splitNumber(parseDecimal(text), date1904);
-  const [, year, month, day, hour, minute, second, zone] = compact;
-  const date = [year, month, day].map(Number);
-  return { date, clock: clockOf(hour, minute, second), offset: offsetOf(zone), isNumeric: /^\d+$/.test(text) };
+  if (compact) {
+    const [, year, month, day, hour, minute, second, zone] = compact;
+    const time = { clock: hour && clockOf(hour, minute, second), offset: offsetOf(zone) };
+    return { day: days.memo(`${year}-${month}-${day}`), ...time, isNumeric: /^\d+$/.test(text) };
+  }
+  const number = typeof cell === 'number' ? cell : parseDecimal(text);
+  return Number.isNaN(number) ? splitWritten(text.normalize('NFKC')) : splitNumber(number, date1904);
 }
 
-function splitWritten([, first, separator, second, third, hour, minute, seconds, half, zone]) {
-  const time = { clock: clockOf(hour, minute, seconds, half), offset: offsetOf(zone) };
-  const [a, b, c] = [Number(first), Number(second), Number(third)];
-  const month = (name) => MONTHS.get(name.toLowerCase());
-  if (first.length === 4 && a >= 0) time.date = [a, b || month(second), c];
-  else if (third.length !== 2 && third.length !== 4) return null;
-  else if (Number.isNaN(a)) time.date = [c, month(first), b];
-  else if (Number.isNaN(b)) time.date = [c, month(second), a];
-  else if (separator === ' ') return null;
-  else Object.assign(time, { unordered: [a, b, c], mayStartWithYear: third.length === 2 && separator === '-' });
-  return (time.date ?? time.unordered).every(Number.isInteger) ? time : null;
+function splitWritten(cell) {
+  const text = cell.includes(':') ? cell : cell.replace(CLOCK_WITHOUT_COLONS, (all, m, s = '00') => `:${m}:${s}`);
+  const [written = '', hour, minute, second, half, zone] = CLOCK.exec(text) ?? [];
+  const day = days.memo(text.replace(written, ' '));
+  return day ? { day, clock: hour && clockOf(hour, minute, second, half), offset: offsetOf(zone) } : null;
 }
 
 function splitNumber(number, date1904) {
   if (within(number, SERIAL_DAYS)) {
-    const midnight = (date1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30)) + Math.floor(number) * DAY;
-    return { midnight, clock: fractionOfDay(number % 1), exactClock: Math.round((number % 1) * DAY), isNumeric: true };
+    const any = (date1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30)) + Math.floor(number) * DAY;
+    return {
+      day: { any },
+      clock: fractionOfDay(number % 1),
+      exactClock: Math.round((number % 1) * DAY),
+      isNumeric: true,
+    };
   }
-  const ms = [number * 1000, number].find((candidate) => within(candidate / 1000, UNIX_SECONDS));
-  return ms ? { midnight: 0, clock: Math.round(ms), offset: 0, isNumeric: true } : null;
+  const ms = [1000, 1, 1e-3, 1e-6].map((scale) => number * scale).find((one) => within(one / 1000, UNIX_SECONDS));
+  return ms ? { day: { any: 0 }, clock: Math.round(ms), offset: 0, isNumeric: true } : null;
 }
 
 // To the second, since a spreadsheet's 10:15 is a hair off.
-const fractionOfDay = (fraction) => Math.round(fraction * 86_400) * 1000;
+export const fractionOfDay = (fraction) => Math.round(fraction * 86_400) * 1000;
 
-function clockOf(hour = '0', minute = '0', second = '0', half = undefined) {
+function clockOf(hour, minute = '0', second = '0', half = undefined) {
   const seconds = Number(second.replace(',', '.'));
   // Campbell loggers end a day with 24:00.
   if (hour > (half ? 12 : 24) || minute > (hour === '24' ? 0 : 59) || seconds >= 60) return NaN;
@@ -80,24 +113,35 @@ function clockOf(hour = '0', minute = '0', second = '0', half = undefined) {
   return hours * HOUR + minute * MINUTE + Math.round(seconds * 1000);
 }
 
-function offsetOf(zone) {
-  if (!zone) return undefined;
-  const [, sign, hours = 0, minutes = 0] = /([+-])(\d{1,2}?):?(\d{2})?$/.exec(zone) ?? [];
-  return (sign === '-' ? -1 : 1) * (hours * HOUR + minutes * MINUTE);
+/** A cell that holds a time of day and nothing else, as `{clock, offset}`; else null. */
+export function writtenClock(cell) {
+  if (typeof cell !== 'string' || cell.length > LONGEST_TIME) return null;
+  const [written, hour, minute, second, half, zone] = CLOCK.exec(cell) ?? [];
+  if (!written || (written !== cell && wordsOf(cell.replace(written, '')).length > 0)) return null;
+  return { clock: clockOf(hour, minute, second, half), offset: offsetOf(zone) };
 }
 
-/** A time of day that stands in a column of its own, in ms, or NaN. */
-export function readClock(cell = '') {
-  if (typeof cell === 'number') return cell >= 0 && cell <= 1 ? fractionOfDay(cell) : NaN;
-  const match = CLOCK_ONLY.exec(cell);
-  return match ? clockOf(...match.slice(1)) : NaN;
+const clockLike = (pattern) => (cell) => {
+  const [, hour, minute] = pattern.exec(cell) ?? [];
+  return hour ? clockOf(hour, minute) : NaN;
+};
+
+const NUMERIC_CLOCKS = [
+  (cell) => (typeof cell === 'number' && cell >= 0 && cell < 1 ? fractionOfDay(cell) : NaN),
+  clockLike(/^(\d\d?)$/),
+  (cell) => clockLike(/^(\d\d)(\d\d)$/)(String(cell).padStart(4, '0')),
+  (cell) => clockLike(/^(\d\d?)[.,](\d\d)$/)(typeof cell === 'number' ? '' : cell),
+];
+
+/** The reader of a column of times of day. Only all of its `cells` together say whether 15 is 15:00 or 00:15. */
+export function clockReader(cells) {
+  const bare = cells.filter((cell) => /\d/.test(cell) && !writtenClock(cell));
+  const readBare = bare.length > 0 && NUMERIC_CLOCKS.find((read) => bare.every((cell) => read(cell) >= 0));
+  return (cell) => writtenClock(cell) ?? { clock: readBare ? readBare(cell) : NaN };
 }
 
 /** The start of the day as if it were in UTC, or NaN for a date that the calendar lacks. */
-export function midnightOf({ midnight, date, unordered }, dateOrder) {
-  if (midnight !== undefined) return midnight;
-  const [shortYear, month, day] = date ?? ['y', 'm', 'd'].map((part) => unordered[dateOrder.indexOf(part)]);
-  const year = shortYear < 100 ? shortYear + (shortYear < 70 ? 2000 : 1900) : shortYear;
-  const ms = Date.UTC(year, month - 1, day);
-  return month >= 1 && month <= 12 && new Date(ms).getUTCDate() === day ? ms : NaN;
-}
+export const midnightOf = ({ day }, dateOrder) => day.any ?? day[dateOrder] ?? NaN;
+
+/** The time on the wall, as if that were in UTC. */
+export const wallTimeOf = (time, dateOrder) => midnightOf(time, dateOrder) + (time.clock ?? 0);

@@ -3,11 +3,12 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import ExcelJS from 'exceljs';
 import Papa from 'papaparse';
+import { indexById } from '../../domain/collections.js';
 import { exportColumns, guardText } from '../../domain/exportColumns.js';
 import { toIso } from '../../domain/time.js';
-import { inspectFile } from './inspect.js';
+import { workbook } from '../testing/imports.js';
+import { inspectForGauge, mappingForGauge } from './oneGauge.js';
 import { readFile } from './readFile.js';
 
 const folder = await mkdtemp(join(tmpdir(), 'hairline-importer-'));
@@ -20,21 +21,20 @@ let files = 0;
 async function saved(content) {
   const path = join(folder, String(files++));
   await writeFile(path, await content);
-  return path;
+  return { path, folder };
 }
 
 async function read(content, options = {}) {
   const readings = [];
-  const all = { ...COLUMNS, now: Date.UTC(2026, 0, 1), ...options };
-  const report = await readFile(await saved(content), gauge, all, (batch) => readings.push(...batch));
-  return { ...report, readings, rows: readings.map(({ takenAt, value, tempC }) => [toIso(takenAt), value, tempC]) };
-}
-
-function workbook(sheets, properties = {}) {
-  const book = new ExcelJS.Workbook();
-  Object.assign(book.properties, properties);
-  for (const [name, rows] of Object.entries(sheets)) book.addWorksheet(name).addRows(rows);
-  return book.xlsx.writeBuffer();
+  const mapped = await mappingForGauge(await saved(content), gauge, { ...COLUMNS, ...options });
+  const context = { gauges: indexById([gauge]), now: Date.UTC(2026, 0, 1) };
+  const report = await readFile(mapped, context, (unused, { row, asRead, ...reading }) => readings.push(reading));
+  return {
+    ...report,
+    ...report.gauges[0],
+    readings,
+    rows: readings.map(({ takenAt, value, tempC }) => [toIso(takenAt), value, tempC]),
+  };
 }
 
 const EXPECTED = [
@@ -84,7 +84,7 @@ test('a Windows file keeps its accents', async () => {
 
 test("each skipped row is named by the file's line, with its reason", async () => {
   const lines = ['2024-01-01,1,5,"two\nlines"', '2024-01-02,NAN', '2024-02-30,1', '2030-01-01,1', '2024-01-03,91.4'];
-  const content = ['Date,Width,Temp,Note', ...lines, '2024-01-04,', '2024-01-05,1,5,3,5', '2024-01-06,2 in', 'Total,9'];
+  const content = ['Date,Width,Temp,Note', ...lines, '2024-01-04,', '2024-01-05,1,5,3,5', '2024-01-06,2 kg', 'Total,9'];
   const { skipped, outOfRange } = await read(content.join('\n'));
   const reasons = [
     /not a number/,
@@ -93,7 +93,7 @@ test("each skipped row is named by the file's line, with its reason", async () =
     /offset/,
     /No value/,
     /more cells/,
-    /“in”/,
+    /“kg”/,
     /not a date/,
   ];
   assert.deepEqual(
@@ -145,7 +145,7 @@ const NEEDS_A_WORD = [
   ['a year that may come first', 'Date,Width,Temp\n24-01-15,1,5', {}, /cannot be told apart/],
   ['dates that a spreadsheet swapped', workbook({ Data: [HEADER, ...swappedDates] }), {}, /swapped/],
   ['a doubtful comma', 'Date,Width,Temp\n2024-01-31,"1,234",5', {}, /decimal or a thousands/],
-  ['inches with no scale', 'Date,Width,Temp\n,inch,\n2024-01-31,1.5,5', {}, /in inches.*25\.4/],
+  ['digits with no scale', 'Date,Width,Temp\n,digits,\n2024-01-31,15,5', {}, /in “digits”.*scale/],
   ['several sheets', workbook({ A: [HEADER, ...CELLS], B: [HEADER, ...CELLS] }), {}, /several sheets.*“A”, “B”/],
   ['several gauges', 'Date,Sensor,Width,Temp\n2024-01-01,A,1,5\n2024-01-02,B,2,5', {}, /several gauges: “A”, “B”/],
 ];
@@ -170,7 +170,7 @@ test('from our own export of a site, only the gauge that is meant is read, with 
     { ...reading, gauge: 'North crack', gaugeId: 'on another server', comment: guardText(comment) },
   ];
   const content = `\ufeff${Papa.unparse([columns.map(({ header }) => header), ...rows.map((row) => columns.map(({ key }) => row[key]))])}`;
-  const { proposal } = await inspectFile(await saved(content), gauge, {});
+  const { proposal } = await inspectForGauge(await saved(content), gauge, {});
   const { readings, skipped } = await read(content, { ...proposal, sheet: undefined });
   const takenAt = Date.parse(reading.takenAt);
   assert.deepEqual(readings, [{ takenAt, value: -1.25, tempC: 4, tempOrigin: 'weather', humidityPct: 70, comment }]);
@@ -178,9 +178,9 @@ test('from our own export of a site, only the gauge that is meant is read, with 
 });
 
 test('the proposed columns suit the gauge', async () => {
-  const path = await saved('record,when,batt,south_mm,north_mm,indoor_c,outdoor_c\n1,2024-01-31,12.5,1.5,2.5,20,3\n');
-  const outdoors = await inspectFile(path, gauge, {});
+  const file = await saved('record,when,batt,south_mm,north_mm,indoor_c,outdoor_c\n1,2024-01-31,12.5,1.5,2.5,20,3\n');
+  const outdoors = await inspectForGauge(file, gauge, {});
   const { timeColumn, valueColumn, tempColumn } = outdoors.proposal;
   assert.deepEqual([timeColumn, valueColumn, tempColumn], ['when', 'north_mm', 'outdoor_c']);
-  assert.equal((await inspectFile(path, { ...gauge, indoor: true }, {})).proposal.tempColumn, 'indoor_c');
+  assert.equal((await inspectForGauge(file, { ...gauge, indoor: true }, {})).proposal.tempColumn, 'indoor_c');
 });

@@ -1,15 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { indexById } from '../../domain/collections.js';
 import { MINUTE } from '../../domain/time.js';
 import { bucketOfTotals, createSlots } from '../../domain/totals.js';
-import { inspectFile } from './inspect.js';
+import { inspectForGauge, mappingForGauge } from './oneGauge.js';
 import { FileProblem } from './problem.js';
+import { proposeMapping } from './proposal.js';
 import { readFile } from './readFile.js';
+import { assignRoles } from './roles.js';
+import { tablesOf } from './tables.js';
 
 // These run in a worker thread. Only plain data comes back from one, so a FileProblem is returned and not thrown.
 
-const PREVIEW_POINTS = 300;
 const READINGS_PER_BATCH = 2000;
+const [PREVIEW_POINTS, SMALL_PREVIEW_POINTS] = [300, 60];
 
 const task = (run) => async (input) => {
   try {
@@ -20,46 +25,59 @@ const task = (run) => async (input) => {
   }
 };
 
-export const inspect = task(({ path, gauge, options }) => inspectFile(path, gauge, options));
+export const inspectGaugeFile = task(({ file, gauge, options }) => inspectForGauge(file, gauge, options));
 
-/** The file's report, with chart `buckets` and the `times` of all its readings in order. */
-export const preview = task(async ({ path, gauge, options }) => {
-  // It grows in place and reaches the main thread without a copy, which for millions of rows matters.
-  const shared = new SharedArrayBuffer(0, { maxByteLength: 2 ** 30 });
-  let width = MINUTE;
-  let slots = createSlots(width);
-  const report = await readFile(path, gauge, options, (readings) => {
-    const end = shared.byteLength;
-    shared.grow(end + readings.length * Float64Array.BYTES_PER_ELEMENT);
-    new Float64Array(shared, end).set(readings.map(({ takenAt }) => takenAt));
-    for (const reading of readings) slots.addReading(gauge, reading);
-    for (let finer = slots.list(); finer.length > PREVIEW_POINTS; finer = slots.list()) {
-      slots = createSlots((width *= 2));
-      for (const totals of finer) slots.addTotals(totals);
-    }
-  });
-  const times = new Float64Array(shared, 0, report.readable);
-  // Sorting shared memory copies it, and a logger's times are in order already.
-  if (times.some((time, index) => time < times[index - 1])) times.sort();
-  return { ...report, times, buckets: slots.list().map(bucketOfTotals) };
+export const inspectSiteFile = task(({ file, ...context }) => proposeMapping(file, context));
+
+export const readGaugeFile = task(async ({ file, gauge, options, now }) => {
+  const { fileGauge, fileGauges, ...mapped } = await mappingForGauge(file, gauge, options);
+  const report = await readIntoBatches(mapped, { file, gauges: [gauge], dryRun: options.dryRun, now });
+  return { ...report, readAs: { ...report.readAs, fileGauge, fileGauges } };
 });
 
-/** The file's report, with its `earliest` and `latest` readings and the `batches`: JSON files in `folder` of them all. */
-export const spool = task(async ({ path, folder, gauge, options }) => {
-  const batches = [];
-  const waiting = [];
-  let [earliest, latest] = [null, null];
-  function flush() {
-    batches.push(join(folder, `${batches.length}.json`));
-    return writeFile(batches.at(-1), JSON.stringify(waiting.splice(0)));
+export const readSiteFile = task(async ({ mapping, ...context }) => {
+  const tables = await tablesOf(context.file, { settings: mapping.tables });
+  for (const table of tables) await assignRoles(table, { chosen: mapping.tables[table.index]?.roles });
+  return readIntoBatches({ tables, mapping }, context);
+});
+
+/**
+ * The file's report. Each of its `gauges` gets its `count`, `from`, `to` and `batches`: JSON files of its readings in time
+ * order. For a dry run it also gets chart `buckets`.
+ */
+async function readIntoBatches(mapped, { file, gauges, dryRun, now }) {
+  const outputs = new Map(
+    gauges.map(({ id }) => [id, { waiting: [], batches: [], count: 0, width: MINUTE, slots: createSlots(MINUTE) }]),
+  );
+
+  function flush(gauge) {
+    const output = outputs.get(gauge.id);
+    const readings = output.waiting.splice(0);
+    if (readings.length === 0) return null;
+    Object.assign(output, {
+      from: output.from ?? readings[0].takenAt,
+      to: readings.at(-1).takenAt,
+      count: output.count + readings.length,
+    });
+    if (dryRun) chart(gauge, output, readings, gauges.length > 1 ? SMALL_PREVIEW_POINTS : PREVIEW_POINTS);
+    output.batches.push(join(file.folder, randomUUID()));
+    return writeFile(output.batches.at(-1), JSON.stringify(readings));
   }
-  const report = await readFile(path, gauge, options, async (readings) => {
-    for (const reading of readings) {
-      if (!earliest || reading.takenAt < earliest.takenAt) earliest = reading;
-      if (!latest || reading.takenAt > latest.takenAt) latest = reading;
-      if (waiting.push(reading) === READINGS_PER_BATCH) await flush();
-    }
-  });
-  if (waiting.length > 0) await flush();
-  return { ...report, batches, earliest, latest };
-});
+
+  const take = (gauge, reading) => outputs.get(gauge.id).waiting.push(reading) === READINGS_PER_BATCH && flush(gauge);
+  const report = await readFile(mapped, { gauges: indexById(gauges), now }, take);
+  for (const gauge of gauges) await flush(gauge);
+  for (const found of report.gauges) {
+    const { batches, count, from, to, slots } = outputs.get(found.gaugeId);
+    Object.assign(found, { batches, count, from, to, buckets: slots.list().map(bucketOfTotals) });
+  }
+  return report;
+}
+
+function chart(gauge, output, readings, mostPoints) {
+  for (const reading of readings) output.slots.addReading(gauge, reading);
+  for (let finer = output.slots.list(); finer.length > mostPoints; finer = output.slots.list()) {
+    output.slots = createSlots((output.width *= 2));
+    for (const totals of finer) output.slots.addTotals(totals);
+  }
+}

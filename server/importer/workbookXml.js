@@ -10,15 +10,17 @@ const damaged = (error) =>
 
 /**
  * Streams one XML part of a workbook through `open(name, attributes)` and `close(name, text)`, pausing after each
- * chunk. A part that is missing yields nothing. One that unpacks to over `maxBytes` is refused unread.
+ * chunk. A part that is missing yields nothing. One that unpacks to over `maxBytes`, or to more than is left of
+ * the workbook's `bytesLeft`, is refused unread.
  */
-export async function* streamPart(path, { part, maxBytes }, { open, close }) {
+export async function* streamPart(workbook, { part, maxBytes }, { open, close }) {
   let zip;
   try {
-    zip = await promisify(yauzl.open)(path, { lazyEntries: true, autoClose: false });
+    zip = await promisify(yauzl.open)(workbook.path, { lazyEntries: true, autoClose: false });
     const entry = await findEntry(zip, part);
     if (!entry) return;
-    if (entry.uncompressedSize > maxBytes)
+    workbook.bytesLeft -= entry.uncompressedSize;
+    if (entry.uncompressedSize > maxBytes || workbook.bytesLeft < 0)
       throw new FileProblem('The workbook is too large unpacked. Save it as .csv.');
 
     const parser = new SaxesParser({ position: false });
@@ -47,8 +49,8 @@ export async function* streamPart(path, { part, maxBytes }, { open, close }) {
   }
 }
 
-export async function readPart(path, part, handlers) {
-  const chunks = streamPart(path, part, handlers);
+export async function readPart(workbook, part, handlers) {
+  const chunks = streamPart(workbook, part, handlers);
   while (!(await chunks.next()).done);
 }
 

@@ -85,6 +85,22 @@ export const ROUTES = {
   'POST /sites/:id/readings/:recordId/restore': [ENGINEERS, { params: ({ reading }) => ({ recordId: reading.id }) }],
   'POST /sites/:id/gauges/:recordId/restore': [ENGINEERS, { params: ({ gauge }) => ({ recordId: gauge.id }) }],
 
+  'GET /sites/:id/imports': [MEMBERS],
+  'POST /sites/:id/import/columns': [ENGINEERS, { body: () => formOf(IMPORT_FORM) }],
+  'POST /sites/:id/import': [
+    ENGINEERS,
+    {
+      body: ({ gauge }) =>
+        formOf({
+          mapping: JSON.stringify({ series: [{ table: 0, valueColumn: 'Width', gaugeId: gauge.id }] }),
+          ...IMPORT_FORM,
+        }),
+    },
+  ],
+  'DELETE /sites/:id/imports/:importId': [
+    ENGINEERS,
+    { params: async (scene) => ({ importId: (await scene.addImport()).id }) },
+  ],
   'GET /gauges/:id/imports': [MEMBERS],
   'POST /gauges/:id/import/columns': [ENGINEERS, { body: () => formOf(IMPORT_FORM) }],
   'POST /gauges/:id/import': [ENGINEERS, { body: () => formOf(IMPORT_FORM) }],

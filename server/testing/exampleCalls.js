@@ -90,7 +90,12 @@ export async function exampleCalls(url) {
     timeZone: 'Europe/Paris',
     dateOrder: 'dmy',
   };
-  const unused = { sheet: undefined, fileGauge: undefined, decimalMark: undefined, dryRun: undefined };
+  const unused = Object.fromEntries(
+    'sheet fileGauge decimalMark dryRun correct clockColumn humidityColumn commentColumn unit tempUnit'
+      .split(' ')
+      .map((name) => [name]),
+  );
+  const mapping = JSON.stringify({ series: [{ table: 0, valueColumn: 'mm', gaugeId: gauge.id }] });
   const decoding = { offset: 0, scale: 1, valueField: 'value', tempField: 'temp', batteryField: 'battery' };
   const intervals = { measureIntervalMin: 60, transmitIntervalMin: 120 };
   const payload = { value: 0.5, temp: 12, battery: 90 };
@@ -127,6 +132,10 @@ export async function exampleCalls(url) {
     'GET /gauges/:id/series': { query: { ...range, points: 50 } },
     'GET /gauges/:id/conditions': { query: { time: TIME } },
     'POST /gauges/:id/recognize': { form: { file: jpeg } },
+    'POST /sites/:id/import/columns': {
+      form: { mapping, gaugeId: gauge.id, timeZone: 'UTC', unit: 'mm', tempUnit: 'C', tiltUnit: 'deg', file },
+    },
+    'POST /sites/:id/import': { form: { mapping, correct: 'true', dryRun: 'true', file } },
     'POST /gauges/:id/import/columns': { form: { sheet: undefined, file } },
     'POST /gauges/:id/import': { form: { ...columns, ...unused, offset: 0, scale: 1, file } },
     'GET /sites/:id/export': { query: { ...range, format: 'csv', gaugeId: gauge.id } },

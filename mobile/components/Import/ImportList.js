@@ -8,11 +8,10 @@ const STATES = {
   undone: { label: 'Undone' },
 };
 
-function summaryOf({ imported, createdAt, status, options: { valueColumn, offset, scale } }) {
+function summaryOf({ imported, corrected, gaugeIds, createdAt, status }) {
   return [
-    `${plural(imported, 'reading')} from ${valueColumn}`,
-    offset !== 0 && `offset ${offset}`,
-    scale !== 1 && `scale ${Number(scale.toPrecision(6))}`,
+    `${plural(imported, 'reading')} on ${plural(gaugeIds.length, 'gauge')}`,
+    corrected > 0 && plural(corrected, 'correction'),
     formatDate(createdAt),
     status === 'interrupted' && 'Cut short: import the file again to add the rest',
   ]
@@ -23,8 +22,14 @@ function summaryOf({ imported, createdAt, status, options: { valueColumn, offset
 export function ImportList({ imports, undo }) {
   const { confirm } = useDialog();
   if (imports.length === 0) return null;
-  async function askAndUndo({ id, imported, fileName }) {
-    const message = `This removes the ${plural(imported, 'reading')} that came from ${fileName}, including any that were edited or given photos since.`;
+  async function askAndUndo({ id, imported, corrected, gaugeIds, fileName }) {
+    const message = [
+      `This removes the ${plural(imported, 'reading')} that ${fileName} added to ${plural(gaugeIds.length, 'gauge')}, including any that were edited or given photos since.`,
+      corrected > 0 && `It takes back ${plural(corrected, 'correction')}.`,
+      'A gauge that it made goes too, unless it has been read since.',
+    ]
+      .filter(Boolean)
+      .join(' ');
     if (await confirm({ title: 'Undo this import?', message, confirmTitle: 'Undo', destructive: true })) await undo(id);
   }
   return (

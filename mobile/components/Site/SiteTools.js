@@ -15,6 +15,14 @@ export function SiteTools({ site }) {
         onPress={opens('Triggers')}
       />
       <ExportAction site={site} />
+      {site.mayManage && (
+        <ListItem
+          icon="push-outline"
+          title="Import history"
+          subtitle="A spreadsheet or a logger’s file"
+          onPress={opens('SiteImport')}
+        />
+      )}
       <ListItem icon="time-outline" title="Activity" subtitle="Who did what, and when" onPress={opens('Activity')} />
       <ListItem icon="search" title="Search" subtitle="Labels, comments and replies" onPress={opens('SiteSearch')} />
       {site.mayManage && site.gaugeCount > 1 && (

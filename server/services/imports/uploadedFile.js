@@ -18,16 +18,10 @@ class Question extends Refusal {
 let largeFiles = Promise.resolve();
 
 /** Runs one of importer/tasks.js on a file. Large files take turns, which bounds memory. */
-export async function runOnFile(app, task, gauge, { file: { path, folder, size, sender }, ...options }) {
+export async function runOnFile(app, task, { file, ...input }) {
   const run = () =>
-    app.workers.run(
-      'imports',
-      TASKS,
-      task,
-      { path, folder, gauge, options: { ...options, now: app.now() } },
-      { sender },
-    );
-  const isLarge = size > LARGE_FILE_BYTES;
+    app.workers.run('imports', TASKS, task, { ...input, file, now: app.now() }, { sender: file.sender });
+  const isLarge = file.size > LARGE_FILE_BYTES;
   const running = isLarge ? largeFiles.then(run) : run();
   if (isLarge) largeFiles = Promise.allSettled([running]).then(() => null);
   const { result, problem } = await running;

@@ -1,92 +1,160 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { isCalibrated } from '../../../domain/calibration.js';
 import { indexById } from '../../../domain/collections.js';
+import { toIso } from '../../../domain/time.js';
 import { gauges } from '../../data/gauges.js';
-import { imports, refreshReadingStatistics, timesTaken } from '../../data/imports.js';
+import { importCorrections, importMappings, imports, refreshReadingStatistics } from '../../data/imports.js';
 import { readings } from '../../data/readings.js';
-import { conflict, notFound } from '../../errors.js';
+import { conflict, invalidFields, notFound } from '../../errors.js';
+import { writeAs } from '../access.js';
 import { loggedId } from '../loggedIds.js';
+import { setCalibration } from '../readings/calibration.js';
 import { recordReadings } from '../readings/record.js';
-import { writeSites } from '../transaction.js';
-import { runOnFile } from './uploadedFile.js';
+import { pushChanges } from '../sync/push.js';
+import { compareWithStored, figuresToStore } from './compare.js';
 
 const STATISTICS_AFTER_BATCHES = new Set([4, 16, 64, 256]);
 
-/**
- * Imports a file. All of it is read before anything is written, so a file that is refused leaves nothing behind. It is
- * then written in short transactions; if they are cut short, importing it again adds the rest.
- */
-export async function importFile(app, gauge, upload) {
-  const { batches, earliest, latest, readable, ...report } = await runOnFile(app, 'spool', gauge, upload);
-  const entry = newImport(app, gauge, upload, { ...report, readable });
-  const write = (found, step) =>
-    writeSites(app, [gauge.siteId], (transaction) => writeStep(transaction, gauge, entry, found, step));
+/** Makes the upload's new gauges and lists its imports. `write(gauge, batch)` then stores each batch, oldest first. */
+export async function startWriting(app, upload, gaugesById, { found, ...report }) {
+  const { userId, siteId, mapping } = upload;
+  const uploadId = randomUUID();
+  const asEngineer = (task) => writeAs(app, { userId, siteId, needed: 'engineer' }, task);
+  const filled = found.filter(({ count }) => count > 0);
+  const entries = filled.map((one, index) => ({
+    ...newImport(app, upload, gaugesById.get(one.gaugeId), { ...one, ...report }),
+    id: index === 0 ? uploadId : randomUUID(),
+    uploadId,
+  }));
+  await createGauges(
+    app,
+    userId,
+    filled.map(({ gaugeId }) => gaugesById.get(gaugeId)).filter(({ newFields }) => newFields),
+  );
+  await asEngineer(async ({ db, now }) => {
+    await imports.insert(db, entries);
+    if (mapping && entries.length > 0)
+      await importMappings.insert(db, [{ id: uploadId, siteId, mapping, createdAt: now }]);
+  });
 
-  let imported = 0;
-  for (const [index, path] of batches.entries()) {
-    const batch = JSON.parse(await readFile(path, 'utf8'));
-    const isLast = index === batches.length - 1;
-    // The earliest goes first, as it may set the baseline. The latest goes last, as rules judge it against all the rest.
-    const found = [
-      ...(index === 0 ? [earliest] : []),
-      ...batch.filter(({ takenAt }) => takenAt !== latest.takenAt),
-      ...(isLast ? [latest] : []),
-    ];
-    imported = await write(found, { size: batch.length, isLast });
-    if (STATISTICS_AFTER_BATCHES.has(index + 1)) await refreshReadingStatistics(app.db);
+  const targets = new Map(
+    filled.map((one, index) => [one.gaugeId, { ...one, importId: entries[index].id, correct: upload.correct }]),
+  );
+  let written = 0;
+  async function write(gauge, batch) {
+    const outcome = await asEngineer((transaction) => writeBatch(transaction, gauge, batch, targets.get(gauge.id)));
+    if (STATISTICS_AFTER_BATCHES.has(++written)) await refreshReadingStatistics(app.db);
+    return outcome;
   }
-  return { id: imported > 0 ? entry.id : null, imported, duplicates: readable - imported, ...report };
+  return { uploadId, write };
 }
 
-function newImport(app, gauge, upload, { readable, skippedCount, readAs }) {
-  const { file, timeColumn, valueColumn, tempColumn = null, offset = 0, scale = 1 } = upload;
+async function createGauges(app, userId, newGauges) {
+  const at = toIso(app.now());
+  const changes = newGauges.map(({ id, newFields }) => ({
+    id: randomUUID(),
+    entity: 'gauge',
+    recordId: id,
+    at,
+    fields: newFields,
+  }));
+  const { results } = await pushChanges(app, userId, { deviceId: 'import', changes });
+  const refused = results.findIndex(({ error }) => error);
+  if (refused >= 0) throw invalidFields({ mapping: `${newGauges[refused].label}: ${results[refused].error.message}` });
+}
+
+function newImport(app, { file, series }, gauge, { count, skippedCount, readAs }) {
+  const {
+    timeColumn,
+    valueColumn,
+    tempColumn = null,
+    offset = 0,
+    scale = 1,
+  } = series.find(({ gaugeId }) => gaugeId === gauge.id);
   const { sheet, timeZone, dateOrder } = readAs;
   return {
-    id: randomUUID(),
     siteId: gauge.siteId,
     gaugeId: gauge.id,
     fileName: file.name,
-    options: { sheet, timeColumn, valueColumn, tempColumn, timeZone, dateOrder, offset, scale },
+    options: {
+      sheet,
+      timeColumn,
+      valueColumn,
+      tempColumn,
+      timeZone,
+      dateOrder,
+      offset,
+      scale,
+      madeGauge: Boolean(gauge.newFields),
+    },
     status: 'running',
-    total: readable,
+    total: count,
     processed: 0,
     imported: 0,
+    corrected: 0,
     skippedCount,
     createdAt: app.now(),
+    updatedAt: app.now(),
   };
 }
 
-/** Returns how many readings the import has added so far. */
-async function writeStep(transaction, gaugeAtStart, newEntry, found, { size, isLast }) {
+async function writeBatch(transaction, gaugeAtStart, batch, { importId, calibration, to, correct }) {
   const { db } = transaction;
-  const gauge = await gauges.byId(db, gaugeAtStart.id);
+  const [gauge, entry] = [await gauges.byId(db, gaugeAtStart.id), await imports.byId(db, importId)];
   if (gauge?.deletedAt !== null) throw notFound('gauge');
   if (gauge.unit !== gaugeAtStart.unit) throw conflict('The gauge was changed during the import. Try again.');
-  const entry = (await imports.byId(db, newEntry.id)) ?? newEntry;
   if (entry.status !== 'running') throw conflict('This import was undone before it had finished.');
 
-  const times = found.map(({ takenAt }) => takenAt);
-  const taken = await timesTaken(db, gauge.id, times);
-  const changes = found
-    .filter(({ takenAt }) => !taken.has(takenAt) && taken.add(takenAt))
-    .map((reading) => ({ before: null, after: rowOf(reading, gauge, entry) }));
-  await recordReadings(transaction, indexById([gauge]), changes, { latestOnly: true, judge: isLast });
+  // The next typed reading continues the file, unless the gauge has gone on without it.
+  const isContinued = !isCalibrated(gauge) && !gauge.sensorId && !(gauge.latest?.takenAt > to);
+  if (entry.processed === 0 && calibration && isCalibrated(calibration) && isContinued) {
+    await setCalibration(transaction, gauge, calibration, 'converted');
+    entry.options.calibratedAfter = gauge.readingCount;
+  }
 
-  const imported = entry.imported + changes.length;
-  const progress = { imported, processed: entry.processed + size, updatedAt: transaction.now };
-  if (isLast && imported === 0) await imports.deleteWhere(db, 'id', [entry.id]);
-  else await imports.upsert(db, [{ ...entry, ...progress, status: isLast ? 'done' : 'running' }]);
-  return imported;
+  const outcome = await compareWithStored(db, gauge, batch);
+  const corrected = correct ? outcome.changed : [];
+  const changes = [
+    ...outcome.fresh.map((found) => ({ before: null, after: rowOf(found, gauge, entry) })),
+    ...corrected.map(({ stored, found }) => ({
+      before: stored,
+      after: { ...stored, ...figuresToStore(gauge, found) },
+    })),
+  ];
+  const kept = ({ stored: { id, value, asRead } }) => ({
+    id,
+    value,
+    asRead,
+    importId,
+    gaugeId: gauge.id,
+    siteId: gauge.siteId,
+  });
+  await importCorrections.insert(db, corrected.map(kept));
+
+  entry.processed += batch.length;
+  entry.imported += outcome.fresh.length;
+  entry.corrected += corrected.length;
+  const [isLast, isEmpty] = [entry.processed === entry.total, entry.imported + entry.corrected === 0];
+  // Rules judge the latest reading at the end, also where the last batch adds nothing.
+  const gaugeChanges = isLast && !isEmpty ? [{ before: { ...gauge }, after: gauge }] : [];
+  await recordReadings(transaction, indexById([gauge]), changes, { gaugeChanges, latestOnly: true, judge: isLast });
+
+  if (isLast && isEmpty) await imports.deleteWhere(db, 'id', [entry.id]);
+  else await imports.upsert(db, [{ ...entry, updatedAt: transaction.now, status: isLast ? 'done' : 'running' }]);
+  return outcome;
 }
 
 /** Only our own exports say where a temperature came from, and an indoor gauge takes none from the weather. */
-function rowOf({ takenAt, value, tempC, tempOrigin = 'import', humidityPct = null, comment = null }, gauge, entry) {
+function rowOf(found, gauge, entry) {
+  const { takenAt, tempC, tempOrigin = 'import', humidityPct, comment = null } = found;
   const hasTemperature = tempC !== null && !(gauge.indoor && tempOrigin === 'weather');
+  const { value, asRead } = figuresToStore(gauge, found);
   return readings.build({
     id: loggedId(entry.id, takenAt),
     gaugeId: gauge.id,
     takenAt,
     value,
+    asRead,
     tempC: hasTemperature ? tempC : null,
     tempOrigin: hasTemperature ? tempOrigin : null,
     humidityPct,

@@ -16,7 +16,7 @@ const ROWS_PER_STEP = 2000;
 const GAUGES_PER_STEP = 20;
 
 // The tables outside the feed that hold something of a record. All that have a `siteId` go with their site.
-const KEPT_WITH = { gauge: ['reading_edits', 'rollups', 'imports'], reading: ['reading_edits'] };
+const KEPT_WITH = { gauge: ['reading_edits', 'rollups', 'imports', 'import_corrections'], reading: ['reading_edits'] };
 
 export const isPastRetention = ({ deletedAt }, now) => deletedAt !== null && deletedAt + RETENTION <= now;
 

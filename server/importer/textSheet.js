@@ -2,8 +2,8 @@ import { createReadStream } from 'node:fs';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { timeColumnOf } from './layout.js';
 import { FileProblem } from './problem.js';
+import { datesAcross, timeColumnOf } from './rowKinds.js';
 
 // On a tie the earlier wins: commas and spaces also occur inside numbers and times.
 const DELIMITERS = [';', '\t', '|', ',', ' '];
@@ -11,7 +11,7 @@ const CHUNK_BYTES = 128 * 1024;
 const LONGEST_ROW = 1024 * 1024;
 
 /** A csv file or a logger's text export. The delimiter is the one that makes most lines into a time and a number. */
-export async function textTable(path) {
+export async function textSheet(path) {
   const encoding = await chardet.detectFile(path, { sampleSize: CHUNK_BYTES });
   if (!iconv.encodingExists(encoding)) throw new FileProblem('The file is not text. Save it as .csv or .xlsx.');
 
@@ -19,7 +19,8 @@ export async function textTable(path) {
   for await (const text of chunksOf(path, encoding)) if ((start += text).length >= CHUNK_BYTES / 2) break;
   const scores = DELIMITERS.map((delimiter) => {
     const { data } = new Papa.Parser({ delimiter, newline: '\n', preview: 500 }).parse(start);
-    return data.filter((cells) => timeColumnOf(cleaned(cells, delimiter)) >= 0).length;
+    const rows = data.map((cells) => cleaned(cells, delimiter));
+    return rows.filter((cells) => timeColumnOf(cells) >= 0 || datesAcross(cells)).length;
   });
   // Spaces split nearly anything, so they must do much better than a proper delimiter.
   scores.push(scores.pop() / 2);
