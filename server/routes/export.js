@@ -1,15 +1,10 @@
 import { EXPORT_FORMATS } from '../../domain/exportFiles.js';
 import { id, oneOf } from '../../domain/schemas/fields.js';
 import { memberOf } from '../http/access.js';
+import { attachment } from '../http/download.js';
 import { timeRange } from '../http/query.js';
 
 const querystring = timeRange.safeExtend({ format: oneOf(Object.keys(EXPORT_FORMATS)), gaugeId: id.optional() });
-
-/** RFC 6266: the exact name, after a plain one for clients that know only ASCII. */
-function attachment(name) {
-  const encoded = encodeURIComponent(name).replace(/['()]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
-  return `attachment; filename="${name.replace(/[^\w .-]/g, '_')}"; filename*=UTF-8''${encoded}`;
-}
 
 export function register(http, app) {
   const running = new Set();
