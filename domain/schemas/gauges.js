@@ -67,6 +67,7 @@ export const GAUGE_SCHEMA = {
       lat: field.latitude.nullable(),
       lng: field.longitude.nullable(),
       pin: z.object({ planId: id, x: numberBetween(0, 1), y: numberBetween(0, 1) }).nullable(),
+      directions: text(300).nullable(),
       status: oneOf(['active', 'archived']),
     },
     {

@@ -20,6 +20,7 @@ export const gauges = defineFeedTable(
     lat: 'plain',
     lng: 'plain',
     pin: 'json',
+    directions: 'plain',
     status: 'plain',
     sensorId: 'plain',
     baseline: 'json',

@@ -1,46 +1,82 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 import { LIGHT } from '../../../domain/palette.js';
+import { mostUrgent } from '../../../domain/pins.js';
 import { RADIUS, SHADOW, SPACE, TOUCH, TYPE } from '../../styles/theme.js';
-import { Icon, Text, Touchable } from '../ui/index.js';
+import { Sheet } from '../Modal/index.js';
+import { ListItem, Text, Touchable } from '../ui/index.js';
 
-// The map is light in either scheme, so its pins keep the light colours.
+// Maps and plans are light in either scheme, so their pins keep the light colours.
 
-export function PinHead({ tone = 'accent', icon, count }) {
+export function PinHead({ fill = LIGHT.accent, ink = LIGHT.onFill, icon, count, selected }) {
   return (
-    <View style={[styles.head, { backgroundColor: LIGHT[tone] }]}>
+    <View style={[styles.head, { backgroundColor: fill }, selected && styles.selected]}>
+      {icon ? <Ionicons name={icon} color={ink} size={18} aria-hidden /> : null}
       {count ? (
-        <Text variant="small" tone="onFill" allowFontScaling={false}>
+        <Text variant="small" allowFontScaling={false} style={{ color: ink }}>
           {count}
         </Text>
-      ) : (
-        <Icon name={icon} tone="onFill" size={18} />
-      )}
+      ) : null}
     </View>
   );
 }
 
-export function Pin({ text, label, onPress, ...head }) {
+/** One pin for a `group` of `{label, icon, state}` that would cover each other. A `mark`, `{icon, name}`, is its badge. */
+export function Pin({ group, mark, selected, onPress }) {
+  const [first, ...others] = group;
+  const state = mostUrgent(group.map((pin) => pin.state));
+  const count = others.length > 0 && group.length;
+  const name = count ? `${first.label} and ${others.length} more` : first.label;
+  const label = [name, state.name, mark?.name, selected && 'selected'].filter(Boolean).join(', ');
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.pin}>
-      <PinHead {...head} />
-      <View style={styles.tag}>
-        <Text variant="small" tone="onFill" numberOfLines={1} allowFontScaling={false}>
-          {text}
-        </Text>
+      <View>
+        <PinHead {...state} icon={state.icon ?? (!count && first.icon)} count={count} selected={selected} />
+        {mark && <Ionicons name={mark.icon} color={LIGHT.onFill} size={14} aria-hidden style={styles.mark} />}
       </View>
+      <Text variant="small" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.tag}>
+        {first.label}
+      </Text>
     </Touchable>
   );
 }
 
+/** Lists the pins that no zoom would part. */
+export function PinChoices({ pins, onChoose, onClose }) {
+  function choose(pin) {
+    onClose();
+    onChoose(pin);
+  }
+  return (
+    <Sheet title="At this spot" onClose={onClose}>
+      {pins.map((pin) => (
+        <ListItem
+          key={pin.id}
+          icon={pin.icon}
+          title={pin.label}
+          subtitle={[pin.parent?.name, pin.state.name].filter(Boolean).join(', ')}
+          onPress={() => choose(pin)}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
 const HEAD = 34;
+const TAG = TYPE.small.lineHeight + 2;
+
+/** The most that a pin takes. Its position is at the centre. */
+export const PIN_SIZE = { width: 2 * TOUCH, height: HEAD + 2 * TAG };
 
 const styles = StyleSheet.create({
   // As much room above the head as the tag takes below it, so that the head is centred on the position.
-  pin: { minWidth: TOUCH, alignItems: 'center', paddingTop: TYPE.small.lineHeight + 2, gap: 2 },
+  pin: { minWidth: TOUCH, alignItems: 'center', paddingTop: TAG, gap: 2 },
   head: {
     minWidth: HEAD,
     height: HEAD,
     paddingHorizontal: SPACE.xs,
+    flexDirection: 'row',
+    gap: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
@@ -48,5 +84,14 @@ const styles = StyleSheet.create({
     borderColor: LIGHT.card,
     boxShadow: SHADOW.floating,
   },
-  tag: { maxWidth: 2 * TOUCH, paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, backgroundColor: LIGHT.ink },
+  selected: { boxShadow: `0 0 0 3px ${LIGHT.ink}, 0 0 0 5px ${LIGHT.card}` },
+  mark: {
+    position: 'absolute',
+    top: -6,
+    right: -8,
+    padding: 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: LIGHT.ink,
+  },
+  tag: { maxWidth: PIN_SIZE.width, paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, backgroundColor: LIGHT.ink },
 });

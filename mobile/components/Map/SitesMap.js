@@ -6,13 +6,12 @@ import { useDevicePosition } from '../../hooks/Map/useDevicePosition.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useSites } from '../../hooks/Site/useSites.js';
 import { COLUMN, RADIUS, SHADOW, SPACE, themed } from '../../styles/theme.js';
-import { mostUrgent, pinsOf } from '../../utils/mapPins.js';
+import { pinsOf } from '../../utils/mapPins.js';
 import { groupPins, STREET_ZOOM, viewAround, WALL_ZOOM } from '../../utils/mapView.js';
-import { Sheet } from '../Modal/index.js';
-import { IconButton, ListItem } from '../ui/index.js';
+import { IconButton } from '../ui/index.js';
 import { MapFrame } from './MapFrame.js';
 import { MapGate, MapNote } from './MapGate.js';
-import { Pin } from './Pin.js';
+import { Pin, PinChoices } from './Pin.js';
 
 /** Every site and placed gauge on a map. Where there can be no map, `fallback` is shown under the reason. */
 export function SitesMap({ fallback }) {
@@ -37,10 +36,7 @@ function PinMap({ mapbox }) {
   const map = useRef(null);
   const [choices, setChoices] = useState(null);
 
-  function open(pin) {
-    setChoices(null);
-    navigation.navigate(...pin.route);
-  }
+  const open = (pin) => navigation.navigate(...pin.route);
 
   /** A group opens up by zooming in. Pins that no zoom would part are listed. */
   function press(group, { view, size }) {
@@ -61,42 +57,14 @@ function PinMap({ mapbox }) {
         {(frame) =>
           groupPins(pins, frame.view, frame.size).map((group) => (
             <mapbox.Marker key={group[0].id} position={group[0]}>
-              <GroupPin group={group} onPress={() => press(group, frame)} />
+              <Pin group={group} onPress={() => press(group, frame)} />
             </mapbox.Marker>
           ))
         }
       </MapFrame>
       <IconButton icon="locate" label="Show my position" onPress={showPosition} style={styles.locate} />
-      {choices && (
-        <Sheet title="At this spot" onClose={() => setChoices(null)}>
-          {choices.map((pin) => (
-            <ListItem
-              key={pin.id}
-              icon={pin.icon}
-              title={pin.label}
-              subtitle={[pin.parent?.name, pin.state.name].filter(Boolean).join(', ')}
-              onPress={() => open(pin)}
-            />
-          ))}
-        </Sheet>
-      )}
+      {choices && <PinChoices pins={choices} onChoose={open} onClose={() => setChoices(null)} />}
     </>
-  );
-}
-
-function GroupPin({ group, onPress }) {
-  const [first, ...others] = group;
-  const state = mostUrgent(group);
-  const name = others.length > 0 ? `${first.label} and ${others.length} more` : first.label;
-  return (
-    <Pin
-      text={first.label}
-      label={state.name ? `${name}, ${state.name}` : name}
-      tone={state.tone}
-      icon={state.icon ?? first.icon}
-      count={others.length > 0 && group.length}
-      onPress={onPress}
-    />
   );
 }
 
