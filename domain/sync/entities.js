@@ -1,6 +1,7 @@
 import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_READING } from '../limits.js';
 import { id, requiredText, time, writable } from '../schemas/fields.js';
 import { ALERT_SCHEMA, THRESHOLD_SCHEMA, TRIGGER_SCHEMA } from '../schemas/alerts.js';
+import { DIARY_ENTRY_SCHEMA } from '../schemas/diary.js';
 import { GAUGE_SCHEMA, READING_SCHEMA } from '../schemas/gauges.js';
 import { POINT_SCHEMA } from '../schemas/points.js';
 import { SITE_SCHEMA } from '../schemas/sites.js';
@@ -135,6 +136,16 @@ export const ENTITIES = defineEntities({
       recipients: [],
       action: 'Read weekly',
     },
+  },
+
+  diaryEntry: {
+    noun: 'diary entry',
+    plural: 'diaryEntries',
+    parent: 'site',
+    schema: DIARY_ENTRY_SCHEMA,
+    writers: BY_ENGINEERS,
+    erased: { text: '' },
+    example: { at: '2026-03-02T12:00:00.000Z', until: '2026-03-20T12:00:00.000Z', text: 'Piling', shared: true },
   },
 
   // A sensor outlives its gauge.
