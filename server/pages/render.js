@@ -8,7 +8,7 @@ import { MAX_GUEST_NAME_LENGTH, MAX_SEARCH_LENGTH } from '../../domain/schemas/s
 import { siteUnits, siteZone } from '../../domain/sites.js';
 import { gaugeFigures } from '../../domain/figures.js';
 import { NO_LONGER_VALID } from '../services/links/access.js';
-import { linkPath } from '../services/links/address.js';
+import { linkPath } from '../services/linkAddress.js';
 import { countOf, gaugeView } from './gaugeView.js';
 import { STYLESHEET_PATH } from './stylesheet.js';
 

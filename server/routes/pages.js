@@ -10,7 +10,7 @@ import { readParts } from '../http/upload.js';
 import { gaugePage, guestForm, guestReceipt, sitePage } from '../pages/render.js';
 import { STYLESHEET_PATH, stylesheet } from '../pages/stylesheet.js';
 import { requireLink, requireSharedPhoto } from '../services/links/access.js';
-import { LINK_PATHS } from '../services/links/address.js';
+import { LINK_PATHS } from '../services/linkAddress.js';
 import { contribute } from '../services/links/contribute.js';
 import { viewGauge, viewSite } from '../services/links/view.js';
 import { readPhoto } from '../services/photos/files.js';

@@ -6,7 +6,7 @@ import { UNDER_A_GAUGE } from '../../data/feedTables.js';
 import { gauges } from '../../data/gauges.js';
 import { undeliverableAmong } from '../../data/undeliverable.js';
 import { users } from '../../data/users.js';
-import { presentLink } from '../links/address.js';
+import { presentLink } from '../linkAddress.js';
 
 const storedReading = (gauge, reading) => ({
   entity: 'reading',

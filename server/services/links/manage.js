@@ -5,7 +5,7 @@ import { links } from '../../data/links.js';
 import { invalidFields, notFound } from '../../errors.js';
 import { newSecret } from '../secrets.js';
 import { writeAs } from '../access.js';
-import { presentLink } from './address.js';
+import { presentLink } from '../linkAddress.js';
 
 export function createLink(app, userId, site, { kind, gaugeId = null, note, expiresAt = null }) {
   return writeAs(app, { userId, siteId: site.id, needed: 'owner' }, async (transaction) => {

@@ -1,4 +1,4 @@
-import { links } from '../../data/links.js';
+import { links } from '../data/links.js';
 
 export const LINK_PATHS = { view: '/view', contribute: '/contribute' };
 
