@@ -14,6 +14,7 @@ const withColours = (state) => ({
 
 const atLevel = (key) => ({
   ...LEVELS[key],
+  level: key,
   name: LEVELS[key].name.toLowerCase(),
   applies: ({ level }) => level === key,
 });

@@ -3,6 +3,7 @@ import { accountScreens } from './groups/account.js';
 import { alertsScreens } from './groups/alerts.js';
 import { fieldWorkScreens } from './groups/fieldWork.js';
 import { historyScreens } from './groups/history.js';
+import { plansScreens } from './groups/plans.js';
 import { sensorsScreens } from './groups/sensors.js';
 import { sharingScreens } from './groups/sharing.js';
 import { TABS } from './tabs.js';
@@ -13,6 +14,7 @@ import { TABS } from './tabs.js';
  */
 export const SCREENS = [
   ...fieldWorkScreens,
+  ...plansScreens,
   ...historyScreens,
   ...sharingScreens,
   ...sensorsScreens,

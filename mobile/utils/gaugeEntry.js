@@ -5,6 +5,7 @@ import { instrumentOf } from '../../domain/instruments.js';
 import { axisLabel, derivedGaugeFields, isDerived, LAYOUTS } from '../../domain/points.js';
 import { checkFields } from '../../domain/schemas/records.js';
 import { refusing, typedFigures } from './readingEntry.js';
+import { blankToNull } from './records.js';
 
 // The gauge form's values, their check, and the records that a new gauge or point is saved as.
 
@@ -34,6 +35,7 @@ export const BLANK_GAUGE = {
   firstTempC: null,
   zoneId: null,
   zoneName: '',
+  directions: null,
   indoor: false,
   lat: null,
   lng: null,
@@ -76,6 +78,7 @@ export function checkGaugeForm(values, siteId, current) {
     ...(!compensated && NO_COMPENSATION),
     siteId,
     unit,
+    directions: blankToNull(values.directions),
     zoneId: zoneId === NEW_ZONE ? null : zoneId,
   };
   // What a new calibration does to the history is asked when saving.

@@ -9,6 +9,7 @@ import { GaugeChart } from '../Chart/GaugeChart.js';
 import { ExportAction } from '../Export/ExportAction.js';
 import { SensorCard } from '../Sensor/SensorCard.js';
 import { PhotoTimelineLink } from '../Photo/PhotoTimelineLink.js';
+import { WhereaboutsCard } from '../Plan/WhereaboutsCard.js';
 import { Card, ListItem } from '../ui/index.js';
 import { RecentReadings } from './RecentReadings.js';
 
@@ -24,6 +25,7 @@ export const GaugeDetails = memo(function GaugeDetails({ gauge }) {
       {!isDerived(gauge) && <SensorCard gauge={gauge} />}
       <PhotoTimelineLink gauge={gauge} />
       <RecentReadings gauge={gauge} />
+      {!gauge.pointId && <WhereaboutsCard of={gauge} />}
       {site && (
         <Card title="Tools">
           <ExportAction site={site} gauge={gauge} />

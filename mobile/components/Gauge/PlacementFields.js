@@ -3,6 +3,7 @@ import { useSite } from '../../hooks/Site/useSites.js';
 import { useZones } from '../../hooks/Site/useZones.js';
 import { NEW_ZONE } from '../../utils/gaugeEntry.js';
 import { SelectField, SwitchField, TextField } from '../Form/index.js';
+import { DIRECTIONS } from '../Plan/WhereaboutsCard.js';
 import { PositionFields } from '../Site/PositionFields.js';
 import { Card } from '../ui/index.js';
 
@@ -42,6 +43,7 @@ export function PlacementFields({ form, siteId }) {
           onChange={(zoneName) => form.set({ zoneName, zoneId: NEW_ZONE })}
         />
       )}
+      <TextField {...DIRECTIONS} {...form.field('directions')} />
       <SwitchField {...INDOORS} {...form.field('indoor')} />
       <SwitchField
         label="Own position"

@@ -22,14 +22,14 @@ export function PinHead({ fill = LIGHT.accent, ink = LIGHT.onFill, icon, count, 
 }
 
 /** One pin for a `group` of `{label, icon, state}` that would cover each other. A `mark`, `{icon, name}`, is its badge. */
-export function Pin({ group, mark, selected, onPress }) {
+export function Pin({ group, mark, selected, ...touchable }) {
   const [first, ...others] = group;
   const state = mostUrgent(group.map((pin) => pin.state));
   const count = others.length > 0 && group.length;
   const name = count ? `${first.label} and ${others.length} more` : first.label;
   const label = [name, state.name, mark?.name, selected && 'selected'].filter(Boolean).join(', ');
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.pin}>
+    <Touchable aria-label={label} style={styles.pin} {...touchable}>
       <View>
         <PinHead {...state} icon={state.icon ?? (!count && first.icon)} count={count} selected={selected} />
         {mark && <Ionicons name={mark.icon} color={LIGHT.onFill} size={14} aria-hidden style={styles.mark} />}

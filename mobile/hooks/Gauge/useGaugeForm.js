@@ -29,10 +29,10 @@ import { useSave } from '../Sync/useSave.js';
 import { useGaugeQuestions } from './useGaugeQuestions.js';
 
 /**
- * Makes a gauge or a point, or edits `gauge`. Submitting with a status, `archived` or `active`, sets that too.
+ * Makes a gauge or a point, at any `pin`, or edits `gauge`. Submitting with a status, `archived` or `active`, sets that too.
  * `onSaved(screen, params)` is told where to go next.
  */
-export function useGaugeForm({ siteId, gauge: current, onSaved }) {
+export function useGaugeForm({ siteId, gauge: current, pin, onSaved }) {
   const { saveMany, newId } = useSave();
   const { notify } = useDialog();
   const sensor = useSensorLink();
@@ -51,7 +51,10 @@ export function useGaugeForm({ siteId, gauge: current, onSaved }) {
       for (const asRead of needZero) if (!(await questions.acceptsZero(fields, asRead))) return null;
     }
     return {
-      writes: newGaugeWrites(fields, values, { idOf: idsFrom(draftId), stamp: typedStampOf(values) ?? clock.stamp() }),
+      writes: newGaugeWrites({ ...fields, pin }, values, {
+        idOf: idsFrom(draftId),
+        stamp: typedStampOf(values) ?? clock.stamp(),
+      }),
       next: values.layout ? ['Point', { pointId: draftId }] : ['Gauge', { gaugeId: draftId }],
     };
   }

@@ -22,10 +22,13 @@ import { ALL_FIRST_FIELDS, CONNECTED, firstFields, hasOwnBaseline, OTHER } from 
 const ALWAYS_SHOWN = ['label', 'instrument', 'firstTempC', ...ALL_FIRST_FIELDS];
 const INSTRUMENT_FIELDS = ['type', 'kind', 'model', 'serial', 'layout', 'resolution'];
 
+/** A new gauge is pinned at the route's `planId`, `x` and `y`. With `back`, saving returns to the screen before. */
 export function GaugeFormScreen({ navigation, route }) {
-  const { siteId, gaugeId } = route.params;
-  const onSaved = (screen, params) => navigation.popTo(screen, params);
-  if (!gaugeId) return <SiteGate siteId={siteId}>{() => <GaugeForm siteId={siteId} onSaved={onSaved} />}</SiteGate>;
+  const { siteId, gaugeId, planId, x, y, back } = route.params;
+  const pin = planId && { planId, x: Number(x), y: Number(y) };
+  const onSaved = (screen, params) => (back ? navigation.goBack() : navigation.popTo(screen, params));
+  if (!gaugeId)
+    return <SiteGate siteId={siteId}>{() => <GaugeForm siteId={siteId} pin={pin} onSaved={onSaved} />}</SiteGate>;
   return (
     <GaugeGate gaugeId={gaugeId}>
       {(gauge) => <GaugeForm siteId={gauge.siteId} gauge={gauge} onSaved={onSaved} />}
@@ -33,8 +36,8 @@ export function GaugeFormScreen({ navigation, route }) {
   );
 }
 
-function GaugeForm({ siteId, gauge, onSaved }) {
-  const form = useGaugeForm({ siteId, gauge, onSaved });
+function GaugeForm({ siteId, gauge, pin, onSaved }) {
+  const form = useGaugeForm({ siteId, gauge, pin, onSaved });
   const summary = useSummary(form.values);
   const type = GAUGE_TYPES[form.values.type];
   const isUnlisted = [CONNECTED, OTHER].includes(form.values.instrument);

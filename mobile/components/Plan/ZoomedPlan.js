@@ -1,0 +1,105 @@
+import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { LIGHT } from '../../../domain/palette.js';
+import { usePlanZoom } from '../../hooks/Plan/usePlanZoom.js';
+import { RADIUS, SHADOW, SPACE, themed } from '../../styles/theme.js';
+import { groupPlanPins, MAX_ZOOM, roundedSpot, sheetIn, viewParting } from '../../utils/planView.js';
+import { Pin, PIN_SIZE, PinChoices } from '../Map/Pin.js';
+import { IconButton } from '../ui/index.js';
+
+/**
+ * A plan's `picture` with its `pins`, to pan and zoom. `marks` maps a pin's id to its badge. `onSelect(pin)` hears of a
+ * tap on a pin, and `onTouch(spot)` of one anywhere else on the plan.
+ */
+export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, onTouch }) {
+  const styles = useStyles();
+  const sheet = sheetIn(frame, picture.aspect);
+  const { step, show, zoomBy, centre, wasDragged, zoomable, deskControls } = usePlanZoom(sheet, frame);
+  const [choices, setChoices] = useState(null);
+
+  const selected = pins.find(({ id }) => id === selectedId);
+  const others = pins.filter((pin) => pin !== selected);
+  const groups = [...groupPlanPins(others, sheet, step), ...(selected ? [[selected]] : [])];
+
+  const showSelected = useEffectEvent(() => selected && !onTouch && show({ x: selected.x, y: selected.y }));
+  useEffect(() => void showSelected(), [selectedId]);
+
+  function press(group) {
+    if (wasDragged()) return;
+    if (group.length === 1) return onSelect(group[0]);
+    const closer = viewParting(group, sheet, step);
+    return closer ? show(closer) : setChoices(group);
+  }
+
+  // The plan is laid out at its zoomed size and scaled back, so that it stays sharp and its pins keep their size.
+  const size = { width: sheet.width * step, height: sheet.height * step };
+
+  function touch({ nativeEvent: { offsetX, offsetY, locationX = offsetX, locationY = offsetY } }) {
+    if (wasDragged()) return;
+    // A keyboard or a screen reader gives no place.
+    onTouch(roundedSpot(locationX ? { x: locationX / size.width, y: locationY / size.height } : centre()));
+  }
+
+  return (
+    <View style={styles.surface} {...deskControls}>
+      <ReactNativeZoomableView {...zoomable}>
+        <View style={[styles.sheet, size, { transform: [{ scale: 1 / step }] }]}>
+          <Image {...picture.image} allowDownscaling={false} style={styles.picture} />
+          {onTouch && (
+            <Pressable role="button" aria-label="Put the pin here" onPress={touch} style={StyleSheet.absoluteFill} />
+          )}
+          {groups.map((group) => (
+            <View
+              key={group[0].id}
+              style={[styles.place, { left: `${100 * group[0].x}%`, top: `${100 * group[0].y}%` }]}
+            >
+              <Pin
+                group={group}
+                selected={group[0] === selected}
+                mark={sharedMark(group, marks)}
+                onPress={() => press(group)}
+                // A keyboard has the list, and would only lose its way among pins that are out of the frame.
+                tabIndex={-1}
+              />
+            </View>
+          ))}
+        </View>
+      </ReactNativeZoomableView>
+      <View style={styles.buttons}>
+        <IconButton repeatable icon="add" label="Zoom in" disabled={step === MAX_ZOOM} onPress={() => zoomBy(2)} />
+        <IconButton repeatable icon="remove" label="Zoom out" disabled={step === 1} onPress={() => zoomBy(0.5)} />
+      </View>
+      {choices && <PinChoices pins={choices} onChoose={onSelect} onClose={() => setChoices(null)} />}
+    </View>
+  );
+}
+
+/** A group has a badge only if all its pins have that one. */
+function sharedMark(group, marks) {
+  const mark = marks?.get(group[0].id);
+  return mark && group.every(({ id }) => marks.get(id)?.name === mark.name) ? mark : undefined;
+}
+
+const useStyles = themed((colors) => ({
+  surface: { flex: 1, touchAction: 'none', userSelect: 'none' },
+  sheet: { backgroundColor: LIGHT.card },
+  picture: { flex: 1, pointerEvents: 'none' },
+  place: {
+    position: 'absolute',
+    ...PIN_SIZE,
+    marginLeft: -PIN_SIZE.width / 2,
+    marginTop: -PIN_SIZE.height / 2,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  buttons: {
+    position: 'absolute',
+    right: SPACE.sm,
+    bottom: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.card,
+    boxShadow: SHADOW.floating,
+  },
+}));
