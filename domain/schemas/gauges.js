@@ -68,6 +68,8 @@ export const GAUGE_SCHEMA = {
       lng: field.longitude.nullable(),
       pin: z.object({ planId: id, x: numberBetween(0, 1), y: numberBetween(0, 1) }).nullable(),
       directions: text(300).nullable(),
+      // Its place in the walk round its site, lowest first.
+      order: figure.nullable(),
       status: oneOf(['active', 'archived']),
     },
     {
@@ -115,6 +117,7 @@ export const READING_SCHEMA = {
       confidence: numberBetween(0, 1).nullable(),
       approval: oneOf(['approved', 'pending', 'rejected']),
       commentShared: field.flag.nullable(),
+      visitId: id.nullable(),
     },
     { source: 'manual', approval: 'approved' },
   ),

@@ -5,6 +5,7 @@ import { DIARY_ENTRY_SCHEMA } from '../schemas/diary.js';
 import { GAUGE_SCHEMA, READING_SCHEMA } from '../schemas/gauges.js';
 import { POINT_SCHEMA } from '../schemas/points.js';
 import { SITE_SCHEMA } from '../schemas/sites.js';
+import { VISIT_SCHEMA } from '../schemas/visits.js';
 import { defineEntities } from './defineEntities.js';
 
 const BY_ENGINEERS = { create: ['engineer'], edit: ['engineer'], delete: ['engineer'] };
@@ -155,12 +156,24 @@ export const ENTITIES = defineEntities({
 
   link: { noun: 'link', plural: 'links', parent: 'site', readers: 'owner' },
 
+  visit: {
+    noun: 'visit',
+    plural: 'visits',
+    parent: 'site',
+    schema: VISIT_SCHEMA,
+    writers: { create: ['member'], edit: ['member'], delete: AUTHOR_OR_ENGINEER },
+    mentions: ['skipped.gaugeId'],
+    erased: { note: null, skipped: [] },
+    example: { startedAt: '2024-03-04T09:00:00.000Z', note: 'Scaffolding on the gable' },
+  },
+
   reading: {
     noun: 'reading',
     plural: 'readings',
     parent: 'gauge',
     storage: 'gauge',
     schema: READING_SCHEMA,
+    references: { visitId: 'visit' },
     redundant: { unit: () => true, asRead: ({ asRead, value }) => asRead === value },
     writers: { create: ['member'], edit: AUTHOR_OR_ENGINEER, delete: AUTHOR_OR_ENGINEER },
     erased: {

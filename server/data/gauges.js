@@ -22,6 +22,7 @@ export const gauges = defineFeedTable(
     pin: 'json',
     directions: 'plain',
     status: 'plain',
+    order: 'plain',
     sensorId: 'plain',
     baseline: 'json',
     baselineReadingId: 'plain',

@@ -18,6 +18,7 @@ export const readings = defineFeedTable('reading', 'readings', {
   confidence: 'plain',
   comment: 'plain',
   commentShared: 'flag',
+  visitId: 'plain',
   authorId: 'user',
   guestName: 'plain',
   edited: 'flag',

@@ -225,6 +225,11 @@ export const ENTITIES = {
     edit: [BY_ENGINEERS, () => ({ label: 'Renamed' })],
     delete: [BY_ENGINEERS],
   },
+  visit: {
+    create: [BY_MEMBERS, ({ visit }) => visit],
+    edit: [BY_MEMBERS, () => ({ note: 'Reworded' })],
+    delete: [BY_ENGINEERS],
+  },
   reading: {
     create: [BY_MEMBERS, ({ gauge }) => ({ gaugeId: gauge.id, value: 0.1 })],
     edit: [BY_ENGINEERS, () => ({ value: 3 })],

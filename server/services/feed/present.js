@@ -24,6 +24,7 @@ const storedReading = (gauge, reading) => ({
   approval: reading.approval,
   confidence: reading.confidence ?? null,
   comment: reading.comment ?? null,
+  visitId: reading.visitId ?? null,
   authorId: reading.authorId ?? null,
   guestName: reading.guestName ?? null,
   edited: Boolean(reading.edited),
