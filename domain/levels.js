@@ -1,3 +1,4 @@
+import { isLate, nextVisitOf } from './schedule.js';
 import { judge } from './thresholds.js';
 import { DAY, toMs } from './time.js';
 
@@ -57,8 +58,9 @@ export const latestLevel = (gauge, rules) => levelReached(gauge, rules, gauge.la
 
 /** A gauge is due on the day that its site's interval ends, and overdue from the day after. */
 export function isOverdue(gauge, site, now) {
-  if (!site?.visitEveryDays || site.status === 'closed' || !gauge.latest) return false;
-  return Math.floor((now - toMs(gauge.latest.takenAt)) / DAY) > site.visitEveryDays;
+  // The first test spares most gauges a look at the site's calendar.
+  const isOld = now - toMs(gauge.latest?.takenAt) > (site?.visitEveryDays - 1) * DAY;
+  return isOld && isLate(nextVisitOf(site, gauge.latest.takenAt, now));
 }
 
 /**

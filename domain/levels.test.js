@@ -19,7 +19,7 @@ const amber = {
 };
 const red = { ...amber, level: 'red', value: 2 };
 const shown = (gauge, more) =>
-  shownLevel(gauge, { rules: [amber, red], site: { visitEveryDays: 7 }, now: DAY, ...more });
+  shownLevel(gauge, { rules: [amber, red], site: { visitEveryDays: 7, timeZone: 'UTC' }, now: DAY, ...more });
 
 test('a value that is not saved yet reaches the worst level that it passes', () => {
   const reached = (value) => levelReached(gaugeAt(10), [amber, red], { value, takenAt: 2 * DAY });

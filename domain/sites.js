@@ -10,3 +10,6 @@ export const siteZone = ({ timeZone, lat, lng }) => timeZone ?? zoneAt(lat, lng)
 
 /** The site's units, as the `choices` of `displayUnit`. */
 export const siteUnits = ({ units }) => UNIT_SYSTEMS[units ?? 'metric'];
+
+/** A finished job. It keeps its record, and leaves lists and devices. */
+export const isClosed = (site) => site?.status === 'closed';

@@ -22,7 +22,9 @@ export const SITE_SCHEMA = field.writable(
     units: field.oneOf(['metric', 'imperial']).nullable(),
     visitEveryDays: field.numberBetween(1, 3660).int('Must be a whole number').nullable(),
     assigneeId: field.id.nullable(),
+    status: field.oneOf(['active', 'closed']),
     // Only a new site can name it. A site is moved by a call of its own.
     organisationId: field.id.nullable(),
   },
+  { status: 'active' },
 );

@@ -19,12 +19,12 @@ const activeMembers = (db) =>
     .where('members.deletedAt', 'is', null)
     .where((is) => is.or([is('members.paused', 'is', null), is('members.paused', '=', 0)]));
 
-/** The user's role on each of these sites, or on all of theirs, with whether the site is deleted and its feed's head. */
+/** The user's role on each of these sites, or on all of theirs, with the site's deletion and status, and its feed's head. */
 export function rolesOf(db, userId, siteIds) {
   return activeMembers(db)
     .innerJoin('sites', 'sites.id', 'members.siteId')
     .innerJoin('feed_heads', 'feed_heads.id', 'members.siteId')
-    .select(['members.siteId', 'members.role', 'sites.deletedAt', 'feed_heads.head'])
+    .select(['members.siteId', 'members.role', 'sites.deletedAt', 'sites.status', 'feed_heads.head'])
     .where('members.userId', '=', userId)
     .$if(Boolean(siteIds), (query) => query.where(isAnyOf(db, 'members.siteId', siteIds)))
     .execute();

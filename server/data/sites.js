@@ -15,6 +15,7 @@ export const sites = defineFeedTable('site', 'sites', {
   units: 'plain',
   visitEveryDays: 'plain',
   assigneeId: 'plain',
+  status: 'plain',
   createdAt: 'time',
 });
 

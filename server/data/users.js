@@ -8,6 +8,9 @@ export const users = defineTable('users', {
   passwordHash: 'plain',
   emailConfirmedAt: 'time',
   disabledAt: 'time',
+  // Both are set while the weekly mail is on.
+  weeklyMailZone: 'plain',
+  weeklyMailAt: 'time',
   createdAt: 'time',
 });
 

@@ -1,46 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
 import { RETENTION_DAYS } from '../../../domain/limits.js';
-import { ExportAction } from '../Export/ExportAction.js';
 import { Card, ListItem } from '../ui/index.js';
+
+const manages = (site) => site.mayManage;
+const managesSeveral = (site) => site.mayManage && site.gaugeCount > 1;
+
+/**
+ * A site's tools by group. Each opens its `route` with `{siteId}`, and is offered only `when(site)`. A closed site
+ * offers those that work `whenClosed`, which is without its gauges on the device.
+ */
+const TOOLS = {
+  Results: [
+    {
+      icon: 'share-outline',
+      title: 'Export',
+      subtitle: 'Excel, CSV, or ZIP with photos',
+      route: 'Export',
+      whenClosed: true,
+    },
+  ],
+  Record: [
+    {
+      icon: 'push-outline',
+      title: 'Import history',
+      subtitle: 'A spreadsheet or a logger’s file',
+      route: 'SiteImport',
+      when: manages,
+    },
+    { icon: 'time-outline', title: 'Activity', subtitle: 'Who did what, and when', route: 'Activity' },
+    { icon: 'search', title: 'Search', subtitle: 'Labels, comments and replies', route: 'SiteSearch' },
+    {
+      icon: 'trash-outline',
+      title: 'Recently deleted',
+      subtitle: `Can be restored for ${RETENTION_DAYS} days`,
+      route: 'Deleted',
+      when: manages,
+    },
+  ],
+  'Set up': [
+    {
+      icon: 'flag-outline',
+      title: 'Trigger levels',
+      subtitle: 'Amber and red limits for all gauges',
+      route: 'Triggers',
+    },
+    {
+      icon: 'git-merge-outline',
+      title: 'Group gauges into a point',
+      subtitle: 'Two or three axes, or three studs',
+      route: 'PointForm',
+      when: managesSeveral,
+    },
+  ],
+};
 
 export function SiteTools({ site }) {
   const navigation = useNavigation();
-  const opens = (route) => () => navigation.navigate(route, { siteId: site.id });
-  return (
-    <Card>
-      <ListItem
-        icon="flag-outline"
-        title="Trigger levels"
-        subtitle="Amber and red limits for all gauges"
-        onPress={opens('Triggers')}
-      />
-      <ExportAction site={site} />
-      {site.mayManage && (
-        <ListItem
-          icon="push-outline"
-          title="Import history"
-          subtitle="A spreadsheet or a logger’s file"
-          onPress={opens('SiteImport')}
-        />
-      )}
-      <ListItem icon="time-outline" title="Activity" subtitle="Who did what, and when" onPress={opens('Activity')} />
-      <ListItem icon="search" title="Search" subtitle="Labels, comments and replies" onPress={opens('SiteSearch')} />
-      {site.mayManage && site.gaugeCount > 1 && (
-        <ListItem
-          icon="git-merge-outline"
-          title="Group gauges into a point"
-          subtitle="Two or three axes, or three studs"
-          onPress={opens('PointForm')}
-        />
-      )}
-      {site.mayManage && (
-        <ListItem
-          icon="trash-outline"
-          title="Recently deleted"
-          subtitle={`Can be restored for ${RETENTION_DAYS} days`}
-          onPress={opens('Deleted')}
-        />
-      )}
-    </Card>
-  );
+  const isOffered = ({ when, whenClosed }) => (whenClosed || !site.closed) && (!when || when(site));
+  return Object.entries(TOOLS)
+    .filter(([, tools]) => tools.some(isOffered))
+    .map(([group, tools]) => (
+      <Card key={group} title={group}>
+        {tools.filter(isOffered).map(({ icon, title, subtitle, route }) => (
+          <ListItem
+            key={route}
+            icon={icon}
+            title={title}
+            subtitle={subtitle}
+            onPress={() => navigation.navigate(route, { siteId: site.id })}
+          />
+        ))}
+      </Card>
+    ));
 }

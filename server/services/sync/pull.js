@@ -3,6 +3,7 @@ import { ENTITIES } from '../../../domain/sync/entities.js';
 import { firstRowsInSpan, rowsInSpans } from '../../data/feed.js';
 import { FEED_TABLES, LOG_TABLES, STRUCTURE_TABLES } from '../../data/feedTables.js';
 import { visibleSites } from '../access.js';
+import { cursorRole, KEPT_WHEN_CLOSED, viewsOf, wasClosed } from '../feed/closedSites.js';
 import { presentRows } from '../feed/present.js';
 
 // Each site counts its changes. A row holds the count at which it last changed, `seq`, and the site's latest count is
@@ -82,19 +83,23 @@ async function readLane(db, { lane, sources }, sites, page, transaction) {
   }
 }
 
-function startingLanes({ role, head }, known) {
+function startingLanes(site, known) {
+  const { head, closed } = site;
   // A position past the head belongs to a database that was put back by hand.
-  if (!known || known.lanes.some((position) => position > head)) return [0, 0];
+  const isAnew = !known || known.lanes.some((position) => position > head) || wasClosed(known) !== closed;
+  const [structure, log] = isAnew ? [0, 0] : known.lanes;
   // A new role may see more of what the site is made of, as an owner sees its links.
-  return [known.role === role ? known.lanes[0] : 0, known.lanes[1]];
+  return [known?.role === cursorRole(site) ? structure : 0, closed ? head : log];
 }
 
-async function presentPage(app, page, roles, options) {
+async function presentPage(app, page, sitesById, options) {
   const gaugesAtHand = page.tables.get(FEED_TABLES.gauge);
   let records = [];
   for (const [table, byId] of page.tables) {
     const { readers } = ENTITIES[table.entity];
-    const rows = [...byId.values()].filter(({ siteId }) => readers === 'member' || atLeast(roles.get(siteId), readers));
+    const isSent = ({ role, closed }) =>
+      (readers === 'member' || atLeast(role, readers)) && (!closed || KEPT_WHEN_CLOSED.has(table.entity));
+    const rows = [...byId.values()].filter(({ siteId }) => isSent(sitesById.get(siteId)));
     if (rows.length > 0) records = records.concat(await presentRows(app, table, rows, { gaugesAtHand, ...options }));
   }
   return records;
@@ -105,10 +110,11 @@ async function presentPage(app, page, roles, options) {
  * as a deleted site. `pushed` is what the same request's push gave.
  */
 export async function pullRecords(app, { userId, protocol, limit, compact }, known, pushed) {
-  const sites = await visibleSites(app.db, userId);
+  const visible = await visibleSites(app.db, userId);
+  const sites = viewsOf(visible, known, protocol);
   for (const site of sites) site.lanes = startingLanes(site, known.get(site.siteId));
-  const roles = new Map(sites.map(({ siteId, role }) => [siteId, role]));
-  const lost = new Set([...known.keys(), ...(pushed.deletedSiteIds ?? [])].filter((siteId) => !roles.has(siteId)));
+  const sitesById = new Map(sites.map((site) => [site.siteId, site]));
+  const lost = new Set([...known.keys(), ...(pushed.deletedSiteIds ?? [])].filter((siteId) => !sitesById.has(siteId)));
 
   const page = new Page(limit);
   for (const [lane, sources] of (protocol === 1 ? LANES_WITH_DERIVED : LANES).entries()) {
@@ -119,9 +125,9 @@ export async function pullRecords(app, { userId, protocol, limit, compact }, kno
   return {
     records: [...lost]
       .map((id) => ({ entity: 'site', id, deleted: true }))
-      .concat(await presentPage(app, page, roles, { derived: !compact })),
-    positions: sites.map(({ siteId, role, lanes }) => ({ siteId, role, lanes })),
-    more: remaining > 0,
+      .concat(await presentPage(app, page, sitesById, { derived: !compact })),
+    positions: sites.map((site) => ({ siteId: site.siteId, role: cursorRole(site), lanes: site.lanes })),
+    more: remaining > 0 || sites.length < visible.length,
     remaining,
   };
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../../domain/collections.js';
+import { isClosed } from '../../../../domain/sites.js';
 import { isUnsent } from '../../../engine/queue/entries.js';
 import { createMemo, NONE } from './memo.js';
 import { selectActor, selectGroup, selectOpenAlertCount, selectRecord, selectRecords } from './records.js';
@@ -24,8 +25,11 @@ export function selectSite(state, siteId) {
   const pendingCount = gauges.reduce((sum, gauge) => sum + gauge.pendingCount, 0);
   const unsentCount = selectUnsentBySite(state).get(siteId)?.length ?? 0;
   const inBreach = gauges.some(({ status, level }) => status !== 'archived' && (level === 'red' || level === 'amber'));
-  return rememberSite(site, [inBreach, role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
+  // One that was reopened with no signal stays closed until its gauges can come back.
+  const closed = isClosed(site) || isClosed(state.records.entities.site?.[siteId]);
+  return rememberSite(site, [closed, inBreach, role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
     ...site,
+    closed,
     role,
     mayManage,
     mayOwn,
