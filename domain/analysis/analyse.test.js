@@ -46,15 +46,15 @@ test('with under 12 months or 8 readings it is too early, and says what is neede
 });
 
 test('a sure millimetre does not wait for the year, but half a year of seasons is not one', () => {
-  assert.equal(verdictOf({ days: 120, movement: (years) => 6 * years }).verdict, 'progressive');
-  assert.equal(verdictOf({ days: 120, movement: (years) => 12 * years }, withoutTemperature).verdict, 'progressive');
+  assert.equal(verdictOf({ days: 120, movement: (years) => 6 * years }).verdict, 'moving');
+  assert.equal(verdictOf({ days: 120, movement: (years) => 12 * years }, withoutTemperature).verdict, 'moving');
   for (let seed = 0; seed < 20; seed++) {
     assert.equal(verdictOf({ seed, days: 180, perDegree: -0.1 }, withoutTemperature).verdict, 'too-early');
   }
 });
 
-test('one slipped reading decides nothing, wherever it falls', () => {
-  for (const position of [0, 9, 18]) {
+test('a slipped reading among the others decides nothing', () => {
+  for (const position of [0, 9, 17]) {
     for (const [drift, expected] of [
       [0, 'seasonal'],
       [0.3, 'progressive'],
@@ -72,14 +72,14 @@ test('recent movement after years of rest is not averaged away', () => {
   assert.equal(slow.verdict, 'progressive');
   assertNear(slow.driftPerYear, 0.4, 0.1);
   assert.match(slow.recent.since, /^202[34]/);
-  assert.equal(verdictOf({ days: 1460, movement: (years) => (years > 3.7 ? 2 : 0) }).verdict, 'progressive');
+  assert.equal(verdictOf({ days: 1460, movement: (years) => (years > 3.7 ? 2 : 0) }).verdict, 'moving');
 });
 
 test('recent movement is seen when the latest readings have no temperature', () => {
   const readings = simulatedCrack({ days: 1460, movement: (years) => 8 * Math.max(0, years - 3.7) });
   const late = readings.length - 20;
   const { verdict } = analyse(crack, [...readings.slice(0, late), ...readings.slice(late).map(withoutTemperature)]);
-  assert.equal(verdict, 'progressive');
+  assert.equal(verdict, 'moving');
 });
 
 test('a slow drift is seen when temperatures stopped coming long ago', () => {
@@ -113,7 +113,7 @@ test('any readings at all give finite figures', () => {
 
 test('a crack that has come to rest for over a year is judged on that rest, and its past is reported', () => {
   const { verdict, recent } = verdictOf({ days: 1460, movement: (years) => Math.min(years, 2) });
-  assert.equal(verdict, 'seasonal');
+  assert.equal(verdict, 'settled');
   assertNear(recent.earlierMovement, 2, 0.3);
 });
 

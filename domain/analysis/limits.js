@@ -8,14 +8,19 @@ export const ENOUGH_READINGS = 8;
 export const CLEAR_OF_SCATTER = 4;
 
 const IN_MILLIMETRES = {
+  // A year's drift below the first is none, and one that may reach the second is never called calm.
   slowestDrift: 0.1,
   doubtfulDrift: 0.3,
   seasonalSwing: 0.2,
+  // Movement counts from the first if it stands clear of the scatter, and from the second even with no fit.
+  clearMovement: 0.25,
   sureMovement: 1,
-  // What the seasons alone might do over six months, when neither temperatures nor a whole year can tell.
-  unknownSeasons: 1.2,
-  smallestSlip: 0.15,
+  // More than temperature does to any ordinary crack.
+  mostPerDegree: 0.15,
   leastScatter: 0.005,
+  // A model gets no credit for fitting more closely than this.
+  closeEnough: 0.03,
+  coarsestResolution: 0.5,
 };
 
 /** The verdict's limits in each unit. For tilt, 0.1° (1.75 mm per metre) stands where a crack has 1 mm. */
@@ -23,6 +28,9 @@ export const VERDICT_LIMITS = {
   mm: IN_MILLIMETRES,
   deg: Object.fromEntries(Object.entries(IN_MILLIMETRES).map(([name, limit]) => [name, limit / 10])),
 };
+
+/** The verdicts that lists mark, because someone should look. */
+export const isOnTheMove = (verdict) => verdict === 'moving' || verdict === 'progressive';
 
 export const hasVerdict = (gauge) => gauge.unit in VERDICT_LIMITS;
 

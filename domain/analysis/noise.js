@@ -1,96 +1,146 @@
 import { DAY } from '../time.js';
-import { columnOf, combine, dot, solve, studentT95, weightedSum } from './regression.js';
+import { columnOf, combine, dot, least, solve, studentT95, weightedSum } from './regression.js';
 
 // What a fit leaves over is reading error, which is independent, plus a wander (damp, ground water) that fades with
 // time. Neither the wander's share nor its memory can be pinned down from a short series, so every pair is weighted by
 // its restricted likelihood. Working in days, not in steps, lets monthly, daily and uneven readings share one model.
 // A faint wander with a long memory is left out: it is the drift that is being measured.
 const WANDERS = [
-  { memoryDays: 1, shares: [0.5, 1] },
-  { memoryDays: 3, shares: [0.5, 1] },
-  { memoryDays: 7, shares: [0.5, 0.8, 1] },
+  { memoryDays: 1, shares: [0.5] },
+  { memoryDays: 5, shares: [0.5, 1] },
   { memoryDays: 15, shares: [0.5, 0.8, 1] },
-  { memoryDays: 30, shares: [0.8, 0.95, 1] },
-  { memoryDays: 60, shares: [0.95, 1] },
+  { memoryDays: 40, shares: [0.8, 0.95, 1] },
   { memoryDays: 120, shares: [0.95, 1] },
 ];
 
-/**
- * Returns a function that gives the 95% half-width of a weighted sum of the fit's coefficients, allowing for
- * autocorrelation. `floor` is the least scatter to believe in, since a coarse gauge can show the very same value for years.
- */
-export function marginsOf(fit, times, floor) {
-  const models = WANDERS.flatMap(({ memoryDays, shares }) => {
-    const fades = columnOf(times, (at, i) => (i === 0 ? 0 : Math.exp((times[i - 1] - at) / DAY / memoryDays)));
-    return shares.map((share) => weigh(fit, { fades, share }, floor));
-  });
-  const best = Math.max(...models.map(({ logLikelihood }) => logLikelihood));
-  const odds = models.map(({ logLikelihood }) => Math.exp(logLikelihood - best));
-  const totalOdds = odds.reduce((sum, odd) => sum + odd);
-  // The noise is judged from the same few independent readings as the drift, which costs about half of them.
-  const t = studentT95(Math.max(Math.min(fit.freedom, 5), effectiveCount(fit) / 2));
+/** For how long a season stays drier or wetter than usual. */
+const SEASON_MEMORY_DAYS = 180;
 
-  return (contrast) => {
-    const influence = combine(
-      fit.columns,
-      fit.inverse.map((row) => weightedSum(row, contrast)),
+/**
+ * Fits terms to these days by generalised least squares. `floor` is the least scatter to believe in, since a coarse
+ * gauge can show the very same value for years. Each of `variations` is one account of how far a year may differ from
+ * the usual one: a standard deviation for each day.
+ */
+export function createFitter(days, { floor, closeEnough = 0, variations = [() => 0] }) {
+  const filters = variations.flatMap((variation) => {
+    const loads = columnOf(days, (day) => variation(day) / floor);
+    return WANDERS.flatMap(({ memoryDays, shares }) =>
+      shares.map((share) => kalmanFilter(days, { memoryDays, share, loads })),
     );
-    const errors = models.map((model) => Math.sqrt(model.variance * varianceOfSum(influence, model)));
-    return (t * weightedSum(errors, odds)) / totalOdds;
+  });
+  return {
+    days,
+    plainest: filters[0],
+    fit: (terms) => averageFits(filters.map((filter) => fitThrough(filter, terms, { floor, closeEnough }))),
   };
 }
 
-function weigh(fit, noise, floor) {
-  const filter = kalmanFilter(noise);
-  const { squaredError, logDeterminant } = solve(fit.columns.map(filter.whiten), filter.whiten(fit.residuals));
-  const variance = Math.max(squaredError / fit.freedom, floor ** 2);
-  const logLikelihood = -(fit.freedom * Math.log(variance) + filter.logDeterminant + logDeterminant) / 2;
-  return { ...noise, variance, logLikelihood };
+const valueOf = ({ value }) => value;
+
+function fitThrough(filter, terms, { floor, closeEnough }) {
+  const values = filter.whitened(valueOf);
+  const solution = solve(terms.map(filter.whitened), values);
+  const { squaredError, freedom, logDeterminant } = solution;
+  function misfit(count, leastScatter) {
+    const variance = Math.max(squaredError / count, leastScatter ** 2);
+    return { variance, deviance: count * Math.log(variance) + squaredError / variance + filter.logDeterminant };
+  }
+  const restricted = misfit(Math.max(freedom, 1), floor);
+  return {
+    ...solution,
+    filter,
+    variance: restricted.variance,
+    logLikelihood: -(restricted.deviance + logDeterminant) / 2,
+    deviance: misfit(values.length, Math.max(floor, closeEnough)).deviance,
+  };
 }
 
-/** `whiten` turns a series with this noise into one with independent errors of equal size. */
-function kalmanFilter({ fades, share }) {
-  const gains = new Float64Array(fades.length);
-  const scales = new Float64Array(fades.length);
-  let logDeterminant = 0;
-  let doubt = 0;
-  for (let i = 0; i < fades.length; i++) {
-    doubt = fades[i] * fades[i] * (doubt - share) + share;
-    const variance = doubt + 1 - share;
-    gains[i] = doubt / variance;
+/** `estimate(weights)` gives a weighted sum of the coefficients, with the half-width of its 95% interval. */
+function averageFits(fits) {
+  const top = Math.max(...fits.map(({ logLikelihood }) => logLikelihood));
+  const odds = fits.map(({ logLikelihood }) => Math.exp(logLikelihood - top));
+  const totalOdds = odds.reduce((sum, odd) => sum + odd);
+  const average = (figureOf) => weightedSum(fits.map(figureOf), odds) / totalOdds;
+  const { deviance, freedom, filter } = least(fits, (fit) => fit.deviance);
+  const coefficients = fits[0].coefficients.map((_, index) => average((fit) => fit.coefficients[index]));
+  function estimate(weights) {
+    const value = weightedSum(coefficients, weights);
+    const varianceIn = (fit) =>
+      fit.variance *
+        weightedSum(
+          fit.inverse.map((row) => weightedSum(row, weights)),
+          weights,
+        ) +
+      (weightedSum(fit.coefficients, weights) - value) ** 2;
+    return { value, margin: studentT95(Math.max(freedom, 1)) * Math.sqrt(Math.max(average(varianceIn), 0)) };
+  }
+  return { coefficients, deviance, freedom, filter, estimate };
+}
+
+/** Gives a function that says by how much one more column would lower the squared error of a fit of `terms`. */
+export function gainOfColumn(filter, terms) {
+  const [columns, values] = [terms.map(filter.whitened), filter.whitened(valueOf)];
+  const { coefficients, inverse } = solve(columns, values);
+  const residuals = combine([values, combine(columns, coefficients)], [1, -1]);
+  return (column) => {
+    const white = filter.whiten(column);
+    const overlaps = columns.map((other) => dot(other, white));
+    const squares = dot(white, white);
+    const unexplained =
+      squares -
+      weightedSum(
+        inverse.map((row) => weightedSum(row, overlaps)),
+        overlaps,
+      );
+    return unexplained > 1e-9 * squares ? dot(white, residuals) ** 2 / unexplained : 0;
+  };
+}
+
+const fadesOver = (days, memoryDays) =>
+  columnOf(days, ({ at }, i) => (i === 0 ? 0 : Math.exp((days[i - 1].at - at) / DAY / memoryDays)));
+
+/**
+ * Tracks two hidden quantities from day to day: the wander, and how unusual the season is, which moves a reading by its
+ * `load`. `whiten` keeps only what each reading adds to them, so that its errors are independent and of equal size.
+ */
+function kalmanFilter(days, { memoryDays, share, loads }) {
+  const [wanderFades, seasonFades] = [fadesOver(days, memoryDays), fadesOver(days, SEASON_MEMORY_DAYS)];
+  const [wanderGains, seasonGains, scales] = [0, 1, 2].map(() => new Float64Array(days.length));
+  let [wanderDoubt, seasonDoubt, sharedDoubt, logDeterminant] = [0, 0, 0, 0];
+  for (let i = 0; i < days.length; i++) {
+    wanderDoubt = wanderFades[i] ** 2 * (wanderDoubt - share) + share;
+    seasonDoubt = seasonFades[i] ** 2 * (seasonDoubt - 1) + 1;
+    sharedDoubt *= wanderFades[i] * seasonFades[i];
+    const withWander = wanderDoubt + loads[i] * sharedDoubt;
+    const withSeason = sharedDoubt + loads[i] * seasonDoubt;
+    const variance = Math.max(withWander + loads[i] * withSeason + 1 - share, 1e-6);
+    wanderGains[i] = withWander / variance;
+    seasonGains[i] = withSeason / variance;
     scales[i] = 1 / Math.sqrt(variance);
     logDeterminant += Math.log(variance);
-    doubt *= 1 - gains[i];
+    wanderDoubt -= wanderGains[i] * withWander;
+    seasonDoubt -= seasonGains[i] * withSeason;
+    sharedDoubt -= wanderGains[i] * withSeason;
   }
-  return { logDeterminant, whiten: (series) => innovations(series, fades, gains, scales) };
-}
 
-function innovations(series, fades, gains, scales) {
-  const white = new Float64Array(series.length);
-  let wander = 0;
-  for (let i = 0; i < series.length; i++) {
-    wander *= fades[i];
-    const surprise = series[i] - wander;
-    white[i] = surprise * scales[i];
-    wander += gains[i] * surprise;
+  /** Overwrites the column. */
+  function whiten(column) {
+    let wander = 0;
+    let season = 0;
+    for (let i = 0; i < column.length; i++) {
+      wander *= wanderFades[i];
+      season *= seasonFades[i];
+      const surprise = column[i] - wander - loads[i] * season;
+      column[i] = surprise * scales[i];
+      wander += wanderGains[i] * surprise;
+      season += seasonGains[i] * surprise;
+    }
+    return column;
   }
-  return white;
-}
-
-function varianceOfSum(weights, { fades, share }) {
-  let variance = 0;
-  let earlier = 0;
-  for (let i = 0; i < weights.length; i++) {
-    earlier *= fades[i];
-    variance += weights[i] * (weights[i] + 2 * share * earlier);
-    earlier += weights[i];
+  const byTerm = new Map();
+  function whitened(term) {
+    if (!byTerm.has(term)) byTerm.set(term, whiten(columnOf(days, term)));
+    return byTerm.get(term);
   }
-  return variance;
-}
-
-/** How many independent readings the fit's residuals are worth. */
-export function effectiveCount({ residuals, freedom }) {
-  const squares = dot(residuals, residuals);
-  const correlation = squares > 0 ? Math.max(0, dot(residuals.subarray(1), residuals) / squares) : 0;
-  return (freedom * (1 - correlation)) / (1 + correlation);
+  return { logDeterminant, whiten, whitened };
 }

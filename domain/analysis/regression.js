@@ -69,11 +69,29 @@ function sweep(table, k) {
   });
 }
 
-/** Ordinary least squares, as a spreadsheet would do it. */
-export function regress(columns, values) {
-  const solution = solve(columns, values);
-  const fitted = combine(columns, solution.coefficients);
-  return { ...solution, columns, values, residuals: combine([values, fitted], [1, -1]) };
+/** The sum of `terms`, each a function of a day, times their coefficients. */
+export const sumOf = (terms, coefficients) => (day) =>
+  terms.reduce((sum, term, index) => sum + coefficients[index] * term(day), 0);
+
+export const LEVEL = () => 1;
+
+/** Ordinary least squares of `valueOf(day)` on `terms`, as a spreadsheet would do it. */
+export function regress(days, terms, valueOf) {
+  const solution = solve(
+    terms.map((term) => columnOf(days, term)),
+    columnOf(days, valueOf),
+  );
+  return { ...solution, predict: sumOf(terms, solution.coefficients) };
+}
+
+export const median = (numbers) => Float64Array.from(numbers).sort()[numbers.length >> 1] ?? 0;
+
+export const rangeOf = (numbers) => numbers.reduce((a, b) => Math.max(a, b)) - numbers.reduce((a, b) => Math.min(a, b));
+
+/** The item that scores least. */
+export function least(items, scoreOf) {
+  const scores = items.map(scoreOf);
+  return items[scores.reduce((best, score, index) => (score < scores[best] ? index : best), 0)];
 }
 
 /** Student's t for a two-sided 95% interval, within 1% of the tables. */

@@ -1,6 +1,6 @@
 import { DAY, YEAR } from '../time.js';
 import { isLongEnough, spanOf } from './limits.js';
-import { columnOf, combine, dot, mean } from './regression.js';
+import { mean, rangeOf } from './regression.js';
 
 const LAGS_IN_DAYS = [2, 5, 10, 20, 40];
 
@@ -12,6 +12,9 @@ const FEWEST_TEMPERATURES = 5;
 const LEAST_TEMPERATURE_SHARE = 0.5;
 const LEAST_TEMPERATURE_RANGE = 1;
 
+/** An account of the seasons leaves at least this many readings over, or it would fit anything. */
+const SPARE_READINGS = 6;
+
 export const withTemperature = (days) => days.filter(({ tempC }) => tempC !== null);
 
 /** Whether the days with a temperature can speak for the whole series. */
@@ -19,47 +22,53 @@ export function canUseTemperature(days) {
   const known = withTemperature(days);
   if (known.length < Math.max(FEWEST_TEMPERATURES, LEAST_TEMPERATURE_SHARE * days.length)) return false;
   if (isLongEnough(days) && !isLongEnough(known)) return false;
-  const temperatures = known.map(({ tempC }) => tempC);
-  return Math.max(...temperatures) - Math.min(...temperatures) >= LEAST_TEMPERATURE_RANGE;
+  return rangeOf(known.map(({ tempC }) => tempC)) >= LEAST_TEMPERATURE_RANGE;
 }
 
-const cycleColumns = (days) =>
-  [Math.sin, Math.cos].map((wave) => columnOf(days, ({ at }) => wave((2 * Math.PI * at) / YEAR)));
+const waves = (perYear) =>
+  [Math.sin, Math.cos].map(
+    (wave) =>
+      ({ at }) =>
+        wave((2 * Math.PI * perYear * at) / YEAR),
+  );
 
-function airColumn(days) {
-  const average = mean(days.map(({ tempC }) => tempC));
-  return columnOf(days, ({ tempC }) => tempC - average);
-}
+export const AIR = ({ tempC }) => tempC;
+export const EVEN_CYCLE = waves(1);
+/** A second wave lets a crack open slowly and close fast. */
+export const SKEWED_CYCLE = [...EVEN_CYCLE, ...waves(2)];
 
-/** The simplest account of the seasons under a basis: regression `columns`, and how to read the movement per °C. */
-export function plainSeasons(days, basis) {
-  if (basis === 'temperature') return { columns: [airColumn(days)], lagDays: 0, perDegree: ([air]) => air };
-  return { columns: basis === 'annual-cycle' ? cycleColumns(days) : [], lagDays: 0, perDegree: () => null };
-}
-
-/** Accounts in which the movement lags the thermometer, to be taken only where the data supports one. */
-export function laggedSeasons(days) {
-  const air = airColumn(days);
-  const slowWalls = LAGS_IN_DAYS.map((lagDays) => {
-    // The wall's own temperature before the first reading is unknown, so its fading effect is fitted too.
-    const start = columnOf(days, ({ at }) => Math.exp((days[0].at - at) / DAY / lagDays));
-    const columns = [air, wallTemperature(days, air, lagDays), start];
-    return { columns, lagDays, perDegree: ([quick, slow]) => quick + slow };
-  });
-  if (spanOf(days) < SPAN_FOR_LONG_LAG) return slowWalls.filter(({ lagDays }) => lagDays <= SHORT_LAG_DAYS);
-  // Readings far apart cannot trace the wall's temperature, but an annual cycle of any phase takes up the lag.
-  const columns = [air, ...cycleColumns(days)];
-  const perDegree = (coefficients) => dot(combine(columns, coefficients), air) / dot(air, air);
-  return [...slowWalls, { columns, lagDays: null, perDegree }];
+/**
+ * The ways in which the seasons might move this gauge, simplest first. Each has terms that are `thermal`, whose
+ * coefficients add up to the movement per °C, terms that follow the `calendar`, and `others`.
+ */
+export function seasonAccounts(days, usesTemperature) {
+  const account = (parts) => ({ thermal: [], calendar: [], others: [], lagDays: 0, ...parts });
+  const cycles = isLongEnough(days) ? [EVEN_CYCLE, SKEWED_CYCLE] : [];
+  const byCalendar = [account(), ...cycles.map((calendar) => account({ calendar }))];
+  const byTemperature = () => [
+    account({ thermal: [AIR] }),
+    ...LAGS_IN_DAYS.filter((lag) => lag <= SHORT_LAG_DAYS || spanOf(days) >= SPAN_FOR_LONG_LAG).map((lagDays) =>
+      account(slowWall(days, lagDays)),
+    ),
+    ...byCalendar.slice(1),
+    ...cycles.map((calendar) => account({ thermal: [AIR], calendar })),
+  ];
+  return (usesTemperature ? byTemperature() : byCalendar)
+    .map((one) => ({ ...one, terms: [...one.thermal, ...one.calendar, ...one.others] }))
+    .filter(({ terms }, index) => index === 0 || days.length - terms.length >= SPARE_READINGS);
 }
 
 /** A mass that follows the air with a time constant of `lagDays`, taking the air to change evenly between readings. */
-function wallTemperature(days, air, lagDays) {
-  const wall = air.slice();
+function slowWall(days, lagDays) {
+  let wall = mean(days.map(AIR));
+  const walls = new Map([[days[0], wall]]);
   for (let i = 1; i < days.length; i++) {
     const elapsed = (days[i].at - days[i - 1].at) / DAY / lagDays;
-    const behind = (air[i] - air[i - 1]) / elapsed;
-    wall[i] = air[i] - behind + (wall[i - 1] - air[i - 1] + behind) * Math.exp(-elapsed);
+    const behind = (days[i].tempC - days[i - 1].tempC) / elapsed;
+    wall = days[i].tempC - behind + (wall - days[i - 1].tempC + behind) * Math.exp(-elapsed);
+    walls.set(days[i], wall);
   }
-  return wall;
+  // The wall's own temperature before the first reading is unknown, so its fading effect is fitted too.
+  const start = ({ at }) => Math.exp((days[0].at - at) / DAY / lagDays);
+  return { thermal: [AIR, (day) => walls.get(day)], others: [start], lagDays };
 }

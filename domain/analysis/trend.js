@@ -1,109 +1,143 @@
-import { DAY, YEAR } from '../time.js';
-import { FULL_YEAR, isLongEnough, spanOf } from './limits.js';
-import { effectiveCount, marginsOf } from './noise.js';
-import { columnOf, combine, mean, regress } from './regression.js';
-import { laggedSeasons, plainSeasons } from './seasons.js';
-import { withoutSlips } from './slips.js';
+import { gainOfColumn } from './noise.js';
+import { LEVEL, least, sumOf } from './regression.js';
 
-const FREEDOM_FOR_LAG = 8;
+// Lasting movement is a sum of ramps. A ramp is still until one reading, moves evenly until another, and is still again.
+// So a steady drift is a ramp from the first reading to the last, a step is one between two neighbours, and a late start
+// is one that ends at the latest reading. Each has to pay for itself by fitting better, in units of deviance.
 
-// A likelihood ratio that chance passes less than once in a hundred series.
-const EVIDENCE_FOR_LAG = 11;
+const TERM_COST = 3;
+/** A ramp's dates are picked from many, so chance alone would find one that helps a little. */
+const dateCost = (count) => 2 + 1.5 * Math.log(count);
+const MOST_RAMPS = 4;
+const FIRST_SEARCH_PARTS = 10;
 
-// A change of pace must be this many margins, since its date is picked from many.
-const CLEAR_BEND = 1.5;
+function rampBetween(from, to) {
+  const share = ({ at }) => Math.min(Math.max((at - from) / (to - from), 0), 1);
+  return { from, to, share };
+}
 
-/**
- * Fits value against time and the seasons. `whole` has one drift for all the days. `recent` lists the fits in which the
- * drift clearly changed at some date, with the drift since then: the best one, then the best that spans a year.
- */
-export function fitTrends(allDays, basis, limits) {
-  const fitTo = (some) => regress([...lineColumns(some), ...plainSeasons(some, basis).columns], valuesOf(some));
-  const days = withoutSlips(allDays, fitTo, limits.smallestSlip);
-  const [line, values] = [lineColumns(days), valuesOf(days)];
-  const fitWith = (seasons, bend) => regress([...line, ...(bend ? [bend.column] : []), ...seasons.columns], values);
-  const ranked = (seasons, bends) =>
-    bends
-      .map((bend) => ({ bend, fit: fitWith(seasons, bend) }))
-      .sort((a, b) => a.fit.squaredError - b.fit.squaredError);
+const steadyRamp = (days) => ({ ...rampBetween(days[0].at, days.at(-1).at), isSteady: true });
+const termsOf = (seasons, ramps) => [LEVEL, ...ramps.map(({ share }) => share), ...seasons.terms];
 
-  const bends = possibleBends(days);
-  const plain = plainSeasons(days, basis);
-  const plainlyBent = ranked(plain, bends);
-  const mayLag = basis === 'temperature' && isLongEnough(days);
-  const seasons = chooseSeasons(
-    plain,
-    mayLag ? laggedSeasons(days) : [],
-    (one) => fitWith(one, plainlyBent[0]?.bend),
-    limits,
+/** A fit of these seasons and ramps. The lower its `score`, the better it earns its keep. */
+export function fitModel(fitter, seasons, ramps) {
+  const fit = fitter.fit(termsOf(seasons, ramps));
+  const count = fitter.days.length;
+  const dates = ramps.reduce((sum, ramp) => sum + (ramp.dates ?? 0), 0);
+  const cost = TERM_COST * (seasons.terms.length + ramps.length) + dateCost(count) * dates;
+  // With few readings to spare, any term helps a lot.
+  const spare = fit.freedom - dates;
+  const seasonCoefficients = fit.coefficients.slice(1 + ramps.length);
+  return {
+    seasons,
+    seasonCoefficients,
+    ramps: ramps.map((ramp, index) => ({ ...ramp, size: fit.coefficients[1 + index] })),
+    filter: fit.filter,
+    freedom: fit.freedom,
+    score: spare > dates ? fit.deviance + cost * Math.sqrt(count / spare) : Infinity,
+    trendOn: sumOf(termsOf({ terms: [] }, ramps), fit.coefficients),
+    seasonOn: sumOf(seasons.terms, seasonCoefficients),
+    /** The lasting movement between two times, as `{value, margin}`. */
+    movedBetween: (from, to) =>
+      fit.estimate([
+        0,
+        ...ramps.map(({ share }) => share({ at: to }) - share({ at: from })),
+        ...seasons.terms.map(() => 0),
+      ]),
+  };
+}
+
+/** The model with a drift of its own from this time on, so that the drift can be measured even where it is slight. */
+export function withDriftSince(fitter, { seasons, ramps }, from) {
+  const latest = fitter.days.at(-1).at;
+  const hasOne = ramps.some((ramp) => ramp.from <= from && ramp.to === latest);
+  return fitModel(fitter, seasons, hasOne ? ramps : [...ramps, { ...rampBetween(from, latest), isSteady: true }]);
+}
+
+/** Of the `accounts` of the seasons, the model that fits best with a drift, one ramp, both or neither. */
+export function chooseSeasons(fitter, accounts, smallest) {
+  const steady = steadyRamp(fitter.days);
+  const models = accounts.flatMap((seasons) =>
+    [[], [steady]]
+      .flatMap((ramps) => [ramps, [...ramps, bestRamp(fitter.days, fitter.plainest, termsOf(seasons, ramps))]])
+      .map((ramps) => fitModel(fitter, seasons, ramps)),
   );
-  const describe = (fit, bend) => describeFit({ days, basis, seasons, limits }, fit, bend);
-
-  const bent = (seasons === plain ? plainlyBent : ranked(seasons, bends)).filter(({ fit }) => fit.freedom >= 2);
-  const overAYear = bent.find(({ bend }) => days.at(-1).at - bend.at >= FULL_YEAR);
-  return {
-    slips: days.length === allDays.length ? [] : allDays.filter((day) => !days.includes(day)),
-    whole: describe(fitWith(seasons)),
-    recent: [...new Set([bent[0], overAYear])]
-      .filter(Boolean)
-      .map(({ fit, bend }) => describe(fit, bend))
-      .filter(({ bendIsClear }) => bendIsClear),
-  };
+  return bestOf(models, smallest);
 }
 
-const valuesOf = (days) => columnOf(days, ({ value }) => value);
-const lineColumns = (days) => [
-  new Float64Array(days.length).fill(1),
-  columnOf(days, ({ at }) => (at - days[0].at) / YEAR),
-];
-
-/** Dates from a week to many years back, each with a good stretch before it and two readings or more after it. */
-function possibleBends(days) {
-  const span = spanOf(days);
-  const longest = span - Math.min(span / 2, FULL_YEAR / 2);
-  const bends = [];
-  for (let window = (FULL_YEAR + DAY) / 1.35 ** 13; window <= longest; window *= 1.35) {
-    const at = days.at(-1).at - window;
-    if (days.length < 6 || at < days[2].at || at >= days.at(-2).at) continue;
-    bends.push({ at, column: columnOf(days, (day) => Math.max(0, day.at - at) / YEAR) });
+/** Starts from `ramps`, and adds, drops or moves one for as long as that improves the score. */
+export function chooseRamps(fitter, { seasons, ramps: start }, smallest) {
+  const steady = steadyRamp(fitter.days);
+  let best = bestOf(
+    [[], [steady], start].map((ramps) => fitModel(fitter, seasons, ramps)),
+    smallest,
+  );
+  for (let round = 0; round <= MOST_RAMPS; round++) {
+    const { ramps, filter } = best;
+    const fewer = ramps.map((dropped) => ramps.filter((ramp) => ramp !== dropped));
+    const bases = [ramps, ...fewer, ...(ramps.some(({ isSteady }) => isSteady) ? [] : [[steady, ...ramps]])];
+    const grown = bases.flatMap((base) =>
+      [...new Set([fitter.plainest, filter])].map((one) => [
+        ...base,
+        bestRamp(fitter.days, one, termsOf(seasons, base)),
+      ]),
+    );
+    const tried = [...bases, ...grown].filter(({ length }) => length <= MOST_RAMPS);
+    const next = bestOf(
+      tried.map((some) => fitModel(fitter, seasons, some)),
+      smallest,
+    );
+    if (!(next.score < best.score - 1)) break;
+    best = next;
   }
-  return bends;
+  return best;
 }
 
-function chooseSeasons(plain, lagged, fitWith, { leastScatter }) {
-  const plainFit = fitWith(plain);
-  if (lagged.length === 0 || plainFit.freedom < FREEDOM_FOR_LAG) return plain;
-  const [best] = lagged
-    .map((seasons) => ({ seasons, fit: fitWith(seasons) }))
-    .sort((a, b) => a.fit.squaredError - b.fit.squaredError);
-  const error = ({ squaredError, freedom }) => squaredError + freedom * leastScatter ** 2;
-  const evidence = effectiveCount(best.fit) * Math.log(error(plainFit) / error(best.fit));
-  return evidence > EVIDENCE_FOR_LAG ? best.seasons : plain;
+/** Whether one sudden step would fit as well as all the model's ramps do. */
+export function stepFitsAsWell(fitter, { seasons, ramps }) {
+  const { days, plainest } = fitter;
+  const gainOf = rampGains(days, plainest, termsOf(seasons, []));
+  const index = least([...days.keys()].slice(1), (i) => -gainOf([i - 1, i]));
+  const devianceOf = (some) => fitter.fit(termsOf(seasons, some)).deviance;
+  return devianceOf([rampBetween(days[index - 1].at, days[index].at)]) <= devianceOf(ramps);
 }
 
-function describeFit({ days, basis, seasons, limits }, fit, bend) {
-  const { columns, coefficients } = fit;
-  const firstSeason = bend ? 3 : 2;
-  const times = days.map(({ at }) => at);
-  const marginOf = marginsOf(fit, times, limits.leastScatter);
-  const margin = (...indices) => marginOf(columns.map((column, c) => Number(indices.includes(c))));
-  const seasonal = combine(columns.slice(firstSeason), coefficients.slice(firstSeason), days.length);
-  const level = mean(seasonal);
-  const since = bend?.at ?? days[0].at;
-  return {
-    days,
-    basis,
-    lagDays: seasons.lagDays,
-    since,
-    years: (days.at(-1).at - since) / YEAR,
-    drift: coefficients[1] + (bend ? coefficients[2] : 0),
-    margin: bend ? margin(1, 2) : margin(1),
-    earlierMovement: bend ? (coefficients[1] * (since - days[0].at)) / YEAR : null,
-    bendIsClear: Boolean(bend) && Math.abs(coefficients[2]) > CLEAR_BEND * margin(2),
-    perDegree: seasons.perDegree(coefficients.slice(firstSeason)),
-    scatter: Math.sqrt(fit.squaredError / fit.freedom),
-    swing: Math.max(...seasonal) - Math.min(...seasonal),
-    corrected: seasonal.map((effect, i) => days[i].value - effect + level),
-    trend: combine(columns.slice(0, firstSeason), coefficients).map((value) => value + level),
+/** A ramp under the `smallest` movement that counts is left to the noise. */
+function bestOf(models, smallest) {
+  const counts = ({ isSteady, size }) => isSteady || Math.abs(size) >= smallest;
+  return least(models, ({ ramps, score }) => (ramps.every(counts) ? score : Infinity));
+}
+
+function rampGains(days, filter, terms) {
+  const gainOf = gainOfColumn(filter, terms);
+  const column = new Float64Array(days.length);
+  return ([first, last]) => {
+    column.fill(0, 0, first).fill(1, last);
+    for (let i = first; i < last; i++) column[i] = (days[i].at - days[first].at) / (days[last].at - days[first].at);
+    return gainOf(column);
   };
+}
+
+/** The ramp that adds most to `terms`: the best on a coarse grid, whose ends then move in ever smaller strides. */
+function bestRamp(days, filter, terms) {
+  const gainOf = rampGains(days, filter, terms);
+  const end = days.length - 1;
+  const bestAmong = (pairs) =>
+    least(
+      pairs.filter(([first, last]) => first >= 0 && first < last && last <= end),
+      (pair) => -gainOf(pair),
+    );
+
+  let stride = Math.ceil(end / FIRST_SEARCH_PARTS);
+  const grid = [...days.keys()].filter((index) => index % stride === 0 || index >= end - 1);
+  let best = bestAmong(grid.flatMap((first) => grid.map((last) => [first, last])));
+  while (stride >= 1) {
+    const [first, last] = best;
+    const moves = [0, -stride, stride];
+    best = bestAmong(moves.flatMap((early) => moves.map((late) => [first + early, last + late])));
+    if (best[0] === first && best[1] === last) stride = Math.floor(stride / 2);
+  }
+  const [first, last] = best;
+  const dates = first === 0 || last === end || last === first + 1 ? 1 : 2;
+  return { ...rampBetween(days[first].at, days[last].at), dates };
 }

@@ -14,6 +14,7 @@ const opening = {
   seasonalSwing: 1.5,
   totalDrift: 0.43,
   recent: null,
+  needs: { days: 0, readings: 0 },
   slips: [],
   points: [],
 };

@@ -43,7 +43,8 @@ export function keyMark({ shape, color, dash }) {
 }
 
 // XML allows no control characters, not even as references.
-const escape = (text) => text.replace(/\p{Cc}/gu, ' ').replace(/[&<>"]/g, (letter) => `&#${letter.charCodeAt(0)};`);
+export const escapeXml = (text) =>
+  text.replace(/\p{Cc}/gu, ' ').replace(/[&<>"]/g, (letter) => `&#${letter.charCodeAt(0)};`);
 
 /**
  * A chart that stands alone, for a picture or a report, as `{svg, width, height}`. `height` is that of the plot with its
@@ -58,7 +59,7 @@ export function chartSvg(chart, { width, height, dates, headings = [], margin = 
   const moved = (x, y, content) => `<g transform="translate(${x} ${y})">${content}</g>`;
   const write = ({ text, x = 0, y, dx = 0, dy = 0, anchor = 'start', color = 'secondary', bold }) =>
     `<text x="${x + dx}" y="${y + dy}" text-anchor="${anchor}" fill="${paint(color)}"${bold ? ' font-weight="bold"' : ''}>` +
-    `${escape(shorten(text, Math.floor(inner / LETTER_WIDTH)))}</text>`;
+    `${escapeXml(shorten(text, Math.floor(inner / LETTER_WIDTH)))}</text>`;
 
   const top = headings.length * LINE_HEIGHT + (headings.length > 0 ? 6 : 0);
   const legend = flow(chart.lines, inner);

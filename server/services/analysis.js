@@ -13,11 +13,12 @@ const SENSOR_VERDICT_DELAY = HOUR;
 
 const dayOf = ({ takenAt }) => Math.floor(takenAt / DAY);
 
-/** The verdict on a gauge's row, from its daily rollups. */
-export async function analyseGauge(db, gauge) {
+/** The verdict on a gauge's row, from its daily rollups. With `to`, it is the verdict as at that time. */
+export async function analyseGauge(db, gauge, { to = Infinity } = {}) {
   if (!hasVerdict(gauge)) throw badInput('Only crack, extensometer and tilt gauges have a verdict');
   const samples = [];
-  for (const span of gauge.latest ? cutAtReplacements(gauge, [gauge.firstTakenAt, gauge.latest.takenAt]) : []) {
+  const whole = gauge.latest && gauge.firstTakenAt <= to && [gauge.firstTakenAt, Math.min(gauge.latest.takenAt, to)];
+  for (const span of whole ? cutAtReplacements(gauge, whole) : []) {
     for (const day of await totalsIn(db, gauge, span, { width: DAY, rollupWidth: DAY })) {
       samples.push({
         count: day.valueCount,
@@ -33,7 +34,7 @@ export async function analyseGauge(db, gauge) {
 /** Called in the transaction that changed a gauge or its readings. */
 export function scheduleVerdict(transaction, { gauge, was, changes, recomputed }) {
   if (changes.length === 0 && !recomputed) return;
-  if (gauge.verdict === null && (!hasVerdict(gauge) || gauge.readingCount < 3)) return;
+  if (gauge.verdict === null && (!hasVerdict(gauge) || gauge.readingCount < 2)) return;
   const onlySensor = !recomputed && changes.every(({ before, after }) => !before && after.source === 'sensor');
   const isRoutine = onlySensor && gauge.verdict !== null;
   if (isRoutine && was.latest && changes.every(({ after }) => dayOf(after) === dayOf(was.latest))) return;

@@ -1,3 +1,4 @@
+import { isOnTheMove } from '../../../domain/analysis/limits.js';
 import { VERDICT_NAMES } from '../../../domain/analysis/wording.js';
 import { Chip } from '../ui/index.js';
 
@@ -7,6 +8,8 @@ const LOOKS = {
   inconclusive: { icon: 'help-circle-outline' },
   stable: { icon: 'remove-outline', tone: 'accent' },
   seasonal: { icon: 'partly-sunny-outline', tone: 'accent' },
+  settled: { icon: 'pause-outline', tone: 'accent' },
+  moving: { icon: 'pulse', tone: 'warning' },
   progressive: { icon: 'trending-up', tone: 'warning' },
 };
 
@@ -14,4 +17,4 @@ export const VerdictLabel = ({ verdict }) => <Chip label={VERDICT_NAMES[verdict]
 
 /** Marks, in a list, a gauge that is on the move. */
 export const VerdictChip = ({ gauge }) =>
-  gauge.verdict === 'progressive' ? <VerdictLabel verdict={gauge.verdict} /> : null;
+  isOnTheMove(gauge.verdict) ? <VerdictLabel verdict={gauge.verdict} /> : null;

@@ -1,4 +1,5 @@
-import { VERDICT_CAUTION, verdictDetails, verdictSentence } from '../../../domain/analysis/wording.js';
+import { VERDICT_CAUTION, verdictDetails, verdictWords } from '../../../domain/analysis/wording.js';
+import { DEVICE_DATES } from '../../../domain/dates.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { Banner, Card, Loading, Row, Text } from '../ui/index.js';
 import { VerdictLabel } from './VerdictChip.js';
@@ -19,10 +20,14 @@ export function VerdictSummary({ gauge, analysis, error, detailed, children }) {
       </Card>
     );
   }
-  const details = verdictDetails(gauge, analysis, choices).filter(({ essential }) => detailed || essential);
+  const details = verdictDetails(gauge, analysis, choices, DEVICE_DATES).filter(
+    ({ essential }) => detailed || essential,
+  );
+  const { observed, follows, next } = verdictWords(gauge, analysis, choices, DEVICE_DATES);
   return (
     <Card title={TITLE} action={<VerdictLabel verdict={analysis.verdict} />}>
-      <Text>{verdictSentence(gauge, analysis, choices)}</Text>
+      {observed ? <Text variant="strong">{observed}</Text> : null}
+      <Text>{`${follows} ${next}`.trim()}</Text>
       {details.map(({ label, value }) => (
         <Row key={label} label={label} value={value} />
       ))}

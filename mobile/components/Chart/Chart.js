@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { layOutChart, readChartAt } from '../../../domain/chart/layout.js';
 import { DEVICE_DATES } from '../../../domain/dates.js';
 import { SPACE, themed } from '../../styles/theme.js';
@@ -15,8 +15,8 @@ import { TouchLayer } from './TouchLayer.js';
  */
 export const Chart = memo(function Chart({ label, headings = [label], chart: whole, zoom: heldZoom, onZoom }) {
   const styles = useStyles();
-  const height = useWindowDimensions().width > 700 ? 340 : 240;
   const [width, setWidth] = useState(0);
+  const height = width > 700 ? 340 : 240;
   const [touched, setTouched] = useState(null);
   const [ownZoom, setOwnZoom] = useState(null);
   const [zoom, setZoom] = onZoom ? [heldZoom, onZoom] : [ownZoom, setOwnZoom];

@@ -1,0 +1,57 @@
+import { continuousValue } from '../movement.js';
+import { DAY, YEAR, toMs } from '../time.js';
+import { thinned } from './days.js';
+import { LEVEL, regress, studentT95, weightedSum } from './regression.js';
+import { EVEN_CYCLE } from './seasons.js';
+
+const STEP = 14 * DAY;
+const STEPS = 27;
+
+/** Widens a 95% interval to about 99%, so that a round of ordinary readings is seldom questioned. */
+const WIDENING = 1.3;
+
+/**
+ * Where readings should fall in the coming year, as `[{at, low, high}]`. Their temperatures are not known yet, so the
+ * calendar stands in for them, and the weather counts as scatter. A movement that is under way may stop or carry on.
+ */
+export function expectedBand(allDays, model, { drift, episode }, resolution) {
+  const days = thinned(allDays);
+  const latest = days.at(-1);
+  const { trendOn, seasons } = drift?.fit ?? model;
+  const waves = seasons.calendar.length > 0 ? seasons.calendar : EVEN_CYCLE;
+  const terms = [LEVEL, ...waves];
+  const usual = regress(days, terms, (day) => day.value - trendOn(day));
+  const scatter = Math.max(model.readingError, Math.sqrt(usual.squaredError / usual.freedom));
+  const paceUnderWay = episode?.to === latest.at ? (episode.size * YEAR) / (episode.to - episode.from) : null;
+
+  return Array.from({ length: STEPS }, (_, step) => {
+    const day = { at: latest.at + step * STEP };
+    const years = (step * STEP) / YEAR;
+    // The usual year is least sure in a season that has few readings.
+    const row = terms.map((term) => term(day));
+    const leverage = weightedSum(
+      usual.inverse.map((cells) => weightedSum(cells, row)),
+      row,
+    );
+    const spread = Math.hypot(
+      studentT95(usual.freedom) * scatter * Math.sqrt(1 + Math.max(leverage, 0)),
+      2 * model.variationOn(day),
+    );
+    const reach = WIDENING * Math.hypot(spread, drift ? drift.margin * (years + drift.years / 2) : 0) + resolution / 2;
+    const level = trendOn(latest) + usual.predict(day);
+    const onward = [drift?.perYear ?? 0, paceUnderWay ?? drift?.perYear ?? 0].map((pace) => level + pace * years);
+    return { at: day.at, low: Math.min(...onward) - reach, high: Math.max(...onward) + reach };
+  });
+}
+
+/** The `{low, high}` expected of a reading at this time, on the scale of the instrument then fitted, or null. */
+export function expectedRange(gauge, analysis, takenAt) {
+  const [band, time] = [analysis?.expected ?? [], toMs(takenAt)];
+  const next = band.findIndex(({ at }) => toMs(at) > time);
+  if (next < 1) return null;
+  const [before, after] = [band[next - 1], band[next]];
+  const share = (time - toMs(before.at)) / STEP;
+  const shift = continuousValue(gauge, { value: 0, takenAt });
+  const [low, high] = ['low', 'high'].map((end) => before[end] + share * (after[end] - before[end]) - shift);
+  return { low, high };
+}

@@ -1,0 +1,80 @@
+import { YEAR } from '../time.js';
+import { describeCycle, variationsByPivot } from './cycle.js';
+import { thinned } from './days.js';
+import { isLongEnough } from './limits.js';
+import { createFitter } from './noise.js';
+import { median } from './regression.js';
+import { seasonAccounts } from './seasons.js';
+import { chooseRamps, chooseSeasons, stepFitsAsWell, withDriftSince } from './trend.js';
+
+/** A dry winter leaves a crack ajar, so even at rest it differs between years, by this share of its swing as a rule. */
+const REST_VARIATION = 0.08;
+
+/** A movement under this share of a swing that varies may be no more than an early or a late season. */
+const RAMP_IN_SWINGS = 0.5;
+
+/** The least scatter of a gauge, as a share of its resolution. */
+const ROUNDING_SCATTER = 0.2;
+
+/**
+ * Splits a gauge's days into what the seasons do, lasting movement and scatter. It first chooses how the seasons work,
+ * and then looks for movement again, allowing for one year's swing to differ from another's.
+ */
+export function modelDays(gauge, allDays, { usesTemperature, limits, resolution }) {
+  const days = thinned(allDays);
+  const floor = Math.max(limits.leastScatter, ROUNDING_SCATTER * resolution);
+  const smallest = Math.max(limits.clearMovement, 0.8 * resolution);
+  const alikeYears = createFitter(days, { floor, closeEnough: limits.closeEnough });
+  const first = chooseSeasons(alikeYears, seasonAccounts(allDays, usesTemperature), smallest);
+
+  const cycleIn = (model) => (isLongEnough(days) ? describeCycle(gauge, days, model, usesTemperature) : null);
+  const cycle = cycleIn(first);
+  const varyingSwing = cycle?.varying.swing ?? 0;
+  const pivots = varyingSwing >= limits.seasonalSwing ? variationsByPivot(days, cycle) : [];
+  const readingError = Math.max(floor, limits.closeEnough, roughness(residualsOf(days, first)));
+  const [fitter = alikeYears, ...otherFitters] = pivots.map((variations) =>
+    createFitter(days, { floor: readingError, variations }),
+  );
+  const model = chooseRamps(fitter, first, Math.max(smallest, RAMP_IN_SWINGS * varyingSwing));
+
+  const describe = (fitted) => ({
+    ...fitted,
+    cycle: cycleIn(fitted),
+    scatter: Math.max(floor, Math.hypot(...residualsOf(days, fitted)) / Math.sqrt(Math.max(fitted.freedom, 1))),
+  });
+  return {
+    ...describe(model),
+    readingError,
+    varyingSwing: pivots.length > 0 ? varyingSwing : 0,
+    variationOn: (day) => Math.hypot(pivots[0]?.[0](day) ?? 0, REST_VARIATION * varyingSwing),
+
+    /** The drift per year between two times with its margin, and the same by the `others` of the pivots. */
+    driftBetween(from, to) {
+      const years = (to - from) / YEAR;
+      const restMargin = (2 * Math.SQRT2 * REST_VARIATION * varyingSwing) / Math.max(1, years - 1);
+      function driftBy(one) {
+        const fitted = withDriftSince(one, model, from);
+        const { value, margin } = fitted.movedBetween(from, to);
+        return { fitted, perYear: value / years, margin: Math.hypot(margin / years, restMargin) };
+      }
+      const { fitted, ...drift } = driftBy(fitter);
+      return {
+        ...drift,
+        from,
+        to,
+        years,
+        fit: describe(fitted),
+        others: () => otherFitters.map(driftBy),
+        mayBeOneStep: () => stepFitsAsWell(fitter, fitted),
+      };
+    },
+  };
+}
+
+const residualsOf = (days, { trendOn, seasonOn }) => days.map((day) => day.value - trendOn(day) - seasonOn(day));
+
+/** The standard deviation of independent errors, from how far each residual typically is from the mean of its neighbours. */
+function roughness(residuals) {
+  const kinks = residuals.slice(2).map((next, i) => Math.abs(residuals[i + 1] - (residuals[i] + next) / 2));
+  return 1.21 * median(kinks);
+}
