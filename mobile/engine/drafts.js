@@ -68,14 +68,16 @@ export function openDraft(account, key) {
     async load() {
       try {
         const stored = await account.inTurn(`draft:${key}`, () => drafts.read(key));
-        const photos = await Promise.all(stored?.photos.map(withUri) ?? []);
+        // A visit shows its next stop before this is read, and what is typed meanwhile stands.
+        if (stored === null) return change({ ready: true });
+        const photos = await Promise.all(stored.photos.map(withUri));
         const carried = Object.keys(stored?.values ?? {});
         change({
           ...stored,
           values: stored?.values ?? {},
           carried,
           photos: photos.filter(({ uri }) => uri),
-          restored: stored !== null,
+          restored: true,
           ready: true,
         });
       } catch (error) {

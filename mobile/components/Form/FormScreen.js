@@ -41,6 +41,16 @@ export function FormScreen({ form, saveTitle, footer, children }) {
         </FormFooter>
       }
     >
+      <FormBody form={form}>{children}</FormBody>
+    </Screen>
+  );
+}
+
+/** A form's fields, under anything that must be said of its draft. */
+export function FormBody({ form, children }) {
+  const { draft } = form;
+  return (
+    <>
       {draft?.overtaken && (
         <Banner
           tone="warning"
@@ -62,6 +72,6 @@ export function FormScreen({ form, saveTitle, footer, children }) {
       <FormContext value={form}>
         <Stack gap="lg">{children}</Stack>
       </FormContext>
-    </Screen>
+    </>
   );
 }

@@ -1,13 +1,17 @@
 import { supportsCameraRead } from '../../../domain/gauges.js';
+import { CameraGate } from '../../components/Camera/CameraGate.js';
 import { FrameReview } from '../../components/Camera/FrameReview.js';
+import { LiveCamera } from '../../components/Camera/LiveCamera.js';
 import { NoCamera } from '../../components/Camera/NoCamera.js';
-import { Viewfinder } from '../../components/Camera/Viewfinder.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
 import { useCameraRead } from '../../hooks/Camera/useCameraRead.js';
 
 export function CameraReadScreen({ navigation, route }) {
-  const { gaugeId } = route.params;
-  const openForm = (prefill) => navigation.popTo('ReadingForm', { gaugeId, prefill });
+  const { gaugeId, from } = route.params;
+  const openForm = (prefill) =>
+    from === 'Visit'
+      ? navigation.popTo('Visit', { prefill }, { merge: true })
+      : navigation.popTo('ReadingForm', { gaugeId, prefill });
   return <GaugeGate gaugeId={gaugeId}>{(gauge) => <CameraRead gauge={gauge} openForm={openForm} />}</GaugeGate>;
 }
 
@@ -18,7 +22,13 @@ function CameraRead({ gauge, openForm }) {
     const message = 'The camera reads G1, G1.1 and G1.2 gauges only.';
     return <NoCamera title={`The camera cannot read a ${gauge.model}`} message={message} onManual={() => openForm()} />;
   }
-  if (!attempt) return <Viewfinder gauge={gauge} onCapture={read} onManual={() => openForm()} />;
+  if (!attempt) {
+    return (
+      <CameraGate name="Camera read" does="photographs the gauge to find its value" onManual={() => openForm()}>
+        {(onFail) => <LiveCamera gauge={gauge} onCapture={read} onManual={() => openForm()} onFail={onFail} />}
+      </CameraGate>
+    );
+  }
 
   const { photo, result } = attempt;
   return (

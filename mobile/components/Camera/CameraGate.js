@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useWebApp } from '../../hooks/Device/useWebApp.js';
 import { Button, Loading, Screen } from '../ui/index.js';
-import { LiveCamera } from './LiveCamera.js';
 import { NoCamera } from './NoCamera.js';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -11,15 +10,15 @@ const HOW_TO_ALLOW = IN_BROWSER
   ? "Allow it in the browser's settings for this site"
   : "Allow it in the phone's settings";
 
-/** The live camera, or the reason why there is none. */
-export function Viewfinder({ gauge, onCapture, onManual }) {
+/** Renders `children(onFail)` once the camera may be used, or the reason why not. `name` and `does` say what needs it. */
+export function CameraGate({ name, does, onManual, children }) {
   const [permission, requestPermission] = useCameraPermissions({ request: true });
   const [failed, setFailed] = useState(false);
   const { secure } = useWebApp();
 
   if (!secure) {
     const message = 'A browser gives the live camera only to an https:// address. Type the value yourself.';
-    return <NoCamera title="Camera read needs HTTPS" message={message} onManual={onManual} />;
+    return <NoCamera title={`${name} needs HTTPS`} message={message} onManual={onManual} />;
   }
   if (!permission) {
     return (
@@ -29,7 +28,7 @@ export function Viewfinder({ gauge, onCapture, onManual }) {
     );
   }
   if (!permission.granted) {
-    const message = `Camera read photographs the gauge to find its value, so it needs the camera. ${HOW_TO_ALLOW}, or type the value yourself.`;
+    const message = `${name} ${does}, so it needs the camera. ${HOW_TO_ALLOW}, or type the value yourself.`;
     return (
       <NoCamera title="Camera access is off" message={message} onManual={onManual}>
         {!IN_BROWSER && <Button title="Open settings" variant="secondary" onPress={() => Linking.openSettings()} />}
@@ -45,5 +44,5 @@ export function Viewfinder({ gauge, onCapture, onManual }) {
       </NoCamera>
     );
   }
-  return <LiveCamera gauge={gauge} onCapture={onCapture} onManual={onManual} onFail={() => setFailed(true)} />;
+  return children(() => setFailed(true));
 }
