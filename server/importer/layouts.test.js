@@ -156,3 +156,13 @@ test('notes become comments', async () => {
   const file = 'Date;Wall;Bemerkung\n2024-05-14;1,5;\n2024-05-15;1,6;neu verfugt';
   assert.deepEqual(await imported(file, ({ comment }) => comment), { Wall: [null, 'neu verfugt'] });
 });
+
+test('a note with an unquoted comma is kept whole', async () => {
+  const file = 'Site,Mill\nDate,Wall,Notes\n2024-05-14,1.5,\n2024-05-15,1.6,damp, cold';
+  assert.deepEqual(await imported(file, ({ comment }) => comment), { Wall: [null, 'damp · cold'] });
+});
+
+test('one accent among many digits is read right, with or without a byte-order mark', async () => {
+  const text = `Date,Façade （mm）\n${[14, 15, 16, 17].map((day) => `2024-05-${day},1.25e+00`).join('\n')}`;
+  for (const file of [text, `\ufeff${text}`]) assert.deepEqual(Object.keys(await imported(file)), ['Façade']);
+});

@@ -63,8 +63,9 @@ const isOnOrOff = ({ cells }) =>
   cells.length > 50 && cells.every((cell) => /^[01]$/.test(cell)) && variety({ cells }) === 2;
 
 function roleByItself(column, table) {
-  const { heading, name, cells } = column;
-  if (namesComment(heading)) return 'comment';
+  const { heading, name, cells, index } = column;
+  const runsOn = !heading && cells.some(isWord) && table.columns[index - 1]?.role === 'comment';
+  if (namesComment(heading) || runsOn) return 'comment';
   if (cells.length > 0 && cells.every(isZoneCell) && variety(column) <= 2 && cells[0] !== 'WEST') return 'zone';
   if (mostly(cells, (cell) => isUnitCell(cell) && !/^[A-Z]$/.test(cell)) && /unit|einheit|^$/i.test(heading))
     return 'unit';

@@ -8,7 +8,7 @@ const GENERIC_WORDS = new Set(
 
 const withoutUnit = (name) =>
   name
-    .replace(/ ?[([]([^()[\]]*)[)\]]/g, (all, inside) => (isUnit(inside.trim()) ? '' : all))
+    .replace(/ ?[(（[]([^()（）[\]]*)[)）\]]/g, (all, inside) => (isUnit(inside.trim()) ? '' : all))
     .replace(/[_ ,]+([^_ ,]{2,})$/, (all, word) => (isUnit(word) ? '' : all));
 
 const isGeneric = (name) => wordsIn(withoutUnit(name)).every((word) => GENERIC_WORDS.has(word));

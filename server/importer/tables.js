@@ -66,9 +66,11 @@ async function firstRows(batches, mostRows, mostCells = Infinity) {
 async function uprightTable(sheet, { from, to, above, timeIndex }, { chosenLines, wanted, previous, sampleCells }) {
   const sample = await firstRows(sheet.batches(from, to), SAMPLE_ROWS, sampleCells);
   const widthOf = (rows) => Math.min(MOST_COLUMNS, Math.max(...rows.map(({ cells }) => cells.length)));
-  const filled = [...Array(widthOf(sample)).keys()].filter((index) =>
-    sample.some(({ cells }) => isFilled(cells[index])),
-  );
+  const headed = widthOf(above);
+  // A note with an unquoted comma runs on past the last heading, and is no column that lacks a name.
+  const isColumn = (index) =>
+    sample.some(({ cells }) => (index < headed ? isFilled(cells[index]) : isNumber(cells[index])));
+  const filled = [...Array(widthOf(sample)).keys()].filter(isColumn);
 
   const candidates = [...(previous?.headerRows ?? []), ...above];
   const own = chosenLines

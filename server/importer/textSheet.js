@@ -1,18 +1,21 @@
 import { createReadStream } from 'node:fs';
-import chardet from 'chardet';
+import { buffer } from 'node:stream/consumers';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import { FileProblem } from './problem.js';
 import { datesAcross, timeColumnOf } from './rowKinds.js';
 
 // On a tie the earlier wins: commas and spaces also occur inside numbers and times.
 const DELIMITERS = [';', '\t', '|', ',', ' '];
+// What spreadsheets and loggers save. Among so many digits, a few letters would fit some rare encoding better.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252', 'cp1250', 'cp1251', 'cp1253', 'cp1254'];
 const CHUNK_BYTES = 128 * 1024;
 const LONGEST_ROW = 1024 * 1024;
 
 /** A csv file or a logger's text export. The delimiter is the one that makes most lines into a time and a number. */
 export async function textSheet(path) {
-  const encoding = await chardet.detectFile(path, { sampleSize: CHUNK_BYTES });
+  const { encoding } = detect(await buffer(createReadStream(path, { end: CHUNK_BYTES })), { detectEncodings: ENCODINGS });
   if (!iconv.encodingExists(encoding)) throw new FileProblem('The file is not text. Save it as .csv or .xlsx.');
 
   let start = '';
