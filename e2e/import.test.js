@@ -21,14 +21,16 @@ test('a workbook of a whole site is mapped, changed, previewed, imported and und
     ]),
   );
   const buffer = await workbook({ Log: [['12 Mill Lane'], ['Date', 'Where', 'Reading', 'Temp', 'Seen'], ...rows] });
-  const page = await app.open(owner, { path: `sites/${site.id}/import` });
+  const page = await app.open(owner, { path: `sites/${site.id}/import`, viewport: { width: 820, height: 900 } });
 
   await attach(page, 'Choose a file', { name: 'mill.xlsx', mimeType: 'application/octet-stream', buffer });
   await see(page, 'Into TT1 · Millimetres · °C from “Temp”');
+  await screenshot(page, 'import-proposal');
   await press(page, 'Seen: Not imported');
   await press(page, 'Comment');
   await page.getByRole('button', { name: 'Seen: Comment' }).waitFor();
   await press(page, /^TT2/);
+  await see(page, /Its first is 1\.14\. /);
   await fill(page, { Label: 'Porch' });
   await choose(page, '°F');
   await field(page, 'Same units for the other series').click();
@@ -40,6 +42,7 @@ test('a workbook of a whole site is mapped, changed, previewed, imported and und
   await screenshot(page, 'import-mapping', { height: 1200 });
   await press(page, 'Preview');
   await see(page, '6 readings to import');
+  await see(page, /0\.16 mm\s14 May 2024 to 16 May 2024/);
   await screenshot(page, 'import-site-preview');
   await press(page, 'Import');
   await see(page, '6 readings on 2 gauges');

@@ -15,7 +15,9 @@ const LONGEST_ROW = 1024 * 1024;
 
 /** A csv file or a logger's text export. The delimiter is the one that makes most lines into a time and a number. */
 export async function textSheet(path) {
-  const { encoding } = detect(await buffer(createReadStream(path, { end: CHUNK_BYTES })), { detectEncodings: ENCODINGS });
+  const { encoding } = detect(await buffer(createReadStream(path, { end: CHUNK_BYTES })), {
+    detectEncodings: ENCODINGS,
+  });
   if (!iconv.encodingExists(encoding)) throw new FileProblem('The file is not text. Save it as .csv or .xlsx.');
 
   let start = '';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { COLUMN_ROLES } from '../../../domain/schemas/imports.js';
-import { useAction } from '../../hooks/ui/useAction.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { SPACE, themed, TOUCH } from '../../styles/theme.js';
 import { Sheet } from '../Modal/index.js';
 import { Icon, ListItem, Text, Touchable } from '../ui/index.js';
@@ -10,7 +10,9 @@ import { Icon, ListItem, Text, Touchable } from '../ui/index.js';
 export function FileGrid({ table, settings: { roles, headerRows = [] }, onChange }) {
   const styles = useStyles();
   const [choosing, setChoosing] = useState(null);
-  const [change] = useAction(onChange);
+  const { notify } = useDialog();
+  const change = (patch) =>
+    onChange(patch).catch(({ message }) => notify({ title: 'The file cannot be read that way', message }));
 
   function setRole(role) {
     // A table has one clock, and the dates that were guessed give way to those that are chosen.

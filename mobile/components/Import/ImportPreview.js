@@ -1,10 +1,13 @@
 import { StyleSheet } from 'react-native';
+import { datesIn, formatPeriod } from '../../../domain/dates.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
+import { tidy } from '../../../domain/numbers.js';
 import { isSurprising } from '../../../domain/plausibility.js';
+import { siteZone } from '../../../domain/sites.js';
 import { toMs } from '../../../domain/time.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { SPACE } from '../../styles/theme.js';
-import { formatCount, formatDate, formatDateTime, plural } from '../../utils/format.js';
+import { formatCount, plural } from '../../utils/format.js';
 import { destinationOf } from '../../utils/importForm.js';
 import { TrendLine } from '../Chart/TrendLine.js';
 import { SwitchField } from '../Form/index.js';
@@ -21,9 +24,11 @@ const COUNTS = {
 };
 
 /** What an import would do, from its dry run. `onOffset(gaugeId, offset)` runs it again with that zero. */
-export function ImportPreview({ gauges, preview, correct, onCorrect, onOffset }) {
+export function ImportPreview({ site, gauges, preview, correct, onCorrect, onOffset }) {
   const { unit } = useUnits();
   const { imported, changed, unreadColumns, mapping } = preview;
+  // At the site, a date in the file is that same day, wherever the device is.
+  const dates = datesIn(siteZone(site));
   const outcomes = preview.gauges.map((outcome) => {
     const series = mapping.series.find(
       ({ gaugeId, newGauge }) => gaugeId === outcome.gaugeId || newGauge?.label === outcome.label,
@@ -43,7 +48,7 @@ export function ImportPreview({ gauges, preview, correct, onCorrect, onOffset })
       )}
       <Card title={imported > 0 ? `${plural(imported, 'reading')} to import` : 'Nothing new to import'}>
         {outcomes.map((outcome) => (
-          <GaugeOutcome key={outcome.gaugeId} {...outcome} onOffset={onOffset} />
+          <GaugeOutcome key={outcome.gaugeId} {...outcome} dates={dates} onOffset={onOffset} />
         ))}
         {Object.entries(COUNTS).map(
           ([name, [label, note]]) =>
@@ -55,7 +60,7 @@ export function ImportPreview({ gauges, preview, correct, onCorrect, onOffset })
           {changes.slice(0, CHANGES_SHOWN).map(({ gaugeId, label, takenAt, from, to, format }) => (
             <Row
               key={gaugeId + takenAt}
-              label={`${label}, ${formatDateTime(takenAt)}`}
+              label={`${label}, ${dates.formatDateTime(takenAt)}`}
               value={`${format(from)} → ${format(to)}`}
             />
           ))}
@@ -84,6 +89,7 @@ function GaugeOutcome({
   outOfRange,
   series,
   format,
+  dates,
   onOffset,
 }) {
   const end = buckets.length > 0 && { value: buckets.at(-1).mean, takenAt: to };
@@ -91,7 +97,7 @@ function GaugeOutcome({
   const needsOffset = Boolean(series.unit) && series.offset == null && outOfRange?.count > (imported + duplicates) / 10;
   const [low, high] = [Math.min(...buckets.map(({ min }) => min)), Math.max(...buckets.map(({ max }) => max))];
   const summary = end
-    ? `${formatCount(imported)} new · ${format(low)} to ${format(high)}\n${formatDate(from)} to ${formatDate(to)}`
+    ? `${formatCount(imported)} new · ${format(low)} to ${format(high)}\n${formatPeriod(dates, from, to)}`
     : 'No readings';
   const points = buckets.map(({ at, mean }) => ({ x: toMs(at), y: mean }));
   return (
@@ -119,7 +125,7 @@ function OffsetOffer({ count, firstValue, onOffset }) {
     <Banner
       tone="warning"
       title={`${plural(count, 'value is', 'values are')} beyond this gauge’s range`}
-      message={`The first is ${firstValue}. If the file holds whole widths, as from a caliper or a logger, a zero keeps the movement between them.`}
+      message={`The first is ${tidy(firstValue)}. If the file holds whole widths, as from a caliper or a logger, a zero keeps the movement between them.`}
     >
       <Button
         variant="secondary"

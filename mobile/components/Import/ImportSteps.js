@@ -56,6 +56,7 @@ export function ImportSteps({ site, file, found, importer, onCancel, onImported 
     <Screen key="preview" footer={footer}>
       {heading('Preview')}
       <ImportPreview
+        site={site}
         gauges={gauges}
         preview={preview}
         correct={correct}

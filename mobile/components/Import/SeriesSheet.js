@@ -1,6 +1,7 @@
 import { v4 as newId } from 'uuid';
 import { GAUGE_TYPES, UNIT_SYMBOLS } from '../../../domain/gauges.js';
 import { TEMPERATURE_UNITS } from '../../../domain/importUnits.js';
+import { tidy } from '../../../domain/numbers.js';
 import { mappedSeries } from '../../../domain/schemas/imports.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { destinationOf, unitAfterMove, unitsFor } from '../../utils/importForm.js';
@@ -95,7 +96,7 @@ export function SeriesSheet({ series, found, roles, gauges, hasOthers, onSave, o
           <DecimalField
             signed
             label="Zero"
-            hint={`The figure in the file that counts as 0. Its first is ${found.first}. Left blank, the gauge’s own zero applies.`}
+            hint={`The figure in the file that counts as 0. Its first is ${tidy(found.first)}. Left blank, the gauge’s own zero applies.`}
             {...form.field('offset')}
           />
           {columnField('Temperature column', 'tempColumn', 'temperature')}
