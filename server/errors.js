@@ -12,6 +12,15 @@ export class Refusal extends Error {
   }
 }
 
+/** An error as plain data for another thread. A copy of the error itself would lose its class and its code. */
+export const errorAsData = (error) =>
+  error instanceof Refusal
+    ? { ...error, message: error.message }
+    : { name: error.name, code: error.code, message: error.message, stack: error.stack };
+
+export const errorFrom = (data) =>
+  data.status ? new Refusal(data.status, data.code, data.message, data) : Object.assign(new Error(), data);
+
 /** A mistake of the operator's, shown on the command line without a stack. */
 export class OperatorError extends Error {}
 

@@ -26,16 +26,20 @@ async function listen(http, { host, port }) {
   return `http://${reachableHost(host)}:${http.server.address().port}`;
 }
 
-/** Starts the server. With `runJobs` off, due work runs only when `app.jobs.runDue()` is called. */
-export async function serve(config, { now, runJobs = true } = {}) {
+/**
+ * Starts the server. With `runJobs` off, due work runs only when `app.jobs.runDue()` is called. With `writerThread`
+ * off, every query goes through `app.db`, where a test can watch it.
+ */
+export async function serve(config, { now, runJobs = true, writerThread = true } = {}) {
   await makeFolder(config.dataDir);
   await clearDebris(config.dataDir);
-  const app = await openApp({ ...config }, { now });
+  const app = await openApp(config, { now, writerThread });
   let http, url;
   try {
     http = await buildHttp(app);
     url = await listen(http, config);
     app.config.publicUrl ??= url;
+    await app.writer.start();
     await app.jobs.start({ poll: runJobs });
   } catch (error) {
     await http?.close();

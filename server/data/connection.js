@@ -35,13 +35,13 @@ function adviceOn(error) {
   }
 }
 
-async function connect({ databaseUrl, dataDir }, log) {
+async function connect({ databaseUrl, dataDir, writeLock }, log) {
   if (databaseUrl) {
     const onError = (error) => log.warn({ err: error }, 'a database connection broke');
     return new Kysely({ dialect: postgresDialect(databaseUrl, onError) });
   }
   await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
-  return new Kysely({ dialect: sqliteDialect(sqliteFile(dataDir)) });
+  return new Kysely({ dialect: sqliteDialect(sqliteFile(dataDir), writeLock) });
 }
 
 async function migrate(db, upTo) {

@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import { SqliteDialect } from 'kysely';
+import { acquire, createWriteLock, release } from './writeLock.js';
 
 const CACHED_STATEMENTS = 500;
 
@@ -10,28 +11,25 @@ export class RowBatch {
   }
 }
 
-function wrapStatement(statement) {
-  const { reader } = statement;
-  const names = reader ? statement.raw().columns() : [];
+function rowReader(statement) {
+  const keys = statement.raw().columns().map(({ name }) => name);
   // Rows of one fixed shape are built twice as fast here as by the binding.
-  const template = Object.fromEntries(names.map(({ name }) => [name, null]));
-  const keys = names.map(({ name }) => name);
+  const template = Object.fromEntries(keys.map((key) => [key, null]));
   const toObject = (values) => {
     const row = { ...template };
     for (let index = 0; index < keys.length; index++) row[keys[index]] = values[index];
     return row;
   };
-  return {
-    reader,
-    all: (parameters) => statement.all(parameters).map(toObject),
-    run(parameters) {
-      if (!(parameters[0] instanceof RowBatch)) return statement.run(parameters);
-      let changes = 0;
-      for (const row of parameters[0].rows) changes += statement.run(row).changes;
-      return { changes };
-    },
-  };
+  return (parameters) => ({ rows: statement.all(parameters).map(toObject) });
 }
+
+const rowWriter = (statement) => (parameters) => {
+  let changes = 0;
+  for (const row of parameters[0] instanceof RowBatch ? parameters[0].rows : [parameters]) {
+    changes += statement.run(row).changes;
+  }
+  return { rows: [], numAffectedRows: BigInt(changes) };
+};
 
 function open(file) {
   const database = new Database(file, { timeout: 10_000 });
@@ -43,42 +41,80 @@ function open(file) {
   // The same pages are written again and again, so fewer checkpoints copy far fewer pages. This log is about 40 MB.
   database.pragma('wal_autocheckpoint = 10000');
   database.pragma('journal_size_limit = 64000000');
-
-  const statements = new Map();
-  return {
-    get inTransaction() {
-      return database.inTransaction;
-    },
-    close: () => database.close(),
-    prepare(text) {
-      if (statements.has(text)) return statements.get(text);
-      if (/^\s*(alter|create|drop)/i.test(text) || statements.size >= CACHED_STATEMENTS) statements.clear();
-      statements.set(text, wrapStatement(database.prepare(text)));
-      return statements.get(text);
-    },
-  };
+  return database;
 }
 
-class WriteFirstDriver extends SqliteDriver {
+/** One thread's connection. A write waits for the write lock, and a read only for this thread's own open transaction. */
+class SqliteDriver {
   #database;
+  #writeLock;
+  #statements = new Map();
+  #transaction = null;
 
-  constructor(config) {
-    super(config);
-    this.#database = config.database;
+  constructor(database, writeLock) {
+    this.#database = database;
+    this.#writeLock = writeLock;
   }
 
-  // A transaction that reads before it writes fails at once if another process wrote in between; this one waits.
+  #prepare(text) {
+    const statements = this.#statements;
+    if (!statements.has(text)) {
+      if (/^\s*(alter|create|drop)/i.test(text) || statements.size >= CACHED_STATEMENTS) statements.clear();
+      const statement = this.#database.prepare(text);
+      statements.set(text, { readonly: statement.readonly, run: (statement.reader ? rowReader : rowWriter)(statement) });
+    }
+    return statements.get(text);
+  }
+
+  async #execute(connection, { sql, parameters }) {
+    while (this.#transaction && this.#transaction.connection !== connection) await this.#transaction.ended;
+    const { readonly, run } = this.#prepare(sql);
+    if (readonly || this.#transaction) return run(parameters);
+    await acquire(this.#writeLock);
+    try {
+      return run(parameters);
+    } finally {
+      release(this.#writeLock);
+    }
+  }
+
+  async init() {}
+
+  async acquireConnection() {
+    const connection = { executeQuery: (query) => this.#execute(connection, query) };
+    return connection;
+  }
+
   async beginTransaction(connection, { accessMode }) {
-    await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
+    await acquire(this.#writeLock);
+    const transaction = (this.#transaction = { connection });
+    transaction.ended = new Promise((end) => (transaction.end = end));
+    // A transaction that reads before it writes fails at once if another process wrote in between; this one waits.
+    this.#prepare(accessMode === 'read only' ? 'begin' : 'begin immediate').run([]);
+  }
+
+  async commitTransaction() {
+    this.#prepare('commit').run([]);
   }
 
   // On a full disk SQLite has rolled back already, and a second try would hide the cause behind its own error.
-  async rollbackTransaction(connection) {
-    if (this.#database.inTransaction) await super.rollbackTransaction(connection);
+  async rollbackTransaction() {
+    if (this.#database.inTransaction) this.#prepare('rollback').run([]);
+  }
+
+  async releaseConnection(connection) {
+    if (this.#transaction?.connection !== connection) return;
+    this.#transaction.end();
+    this.#transaction = null;
+    release(this.#writeLock);
+  }
+
+  async destroy() {
+    this.#database.close();
   }
 }
 
-export function sqliteDialect(file) {
-  const config = { database: open(file) };
-  return Object.assign(new SqliteDialect(config), { createDriver: () => new WriteFirstDriver(config) });
+export function sqliteDialect(file, writeLock = createWriteLock()) {
+  const driver = new SqliteDriver(open(file), writeLock);
+  return Object.assign(new SqliteDialect({}), { createDriver: () => driver });
 }

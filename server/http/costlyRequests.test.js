@@ -124,7 +124,7 @@ test('on a nearly full disk /health fails and uploads wait, while readings are s
 });
 
 test('a database that cannot grow says so, and one that takes no writes fails /health', async (t) => {
-  const small = await startTestServer({ postgresUrl: '', env: { LOG_LEVEL: 'silent' } });
+  const small = await startTestServer({ postgresUrl: '', writerThread: false, env: { LOG_LEVEL: 'silent' } });
   t.after(small.close);
   const user = await small.signUp();
   const fields = { gaugeId: (await user.createGauge()).id, value: 1, comment: 'x'.repeat(2000) };

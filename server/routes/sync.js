@@ -2,7 +2,7 @@ import { MAX_CHANGES_PER_SYNC } from '../../domain/limits.js';
 import { changeSchema, syncRequestSchema } from '../../domain/sync/protocol.js';
 import { tooLarge } from '../errors.js';
 import { signedIn } from '../http/access.js';
-import { synchronise } from '../services/sync/synchronise.js';
+import { createSynchroniser } from '../services/sync/synchronise.js';
 
 // Room for a full sync in which every change carries the longest comment.
 const BODY_LIMIT = 16 * 1024 * 1024;
@@ -12,12 +12,15 @@ async function refuseTooMany({ body }) {
 }
 
 export function register(http, app) {
+  const synchronise = createSynchroniser(app);
   const schema = {
     summary: 'Send changes, and receive the records changed since a cursor',
     body: syncRequestSchema,
     describes: syncRequestSchema.extend({ changes: changeSchema.array() }),
   };
-  http.post('/sync', { config: signedIn, schema, bodyLimit: BODY_LIMIT, preValidation: refuseTooMany }, (request) =>
-    synchronise(app, request.userId, request.body),
-  );
+  const options = { config: signedIn, schema, bodyLimit: BODY_LIMIT, preValidation: refuseTooMany };
+  http.post('/sync', options, (request, reply) => {
+    reply.type('application/json');
+    return synchronise(request.userId, request.body);
+  });
 }

@@ -109,8 +109,11 @@ class Transaction {
   }
 
   afterCommit() {
-    this.app.events.announce([...this.#changedSites.keys()], [...this.#endedStreams]);
-    if ([...this.#jobs.values()].some(({ dueAt }) => dueAt <= this.now)) this.app.jobs.wake();
+    this.app.onCommit({
+      siteIds: [...this.#changedSites.keys()],
+      endedStreams: [...this.#endedStreams],
+      hasDueJobs: [...this.#jobs.values()].some(({ dueAt }) => dueAt <= this.now),
+    });
   }
 }
 

@@ -27,14 +27,15 @@ export async function createStorage({ postgresUrl = POSTGRES_URL } = {}) {
 
 /**
  * Starts the real server on a free port with empty storage. `env` adds settings. Due work runs only in `runJobs()` and
- * `advance(ms)`, unless `runJobs` is true. The clock runs, and `advance` and `skip` move it ahead.
+ * `advance(ms)`, unless `runJobs` is true. The clock runs, and `advance` and `skip` move it ahead. A test that
+ * watches or breaks `app.db` turns `writerThread` off.
  */
-export async function startTestServer({ env = {}, runJobs = false, postgresUrl } = {}) {
+export async function startTestServer({ env = {}, runJobs = false, postgresUrl, writerThread } = {}) {
   const storage = await createStorage({ postgresUrl });
   let ahead = 0;
   const now = () => Date.now() + ahead;
   let settings = { ...storage.env, ...env };
-  let running = await serve(readConfig(settings), { now, runJobs });
+  let running = await serve(readConfig(settings), { now, runJobs, writerThread });
 
   const server = {
     now,
@@ -60,7 +61,7 @@ export async function startTestServer({ env = {}, runJobs = false, postgresUrl }
       await running.close();
       settings = { ...settings, ...changed, PORT: new URL(server.url).port };
       await whileDown?.(readConfig(settings));
-      running = await serve(readConfig(settings), { now, runJobs });
+      running = await serve(readConfig(settings), { now, runJobs, writerThread });
     },
 
     /** Signs up a colleague and puts them on a site, without the invitation. */

@@ -10,7 +10,7 @@ const COUNT = 4000;
 let server, owner;
 let rowsRead = 0;
 before(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ writerThread: false });
   owner = await server.signUp();
   server.app.db = server.app.db.withPlugin({
     transformQuery: ({ node }) => node,
