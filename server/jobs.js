@@ -1,27 +1,21 @@
 import { DAY, HOUR, MINUTE } from '../domain/time.js';
 import { sendMailedCode } from './services/accounts/mailedCodes.js';
-import { storeLevels } from './services/alerts/judge.js';
 import { sendAlertDigest, sendAlertMail } from './services/alerts/mail.js';
 import { showDelivery } from './services/alerts/recipients.js';
 import { sendReminders } from './services/alerts/reminders.js';
-import { storeVerdict } from './services/analysis.js';
 import { forgetExpired } from './services/expiry.js';
-import { continueRepublishing } from './services/feed/republish.js';
-import { continueUndoing } from './services/imports/undo.js';
 import { deliver } from './services/mail/deliver.js';
 import { removeUnusedFiles } from './services/photos/files.js';
-import { forgetUserOnSite } from './services/purge/forgetUser.js';
-import { purge } from './services/purge/purge.js';
-import { continueRecalibrating, summariseGauges } from './services/readings/record.js';
-import { continueResettling } from './services/sensors/resettle.js';
 import { excuseDowntime, WATCH_EVERY, watchSensors } from './services/sensors/watch.js';
-import { rollUp } from './services/series/rollUp.js';
 import { forgetExpiredInvites } from './services/team/invites.js';
 import { fillNewWeather, fillPastWeather } from './services/weather/fill.js';
-import { continueRedoing, fillBlanksFromNewSource } from './services/weather/redo.js';
+import { fillBlanksFromNewSource } from './services/weather/redo.js';
 
 // Three retries, the last an hour after the first try.
 const WEATHER_RETRIES = [5 * MINUTE, 15 * MINUTE, 40 * MINUTE];
+
+/** Bulk work on the database is one of writer/useCases.js. */
+const inWriter = (name) => (app, payload) => app.writer.run(name, payload);
 
 /**
  * Each kind of due work. `run(app, payload)` must be safe to repeat, and may give `{againAt}` to run again then. A kind
@@ -44,22 +38,22 @@ export const JOB_KINDS = {
 
   weather: { run: fillNewWeather, retryDelays: WEATHER_RETRIES, concurrency: 3 },
   pastWeather: { run: fillPastWeather, retryDelays: WEATHER_RETRIES },
-  redoConditions: { run: continueRedoing, onStart: fillBlanksFromNewSource },
+  redoConditions: { run: inWriter('continueRedoing'), onStart: fillBlanksFromNewSource },
 
-  rollUp: { run: rollUp },
-  levels: { run: storeLevels },
-  verdict: { run: storeVerdict },
-  republish: { run: continueRepublishing },
-  recalibrate: { run: continueRecalibrating },
-  summariseGauges: { run: summariseGauges },
-  undoImport: { run: continueUndoing },
+  rollUp: { run: inWriter('rollUp') },
+  levels: { run: inWriter('storeLevels') },
+  verdict: { run: inWriter('storeVerdict') },
+  republish: { run: inWriter('continueRepublishing') },
+  recalibrate: { run: inWriter('continueRecalibrating') },
+  summariseGauges: { run: inWriter('summariseGauges') },
+  undoImport: { run: inWriter('continueUndoing') },
 
   watchSensors: { run: watchSensors, every: WATCH_EVERY, onStart: excuseDowntime },
-  resettleReadings: { run: continueResettling },
+  resettleReadings: { run: inWriter('continueResettling') },
 
   expire: { run: forgetExpired, every: HOUR },
   expireInvites: { run: forgetExpiredInvites, every: DAY },
-  purge: { run: purge },
-  forgetUser: { run: forgetUserOnSite },
+  purge: { run: inWriter('purge') },
+  forgetUser: { run: inWriter('forgetUserOnSite') },
   removePhotoFiles: { run: removeUnusedFiles },
 };

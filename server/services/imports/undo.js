@@ -19,7 +19,7 @@ const GAUGES_AT_ONCE = 50;
 
 /** Removes what an import added to one gauge: the first readings now, and any more as due work. */
 export async function undoImport(app, userId, { id: gaugeId, siteId }, importId) {
-  const entry = await continueUndoing(app, { importId, gaugeId, siteId, userId });
+  const entry = await app.writer.run('continueUndoing', { importId, gaugeId, siteId, userId });
   if (!entry) throw notFound('import');
   return { import: presentImport(app, entry) };
 }

@@ -19,7 +19,7 @@ const STATISTICS_AFTER_BATCHES = new Set([4, 16, 64, 256]);
 export async function startWriting(app, upload, gaugesById, { found, ...report }) {
   const { userId, siteId, mapping } = upload;
   const uploadId = randomUUID();
-  const asEngineer = (task) => writeAs(app, { userId, siteId, needed: 'engineer' }, task);
+  const author = { userId, siteId, needed: 'engineer' };
   const filled = found.filter(({ count }) => count > 0);
   const entries = filled.map((one, index) => ({
     ...newImport(app, upload, gaugesById.get(one.gaugeId), { ...one, ...report }),
@@ -31,7 +31,7 @@ export async function startWriting(app, upload, gaugesById, { found, ...report }
     userId,
     filled.map(({ gaugeId }) => gaugesById.get(gaugeId)).filter(({ newFields }) => newFields),
   );
-  await asEngineer(async ({ db, now }) => {
+  await writeAs(app, author, async ({ db, now }) => {
     await imports.insert(db, entries);
     if (mapping && entries.length > 0)
       await importMappings.insert(db, [{ id: uploadId, siteId, mapping, createdAt: now }]);
@@ -42,7 +42,7 @@ export async function startWriting(app, upload, gaugesById, { found, ...report }
   );
   let written = 0;
   async function write(gauge, batch) {
-    const outcome = await asEngineer((transaction) => writeBatch(transaction, gauge, batch, targets.get(gauge.id)));
+    const outcome = await app.writer.run('importBatch', author, gauge, batch, targets.get(gauge.id));
     if (STATISTICS_AFTER_BATCHES.has(++written)) await refreshReadingStatistics(app.db);
     return outcome;
   }
@@ -97,6 +97,9 @@ function newImport(app, { file, series }, gauge, { count, skippedCount, readAs }
     updatedAt: app.now(),
   };
 }
+
+export const importBatch = (app, author, ...batch) =>
+  writeAs(app, author, (transaction) => writeBatch(transaction, ...batch));
 
 async function writeBatch(transaction, gaugeAtStart, batch, { importId, calibration, to, correct }) {
   const { db } = transaction;
