@@ -22,6 +22,8 @@ const signUp = (email, invite) =>
 const invite = async (email) => (await owner.post(`/sites/${site.id}/invites`, { email })).body;
 
 async function askForCode(email, token) {
+  // A confirmation that is still waiting could be mailed after this code.
+  await server.runJobs();
   assert.equal((await server.anonymous.post('/auth/magic', { email, invite: token })).status, 200);
   return /code.*(\d{6})/.exec((await server.mails(email)).at(-1)?.text)?.[1];
 }

@@ -12,7 +12,10 @@ export class RowBatch {
 }
 
 function rowReader(statement) {
-  const keys = statement.raw().columns().map(({ name }) => name);
+  const keys = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
   // Rows of one fixed shape are built twice as fast here as by the binding.
   const template = Object.fromEntries(keys.map((key) => [key, null]));
   const toObject = (values) => {
@@ -61,7 +64,10 @@ class SqliteDriver {
     if (!statements.has(text)) {
       if (/^\s*(alter|create|drop)/i.test(text) || statements.size >= CACHED_STATEMENTS) statements.clear();
       const statement = this.#database.prepare(text);
-      statements.set(text, { readonly: statement.readonly, run: (statement.reader ? rowReader : rowWriter)(statement) });
+      statements.set(text, {
+        readonly: statement.readonly,
+        run: (statement.reader ? rowReader : rowWriter)(statement),
+      });
     }
     return statements.get(text);
   }
