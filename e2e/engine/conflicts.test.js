@@ -59,12 +59,12 @@ test('one device’s edits apply in their order, though its clock went back betw
   assert.equal((await settle(phone, tablet)).value, 2);
 });
 
-test('a delete beats a later edit, and the edit is not left refused', async (t) => {
+test('a delete beats a later edit, whose author is told', async (t) => {
   const { phone, tablet, reading, edit, settle } = await twoPhones(t);
   await phone.remove('reading', reading);
   await edit(tablet, { value: 2 });
   assert.equal(await settle(phone, tablet), undefined);
-  assert.deepEqual(tablet.state.queue, []);
+  assert.deepEqual(tablet.lists.refused.map(({ missing, fields }) => [missing, fields.value]), [['reading', 2]]);
 });
 
 for (const [name, out] of Object.entries({ ahead: DAY, behind: -DAY })) {

@@ -1,12 +1,24 @@
+import { selectRecord } from '../context/store/selectors/records.js';
 import { photoFile } from '../database/folder.js';
 
 /** `edits` after `patch`, in which undefined undoes an edit. */
 export const withEdits = (edits, patch) =>
   Object.fromEntries(Object.entries({ ...edits, ...patch }).filter(([, value]) => value !== undefined));
 
+/** The site, gauge and reading among the ids in a key, with what is needed to show the draft once they have gone. */
+function whereOf(state, key) {
+  const ids = key.split(':');
+  const named = (entity) => ids.map((id) => selectRecord(state, entity, id)).find(Boolean);
+  const reading = Object.values(state.records.details).flatMap((byId) => ids.map((id) => byId[id])).find((record) => record?.entity === 'reading');
+  const gauge = named('gauge') ?? selectRecord(state, 'gauge', reading?.gaugeId);
+  const site = named('site') ?? selectRecord(state, 'site', gauge?.siteId);
+  return site && { siteId: site.id, gaugeId: gauge?.id, readingId: reading?.id, siteName: site.name, label: gauge?.label, unit: gauge?.unit };
+}
+
 /**
- * A half-filled form that survives a kill. If the stored draft cannot be read, the form still works and nothing is
- * written over it. Its state is `{id, values, basis, carried, photos, ready, restored, error}`:
+ * A half-filled form that survives a kill. Its `key` names the form and the records that it is about, as in
+ * `reading:<gauge id>:new`. If the stored draft cannot be read, the form still works and nothing is written over it.
+ * Its state is `{id, values, basis, carried, photos, where, ready, restored, error}`:
  *   values   what the user has changed, by field
  *   basis    what each of those fields held when the user changed it
  *   carried  the names of those that come from an earlier visit to the form, and have not been touched in this one
@@ -28,15 +40,15 @@ export function openDraft(account, key) {
     listeners.forEach((listener) => listener());
   }
 
-  const edit = (patch) => change({ ...patch, id: account.newId() });
+  const edit = (patch) => change({ ...patch, id: account.newId(), where: state.where ?? whereOf(account.getState(), key) });
 
   async function writeLatest() {
     // Keys pressed during one write share the next.
     if (readError || storedState === state) return;
     storedState = state;
-    const { id, values, basis, photos } = state;
+    const { id, values, basis, where, photos } = state;
     if (Object.keys(values).length === 0 && photos.length === 0) await drafts.removeMany([key]);
-    else await drafts.write(key, { id, values, basis, photos: photos.map(({ uri, ...photo }) => photo) });
+    else await drafts.write(key, { id, values, basis, where, photos: photos.map(({ uri, ...photo }) => photo) });
   }
 
   const store = () =>

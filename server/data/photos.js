@@ -4,5 +4,6 @@ export const photos = defineFeedTable('photo', 'photos', {
   gaugeId: 'plain',
   readingId: 'plain',
   takenAt: 'time',
+  followsReading: 'flag',
   ...PICTURE_COLUMNS,
 });

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { id } from '../../domain/schemas/fields.js';
 import { searchText } from '../../domain/schemas/sharing.js';
-import { engineerOf, memberOf } from '../http/access.js';
+import { engineerOf, memberOf, signedIn } from '../http/access.js';
 import { itemKey, queryCount } from '../http/query.js';
 import { siteActivity } from '../services/siteLog/activity.js';
 import { readingHistory } from '../services/siteLog/history.js';
 import { listDeleted, restoreGauge, restoreReading } from '../services/siteLog/restore.js';
+import { listDeletedSites, restoreSite } from '../services/siteLog/restoreSite.js';
 import { searchSite } from '../services/siteLog/search.js';
 
 const page = z.object({ limit: queryCount(1000, 50), after: itemKey.optional() });
@@ -35,6 +36,17 @@ export function register(http, app) {
     engineerOf('site'),
     { summary: 'What can still be restored', querystring: page },
     listDeleted,
+  );
+
+  http.get(
+    '/sites/deleted',
+    { config: signedIn, schema: { summary: 'Your deleted sites that can still be restored' } },
+    ({ userId }) => listDeletedSites(app, userId),
+  );
+  http.post(
+    '/sites/:id/restore',
+    { config: signedIn, schema: { summary: 'Restore a deleted site, as its owner', params: z.object({ id }) } },
+    ({ userId, params }) => restoreSite(app, userId, params.id),
   );
 
   for (const [entity, restore] of Object.entries({ reading: restoreReading, gauge: restoreGauge })) {

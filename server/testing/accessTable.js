@@ -81,6 +81,8 @@ export const ROUTES = {
   'GET /sites/:id/activity': [MEMBERS],
   'GET /sites/:id/search': [MEMBERS, { query: () => 'q=crack' }],
   'GET /sites/:id/people': [MEMBERS],
+  'GET /sites/deleted': [ACCOUNT],
+  'POST /sites/:id/restore': [OWNER],
   'GET /sites/:id/deleted': [ENGINEERS],
   'POST /sites/:id/readings/:recordId/restore': [ENGINEERS, { params: ({ reading }) => ({ recordId: reading.id }) }],
   'POST /sites/:id/gauges/:recordId/restore': [ENGINEERS, { params: ({ gauge }) => ({ recordId: gauge.id }) }],

@@ -19,7 +19,7 @@ export function Sheet({ title, onClose, footer, children }) {
       onRequestClose={onClose}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.place, { paddingTop: insets.top + SPACE.xl }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.xl }]}>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.head}>
             <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, footer, children }) {
 const useStyles = themed((colors) => ({
   // Twice the screen's height, so that its top edge is never seen sliding up.
   scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '200%', backgroundColor: colors.scrim },
-  place: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     ...COLUMN,
     maxWidth: 560,

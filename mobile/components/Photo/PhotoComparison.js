@@ -10,6 +10,12 @@ import { formatDate, plural } from '../../utils/format.js';
 import { PhotoImage } from './PhotoImage.js';
 import { Card, IconButton, Text } from '../ui/index.js';
 
+/** The value of a photo's reading, with its date if the photo is of another day. */
+export function valueOfPhoto({ takenAt, reading }, measure) {
+  const readOn = formatDate(reading.takenAt);
+  return measure.format(reading.value) + (readOn === formatDate(takenAt) ? '' : `, read ${readOn}`);
+}
+
 function changeBetween(gauge, readings, measure) {
   const [earlier, later] = [...readings].sort(byTakenAt);
   if (earlier.id === later.id) return 'The same reading';
@@ -72,7 +78,7 @@ function Pane({ photo, zoom, height, measure }) {
           <PhotoImage photo={photo} style={styles.photo} />
         </ReactNativeZoomableView>
       </View>
-      <Text variant="caption">{`${formatDate(photo.reading.takenAt)} · ${measure.format(photo.reading.value)}`}</Text>
+      <Text variant="caption">{`${formatDate(photo.takenAt)} · ${valueOfPhoto(photo, measure)}`}</Text>
     </View>
   );
 }

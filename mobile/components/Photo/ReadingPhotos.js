@@ -17,13 +17,13 @@ export function ReadingPhotos({ gauge, reading }) {
     await remove('photo', photo).catch((error) => notify({ title: 'The photo was kept', message: error.message }));
   }
 
-  const mayRemoveAny = reading.photos.some((photo) => mayDelete(actor, 'photo', photo));
   return (
     <Card>
       <PhotoField
         photos={reading.photos}
         onAdd={(photo) => addPhotos(reading, [photo])}
-        onRemove={mayRemoveAny ? askToRemove : undefined}
+        onRemove={askToRemove}
+        mayRemove={(photo) => mayDelete(actor, 'photo', photo)}
       />
     </Card>
   );

@@ -1,8 +1,8 @@
 import { formatAgo, plural } from '../../utils/format.js';
 import { Banner, Card, Icon, Inline, Row, Text } from '../ui/index.js';
 
-function headline({ refused, timesToConfirm, photos, unsentCount, lastSyncAt, online, expired, error }) {
-  const problems = refused.length + timesToConfirm.length + photos.failed.length;
+function headline({ refused, drafts, timesToConfirm, photos, unsentCount, lastSyncAt, online, expired, error }) {
+  const problems = refused.length + drafts.length + timesToConfirm.length + photos.failed.length;
   if (problems > 0) return { tone: 'danger', icon: 'alert-circle', title: `${plural(problems, 'item')} to look at` };
   if (unsentCount > 0)
     return { tone: 'warning', icon: 'cloud-upload', title: `${plural(unsentCount, 'item')} to send` };

@@ -1,32 +1,43 @@
 import { DateField, DecimalField, TextField } from '../Form/index.js';
 import { formatDateTime } from '../../utils/format.js';
 
-const words = (label, props) => ({ label, Control: TextField, props, format: String });
-const figure = (label, unit) => ({
-  label,
-  Control: DecimalField,
-  props: { signed: true, unit },
-  format: unit?.format ?? String,
-});
+const words = (label, props) => () => ({ label, Control: TextField, props, format: String });
 
-/** The fields of a queued change that a person typed: how to show each, and the control that corrects it. */
-export function typedFieldsOf(item, unit) {
-  const known = {
-    value: figure('Value', item.unit && unit(item.unit)),
-    tempC: figure('Temperature', unit('C')),
-    humidityPct: figure('Humidity', unit('pctRH')),
-    takenAt: { label: 'Taken at', Control: DateField, props: { withTime: true }, format: formatDateTime },
-    comment: words('Comment', { multiline: true }),
-    text: words('Reply', { multiline: true }),
-    name: words('Name'),
-    address: words('Address'),
-    label: words('Label'),
-    model: words('Model'),
-    baseLengthMm: figure('Base length', unit('mm')),
-    lat: figure('Latitude'),
-    lng: figure('Longitude'),
-  };
-  return Object.entries(known)
+/** `unitOf(item)` names the figure's stored unit, if it has one. A draft may hold text that is no number. */
+const figure = (label, unitOf) => (item, unitNamed) => {
+  const stored = unitOf?.(item);
+  const unit = stored ? unitNamed(stored) : undefined;
+  const format = (value) => (unit && typeof value === 'number' ? unit.format(value) : String(value));
+  return { label, Control: DecimalField, props: { signed: true, unit }, format };
+};
+
+const ofGauge = (item) => item.unit;
+
+const TYPED_FIELDS = {
+  value: figure('Value', ofGauge),
+  firstValue: figure('Initial reading', ofGauge),
+  closing: figure('Closing reading', ofGauge),
+  opening: figure('Opening reading', ofGauge),
+  tempC: figure('Temperature', () => 'C'),
+  humidityPct: figure('Humidity', () => 'pctRH'),
+  takenAt: () => ({ label: 'Taken at', Control: DateField, props: { withTime: true }, format: formatDateTime }),
+  comment: words('Comment', { multiline: true }),
+  text: words('Text', { multiline: true }),
+  name: words('Name'),
+  address: words('Address'),
+  label: words('Label'),
+  model: words('Model'),
+  baseLengthMm: figure('Base length', () => 'mm'),
+  lat: figure('Latitude'),
+  lng: figure('Longitude'),
+};
+
+/** The fields of a change or a draft that a person typed: how to show each, and the control that corrects it. */
+export function typedFieldsOf(item, unitNamed) {
+  return Object.entries(TYPED_FIELDS)
     .filter(([name]) => item.fields?.[name] != null)
-    .map(([name, field]) => ({ name, value: item.fields[name], ...field }));
+    .map(([name, describe]) => ({ name, value: item.fields[name], ...describe(item, unitNamed) }));
 }
+
+/** Whether the server objected to something that can be typed anew. */
+export const isCorrectable = ({ error }) => Object.keys(error.fields ?? {}).some((name) => name in TYPED_FIELDS);

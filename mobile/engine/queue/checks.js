@@ -39,7 +39,7 @@ export function openLookup(state) {
       );
     }
     const label = gauge?.label ?? record.name ?? record.label ?? `at ${site.name}`;
-    return { siteId, gaugeId, readingId: record.readingId, label, unit: gauge?.unit };
+    return { siteId, gaugeId, readingId: record.readingId, siteName: site.name, label, unit: gauge?.unit };
   }
 
   return { state, find, placeOf, created, edited };
@@ -60,6 +60,8 @@ function differing(entity, fields, current) {
   return Object.fromEntries(Object.entries(fields).filter(wanted));
 }
 
+const identityOf = (entity, { value, takenAt }) => (entity === 'reading' ? { value, takenAt } : undefined);
+
 /** Turns a write into the change to queue: a whole new record, or the fields that differ. */
 export function checkWrite(account, lookup, { entity, id, fields: given }) {
   const current = lookup.find(entity, id, given.gaugeId);
@@ -74,7 +76,7 @@ export function checkWrite(account, lookup, { entity, id, fields: given }) {
   if (!allowed) throw forbiddenError(entity, current ? 'edit' : 'create');
 
   if (current) lookup.edited.set(id, { ...current, ...fields, ...ENTITIES[entity].schema.implied?.(current, fields) });
-  if (current) return { action: 'edit', entity, recordId: id, fields: differing(entity, fields, current), ...place };
+  if (current) return { action: 'edit', entity, recordId: id, fields: differing(entity, fields, current), unchanged: identityOf(entity, current), ...place };
   lookup.created.set(id, { ...record, authorId: actor.userId });
   return { action: 'create', entity, recordId: id, fields, ...place };
 }

@@ -8,6 +8,8 @@ import { inGroups } from '../../../domain/sync/protocol.js';
 //           sent (acknowledged, but its effect has not come back in the feed yet)
 //   group   shared by neighbours that are stored, sent and applied all or none
 //   needsNewerServer  it waits, because this server would drop part of it
+//   unchanged  of an edited reading, its value and time before, to show if the reading has gone
+//   fromExif  the photo's time is not by this device's clock
 //   trueAt  its time by the server's clock, once that is settled
 //   replayed  acknowledged once, and queued again after a restore
 //   mayBeUnknown  a delete of a record that the server may never have heard of

@@ -1,7 +1,10 @@
+import { mayManage } from '../../../domain/roles.js';
+import { ENTITIES } from '../../../domain/sync/entities.js';
 import { toIso, toMs } from '../../../domain/time.js';
 import { AppError, invalidError } from '../../api/errors.js';
-import { openLookup, validFields } from './checks.js';
-import { blockedEntries, isRefused, isStuck, isUnder, isUpload, waitingAgain } from './entries.js';
+import { selectActor } from '../../context/store/selectors/records.js';
+import { forbiddenError, openLookup, validFields } from './checks.js';
+import { blockedEntries, creates, isRefused, isStuck, isUnder, isUpload, waitingAgain } from './entries.js';
 
 // What the user can do about an entry that cannot go by itself.
 
@@ -18,14 +21,33 @@ async function repair(account, changeId, decide) {
 
 const renewed = (account, entry, patch) => ({ ...waitingAgain(entry), id: account.newId(), ...patch });
 
+const groupOf = (entry, queue) => (entry.group ? queue.filter(({ group }) => group === entry.group) : [entry]);
+
+const laterEdits = (entry, queue) =>
+  queue.filter(({ action, recordId, seq }) => action === 'edit' && recordId === entry.recordId && seq > entry.seq);
+
+/** The fields without their references to records that are not among `keptIds`, which lie on another site. */
+function withReferencesAmong({ entity, fields }, keptIds) {
+  const isLeftBehind = ({ idsIn }) => idsIn(fields).some((id) => !keptIds.has(id));
+  const cleared = ENTITIES[entity].references.filter(isLeftBehind).map(({ field }) => [field, null]);
+  return { ...fields, ...Object.fromEntries(cleared) };
+}
+
+/** Sends a change again with the `given` fields, which also replace what any later edit says of them. */
 export const correctChange = (account, changeId, given) =>
   repair(account, changeId, (entry, queue, lookup) => {
     const { entity, action, recordId, gaugeId } = entry;
     if (action === 'delete') return { put: [waitingAgain(entry)] };
     const current = action === 'edit' ? (lookup.find(entity, recordId, gaugeId) ?? entry.fields) : undefined;
-    const context = { current, gauge: lookup.find('gauge', gaugeId) };
-    const fields = validFields(account, entity, { ...entry.fields, ...given }, context);
-    return { put: [renewed(account, entry, { fields })] };
+    const gauge = lookup.find('gauge', gaugeId);
+    const corrections = given;
+    const fields = validFields(account, entity, { ...entry.fields, ...corrections }, { current, gauge });
+    const corrected = ([name, value]) => [name, name in corrections ? fields[name] : value];
+    const edits = laterEdits(entry, queue).map((edit) => ({
+      ...edit,
+      fields: Object.fromEntries(Object.entries(edit.fields).map(corrected)),
+    }));
+    return { put: [...edits, renewed(account, entry, { fields })] };
   });
 
 export const moveToGauge = (account, changeId, gaugeId) =>
@@ -33,24 +55,48 @@ export const moveToGauge = (account, changeId, gaugeId) =>
     if (entry.entity !== 'reading' || entry.action !== 'create') {
       throw new AppError('invalid', 'Only a new reading can be saved to another gauge.');
     }
-    const { readingId, ...place } = lookup.placeOf('reading', { gaugeId });
-    if (place.unit !== entry.unit) throw invalidError({ gaugeId: 'That gauge measures something else' });
-    const fields = validFields(
-      account,
-      'reading',
-      { ...entry.fields, gaugeId },
-      { gauge: lookup.find('gauge', gaugeId) },
-    );
-    const attached = queue.filter((other) => other !== entry && isUnder(other, entry.recordId));
-    return {
-      put: [...attached.map((other) => renewed(account, other, place)), renewed(account, entry, { ...place, fields })],
+    const { readingId, ...destination } = lookup.placeOf('reading', { gaugeId });
+    if (destination.unit !== entry.unit) throw invalidError({ gaugeId: 'That gauge measures something else' });
+    const gauge = lookup.find('gauge', gaugeId);
+    const moved = (each) => {
+      const fields = destination.siteId === each.siteId ? each.fields : withReferencesAmong(each, new Set());
+      return renewed(account, each, { ...destination, group: undefined, fields });
     };
+    const reading = moved(entry);
+    reading.fields = validFields(account, 'reading', { ...reading.fields, gaugeId }, { gauge });
+    const attached = queue.filter((other) => other !== entry && isUnder(other, entry.recordId));
+    // An edit that was saved with the reading, such as its gauge's zero, means nothing without it.
+    const remove = groupOf(entry, queue).filter(({ action }) => action === 'edit');
+    return { put: [...attached.map(moved), reading], remove };
   });
 
+/** Takes all that was made on the change's site and never reached it, with whatever lies on that, to another site. */
+export const moveToSite = (account, changeId, siteId) =>
+  repair(account, changeId, (entry, queue, lookup) => {
+    if (!mayManage(selectActor(lookup.state, siteId).role)) throw forbiddenError(entry.entity, 'create');
+    const { siteName } = lookup.placeOf('site', lookup.find('site', siteId));
+    const isNewOnSite = (each) => creates(each) && ENTITIES[each.entity].parent === 'site';
+    // Whatever their site, so that a move that a kill cut short can be finished.
+    const newIds = new Set(queue.filter(isNewOnSite).map(({ recordId }) => recordId));
+    const moving = queue.filter(
+      (each) => each.siteId === entry.siteId && (newIds.has(each.recordId) || newIds.has(each.gaugeId)),
+    );
+    const moved = (each) => {
+      const fields = { ...withReferencesAmong(each, newIds), ...(each.fields.siteId && { siteId }) };
+      return renewed(account, each, { siteId, siteName, fields });
+    };
+    return { put: moving.map(moved) };
+  });
+
+/** Changes that were saved as one are discarded as one. */
 export const discardChange = (account, changeId) =>
-  repair(account, changeId, (entry, queue) => ({
-    remove: entry.action === 'create' ? queue.filter((other) => isUnder(other, entry.recordId)) : [entry],
-  }));
+  repair(account, changeId, (entry, queue) => {
+    const group = groupOf(entry, queue);
+    const made = group.filter(creates);
+    return {
+      remove: queue.filter((other) => group.includes(other) || made.some(({ recordId }) => isUnder(other, recordId))),
+    };
+  });
 
 export const confirmTime = (account, changeId, time) =>
   repair(account, changeId, (entry) => {

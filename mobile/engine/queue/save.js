@@ -2,7 +2,6 @@ import { v5 as uuidFromName } from 'uuid';
 import { MAX_PHOTOS_PER_READING } from '../../../domain/limits.js';
 import { mayDelete } from '../../../domain/permissions.js';
 import { ENTITIES } from '../../../domain/sync/entities.js';
-import { toIso } from '../../../domain/time.js';
 import { AppError, invalidError } from '../../api/errors.js';
 import { photoFile } from '../../database/folder.js';
 import { isGaugeDetail } from '../../database/records.js';
@@ -42,10 +41,10 @@ async function uploadsFor(account, lookup, reading, photos) {
     throw invalidError({ photos: `At most ${MAX_PHOTOS_PER_READING} photos` });
   }
   const uploads = [];
-  for (const { id, uri, takenAt = toIso(account.now().wall) } of fresh) {
+  for (const { id, uri, takenAt, fromExif } of fresh) {
     await account.db.ownPhotos.copyIn(uri, photoFile(id));
     const place = lookup.placeOf('photo', { gaugeId: reading.gaugeId, readingId: reading.id });
-    uploads.push(newEntry(account, { action: 'upload', entity: 'photo', recordId: id, fields: { takenAt }, ...place }));
+    uploads.push(newEntry(account, { action: 'upload', entity: 'photo', recordId: id, fields: takenAt ? { takenAt } : {}, fromExif, ...place }));
   }
   return uploads;
 }

@@ -2,6 +2,7 @@ import { groupBy } from '../../../domain/collections.js';
 import { REFUSED_WITH_GROUP } from '../../../domain/sync/protocol.js';
 import { toMs } from '../../../domain/time.js';
 import { isRefused, needsAnyOf } from '../queue/entries.js';
+import { refuseLostEdits } from '../stranded.js';
 
 /** A refused edit must not return later and undo a newer edit of the same fields that has been applied. */
 function withoutOverridden(entry, laterEdits) {
@@ -38,7 +39,8 @@ function judge(queue, batch, reply, { addedIds, siteIds }) {
  */
 export function takeResults(account, batch, reply, page) {
   return account.queue.update(async (queue) => {
-    const judged = judge(queue, batch, reply, page);
+    const answered = judge(queue, batch, reply, page);
+    const judged = reply.more ? answered : await refuseLostEdits(account, answered);
     const sent = judged.filter(({ state }) => state === 'sent');
     const appliedTo = groupBy(sent, ({ recordId }) => recordId);
     const settled = reply.more ? [] : sent;

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { byTakenAt } from '../../../domain/time.js';
 import { useReadings } from '../Reading/useReadings.js';
 
 /** Every photo of a gauge's approved readings, newest first, each with its `reading`. All are known offline. */
@@ -8,7 +9,8 @@ export function usePhotoTimeline(gaugeId) {
     () =>
       readings
         .filter(({ approval }) => approval === 'approved')
-        .flatMap((reading) => reading.photos.map((photo) => ({ ...photo, reading }))),
+        .flatMap((reading) => reading.photos.map((photo) => ({ ...photo, reading })))
+.sort((a, b) => byTakenAt(b, a)),
     [readings],
   );
   return { photos, loading };

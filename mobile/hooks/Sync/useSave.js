@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { removeRecord, saveMany } from '../../engine/queue/save.js';
+import { discardDraftsOn } from '../../engine/stranded.js';
 import { useOpenAccount } from './useEngine.js';
 
 /** Every function resolves only once the change is stored on the phone. It is then sent by itself. */
@@ -15,7 +16,10 @@ export function useSave() {
       saveMany: (writes, options) => saveMany(account, writes, options),
       saveReading,
       addPhotos: ({ id, gaugeId }, photos) => saveReading({ id, gaugeId, photos }),
-      remove: (entity, record) => removeRecord(account, entity, record),
+      async remove(entity, record) {
+        await removeRecord(account, entity, record);
+        await discardDraftsOn(account, record.id).catch(account.report);
+      },
       newId: () => account.newId(),
     };
   }, [account]);

@@ -29,6 +29,7 @@ function actionsOf(account) {
     discardPhoto: (photoId) => repairs.discardPhoto(account, photoId),
     correct: (changeId, fields) => repairs.correctChange(account, changeId, fields),
     moveToGauge: (changeId, gaugeId) => repairs.moveToGauge(account, changeId, gaugeId),
+    moveToSite: (changeId, siteId) => repairs.moveToSite(account, changeId, siteId),
     discard: (changeId) => repairs.discardChange(account, changeId),
     confirmTime: (changeId, time) => repairs.confirmTime(account, changeId, time),
   };

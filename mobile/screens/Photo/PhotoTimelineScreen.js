@@ -4,7 +4,7 @@ import { ChoiceField } from '../../components/Form/index.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
 import { PhotoImage } from '../../components/Photo/PhotoImage.js';
 import { PhotoViewer } from '../../components/Photo/PhotoViewer.js';
-import { PhotoComparison } from '../../components/Photo/PhotoComparison.js';
+import { PhotoComparison, valueOfPhoto } from '../../components/Photo/PhotoComparison.js';
 import { Card, EmptyState, List, Loading, Screen, Stack, Text, Touchable } from '../../components/ui/index.js';
 import { usePhotoTimeline } from '../../hooks/Photo/usePhotoTimeline.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
@@ -15,7 +15,7 @@ const SIDES = [
   { value: 'left', label: 'Left' },
   { value: 'right', label: 'Right' },
 ];
-const monthOf = ({ reading }) => formatMonth(reading.takenAt);
+const monthOf = ({ takenAt }) => formatMonth(takenAt);
 
 export function PhotoTimelineScreen({ route }) {
   return <GaugeGate gaugeId={route.params.gaugeId}>{(gauge) => <Timeline gauge={gauge} />}</GaugeGate>;
@@ -31,7 +31,7 @@ function Timeline({ gauge }) {
   const comparing = photos.length > 1;
 
   const sideOf = (photo) => (photo === left && 'left') || (photo === right && 'right');
-  function place(photo, side) {
+  function showOn(photo, side) {
     if (sideOf(photo) === side) return;
     setChosen(
       sideOf(photo) ? { left: right.id, right: left.id } : { left: left.id, right: right.id, [side]: photo.id },
@@ -41,14 +41,14 @@ function Timeline({ gauge }) {
   const renderPhoto = (photo) => (
     <Card style={styles.row}>
       <Touchable
-        aria-label={`Open the photo of ${formatDate(photo.reading.takenAt)}`}
+        aria-label={`Open the photo of ${formatDate(photo.takenAt)}`}
         onPress={() => setOpened(photos.indexOf(photo))}
       >
         <PhotoImage thumb photo={photo} style={styles.thumbnail} />
       </Touchable>
-      <Stack gap="xs" style={styles.facts}>
-        <Text variant="strong">{measure.format(photo.reading.value)}</Text>
-        <Text variant="caption">{formatDateTime(photo.reading.takenAt)}</Text>
+      <Stack gap="xs" style={styles.texts}>
+        <Text variant="strong">{valueOfPhoto(photo, measure)}</Text>
+        <Text variant="caption">{formatDateTime(photo.takenAt)}</Text>
         {comparing && (
           <ChoiceField
             bare
@@ -56,7 +56,7 @@ function Timeline({ gauge }) {
             label="Compare on the"
             options={SIDES}
             value={sideOf(photo)}
-            onChange={(side) => place(photo, side)}
+            onChange={(side) => showOn(photo, side)}
           />
         )}
       </Stack>
@@ -84,5 +84,5 @@ function Timeline({ gauge }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
   thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: RADIUS.field },
-  facts: { flex: 1 },
+  texts: { flex: 1 },
 });

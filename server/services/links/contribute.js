@@ -5,6 +5,7 @@ import { indexById } from '../../../domain/collections.js';
 import { MAX_PHOTO_BYTES } from '../../../domain/limits.js';
 import { GUEST_READINGS_PER_HOUR } from '../../../domain/links.js';
 import { parseDecimal } from '../../../domain/numbers.js';
+import { photoDate } from '../../../domain/photos.js';
 import { checkFields } from '../../../domain/schemas/records.js';
 import { guestName } from '../../../domain/schemas/sharing.js';
 import { HOUR } from '../../../domain/time.js';
@@ -12,6 +13,7 @@ import { links } from '../../data/links.js';
 import { photos } from '../../data/photos.js';
 import { readings } from '../../data/readings.js';
 import { invalidFields, Refusal, tooOften } from '../../errors.js';
+import { timeInFile } from '../photos/dates.js';
 import { storePhotoFiles } from '../photos/files.js';
 import { recordReadings } from '../readings/record.js';
 import { writeSites } from '../transaction.js';
@@ -72,6 +74,7 @@ export async function contribute(app, { link: opened, gauge }, upload) {
   const stored = await storePhotoFiles(app, photoId, upload.file).catch((error) => {
     throw error instanceof Refusal ? refusedPhoto(error) : error;
   });
+  const photoTime = await timeInFile(app, upload.file, gauge.siteId);
   await writeSites(app, [gauge.siteId], async (transaction) => {
     const admitted = await admit(transaction.db, transaction.now);
     if (!admitted) return;
@@ -86,7 +89,7 @@ export async function contribute(app, { link: opened, gauge }, upload) {
       approval: 'pending',
     });
     await recordReadings(transaction, indexById([admitted.gauge]), [{ before: null, after: reading }]);
-    await transaction.insert(photos, [photos.build({ ...common, ...stored, id: photoId, readingId: id })]);
+    await transaction.insert(photos, [photos.build({ ...common, ...stored, ...photoDate(photoTime, reading), id: photoId, readingId: id })]);
     await links.upsert(transaction.db, [{ ...link, recentUses: [...uses, transaction.now] }]);
   });
   return fields;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mayCreate, whyForbidden } from '../../../domain/permissions.js';
+import { photoDate } from '../../../domain/photos.js';
 import { ENTITIES } from '../../../domain/sync/entities.js';
 import { isMeasurementId } from '../../../domain/sync/ids.js';
 import { locate, rowsUnder } from '../../data/feed.js';
@@ -8,6 +9,7 @@ import { badInput, conflict, forbidden } from '../../errors.js';
 import { requireRecord } from '../access.js';
 import { schedulePurge } from '../purge/purge.js';
 import { writeSites } from '../transaction.js';
+import { timeInFile } from './dates.js';
 import { storePhotoFiles } from './files.js';
 
 /**
@@ -51,7 +53,7 @@ async function saveUpload(transaction, userId, entity, fields, stored) {
 
   const row = table.build({ ...table.fromWire({ ...fields }), ...stored, authorId: userId, createdAt: now });
   for (const name of declared.ancestorFields) row[name] ??= parent[name];
-  if (table.columns.takenAt) row.takenAt = Math.min(row.takenAt ?? parent.takenAt, now);
+  if (table.columns.takenAt) Object.assign(row, photoDate(row.takenAt && Math.min(row.takenAt, now), parent));
   // A sensor's or imported reading joins the feed with its first photo.
   if (parent.seq === null) await transaction.save(FEED_TABLES[declared.parent], [parent]);
   await transaction.insert(table, [row]);
@@ -70,6 +72,7 @@ export async function uploadFile(app, userId, entity, { id = randomUUID(), file,
   const { parent, existing, isRepeat } = await checkUpload(app.db, userId, entity, fields);
   if (isRepeat) return { id, storageKey: existing.storageKey };
   const stored = await storePhotoFiles(app, id, file);
+  if (FEED_TABLES[entity].columns.takenAt) fields.takenAt ??= await timeInFile(app, file, parent.siteId);
   const { storageKey } = await writeSites(app, [parent.siteId], (transaction) =>
     saveUpload(transaction, userId, entity, fields, stored),
   );

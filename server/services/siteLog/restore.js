@@ -19,7 +19,7 @@ import { writeAs } from '../access.js';
 import { noteEvent } from '../siteEvents.js';
 import { mergedPage } from './paging.js';
 
-const UNDELETED = { deletedAt: null, deletedBy: null };
+export const UNDELETED = { deletedAt: null, deletedBy: null };
 
 const deletion = ({ deletedAt, deletedBy }) => ({ deletedBy, restorableUntil: toIso(deletedAt + RETENTION) });
 
@@ -40,7 +40,7 @@ export const listDeleted = ({ db, now }, site, page) =>
   mergedPage(db, deletedSources(db, site.id, now() - RETENTION), PRESENTERS, page);
 
 /** False for a record that is there already, so that a repeated request is harmless. */
-function needsRestoring(record, siteId, now, thing) {
+export function needsRestoring(record, siteId, now, thing) {
   if (record?.siteId !== siteId) throw notFound(thing);
   if (record.deletedAt === null) return false;
   if (isPastRetention(record, now)) throw gone(`This ${thing} was deleted over ${RETENTION_DAYS} days ago`);

@@ -3,6 +3,7 @@ import { FEED_TABLES } from '../../data/feedTables.js';
 import { readingEdits } from '../../data/readingEdits.js';
 import { afterRulesChanged, forgetOutdatedRuns } from '../alerts/judge.js';
 import { redoConditionsAfterEdits } from '../weather/redo.js';
+import { redatePhotos } from '../photos/dates.js';
 import { schedulePurge } from '../purge/purge.js';
 import { recordReadings } from '../readings/record.js';
 import { afterSitesChanged } from '../team/organisationSites.js';
@@ -28,6 +29,7 @@ export async function commitBatch(transaction, batch) {
   const ruleChanges = [...batch.changed('threshold'), ...batch.changed('trigger')];
   await forgetOutdatedRuns(transaction, ruleChanges);
   await recordReadings(transaction, gauges, batch.changed('reading'), { gaugeChanges, ruleChanges, publish: true });
+  await redatePhotos(transaction, batch.changed('reading'));
   await readingEdits.insert(transaction.db, batch.history);
   await afterRulesChanged(transaction, ruleChanges);
 

@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../../../../domain/collections.js';
 import { ENTITIES } from '../../../../domain/sync/entities.js';
 import { toIso } from '../../../../domain/time.js';
-import { blockedEntries, isRefused, isStuck, isUnsent, isUpload } from '../../../engine/queue/entries.js';
+import { blockedEntries, creates, isRefused, isStuck, isUnsent, isUpload } from '../../../engine/queue/entries.js';
+import { NONE } from './memo.js';
+import { selectRecords } from './records.js';
 
 /** "Gauge North crack", or "Reading on North crack". */
 function titleOf({ entity, label }) {
@@ -10,53 +13,68 @@ function titleOf({ entity, label }) {
   return words.filter(Boolean).join(' ');
 }
 
-function itemOf(entry, blocked) {
-  const { id, entity, recordId, action, fields, at, siteId, gaugeId, unit, error } = entry;
-  return {
-    id,
-    entity,
-    recordId,
-    action,
-    fields,
-    at: toIso(at),
-    siteId,
-    gaugeId,
-    unit,
-    error,
-    blocked,
-    title: titleOf(entry),
-  };
-}
-
-function photoOf(entry) {
-  const { recordId: id, readingId, gaugeId, label: gaugeLabel, fields, error } = entry;
-  return {
-    id,
-    readingId,
-    gaugeId,
-    gaugeLabel,
-    title: titleOf(entry),
-    takenAt: fields.takenAt ?? toIso(entry.at),
-    error,
-    uploadState: isRefused(entry) ? 'failed' : 'queued',
-  };
-}
-
 const selectQueue = ({ queue }) => queue;
+
+/** A function that says which of a `siteId` and `gaugeId` has gone from this phone: 'site', 'gauge' or null. */
+export const selectMissingAncestor = createSelector(
+  [(state) => selectRecords(state, 'site'), (state) => selectRecords(state, 'gauge')],
+  (sites, gauges) =>
+    ({ siteId, gaugeId }) => {
+      if (!sites.has(siteId)) return 'site';
+      return gaugeId && !gauges.has(gaugeId) ? 'gauge' : null;
+    },
+);
+
+function itemOf(entry, missingAncestor) {
+  const { id, entity, recordId, action, fields, unchanged, siteId, siteName, gaugeId, unit, error } = entry;
+  const readingId = entity === 'reading' && action === 'edit' ? recordId : entry.readingId;
+  const missingReading = readingId && error?.code === 'not_found' ? 'reading' : null;
+  return {
+    ...{ id, entity, recordId, action, fields, unchanged, siteId, siteName, gaugeId, readingId, unit, error },
+    at: toIso(entry.at),
+    title: titleOf(entry),
+    missing: missingAncestor(entry) ?? missingReading,
+    needsNewerServer: entry.needsNewerServer,
+  };
+}
+
+/** A new record as it stands after its later edits, with its photos and a count, by noun, of all else that it holds. */
+function withDependants(item, entriesOn) {
+  const edits = entriesOn.recordId.get(item.recordId).map(({ fields }) => fields);
+  const under = (entriesOn[`${item.entity}Id`]?.get(item.recordId) ?? NONE).filter(
+    (entry) => creates(entry) && entry.recordId !== item.recordId,
+  );
+  const isOwnFile = (entry) => isUpload(entry) && ENTITIES[entry.entity].parent === item.entity;
+  const held = groupBy(under.filter((entry) => !isOwnFile(entry)), ({ entity }) => ENTITIES[entity].noun);
+  return {
+    ...item,
+    fields: Object.assign(item.entity === 'reading' ? { takenAt: item.at } : {}, ...edits),
+    photos: under.filter(isOwnFile).map(({ recordId }) => ({ id: recordId })),
+    held: Object.fromEntries([...held].map(([noun, entries]) => [noun, entries.length])),
+  };
+}
 
 export const selectUnsentCount = createSelector([selectQueue], (queue) => queue.filter(isUnsent).length);
 
 export const selectProblemCount = createSelector([selectQueue], (queue) => queue.filter(isStuck).length);
 
-/** The queue as the Sync screen lists it. */
-export const selectQueueLists = createSelector([selectQueue], (queue) => {
+/** The queue as the Sync screen lists it. An upload is listed under its record's id. */
+export const selectQueueLists = createSelector([selectQueue, selectMissingAncestor], (queue, missingAncestor) => {
   const blocked = blockedEntries(queue);
-  const inState = (state, uploads) => queue.filter((entry) => entry.state === state && isUpload(entry) === uploads);
-  const items = (state) => inState(state, false).map((entry) => itemOf(entry, blocked.has(entry)));
+  const entriesOn = Object.fromEntries(
+    ['recordId', 'readingId', 'gaugeId', 'siteId'].map((name) => [name, groupBy(queue, (entry) => entry[name])]),
+  );
+  function listed(entry) {
+    const item = { ...itemOf(entry, missingAncestor), blocked: blocked.has(entry), photos: NONE };
+    if (isUpload(entry)) return { ...item, id: entry.recordId, uploadState: isRefused(entry) ? 'failed' : 'queued' };
+    return isStuck(entry) && creates(entry) ? withDependants(item, entriesOn) : item;
+  }
+  const inState = (state, uploads = false) =>
+    queue.filter((entry) => entry.state === state && isUpload(entry) === uploads).map(listed);
   return {
-    waiting: items('waiting'),
-    refused: items('refused'),
-    timesToConfirm: items('unsure'),
-    photos: { waiting: inState('waiting', true).map(photoOf), failed: inState('refused', true).map(photoOf) },
+    waiting: inState('waiting'),
+    refused: inState('refused'),
+    timesToConfirm: inState('unsure'),
+    photos: { waiting: inState('waiting', true), failed: inState('refused', true) },
   };
 });

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../../domain/collections.js';
-import { byTakenAt, toMs } from '../../../../domain/time.js';
+import { photoDate } from '../../../../domain/photos.js';
+import { toMs } from '../../../../domain/time.js';
 import { selectDetails } from './details.js';
 import { selectGauge, withDerived } from './gauges.js';
 import { createMemo, NONE } from './memo.js';
@@ -10,11 +11,14 @@ const rememberReading = createMemo();
 
 const UPLOAD_STATES = { synced: 'uploaded', local: 'queued', refused: 'failed' };
 
-const withUploadState = (photo) => ({
+const shownPhoto = (photo, reading) => ({
   ...photo,
+  ...photoDate(photo.followsReading ? null : photo.takenAt, reading),
   uploadState: UPLOAD_STATES[photo.syncState],
   error: photo.refusal,
 });
+
+const inOrderTaken = (a, b) => toMs(a.takenAt) - toMs(b.takenAt) || toMs(a.createdAt) - toMs(b.createdAt);
 
 /** Everything about a gauge that a reading's derived values depend on. */
 const derivationOf = ({ type, alphaPerC, baseLengthMm, refTempC, baseline, replacements, zero, factor }) =>
@@ -35,7 +39,7 @@ export function selectReadings(state, gaugeId) {
       const replies = repliesOf.get(reading.id) ?? NONE;
       return rememberReading(reading, [derivation, ...photos, ...replies], () => ({
         ...withDerived(gauge, reading),
-        photos: photos.map(withUploadState).sort(byTakenAt),
+        photos: photos.map((photo) => shownPhoto(photo, reading)).sort(inOrderTaken),
         replies: [...replies].sort((a, b) => toMs(a.createdAt) - toMs(b.createdAt)),
       }));
     });

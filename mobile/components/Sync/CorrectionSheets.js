@@ -1,6 +1,6 @@
 import { useForm } from '../../hooks/Form/useForm.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
-import { FormFooter } from '../Form/index.js';
+import { DateField, FormFooter } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 import { Banner } from '../ui/index.js';
 import { typedFieldsOf } from './changeFields.js';
@@ -21,6 +21,19 @@ export function CorrectionSheet({ item, correct, onClose }) {
       {fields.map(({ name, label, Control, props }) => (
         <Control key={name} label={label} {...props} {...form.field(name)} />
       ))}
+    </Sheet>
+  );
+}
+
+export function TimeSheet({ item, confirmTime, onClose }) {
+  const form = useForm({
+    initial: { takenAt: item.at },
+    check: (fields) => (fields.takenAt ? { fields } : { errors: { takenAt: 'Required' } }),
+    onSubmit: ({ takenAt }) => confirmTime(item.id, takenAt).then(onClose),
+  });
+  return (
+    <Sheet title={item.title} onClose={onClose} footer={<FormFooter form={form} onCancel={onClose} />}>
+      <DateField label="The right time" withTime {...form.field('takenAt')} />
     </Sheet>
   );
 }
