@@ -22,4 +22,7 @@ export function exifTime(tags, { now, fromWallClock }) {
 }
 
 /** The date fields of a reading's photo. One with no time of its own follows the reading if that is dated anew. */
-export const photoDate = (ownTime, reading) => ({ takenAt: ownTime ?? reading.takenAt, followsReading: ownTime == null });
+export const photoDate = (ownTime, reading) => ({
+  takenAt: ownTime ?? reading.takenAt,
+  followsReading: ownTime == null,
+});

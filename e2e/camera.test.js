@@ -133,6 +133,17 @@ test('after a dropped upload, a retake is sent at once', async () => {
   await see(page, 'Proposed value');
 });
 
+test('an upload that hangs is given up, and the frame is kept', async () => {
+  const { page } = await openGauge();
+  await page.clock.install();
+  await page.context().route('**/recognize', () => {});
+  await press(page, 'Camera read');
+  await Promise.all([page.waitForRequest('**/recognize'), press(page, 'Read the gauge')]);
+  await page.clock.fastForward(31_000);
+  await see(page, 'No connection');
+  await see(page, 'this photo stays with the reading');
+});
+
 test('a second camera read replaces the first one’s frame, with its value', async () => {
   const { page, owner } = await openGauge();
   async function readAt(frame, outcome, choice) {

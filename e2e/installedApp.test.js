@@ -6,18 +6,22 @@ import { PASSWORD } from '../server/testing/client.js';
 import { eventually } from '../server/testing/process.js';
 import { startApp } from './support/app.js';
 import {
+  attach,
   button,
   field,
   fill,
   goBack,
   goOffline,
+  goOnline,
   openTab,
+  photoFile,
   press,
   screenshot,
   see,
   seeNo,
   signIn,
   text,
+  waitUntilSynced,
 } from './support/page.js';
 
 // To a browser, nas.lan is as insecure as any other plain HTTP host.
@@ -37,7 +41,7 @@ async function signInAt(origin, options) {
   await signIn(page, owner.user.email, PASSWORD);
   const onServer = async () =>
     (await owner.get(`/gauges/${gauge.id}/readings`)).body.readings.map(({ value }) => value);
-  return { page, gaugeUrl: `${origin}/app/gauges/${gauge.id}`, onServer };
+  return { owner, page, gaugeUrl: `${origin}/app/gauges/${gauge.id}`, onServer };
 }
 
 async function typeReading(page, value) {
@@ -92,6 +96,35 @@ test('unsent work brings a warning unless the browser has promised to keep it', 
   await page.reload();
   await see(page, '1 item to send');
   await seeNo(page, 'This browser may clear unsent work');
+});
+
+test('an unsent photo that version 1.0 stored as a Blob still reaches the server', async () => {
+  const { owner, page, gaugeUrl } = await signInAt(app.server.url);
+  await goOffline(page);
+  await page.goto(gaugeUrl);
+  await typeReading(page, '0.4');
+  await attach(page, 'Choose photo', await photoFile());
+  await press(page, 'Save');
+  await see(page, 'not synced');
+  const converted = await page.evaluate(async () => {
+    const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const store = (await resultOf(indexedDB.open('hairline-files')))
+      .transaction('files', 'readwrite')
+      .objectStore('files');
+    const keys = (await resultOf(store.getAllKeys())).filter((key) => /^bytes:.*\/photos\//.test(key));
+    for (const key of keys) {
+      store.put(new Blob([await resultOf(store.get(key))], { type: 'image/jpeg' }), key.replace('bytes:', ''));
+      store.delete(key);
+    }
+    await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+    return keys.length;
+  });
+  assert.equal(converted, 1);
+  await page.goto(app.urlOf());
+  await goOnline(page);
+  await waitUntilSynced(page);
+  await owner.sync();
+  assert.equal(owner.all('photo').length, 1);
 });
 
 test('a new version waits for an open form, and updating keeps what was typed', async (t) => {

@@ -2,7 +2,19 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { eventually } from '../server/testing/process.js';
 import { startApp } from './support/app.js';
-import { attach, button, field, fill, goOffline, goOnline, photoFile, press, screenshot, see, select } from './support/page.js';
+import {
+  attach,
+  button,
+  field,
+  fill,
+  goOffline,
+  goOnline,
+  photoFile,
+  press,
+  screenshot,
+  see,
+  select,
+} from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());

@@ -64,7 +64,10 @@ test('a delete beats a later edit, whose author is told', async (t) => {
   await phone.remove('reading', reading);
   await edit(tablet, { value: 2 });
   assert.equal(await settle(phone, tablet), undefined);
-  assert.deepEqual(tablet.lists.refused.map(({ missing, fields }) => [missing, fields.value]), [['reading', 2]]);
+  assert.deepEqual(
+    tablet.lists.refused.map(({ missing, fields }) => [missing, fields.value]),
+    [['reading', 2]],
+  );
 });
 
 for (const [name, out] of Object.entries({ ahead: DAY, behind: -DAY })) {

@@ -32,7 +32,8 @@ async function syncedReading(t) {
 test('a correction waits while its site, its gauge and its reading are restored in turn', async (t) => {
   const { owner, phone, siteId, gaugeId, readingId, onServer } = await syncedReading(t);
   await phone.save('reading', { gaugeId, comment: 'Damp' }, readingId);
-  for (const deleted of Object.entries({ reading: readingId, gauge: gaugeId, site: siteId })) await owner.remove(...deleted);
+  for (const deleted of Object.entries({ reading: readingId, gauge: gaugeId, site: siteId }))
+    await owner.remove(...deleted);
 
   for (const missing of ['site', 'gauge', 'reading']) {
     await (await phone.start()).sync();
@@ -76,8 +77,13 @@ test('new gauges move to another site with their new zones, and leave the old zo
   await moveToSite(phone.account, phone.lists.refused[0].id, otherId);
   await phone.sync();
   await owner.sync();
-  const moved = gaugeIds.map((id) => owner.records.get(id)).map((gauge) => [gauge.siteId, gauge.zoneId, gauge.latest.value]);
-  assert.deepEqual(moved, [[otherId, zoneId, 2], [otherId, null, 2]]);
+  const moved = gaugeIds
+    .map((id) => owner.records.get(id))
+    .map((gauge) => [gauge.siteId, gauge.zoneId, gauge.latest.value]);
+  assert.deepEqual(moved, [
+    [otherId, zoneId, 2],
+    [otherId, null, 2],
+  ]);
   assert.deepEqual(phone.state.queue, []);
 });
 
@@ -132,7 +138,10 @@ test('a wrong clock is taken out of a camera’s time, and not out of a file’s
   ]);
   await phone.sync();
   await owner.sync();
-  const [fromFile, fromCamera] = owner.all('photo').map(({ takenAt }) => takenAt).sort();
+  const [fromFile, fromCamera] = owner
+    .all('photo')
+    .map(({ takenAt }) => takenAt)
+    .sort();
   assert.equal(fromFile, june);
   assert.equal(((server.now() - Date.parse(fromCamera)) / DAY).toFixed(1), '0.5');
 });

@@ -42,7 +42,11 @@ export function openObjectStore(name) {
     withStore('readonly', ({ transaction: { db } }) => {
       const transaction = db.transaction(name, 'readwrite', { durability: 'strict' });
       change(transaction.objectStore(name));
-      return promisifyRequest(transaction);
+      // Not on `error`, which comes before the transaction knows its cause.
+      return new Promise((resolve, reject) => {
+        transaction.oncomplete = () => resolve();
+        transaction.onabort = () => reject(transaction.error);
+      });
     });
 
   return { read, write: window.isSecureContext ? write : asOnlyWriter(write) };

@@ -9,10 +9,21 @@ export const withEdits = (edits, patch) =>
 function whereOf(state, key) {
   const ids = key.split(':');
   const named = (entity) => ids.map((id) => selectRecord(state, entity, id)).find(Boolean);
-  const reading = Object.values(state.records.details).flatMap((byId) => ids.map((id) => byId[id])).find((record) => record?.entity === 'reading');
+  const reading = Object.values(state.records.details)
+    .flatMap((byId) => ids.map((id) => byId[id]))
+    .find((record) => record?.entity === 'reading');
   const gauge = named('gauge') ?? selectRecord(state, 'gauge', reading?.gaugeId);
   const site = named('site') ?? selectRecord(state, 'site', gauge?.siteId);
-  return site && { siteId: site.id, gaugeId: gauge?.id, readingId: reading?.id, siteName: site.name, label: gauge?.label, unit: gauge?.unit };
+  return (
+    site && {
+      siteId: site.id,
+      gaugeId: gauge?.id,
+      readingId: reading?.id,
+      siteName: site.name,
+      label: gauge?.label,
+      unit: gauge?.unit,
+    }
+  );
 }
 
 /**
@@ -40,7 +51,8 @@ export function openDraft(account, key) {
     listeners.forEach((listener) => listener());
   }
 
-  const edit = (patch) => change({ ...patch, id: account.newId(), where: state.where ?? whereOf(account.getState(), key) });
+  const edit = (patch) =>
+    change({ ...patch, id: account.newId(), where: state.where ?? whereOf(account.getState(), key) });
 
   async function writeLatest() {
     // Keys pressed during one write share the next.

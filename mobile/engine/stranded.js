@@ -57,7 +57,8 @@ export async function strandedDrafts(account) {
   const onReadings = drafts.map(({ where }) => where).filter(({ readingId }) => readingId);
   await loadGauges(account, distinct(onReadings, 'gaugeId'));
   const state = account.getState();
-  const missingReading = ({ gaugeId, readingId }) => readingId && !state.records.details[gaugeId]?.[readingId] && 'reading';
+  const missingReading = ({ gaugeId, readingId }) =>
+    readingId && !state.records.details[gaugeId]?.[readingId] && 'reading';
   return drafts
     .map(({ key, values, photos, where }) => ({
       ...where,
@@ -86,7 +87,8 @@ export async function discardDraftsOn(account, recordId) {
 export async function moveDraft(account, key, fromId, toId) {
   const [from, to] = [key, key.replace(fromId, toId)].map((each) => openDraft(account, each));
   await Promise.all([from.load(), to.load()]);
-  if (to.getState().restored) throw new AppError('conflict', 'A form is half filled in there. Save or cancel it first.');
+  if (to.getState().restored)
+    throw new AppError('conflict', 'A form is half filled in there. Save or cancel it first.');
   const { values, photos } = from.getState();
   // A zone stays on its site.
   await to.setValues({ ...values, zoneId: undefined });

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { Icon } from '../components/ui/index.js';
+import { useReturnToPick } from '../hooks/Photo/useResumablePicker.js';
 import { useSites } from '../hooks/Site/useSites.js';
 import { useSyncSummary } from '../hooks/Sync/useSyncStatus.js';
 import { FONT, TYPE, useColors } from '../styles/theme.js';
@@ -28,6 +29,7 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   const openAlerts = useSites().reduce((sum, site) => sum + site.openAlerts, 0);
   const { unsentCount, problemCount } = useSyncSummary();
+  useReturnToPick();
   const badges = {
     Alerts: badge(openAlerts, 'alerts open', colors.dangerFill, colors.onFill),
     Sync:

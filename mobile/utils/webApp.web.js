@@ -13,8 +13,6 @@ let state = {
   outdated: false,
   /** A newer tab is now the only one that may write: see database/indexedDb.js. */
   displaced: false,
-  /** The link that opened this tab, before navigation rewrote it. */
-  openedAt: window.location.href,
 };
 
 function change(patch) {
@@ -66,7 +64,6 @@ export const isPhoneBrowser = () => matchMedia('(pointer: coarse)').matches;
 /** What this browser grants the app, as a store. */
 export const webApp = {
   start() {
-    window.addEventListener('hashchange', ({ newURL }) => change({ openedAt: newURL }));
     followInstalling();
     if (!__DEV__ && navigator.serviceWorker) followServiceWorker(navigator.serviceWorker);
     if (!state.secure) followNewerTabs();

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useLinkingURL } from 'expo-linking';
+import { useOpenedUrl } from '../../hooks/Account/useOpenedUrl.js';
 import { useSession } from '../../hooks/Account/useSession.js';
 import { Button, EmptyState, Screen } from '../ui/index.js';
 
@@ -8,7 +8,7 @@ export function MailedLink({ children }) {
   const navigation = useNavigation();
   const { name } = useRoute();
   const { status, server, setServer } = useSession();
-  const linked = new URLSearchParams(useLinkingURL()?.split('#')[1]).get('server');
+  const linked = new URLSearchParams(useOpenedUrl()?.split('#')[1]).get('server');
   if (!linked || linked === server || name === 'SignIn') return children;
 
   const signedOut = status === 'signedOut';

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenedUrl } from '../../hooks/Account/useOpenedUrl.js';
 import { useWebApp } from '../../hooks/Device/useWebApp.js';
 import { themed } from '../../styles/theme.js';
 import { isPhoneBrowser } from '../../utils/webApp.js';
@@ -12,8 +13,8 @@ import { Button } from '../ui/index.js';
 export function MailedLink({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { openedAt, installed } = useWebApp();
-  const { origin, pathname, hash } = new URL(openedAt);
+  const { installed } = useWebApp();
+  const { origin, pathname, hash } = new URL(useOpenedUrl());
   const secrets = new URLSearchParams(hash.slice(1));
   const isMailed = secrets.has('token') || pathname === '/app/alerts';
   secrets.set('server', origin);

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { MAX_PHOTOS_PER_READING } from '../../../domain/limits.js';
 import { FormContext } from '../../hooks/Form/useForm.js';
 import { useAction } from '../../hooks/ui/useAction.js';
-import { usePhotoPicker } from '../../hooks/Photo/usePhotoPicker.js';
+import { useResumablePicker } from '../../hooks/Photo/useResumablePicker.js';
 import { RADIUS, SPACE, themed, THUMBNAIL } from '../../styles/theme.js';
 import { Field } from '../Form/Field.js';
 import { Icon } from '../ui/Icon.js';
@@ -13,13 +13,14 @@ import { PhotoStrip } from './PhotoStrip.js';
 
 /** A record's photos, with the means to add more. `onAdd({uri, takenAt})` is awaited for each new one. */
 export function PhotoField({ photos, onAdd, onRemove, mayRemove, error }) {
-  const { take, choose } = usePhotoPicker();
   const form = useContext(FormContext);
   const room = MAX_PHOTOS_PER_READING - photos.length;
   async function pickAndAdd(pick) {
     for (const photo of await pick(room)) await onAdd(photo);
   }
   const add = (pick) => (form ? form.waitFor(pickAndAdd(pick)) : pickAndAdd(pick));
+  const [resume] = useAction(add);
+  const { take, choose } = useResumablePicker(resume);
   return (
     <Field label={`Photos (${photos.length} of ${MAX_PHOTOS_PER_READING})`} error={error}>
       <PhotoStrip photos={photos} onRemove={onRemove} mayRemove={mayRemove}>

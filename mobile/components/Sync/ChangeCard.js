@@ -15,7 +15,9 @@ export function WaitingChange({ item }) {
   const subtitle = [
     value?.format(value.value),
     `${ACTIONS[item.action]} ${formatAgo(item.at)}`,
-    item.needsNewerServer ? 'kept safe here until the server is upgraded, as this one would drop part of it' : item.blocked && 'held by another change',
+    item.needsNewerServer
+      ? 'kept safe here until the server is upgraded, as this one would drop part of it'
+      : item.blocked && 'held by another change',
   ];
   return (
     <Card>
@@ -56,9 +58,11 @@ export function StuckCard({ item, question, actions, onDiscard }) {
     <Card title={item.title}>
       <Banner tone={question ? 'warning' : 'danger'} message={question ?? refusalOf(item, restore !== null, unit)} />
       {item.siteName ? <Row label="Site" value={item.siteName} /> : null}
-      {typedFieldsOf({ ...item, fields: { ...item.unchanged, ...item.fields } }, unit).map(({ name, label, value, format }) => (
-        <Row key={name} label={label} value={format(value)} />
-      ))}
+      {typedFieldsOf({ ...item, fields: { ...item.unchanged, ...item.fields } }, unit).map(
+        ({ name, label, value, format }) => (
+          <Row key={name} label={label} value={format(value)} />
+        ),
+      )}
       {held.length > 0 && <Row label="Waiting with it" value={held.join(', ')} />}
       <PhotoStrip photos={item.photos} />
       <Inline>
@@ -66,7 +70,12 @@ export function StuckCard({ item, question, actions, onDiscard }) {
           <Button key={action.title} grow variant={index === 0 ? 'primary' : 'secondary'} {...action} />
         ))}
         {onDiscard && (
-          <Button grow variant="dangerText" title="Discard" onPress={async () => (await confirm(DISCARD)) && onDiscard()} />
+          <Button
+            grow
+            variant="dangerText"
+            title="Discard"
+            onPress={async () => (await confirm(DISCARD)) && onDiscard()}
+          />
         )}
       </Inline>
     </Card>

@@ -15,7 +15,9 @@ export function Missing({ noun }) {
   if (online && !expired && (!synced || progress)) return <Loading message={`Downloading this ${noun}`} />;
   return (
     <Screen>
-      {drafts?.map((draft) => <StrandedDraft key={draft.key} draft={draft} stranded={stranded} />)}
+      {drafts?.map((draft) => (
+        <StrandedDraft key={draft.key} draft={draft} stranded={stranded} />
+      ))}
       <EmptyState
         icon="help-circle-outline"
         title={`This ${noun} is not here`}

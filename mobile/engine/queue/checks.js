@@ -76,7 +76,15 @@ export function checkWrite(account, lookup, { entity, id, fields: given }) {
   if (!allowed) throw forbiddenError(entity, current ? 'edit' : 'create');
 
   if (current) lookup.edited.set(id, { ...current, ...fields, ...ENTITIES[entity].schema.implied?.(current, fields) });
-  if (current) return { action: 'edit', entity, recordId: id, fields: differing(entity, fields, current), unchanged: identityOf(entity, current), ...place };
+  if (current)
+    return {
+      action: 'edit',
+      entity,
+      recordId: id,
+      fields: differing(entity, fields, current),
+      unchanged: identityOf(entity, current),
+      ...place,
+    };
   lookup.created.set(id, { ...record, authorId: actor.userId });
   return { action: 'create', entity, recordId: id, fields, ...place };
 }

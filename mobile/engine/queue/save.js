@@ -44,7 +44,16 @@ async function uploadsFor(account, lookup, reading, photos) {
   for (const { id, uri, takenAt, fromExif } of fresh) {
     await account.db.ownPhotos.copyIn(uri, photoFile(id));
     const place = lookup.placeOf('photo', { gaugeId: reading.gaugeId, readingId: reading.id });
-    uploads.push(newEntry(account, { action: 'upload', entity: 'photo', recordId: id, fields: takenAt ? { takenAt } : {}, fromExif, ...place }));
+    uploads.push(
+      newEntry(account, {
+        action: 'upload',
+        entity: 'photo',
+        recordId: id,
+        fields: takenAt ? { takenAt } : {},
+        fromExif,
+        ...place,
+      }),
+    );
   }
   return uploads;
 }

@@ -20,7 +20,8 @@ async function send(account, entry, trueAt) {
   const [parentField] = ancestorFields;
   const fields = { ...entry.fields, id: entry.recordId, [parentField]: entry[parentField] };
   // Unless it was read from the file, the photo's time came from the same clock as its entry's, and is out by as much.
-  if (fields.takenAt && !entry.fromExif) fields.takenAt = toIso(Math.min(trueAt, toMs(fields.takenAt) + trueAt - entry.stamp.moment.wall));
+  if (fields.takenAt && !entry.fromExif)
+    fields.takenAt = toIso(Math.min(trueAt, toMs(fields.takenAt) + trueAt - entry.stamp.moment.wall));
   const path = file.upload.replace(':id', entry[parentField]);
   const reply = await account.client().upload(path, { fields, file: { part, name } });
   if (reply?.id !== entry.recordId) throw offlineError();

@@ -1,5 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
+import { watchSilence } from '../../api/silence.js';
 import { useServer } from '../Sync/useServer.js';
+
+// A queued photo is given minutes to leave the system's buffers. Here, someone is waiting on a ladder.
+const LONGEST_SILENCE = 30_000;
 
 /**
  * Sends a frame to the server's reader. `attempt` is null, or `{photo, status}` with a status of `reading` (with the
@@ -13,17 +17,23 @@ export function useCameraRead(gauge) {
   useEffect(() => () => upload.current?.abort(), []);
 
   async function outcomeOf(photo, signal) {
+    const watch = watchSilence(LONGEST_SILENCE, [signal]);
     try {
       const result = await server.upload(`/gauges/${gauge.id}/recognize`, {
         file: { uri: photo.uri, name: 'frame.jpg', type: 'image/jpeg' },
         // The queue goes first only if the server may not know this gauge, or its model, yet.
         sync: gauge.syncState !== 'synced',
-        signal,
-        onProgress: (sent) => setAttempt((shown) => (shown?.photo === photo ? { ...shown, sent } : shown)),
+        signal: watch.signal,
+        onProgress(sent) {
+          watch.received();
+          setAttempt((shown) => (shown?.photo === photo ? { ...shown, sent } : shown));
+        },
       });
       return { status: result.value === null ? 'refused' : 'proposed', result };
     } catch ({ code, message }) {
-      return { status: code === 'offline' ? 'offline' : 'failed', message };
+      return { status: code === 'offline' || watch.fellSilent ? 'offline' : 'failed', message };
+    } finally {
+      watch.end();
     }
   }
 

@@ -20,6 +20,7 @@ async function prepare({ canceled, assets }, limit) {
 }
 
 const picker = {
+  prepare,
   async take() {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new Error('Hairline may not use the camera. Allow it in the settings, or choose a photo.');

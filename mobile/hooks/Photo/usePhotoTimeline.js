@@ -10,7 +10,7 @@ export function usePhotoTimeline(gaugeId) {
       readings
         .filter(({ approval }) => approval === 'approved')
         .flatMap((reading) => reading.photos.map((photo) => ({ ...photo, reading })))
-.sort((a, b) => byTakenAt(b, a)),
+        .sort((a, b) => byTakenAt(b, a)),
     [readings],
   );
   return { photos, loading };

@@ -93,7 +93,7 @@ function Sync() {
           <>
             <ConnectionBanner />
             {stranded.drafts && <StatusCard status={{ ...status, drafts: stranded.drafts }} />}
-<BrowserNotices />
+            <BrowserNotices />
           </>
         }
         footer={<SpaceCard />}

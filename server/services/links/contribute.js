@@ -89,7 +89,9 @@ export async function contribute(app, { link: opened, gauge }, upload) {
       approval: 'pending',
     });
     await recordReadings(transaction, indexById([admitted.gauge]), [{ before: null, after: reading }]);
-    await transaction.insert(photos, [photos.build({ ...common, ...stored, ...photoDate(photoTime, reading), id: photoId, readingId: id })]);
+    await transaction.insert(photos, [
+      photos.build({ ...common, ...stored, ...photoDate(photoTime, reading), id: photoId, readingId: id }),
+    ]);
     await links.upsert(transaction.db, [{ ...link, recentUses: [...uses, transaction.now] }]);
   });
   return fields;

@@ -27,5 +27,8 @@ export async function redatePhotos(transaction, readingChanges) {
   const times = new Map(moved.map(({ after }) => [after.id, after.takenAt]));
   const attached = await photos.whereAny(transaction.db, 'readingId', [...times.keys()]);
   const following = attached.filter(({ followsReading }) => followsReading);
-  await transaction.save(photos, following.map((photo) => ({ ...photo, takenAt: times.get(photo.readingId) })));
+  await transaction.save(
+    photos,
+    following.map((photo) => ({ ...photo, takenAt: times.get(photo.readingId) })),
+  );
 }

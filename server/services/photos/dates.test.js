@@ -25,7 +25,10 @@ test('a photo is dated as its sender says, else by its EXIF, else by its reading
     cases.push([await jpegTakenAt(unset), {}, JUNE]);
   }
   for (const [file, fields, expected] of cases) {
-    assert.equal(await dateOf(await upload(await owner.createReading(gauge, { takenAt: JUNE }), file, fields)), expected);
+    assert.equal(
+      await dateOf(await upload(await owner.createReading(gauge, { takenAt: JUNE }), file, fields)),
+      expected,
+    );
   }
 });
 

@@ -12,7 +12,9 @@ export async function listDeletedSites({ db, now }, userId) {
   const owned = (await rolesOf(db, userId)).filter(({ role }) => mayOwn(role));
   const restorable = owned.filter((site) => site.deletedAt !== null && !isPastRetention(site, now()));
   const rows = await sites.byIds(db, distinct(restorable, 'siteId'));
-  return { sites: rows.map(({ id, name, deletedAt }) => ({ id, name, restorableUntil: toIso(deletedAt + RETENTION) })) };
+  return {
+    sites: rows.map(({ id, name, deletedAt }) => ({ id, name, restorableUntil: toIso(deletedAt + RETENTION) })),
+  };
 }
 
 /** Its people and links come back with it, and phones fetch it as they do a site that they have joined. */
@@ -23,7 +25,8 @@ export function restoreSite(app, userId, siteId) {
     if (!membership) throw notFound('site');
     if (!mayOwn(membership.role)) throw forbidden(ONLY_FOR.owner);
     const site = await sites.byId(transaction.db, siteId);
-    if (needsRestoring(site, siteId, transaction.now, 'site')) await transaction.save(sites, [{ ...site, ...UNDELETED }]);
+    if (needsRestoring(site, siteId, transaction.now, 'site'))
+      await transaction.save(sites, [{ ...site, ...UNDELETED }]);
     return {};
   });
 }

@@ -45,7 +45,10 @@ function withDependants(item, entriesOn) {
     (entry) => creates(entry) && entry.recordId !== item.recordId,
   );
   const isOwnFile = (entry) => isUpload(entry) && ENTITIES[entry.entity].parent === item.entity;
-  const held = groupBy(under.filter((entry) => !isOwnFile(entry)), ({ entity }) => ENTITIES[entity].noun);
+  const held = groupBy(
+    under.filter((entry) => !isOwnFile(entry)),
+    ({ entity }) => ENTITIES[entity].noun,
+  );
   return {
     ...item,
     fields: Object.assign(item.entity === 'reading' ? { takenAt: item.at } : {}, ...edits),
