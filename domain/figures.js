@@ -1,4 +1,4 @@
-import { calibrationAt, figureAsRead, figuresOf, uncalibrate } from './calibration.js';
+import { calibrationAt, calibrationOf, figureAsRead, figuresOf, uncalibrate } from './calibration.js';
 import { GAUGE_TYPES } from './gauges.js';
 import { RATE_PERIOD } from './rate.js';
 import { outOfRange } from './schemas/fieldError.js';
@@ -15,6 +15,9 @@ const OWN_UNITS = { symbol: 'units', decimals: 6, show: same, store: same, edita
 export const isReadByEye = ({ source }) => source !== 'sensor' && source !== 'derived';
 
 const readsInGaugeUnit = ({ factor }) => Math.abs(factor) === 1;
+
+/** How a gauge's figures are typed, as data that can be stored with work that may outlive the gauge. */
+export const unitsOf = (gauge) => gauge && { unit: gauge.unit, ownUnits: !readsInGaugeUnit(calibrationOf(gauge)) };
 
 /** The decimals that one step of the instrument needs: one for 0.5, two for 0.25, and two for 0.0197 in. */
 function decimalsFor(step, most) {

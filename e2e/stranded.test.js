@@ -35,12 +35,13 @@ async function workOnDeletedSite() {
   const page = await app.open(owner, { path: `sites/${site.id}` });
   await goOffline(page);
   await press(page, 'Add gauge');
-  await fill(page, { Label: 'Porch', Model: 'G1' });
+  await select(page, 'Instrument', /^G1$/);
+  await fill(page, { Label: 'Porch' });
   await press(page, 'Save');
   await press(page, 'Add reading');
   await typeReading(page, { Value: '0.7' });
   await press(page, 'Save');
-  await see(page, 'Saved 0.70 mm');
+  await see(page, 'Saved 0.7 mm');
   await owner.remove('site', site.id);
   await goTo(page, 'sync');
   await goOnline(page);

@@ -51,17 +51,19 @@ test('a reading whose gauge was deleted meanwhile is shown whole, and can be sav
   assert.deepEqual([latest.value, latest.comment], [0.7, 'Wider at the top']);
 });
 
-test('a refused reading can be corrected', async () => {
-  const { owner, gauge, page } = await readOffline('-4');
-  await owner.edit('gauge', gauge.id, { type: 'hygro', unit: 'pctRH' });
+test('millimetres saved while the gauge was made a tiltmeter are refused, and can be typed anew', async () => {
+  const { owner, gauge, page } = await readOffline('12.5');
+  await owner.edit('gauge', gauge.id, { type: 'tilt', unit: 'deg' });
   await goOnline(page);
-  await see(page, 'Must be between 0 and 100');
+  for (const words of ['has been made a tiltmeter', '12.50 mm']) await see(page, words);
 
   await press(page, 'Correct');
-  await fill(page, { Value: '40' });
+  await press(page, 'Send again');
+  await see(page, 'Required');
+  await fill(page, { Value: '0.4' });
   await press(page, 'Send again');
   await waitUntilSynced(page);
-  assert.equal((await owner.fresh(gauge.id)).latest.value, 40);
+  assert.equal((await owner.fresh(gauge.id)).latest.value, 0.4);
 });
 
 test('a refused reading is discarded only after a question', async () => {

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { RETENTION_DAYS } from '../../domain/limits.js';
 import { DAY, toIso } from '../../domain/time.js';
 import { openDraft } from '../../mobile/engine/drafts.js';
-import { discardChange, moveToSite } from '../../mobile/engine/queue/repairs.js';
+import { discardChange, moveToGauge, moveToSite } from '../../mobile/engine/queue/repairs.js';
 import { saveMany } from '../../mobile/engine/queue/save.js';
 import { discardDraftsOn, moveDraft, restoreMissing, strandedDrafts } from '../../mobile/engine/stranded.js';
 import { plainJpeg } from '../../server/testing/images.js';
@@ -61,6 +61,20 @@ test('a refused reading is listed as it now stands, with its time and photo', as
   await phone.sync();
   const [{ fields, at, photos }, ...others] = phone.lists.refused;
   assert.deepEqual([fields.value, fields.takenAt, photos.length, others], [0.7, at, 1, []]);
+});
+
+test('a reading that is saved to another gauge keeps its figure as read, and takes that gauge’s zero', async (t) => {
+  const { owner, phone, siteId, onServer } = await openScene(server, t);
+  const [gone, other] = [await owner.createGauge({ siteId, zero: 91 }), await owner.createGauge({ siteId, zero: 90 })];
+  await phone.sync();
+  await phone.save('reading', { gaugeId: gone.id, asRead: 91.4, value: 0.4, unit: 'mm' });
+  await owner.remove('gauge', gone.id);
+  await phone.sync();
+  await moveToGauge(phone.account, phone.lists.refused[0].id, other.id);
+  const figures = ([{ asRead, value }]) => [asRead, value];
+  assert.deepEqual(figures(await phone.readings(other.id)), [91.4, 1.4]);
+  await phone.sync();
+  assert.deepEqual(figures(await onServer(other.id)), [91.4, 1.4]);
 });
 
 test('new gauges move to another site with their new zones, and leave the old zones behind', async (t) => {

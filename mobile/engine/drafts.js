@@ -1,3 +1,4 @@
+import { unitsOf } from '../../domain/figures.js';
 import { selectRecord } from '../context/store/selectors/records.js';
 import { photoFile } from '../database/folder.js';
 
@@ -21,7 +22,7 @@ function whereOf(state, key) {
       readingId: reading?.id,
       siteName: site.name,
       label: gauge?.label,
-      unit: gauge?.unit,
+      ...unitsOf(gauge),
     }
   );
 }

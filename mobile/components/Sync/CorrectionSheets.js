@@ -1,4 +1,6 @@
+import { unitsOf } from '../../../domain/figures.js';
 import { useForm } from '../../hooks/Form/useForm.js';
+import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { DateField, FormFooter } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
@@ -6,9 +8,13 @@ import { Banner } from '../ui/index.js';
 import { typedFieldsOf } from './changeFields.js';
 
 export function CorrectionSheet({ item, correct, onClose }) {
-  const fields = typedFieldsOf(item, useUnits().unit);
+  const gauge = useGauge(item.gaugeId);
+  const fields = typedFieldsOf({ ...item, ...unitsOf(gauge) }, useUnits().unit);
+  // Millimetres must not become degrees by a tap on Send again.
+  const toRetype = item.entity === 'reading' && gauge?.unit !== item.unit && { value: null };
   const form = useForm({
-    initial: Object.fromEntries(fields.map(({ name, value }) => [name, value])),
+    initial: { ...Object.fromEntries(fields.map(({ name, value }) => [name, value])), ...toRetype },
+    check: (values) => (values.value === null ? { errors: { value: 'Required' } } : { fields: values }),
     onSubmit: (values, { changes }) => correct(item.id, changes).then(onClose),
   });
   return (

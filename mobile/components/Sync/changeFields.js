@@ -1,3 +1,4 @@
+import { figureAsRead } from '../../../domain/calibration.js';
 import { DateField, DecimalField, TextField } from '../Form/index.js';
 import { formatDateTime } from '../../utils/format.js';
 
@@ -11,7 +12,7 @@ const figure = (label, unitOf) => (item, unitNamed) => {
   return { label, Control: DecimalField, props: { signed: true, unit }, format };
 };
 
-const ofGauge = (item) => item.unit;
+const ofGauge = ({ unit, ownUnits }) => !ownUnits && unit;
 
 const TYPED_FIELDS = {
   value: figure('Value', ofGauge),
@@ -34,10 +35,12 @@ const TYPED_FIELDS = {
 
 /** The fields of a change or a draft that a person typed: how to show each, and the control that corrects it. */
 export function typedFieldsOf(item, unitNamed) {
+  const fields = { ...item.fields, value: figureAsRead(item.fields) };
   return Object.entries(TYPED_FIELDS)
-    .filter(([name]) => item.fields?.[name] != null)
-    .map(([name, describe]) => ({ name, value: item.fields[name], ...describe(item, unitNamed) }));
+    .filter(([name]) => fields[name] != null)
+    .map(([name, describe]) => ({ name, value: fields[name], ...describe(item, unitNamed) }));
 }
 
 /** Whether the server objected to something that can be typed anew. */
-export const isCorrectable = ({ error }) => Object.keys(error.fields ?? {}).some((name) => name in TYPED_FIELDS);
+export const isCorrectable = ({ error }) =>
+  Object.keys(error.fields ?? {}).some((name) => name in TYPED_FIELDS || name === 'unit');

@@ -1,3 +1,5 @@
+import { figureAsRead } from '../../../domain/calibration.js';
+import { unitsOf } from '../../../domain/figures.js';
 import { mayCreate, mayEdit, whyForbidden } from '../../../domain/permissions.js';
 import { checkFields } from '../../../domain/schemas/records.js';
 import { ENTITIES } from '../../../domain/sync/entities.js';
@@ -39,7 +41,7 @@ export function openLookup(state) {
       );
     }
     const label = gauge?.label ?? record.name ?? record.label ?? `at ${site.name}`;
-    return { siteId, gaugeId, readingId: record.readingId, siteName: site.name, label, unit: gauge?.unit };
+    return { siteId, gaugeId, readingId: record.readingId, siteName: site.name, label, ...unitsOf(gauge) };
   }
 
   return { state, find, placeOf, created, edited };
@@ -60,31 +62,29 @@ function differing(entity, fields, current) {
   return Object.fromEntries(Object.entries(fields).filter(wanted));
 }
 
-const identityOf = (entity, { value, takenAt }) => (entity === 'reading' ? { value, takenAt } : undefined);
+const identityOf = (entity, record) =>
+  entity === 'reading' ? { value: figureAsRead(record), takenAt: record.takenAt } : undefined;
 
 /** Turns a write into the change to queue: a whole new record, or the fields that differ. */
-export function checkWrite(account, lookup, { entity, id, fields: given }) {
+export function checkWrite(account, lookup, { entity, id, fields: given, file }) {
   const current = lookup.find(entity, id, given.gaugeId);
   const gauge = entity === 'reading' ? lookup.find('gauge', given.gaugeId) : undefined;
   const fields = validFields(account, entity, given, { current, gauge });
   const record = { ...fields, gaugeId: given.gaugeId, ...current, id };
   const place = lookup.placeOf(entity, record);
+  const changed = current && differing(entity, fields, current);
+  // Photos are added to a colleague's reading by a write that changes nothing in it.
+  const isUntouched = current && !file && Object.keys(changed).length === 0;
 
   const ownSite = lookup.created.has(place.siteId) || (entity === 'site' && !current);
   const actor = selectActor(lookup.state, place.siteId);
   const allowed = ownSite || (current ? mayEdit(actor, entity, current) : mayCreate(actor.role, entity));
-  if (!allowed) throw forbiddenError(entity, current ? 'edit' : 'create');
+  if (!allowed && !isUntouched) throw forbiddenError(entity, current ? 'edit' : 'create');
 
-  if (current) lookup.edited.set(id, { ...current, ...fields, ...ENTITIES[entity].schema.implied?.(current, fields) });
-  if (current)
-    return {
-      action: 'edit',
-      entity,
-      recordId: id,
-      fields: differing(entity, fields, current),
-      unchanged: identityOf(entity, current),
-      ...place,
-    };
-  lookup.created.set(id, { ...record, authorId: actor.userId });
-  return { action: 'create', entity, recordId: id, fields, ...place };
+  if (!current) {
+    lookup.created.set(id, { ...record, authorId: actor.userId });
+    return { action: 'create', entity, recordId: id, fields, ...place };
+  }
+  lookup.edited.set(id, { ...current, ...fields, ...ENTITIES[entity].schema.implied?.(current, fields) });
+  return { action: 'edit', entity, recordId: id, fields: changed, unchanged: identityOf(entity, current), ...place };
 }

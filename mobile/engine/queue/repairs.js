@@ -1,3 +1,5 @@
+import { figureAsRead, figuresOf } from '../../../domain/calibration.js';
+import { unitsOf } from '../../../domain/figures.js';
 import { mayManage } from '../../../domain/roles.js';
 import { ENTITIES } from '../../../domain/sync/entities.js';
 import { toIso, toMs } from '../../../domain/time.js';
@@ -33,6 +35,12 @@ function withReferencesAmong({ entity, fields }, keptIds) {
   return { ...fields, ...Object.fromEntries(cleared) };
 }
 
+/** A reading's fields for a figure as read, on the gauge as it is now. */
+const readOn = (gauge, { recordId, fields, unchanged, at }, asRead) => ({
+  ...figuresOf(gauge, { id: recordId, takenAt: fields.takenAt ?? unchanged?.takenAt ?? at, asRead }),
+  unit: gauge.unit,
+});
+
 /** Sends a change again with the `given` fields, which also replace what any later edit says of them. */
 export const correctChange = (account, changeId, given) =>
   repair(account, changeId, (entry, queue, lookup) => {
@@ -40,14 +48,15 @@ export const correctChange = (account, changeId, given) =>
     if (action === 'delete') return { put: [waitingAgain(entry)] };
     const current = action === 'edit' ? (lookup.find(entity, recordId, gaugeId) ?? entry.fields) : undefined;
     const gauge = lookup.find('gauge', gaugeId);
-    const corrections = given;
+    const isRetyped = entity === 'reading' && gauge && 'value' in given;
+    const corrections = { ...given, ...(isRetyped && readOn(gauge, entry, given.value)) };
     const fields = validFields(account, entity, { ...entry.fields, ...corrections }, { current, gauge });
     const corrected = ([name, value]) => [name, name in corrections ? fields[name] : value];
     const edits = laterEdits(entry, queue).map((edit) => ({
       ...edit,
       fields: Object.fromEntries(Object.entries(edit.fields).map(corrected)),
     }));
-    return { put: [...edits, renewed(account, entry, { fields })] };
+    return { put: [...edits, renewed(account, entry, { fields, ...unitsOf(gauge) })] };
   });
 
 export const moveToGauge = (account, changeId, gaugeId) =>
@@ -60,7 +69,8 @@ export const moveToGauge = (account, changeId, gaugeId) =>
     const gauge = lookup.find('gauge', gaugeId);
     const moved = (each) => {
       const fields = destination.siteId === each.siteId ? each.fields : withReferencesAmong(each, new Set());
-      return renewed(account, each, { ...destination, group: undefined, fields });
+      const figures = 'value' in fields && readOn(gauge, each, figureAsRead(fields));
+      return renewed(account, each, { ...destination, group: undefined, fields: { ...fields, ...figures } });
     };
     const reading = moved(entry);
     reading.fields = validFields(account, 'reading', { ...reading.fields, gaugeId }, { gauge });

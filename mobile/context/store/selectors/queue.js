@@ -26,11 +26,11 @@ export const selectMissingAncestor = createSelector(
 );
 
 function itemOf(entry, missingAncestor) {
-  const { id, entity, recordId, action, fields, unchanged, siteId, siteName, gaugeId, unit, error } = entry;
+  const { id, entity, recordId, action, fields, unchanged, siteId, siteName, gaugeId, unit, ownUnits, error } = entry;
   const readingId = entity === 'reading' && action === 'edit' ? recordId : entry.readingId;
   const missingReading = readingId && error?.code === 'not_found' ? 'reading' : null;
   return {
-    ...{ id, entity, recordId, action, fields, unchanged, siteId, siteName, gaugeId, readingId, unit, error },
+    ...{ id, entity, recordId, action, fields, unchanged, siteId, siteName, gaugeId, readingId, unit, ownUnits, error },
     at: toIso(entry.at),
     title: titleOf(entry),
     missing: missingAncestor(entry) ?? missingReading,
