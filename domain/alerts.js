@@ -20,12 +20,22 @@ const SENTENCES = {
   sensor_silent: ({ serial, minutes }) => `Sensor ${serial} has been silent for ${inWords(minutes)}`,
   sensor_refused: ({ serial, minutes }) =>
     `Sensor ${serial} has sent only measurements that were refused for ${inWords(minutes)}`,
+  sensor_idle: ({ serial, minutes }) =>
+    `Sensor ${serial} makes contact, but has sent no measurement for ${inWords(minutes)}`,
+};
+
+const MENDED = {
+  battery: 'The battery is good again.',
+  subscription: 'It has since been renewed.',
+  offline: 'It is reporting again.',
 };
 
 /** An alert's sentence in these units. One with no code, or a code from a newer server, has its stored `message`. */
-export function describeAlert({ code, params, rule, value, message }, gauge, unitChoices) {
+export function describeAlert({ kind, code, params, rule, value, message }, gauge, unitChoices) {
   const sentence = SENTENCES[rule ? 'limit_crossed' : code];
-  return sentence ? sentence({ ...params, rule, value }, displayUnit(gauge.unit, unitChoices)) : message;
+  const cause = sentence ? sentence({ ...params, rule, value }, displayUnit(gauge.unit, unitChoices)) : message;
+  return params?.mended ? `${cause}. ${MENDED[kind]}` : cause;
 }
 
-export const isOpenAlert = ({ acknowledgedBy, withdrawnAt, deleted }) => !acknowledgedBy && !withdrawnAt && !deleted;
+export const isOpenAlert = ({ acknowledgedBy, withdrawnAt, endedAt, deleted }) =>
+  !acknowledgedBy && !withdrawnAt && !endedAt && !deleted;

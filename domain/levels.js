@@ -71,7 +71,7 @@ export function shownLevel(gauge, { rules, site, sensor, now }) {
   const { level, passed, unjudged } = latestLevel(gauge, rules);
   if (gauge.status === 'archived' || (level === null && unjudged.length === 0)) return null;
   if (passed.length > 0) return level;
-  if (sensor ? sensor.offline : gauge.latest?.source === 'sensor') return 'silent';
+  if (sensor ? sensor.offline || sensor.idle : gauge.latest?.source === 'sensor') return 'silent';
   if (isOverdue(gauge, site, now)) return 'overdue';
   return unjudged.length > 0 ? 'unjudged' : 'green';
 }

@@ -6,6 +6,7 @@ import { sendReminders } from './services/alerts/reminders.js';
 import { forgetExpired } from './services/expiry.js';
 import { deliver } from './services/mail/deliver.js';
 import { removeUnusedFiles } from './services/photos/files.js';
+import { refreshSubscriptions } from './services/sensors/renew.js';
 import { excuseDowntime, WATCH_EVERY, watchSensors } from './services/sensors/watch.js';
 import { forgetExpiredInvites } from './services/team/invites.js';
 import { fillNewWeather, fillPastWeather } from './services/weather/fill.js';
@@ -50,6 +51,7 @@ export const JOB_KINDS = {
 
   watchSensors: { run: watchSensors, every: WATCH_EVERY, onStart: excuseDowntime },
   resettleReadings: { run: inWriter('continueResettling') },
+  refreshSubscriptions: { run: refreshSubscriptions, every: HOUR },
 
   expire: { run: forgetExpired, every: HOUR },
   expireInvites: { run: forgetExpiredInvites, every: DAY },

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { tableOf } from './dialect.js';
+import { isAnyOf, tableOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
 /** Later than any reading. */
@@ -35,6 +35,8 @@ export const alerts = defineFeedTable(
     remindAt: 'time',
     reminders: 'plain',
     withdrawnAt: 'time',
+    // When a sensor's trouble was over.
+    endedAt: 'time',
     createdAt: 'time',
   },
   { hidden: ['run', 'runEnd', 'remindAt', 'reminders'] },
@@ -75,3 +77,12 @@ export const alertsToRemindOf = (db, siteId, limit) =>
   alerts.all(
     alerts.select(db).where('siteId', '=', siteId).where('remindAt', 'is not', null).orderBy('remindAt').limit(limit),
   );
+
+/** The alerts about sensors on these sites that are not yet over. */
+export function sensorAlertsInForce(db, siteIds) {
+  const onSites = alerts
+    .select(db)
+    .where(isAnyOf(db, 'siteId', siteIds))
+    .where('seq', 'is not', null);
+  return alerts.all(onSites.where('kind', '!=', 'threshold').where('endedAt', 'is', null));
+}

@@ -1,6 +1,7 @@
 import { atLeast, ONLY_FOR, siteRoleOf } from '../../domain/roles.js';
 import { FEED_TABLES, UNDER_A_GAUGE } from '../data/feedTables.js';
 import { gauges } from '../data/gauges.js';
+import { integrations } from '../data/integrations.js';
 import { rolesOf } from '../data/members.js';
 import { organisations, staffMember } from '../data/organisations.js';
 import { readings } from '../data/readings.js';
@@ -61,11 +62,22 @@ export async function requireOrganisation(db, userId, id, needed = 'member') {
   return { record, role };
 }
 
+/** Returns `{record, role}` for an integration that is the user's own, or their organisation's. */
+async function requireIntegration(db, userId, id, needed) {
+  const record = await integrations.byId(db, id);
+  if (record?.ownerId === userId) return { record, role: 'owner' };
+  const role = record?.organisationId && (await organisationRole(db, userId, record.organisationId));
+  if (!role) throw new Refusal(404, 'not_found', 'This integration does not exist, or is not yours');
+  if (!atLeast(role, needed)) throw forbidden(ONLY_FOR_STAFF[needed]);
+  return { record, role };
+}
+
 const isLive = (row) => row?.deletedAt === null;
 
 /** Returns `{record, role}` for a record that the user may reach, and that is not deleted or under a deleted one. */
 export async function requireRecord(db, userId, entity, id, needed = 'member') {
   if (entity === 'organisation') return requireOrganisation(db, userId, id, needed);
+  if (entity === 'integration') return requireIntegration(db, userId, id, needed);
   const record = await FEED_TABLES[entity].byId(db, id);
   if (!isLive(record)) throw notFound(entity);
   if (UNDER_A_GAUGE.has(entity)) {

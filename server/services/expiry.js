@@ -1,3 +1,4 @@
+import { KEPT } from '../../domain/sensors.js';
 import { DAY } from '../../domain/time.js';
 import { deleteOlderThan } from '../data/anyTable.js';
 import { SESSION_IDLE_LIMIT } from './accounts/sessions.js';
@@ -8,4 +9,6 @@ export async function forgetExpired({ db, now }) {
   await deleteOlderThan(db, 'throttles', 'resetAt', now());
   await deleteOlderThan(db, 'undeliverable', 'refusedAt', now() - 365 * DAY);
   await deleteOlderThan(db, 'weather', 'fetchedAt', now() - 14 * DAY);
+  await deleteOlderThan(db, 'kept_uplinks', 'receivedAt', now() - KEPT.days * DAY);
+  await deleteOlderThan(db, 'heard_devices', 'lastSeenAt', now() - KEPT.days * DAY);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { IMPORT_FORM } from './accessScene.js';
 import { formOf, PASSWORD } from './client.js';
 import { plainJpeg } from './images.js';
-import { newSerial } from './sensors.js';
+import { addIntegration, newSerial } from './sensors.js';
 
 // The status that each kind of caller must get. They call in this order, so the owner acts last.
 const all = (status) =>
@@ -23,6 +23,12 @@ const NOT_FOR_STAFF = { inOrganisation: { owner: 409 } };
 
 const jpeg = await plainJpeg();
 const ofColleague = ({ colleague }) => ({ userId: colleague.user.id });
+// A person's integration is theirs alone, whoever is on the sites that it feeds.
+const HOLDER = { ...MEMBERS, member: 404, engineer: 404 };
+const ofIntegration = (inOrganisation) => ({
+  inOrganisation,
+  params: ({ actors, organisation }) => addIntegration(actors.owner, { organisationId: organisation?.id }),
+});
 const sensorKey = ({ sensor }) => sensor.key;
 
 /**
@@ -165,6 +171,21 @@ export const ROUTES = {
   // The owner is let in, and is told that a sensor with no network has no subscription.
   'POST /sensors/:id/renew': [{ ...ENGINEERS, engineer: 409, owner: 409 }],
   'POST /sensors/:id/reassign': [ENGINEERS, { body: ({ spareGauge }) => ({ gaugeId: spareGauge.id }) }],
+  'POST /sensors/:id/subscription': [{ ...ENGINEERS, engineer: 409, owner: 409 }],
+  // Or that it has not been moved.
+  'GET /sensors/:id/move': [{ ...ENGINEERS, engineer: 409, owner: 409 }],
+  'PATCH /sensors/:id/move': [{ ...ENGINEERS, engineer: 409, owner: 409 }],
+  'POST /sensors/:id/move/undo': [ENGINEERS, { body: ({ spareGauge }) => ({ gaugeId: spareGauge.id }) }],
+  'GET /sensors/:id/fields': [ENGINEERS],
+  'GET /sensors/:id/kept': [ENGINEERS],
+  'POST /sensors/:id/kept': [ENGINEERS],
+  'DELETE /sensors/:id/kept': [ENGINEERS],
+  'GET /integrations': [ACCOUNT],
+  'POST /integrations': [ACCOUNT, { body: () => ({ protocol: 'chirpstack', name: 'Bridges' }) }],
+  'GET /integrations/:id/devices': [HOLDER, ofIntegration(ENGINEERS)],
+  'PATCH /integrations/:id': [HOLDER, { ...ofIntegration(ENGINEERS), body: () => ({ name: 'Renamed' }) }],
+  'POST /integrations/:id/key': [HOLDER, ofIntegration(ENGINEERS)],
+  'DELETE /integrations/:id': [HOLDER, ofIntegration(OWNER)],
   'POST /sensor/messages': [all(401), { secret: sensorKey, body: ({ sensor }) => ({ serial: sensor.serial }) }],
   'POST /sensor/chirpstack': [
     all(401),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PASSWORD, signUpAt } from './client.js';
 import { createMissingExamples, exampleFields } from './examples.js';
 import { plainJpeg } from './images.js';
-import { linkTestSensor, newSerial } from './sensors.js';
+import { addIntegration, linkTestSensor, newSerial } from './sensors.js';
 import { contributionLink, succeeds, viewLink } from './sharing.js';
 
 const TIME = '2024-03-01T10:00:00Z';
@@ -74,6 +74,7 @@ export async function exampleCalls(url) {
     reading: reading.id,
     photo: photoId,
     sensor: sensor.id,
+    integration: (await addIntegration(owner)).id,
     link: view.id,
   };
   const tokens = { view: tokenOf(view), contribute: tokenOf(contribute), invites: invite.token, stop: 'unknown' };
@@ -175,6 +176,13 @@ export async function exampleCalls(url) {
     'POST /sensors': {
       json: { serial: newSerial(), gaugeId: spare.id, protocol: 'direct', ...intervals, ...decoding },
     },
+    'POST /integrations': { json: { protocol: 'chirpstack', name: 'Bridges', organisationId: organisation.id } },
+    'PATCH /integrations/:id': { json: { name: 'Tunnels', organisationId: null } },
+    'GET /integrations/:id/devices': { query: { serial } },
+    'GET /sensors/:id/kept': { query: { from: TIME } },
+    'POST /sensors/:id/kept': { json: { from: TIME } },
+    'PATCH /sensors/:id/move': { json: { removedAt: TIME, installedAt: TIME, dryRun: true } },
+    'POST /sensors/:id/move/undo': { json: { gaugeId: gauge.id, dryRun: true } },
     'POST /sensors/check': { json: { serial: newSerial() } },
     'PATCH /sensors/:id': { json: decoding },
     'PUT /sensors/:id/config': { json: intervals },

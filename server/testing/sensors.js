@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { toIso } from '../../domain/time.js';
 import { createCaller } from './client.js';
 
@@ -23,6 +23,46 @@ export async function linkTestSensor(server, owner, { gauge: given, serial = new
     return response.body;
   }
   return { ...body, id: body.sensor.id, path: `/sensors/${body.sensor.id}`, serial, gauge, caller, post, send };
+}
+
+export const newEui = () => randomBytes(8).toString('hex').toUpperCase();
+
+/**
+ * An uplink as each network posts it, after ChirpStack's integration.proto and The Things Stack's messages.proto. `at` is
+ * the network's time, and `gatewayAt` the gateway's.
+ */
+export const UPLINKS = {
+  chirpstack: (eui, payload, { at, gatewayAt = at, name = 'north' }) => ({
+    deduplicationId: randomUUID(),
+    time: toIso(gatewayAt),
+    deviceInfo: { applicationName: 'Cracks', deviceName: name, devEui: eui.toLowerCase() },
+    ...{ fPort: 1, data: 'qg==', object: payload },
+    rxInfo: [-112, -97].map((rssi) => ({ rssi, gwTime: toIso(gatewayAt), nsTime: toIso(at) ?? undefined })),
+  }),
+  'things-stack': (eui, payload, { at, gatewayAt = at, name = 'north' }) => ({
+    end_device_ids: { device_id: name, application_ids: { application_id: 'cracks' }, dev_eui: eui },
+    received_at: toIso(at + 200),
+    uplink_message: {
+      ...{ f_port: 1, frm_payload: 'qg==', decoded_payload: payload, received_at: toIso(at) },
+      rx_metadata: [-112, -97].map((rssi) => ({ rssi, time: toIso(gatewayAt) })),
+    },
+  }),
+};
+
+export async function addIntegration(owner, fields) {
+  const { status, body } = await owner.post('/integrations', { protocol: 'chirpstack', name: 'Bridges', ...fields });
+  assert.equal(status, 200, JSON.stringify(body));
+  return body;
+}
+
+/** Gives `uplink(eui, payload, options)`, which posts as a network with this key, and gives the reply of its 200. */
+export function webhookOf(server, { protocol, key }) {
+  return async (eui, payload, options) => {
+    const uplink = UPLINKS[protocol](eui, payload, { at: server.now(), ...options });
+    const { status, body } = await createCaller(server.url, key).post(`/sensor/${protocol}?event=up`, uplink);
+    assert.equal(status, 200, JSON.stringify(body));
+    return body;
+  };
 }
 
 /** All of a gauge's readings, oldest first. */

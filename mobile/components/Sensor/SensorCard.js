@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { sensorHealth } from '../../../domain/sensors.js';
+import { deviceHealth } from '../../../domain/sensors.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
 import { useNow } from '../../hooks/ui/useNow.js';
 import { useRecord } from '../../hooks/Sync/useRecords.js';
@@ -29,7 +29,7 @@ function Summary({ sensor }) {
       action={<Button variant="text" title="Open" label="Open the sensor panel" onPress={open} />}
     >
       <Inline>
-        <HealthChips problems={sensorHealth(sensor, now).problems} />
+        <HealthChips problems={deviceHealth([sensor], now).problems} />
       </Inline>
       <Row label="Last contact" value={formatContact(sensor, now)} />
       <Row label="Battery" value={formatBattery(sensor)} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { checkFields } from '../../../domain/schemas/records.js';
-import { reassignmentSchema, reassignmentTimes } from '../../../domain/schemas/sensors.js';
+import { reassignmentSchema, moveTimes } from '../../../domain/schemas/sensors.js';
 import { checkWith, useForm } from '../Form/useForm.js';
 import { useSave } from '../Sync/useSave.js';
 import { useSensorActions } from './useSensorActions.js';
@@ -31,7 +31,8 @@ export function useSensorReassignForm({ sensor, present, onMoved }) {
       ...values,
       gaugeId: isNew ? newGaugeIdOn(values.siteId) : values.gaugeId,
     });
-    const errors = move.errors ?? gauge.errors ?? reassignmentTimes(sensor, move.fields, Date.now()).errors;
+    const errors =
+      move.errors ?? gauge.errors ?? moveTimes(move.fields, sensor.moved && sensor.installedAt, Date.now()).errors;
     return errors ? { errors } : { fields: { move: move.fields, gauge: gauge.fields } };
   }
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { indexById } from '../../../domain/collections.js';
-import { sensorHealth } from '../../../domain/sensors.js';
+import { deviceHealth } from '../../../domain/sensors.js';
 import { useGauge, useGauges } from '../Gauge/useGauges.js';
 import { useRecord, useRecords } from '../Sync/useRecords.js';
 import { useSite, useSites } from '../Site/useSites.js';
@@ -29,7 +29,7 @@ export function useSensors(now) {
       .map((sensor) => {
         const place = places.get(sensor.gaugeId) ?? -1;
         const [gauge, site] = [gauges[place], sitesById.get(sensor.siteId)];
-        const health = gauge ? sensorHealth(sensor, now) : { problems: ['noGauge'], rank: -1 };
+        const health = gauge ? deviceHealth([sensor], now) : { problems: ['noGauge'], rank: -1 };
         return { id: sensor.id, sensor, gauge, site, place, ...health };
       })
       .filter(({ sensor, gauge, site }) => isCurrent(sensor, gauge, site))

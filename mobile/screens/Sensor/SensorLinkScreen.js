@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { calibrationOf } from '../../../domain/calibration.js';
-import { DEFAULT_INTERVAL_MIN, DEFAULT_SETTINGS, linkSchema } from '../../../domain/schemas/sensors.js';
+import { DEFAULT_INTERVAL_MIN, linkSchema } from '../../../domain/schemas/sensors.js';
 import { SENSOR_PROTOCOLS, usesWebhook } from '../../../domain/sensors.js';
 import { ChoiceField, FormScreen, TextField } from '../../components/Form/index.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
@@ -17,7 +17,7 @@ const BLANK = {
   serial: '',
   measureIntervalMin: DEFAULT_INTERVAL_MIN,
   transmitIntervalMin: DEFAULT_INTERVAL_MIN,
-  ...DEFAULT_SETTINGS,
+  valueField: 'value',
 };
 
 export function SensorLinkScreen({ route }) {

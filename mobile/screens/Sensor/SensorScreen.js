@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { sensorHealth } from '../../../domain/sensors.js';
+import { deviceHealth } from '../../../domain/sensors.js';
 import { IntervalsCard } from '../../components/Sensor/IntervalsCard.js';
 import { KeySheet } from '../../components/Sensor/KeySheet.js';
 import { LiveCard } from '../../components/Sensor/LiveCard.js';
@@ -21,7 +21,7 @@ function SensorPanel({ sensor, gauge, site }) {
   const now = useNow();
   useHeader(`Sensor ${sensor.serial}`);
   const { mayManage } = site;
-  const problems = gauge ? sensorHealth(sensor, now).problems : ['noGauge'];
+  const problems = gauge ? deviceHealth([sensor], now).problems : ['noGauge'];
   const openGauge = () => navigation.navigate('Gauge', { gaugeId: gauge.id }, { pop: true });
   return (
     <Screen>

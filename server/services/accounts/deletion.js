@@ -66,6 +66,7 @@ export function deleteAccount(app, userId, { withReadings }) {
 
     await endSessions(transaction, userId);
     await deleteMatching(db, 'cursor_bases', { userId });
+    await deleteMatching(db, 'integrations', { ownerId: userId });
     await dropMailTo(db, user.email);
     for (const table of ['users', mailedCodes.name, 'invites']) await deleteMatching(db, table, { email: user.email });
     await deletedAccounts.insert(db, [{ id: hashSecret(userId) }]);

@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { measurementsDue, usesWebhook } from '../../../domain/sensors.js';
+import { batteryLevelErrors } from '../../../domain/schemas/sensors.js';
+import { batteryPctOf, measurementsDue, usesWebhook, usualBatteryLevels } from '../../../domain/sensors.js';
 import { toIso } from '../../../domain/time.js';
 import { gauges } from '../../data/gauges.js';
+import { invalidFields } from '../../errors.js';
+import { differ } from '../differ.js';
 import { setCalibration } from '../readings/calibration.js';
 import { saveSensor, withOwnSensor } from './ownSensor.js';
+
+const INTERVALS = ['measureIntervalMin', 'transmitIntervalMin'];
+const UNKNOWN_BATTERY = { batteryPct: null, batteryVolts: null, batteryUnit: null };
 
 /** The fields of a sensor that works at these intervals from `now` on. */
 export const intervalsApplied = (sensor, { measureIntervalMin, transmitIntervalMin }, now) => ({
@@ -14,14 +20,38 @@ export const intervalsApplied = (sensor, { measureIntervalMin, transmitIntervalM
   offeredIntervalMin: null,
 });
 
+function configToSend(sensor, intervals, now) {
+  const { pendingConfig, offeredIntervalMin } = sensor;
+  if (pendingConfig && !differ(pendingConfig, intervals, INTERVALS)) return pendingConfig;
+  // A sensor that was handed other intervals must be told to go back.
+  if (!differ(sensor, intervals, INTERVALS) && offeredIntervalMin === null) return null;
+  return { id: randomUUID(), ...intervals, requestedAt: toIso(now) };
+}
+
 /** New intervals wait for the sensor's acknowledgement. Those of a LoRaWAN sensor are only declared, and hold at once. */
 export const setIntervals = (app, caller, intervals) =>
   withOwnSensor(app, caller, async (transaction, sensor) => {
-    const fields = usesWebhook(sensor)
-      ? intervalsApplied(sensor, intervals, transaction.now)
-      : { pendingConfig: { id: randomUUID(), ...intervals, requestedAt: toIso(transaction.now) } };
-    return { sensor: await saveSensor(transaction, { ...sensor, ...fields }) };
+    const { now } = transaction;
+    const pendingConfig = configToSend(sensor, intervals, now);
+    const change = (channel) => (usesWebhook(sensor) ? intervalsApplied(channel, intervals, now) : { pendingConfig });
+    return { sensor: await saveSensor(transaction, { ...sensor, ...change(sensor) }, change) };
   });
+
+/** The fields of a sensor whose battery stands at this voltage. */
+export function batteryInVolts({ batteryFullV, batteryEmptyV }, batteryVolts) {
+  const levels = batteryFullV === null ? usualBatteryLevels(batteryVolts) : { batteryFullV, batteryEmptyV };
+  return { ...levels, batteryVolts, batteryPct: batteryPctOf({ ...levels, batteryVolts }) };
+}
+
+/** A sensor with new settings, less what it knew through fields that it no longer reads. */
+export function withSettings(sensor, settings) {
+  const changed = { ...sensor, ...settings };
+  const errors = batteryLevelErrors(changed);
+  if (errors) throw invalidFields(errors);
+  if (changed.valueField !== sensor.valueField) changed.lastFigure = null;
+  if (changed.batteryField !== sensor.batteryField) Object.assign(changed, UNKNOWN_BATTERY);
+  return changed.batteryVolts === null ? changed : { ...changed, ...batteryInVolts(changed, changed.batteryVolts) };
+}
 
 /** Makes a sensor's `offset` and `scale` its gauge's calibration, and gives both. One that is not given stays the gauge's. */
 export async function calibrateGauge(transaction, gauge, { offset = gauge.zero, scale = gauge.factor }, reason) {
@@ -34,5 +64,8 @@ export const changeSettings = (app, caller, { recompute, ...settings }) =>
   withOwnSensor(app, caller, async (transaction, sensor) => {
     const gauge = await gauges.byId(transaction.db, sensor.gaugeId);
     const calibration = await calibrateGauge(transaction, gauge, settings, recompute ? 'mistake' : 'instrument');
-    return { sensor: await saveSensor(transaction, { ...sensor, ...settings, ...calibration }) };
+    const changed = withSettings(sensor, { ...settings, ...calibration });
+    // Any kept uplink may make sense now.
+    if (differ(sensor, changed, ['valueField', 'offset', 'scale'])) changed.missedSince ??= sensor.installedAt;
+    return { sensor: await saveSensor(transaction, changed) };
   });

@@ -1,8 +1,10 @@
 import { numberBetween } from '../../../domain/schemas/fields.js';
+import { batteryUnitOf } from '../../../domain/sensorFields.js';
 import { toIso } from '../../../domain/time.js';
-import { intervalsApplied } from './configure.js';
+import { batteryInVolts, intervalsApplied } from './configure.js';
+import { figuresAt } from './fields.js';
 
-// What a message does to its sensor's row, apart from storing measurements.
+// What a message does to the row of each of its channels, apart from storing measurements.
 
 const REFUSALS_KEPT = 10;
 const REASON_LENGTH = 300;
@@ -23,9 +25,24 @@ function noteStatus(sensor, body, now) {
   }
 }
 
+/** A battery field outranks the network's own figure. */
+export function noteUplinkStatus(sensor, { figures, batteryPct, signalDbm, note }, now) {
+  if (note) noteRefusal(sensor, now, note);
+  noteStatus(sensor, { signalDbm, batteryPct: sensor.batteryField ? null : batteryPct }, now);
+  const [battery] = figuresAt(figures, sensor.batteryField).sort((a, b) => b.takenAt - a.takenAt);
+  if (!battery) return;
+  const unit = batteryUnitOf(battery, sensor.batteryUnit ?? (sensor.batteryFullV ? 'V' : undefined));
+  sensor.batteryUnit = unit ?? null;
+  const volts = { V: battery.value, mV: battery.value / 1000 }[unit];
+  if (volts === undefined)
+    noteStatus(Object.assign(sensor, { batteryVolts: null }), { batteryPct: battery.value }, now);
+  // A device that has just transmitted is not at 0 V: it is on mains, or did not measure.
+  else if (volts > 0) Object.assign(sensor, batteryInVolts(sensor, volts));
+}
+
 /** A sensor that sends nothing usable is as good as silent, from its first such message. */
-function noteSilence(sensor, { stored, duplicates, refused }, now) {
-  const accepted = stored + duplicates > 0;
+function noteSilence(sensor, { taken, refused }, now) {
+  const accepted = taken.length > 0;
   if (accepted || !sensor.refusing) Object.assign(sensor, { quietSince: now, offline: false });
   if (accepted || refused.length > 0) sensor.refusing = !accepted;
 }
@@ -42,12 +59,14 @@ function exchangeConfig(sensor, ack, now) {
   return { id, measureIntervalMin, transmitIntervalMin };
 }
 
-/** Records a message whose measurements had this `outcome`, and gives the reply to it. */
-export function noteContact(sensor, body, outcome, now) {
+/** Records a message on the channel of a delivery, and gives any config for the reply. */
+export function noteContact(delivery, { body, uplink }, now) {
+  const { sensor, refused, missed } = delivery;
   sensor.lastSeenAt = now;
-  noteStatus(sensor, body, now);
-  noteSilence(sensor, outcome, now);
-  const [first] = outcome.refused;
-  if (first) noteRefusal(sensor, now, first.error.message, outcome.refused.length);
-  return { ...outcome, config: exchangeConfig(sensor, body.ack, now) };
+  if (uplink) noteUplinkStatus(sensor, uplink, now);
+  else noteStatus(sensor, body, now);
+  noteSilence(sensor, delivery, now);
+  if (refused.length > 0) noteRefusal(sensor, now, refused[0].error.message, refused.length);
+  if (missed) sensor.missedSince ??= now;
+  return exchangeConfig(sensor, body?.ack, now);
 }

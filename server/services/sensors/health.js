@@ -1,15 +1,18 @@
+import { distinct, groupBy } from '../../../domain/collections.js';
 import {
+  allowedSilenceMin,
   BATTERY_REARMS_ABOVE,
   batteryStage,
-  SILENT_INTERVALS,
+  idleMinutes,
+  isIdle,
   subscriptionMilestones,
   subscriptionStage,
 } from '../../../domain/sensors.js';
-import { MINUTE } from '../../../domain/time.js';
+import { DAY, HOUR, MINUTE } from '../../../domain/time.js';
+import { alerts, sensorAlertsInForce } from '../../data/alerts.js';
+import { queueMail } from '../alerts/outbox.js';
 import { raiseAlerts } from '../alerts/raise.js';
-
-const allowedSilenceMin = ({ transmitIntervalMin, offeredIntervalMin }) =>
-  SILENT_INTERVALS * Math.max(transmitIntervalMin, offeredIntervalMin ?? 0);
+import { sitesOf } from './places.js';
 
 const silentAt = (sensor) => sensor.quietSince + allowedSilenceMin(sensor) * MINUTE;
 
@@ -22,9 +25,9 @@ export function nextCheck(sensor) {
 
 // Each check notes on the sensor what it has reported, and gives an alert if one is due.
 
-export function checkBattery(sensor) {
+function checkBattery(sensor) {
   const { batteryPct, serial } = sensor;
-  if (batteryPct > BATTERY_REARMS_ABOVE) sensor.batteryAlerted = 0;
+  if (batteryPct === null || batteryPct > BATTERY_REARMS_ABOVE) sensor.batteryAlerted = 0;
   const stage = batteryStage(sensor);
   if (stage <= sensor.batteryAlerted) return null;
   sensor.batteryAlerted = stage;
@@ -51,12 +54,80 @@ function checkSilence(sensor, now) {
   return { kind: 'offline', code: sensor.refusing ? 'sensor_refused' : 'sensor_silent', params };
 }
 
-/** Raises the alerts that time has made due for each `{sensor, gauge}`. The caller saves the sensors. */
-export async function checkTimedHealth(transaction, linked) {
-  const alerts = linked.flatMap(({ sensor, gauge }) => {
-    const due = [checkSubscription(sensor, transaction.now), checkSilence(sensor, transaction.now)].filter(Boolean);
-    sensor.checkAt = nextCheck(sensor);
-    return due.map((alert) => ({ gauge, ...alert }));
-  });
-  await raiseAlerts(transaction, alerts);
+/** The panel says so sooner. Mail waits a day, since a sensor may be switched on well before it is fitted. */
+function checkIdle(sensor) {
+  const [wasIdle, minutes] = [sensor.idle, idleMinutes(sensor)];
+  sensor.idle = isIdle(sensor) && (wasIdle || (!sensor.refusing && minutes * MINUTE >= DAY));
+  if (wasIdle || !sensor.idle) return null;
+  return { kind: 'offline', code: 'sensor_idle', params: { serial: sensor.serial, minutes } };
+}
+
+const isWatched = (gauge) => gauge?.deletedAt === null && gauge.status === 'active';
+
+/** A device has one alert of a kind, on the first of its gauges to have the trouble. */
+function check(channels, gaugesById, checks, now) {
+  const due = [];
+  for (const sensor of channels) {
+    const gauge = gaugesById.get(sensor.gaugeId);
+    for (const run of isWatched(gauge) ? checks : []) {
+      const alert = run(sensor, now);
+      if (alert && !due.some(({ kind }) => kind === alert.kind)) due.push({ gauge, ...alert });
+    }
+  }
+  return due;
+}
+
+const CONTACT_CHECKS = [checkBattery, checkIdle];
+
+/** The alerts that a message has made due for a device. */
+export const checkOnContact = (channels, gaugesById) => check(channels, gaugesById, CONTACT_CHECKS);
+
+/** The alerts that time or a change of settings has made due for a device. Notes when to look again. */
+export function checkOnTime(channels, gaugesById, now) {
+  const due = check(channels, gaugesById, [checkBattery, checkSubscription, checkSilence], now);
+  for (const sensor of channels) {
+    if (isWatched(gaugesById.get(sensor.gaugeId))) sensor.checkAt = nextCheck(sensor);
+    // Nobody wants alerts about a deleted or archived gauge, but it may be brought back.
+    else Object.assign(sensor, { quietSince: now + HOUR, checkAt: now + HOUR });
+  }
+  return due;
+}
+
+const TROUBLES = {
+  offline: (sensor) => sensor.offline || sensor.idle,
+  battery: (sensor) => sensor.batteryAlerted > 0,
+  subscription: (sensor) => sensor.subscriptionAlerted > 0,
+};
+
+/** Each kind of trouble that a channel had `before`, and that no channel of its device has `after`. */
+function troublesOver(before, after) {
+  const had = Object.keys(TROUBLES).flatMap((kind) =>
+    before.filter(TROUBLES[kind]).map((sensor) => ({ kind, sensor })),
+  );
+  if (had.length === 0) return [];
+  const devices = groupBy(after, ({ deviceId }) => deviceId);
+  return had.filter(({ kind, sensor }) => !devices.get(sensor.deviceId)?.some(TROUBLES[kind]));
+}
+
+const isAbout = (alert, { kind, sensor }) =>
+  alert.kind === kind &&
+  (alert.params?.serial ?? sensor.serial) === sensor.serial &&
+  [sensor, ...sensor.formerPlaces].some(({ gaugeId }) => gaugeId === alert.gaugeId);
+
+/**
+ * Raises the alerts that are `due`, and ends those whose trouble the channels had `before` and no longer have `after`.
+ * One that was `mended` is mailed as such. That is false where the sensor was only taken off its gauge.
+ */
+export async function reportHealth(transaction, due, { before = [], after = [], mended = true } = {}) {
+  const over = troublesOver(before, after);
+  if (over.length > 0) {
+    const inForce = await sensorAlertsInForce(transaction.db, distinct(over, 'sensor').flatMap(sitesOf));
+    const ended = inForce
+      .filter((alert) => over.some((trouble) => isAbout(alert, trouble)))
+      .map((alert) => ({ ...alert, endedAt: transaction.now, params: { ...alert.params, mended } }));
+    await transaction.save(alerts, ended);
+    const notices = mended ? ended.map((alert) => ({ alert, emails: [] })) : [];
+    if (notices.length > 0) await queueMail(transaction, notices);
+  }
+  await raiseAlerts(transaction, due);
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { sensorHealth } from '../../../domain/sensors.js';
+import { deviceHealth } from '../../../domain/sensors.js';
 import { DAY, HOUR, MINUTE, toIso } from '../../../domain/time.js';
 import { startSensorNetworkStandIn } from '../../../standins/sensorNetwork.js';
 import { alertsOn, linkTestSensor, measurement, newSerial } from '../../testing/sensors.js';
@@ -54,7 +54,7 @@ test('a silent sensor alerts once per silence, counted from linking, and the own
   assert.equal(await countAfter(179 * MINUTE), 0);
   assert.equal(await countAfter(2 * MINUTE), 1);
   assert.equal(await countAfter(12 * HOUR), 1);
-  assert.deepEqual(sensorHealth(await owner.fresh(id), server.now()).problems, ['offline']);
+  assert.deepEqual(deviceHealth([await owner.fresh(id)], server.now()).problems, ['offline']);
   assert.equal((await server.mails(owner.user.email)).filter(({ text }) => text.includes(serial)).length, 1);
 
   await send({});
@@ -75,7 +75,7 @@ test('a sensor whose measurements are all refused for three intervals alerts onc
   assert.deepEqual(counts, [0, 0, 1, 1, 1]);
   assert.match((await alerts())[0].message, /refused/);
   await send({ measurements: [measurement(server.now(), 1)] });
-  assert.deepEqual(sensorHealth(await owner.fresh(id), server.now()).problems, []);
+  assert.deepEqual(deviceHealth([await owner.fresh(id)], server.now()).problems, []);
 });
 
 test('time when the server was down is not silence', async () => {

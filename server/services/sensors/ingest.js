@@ -1,121 +1,129 @@
-import { indexById } from '../../../domain/collections.js';
-import { gauges } from '../../data/gauges.js';
+import { distinct } from '../../../domain/collections.js';
+import { integrations, lockIntegrations } from '../../data/integrations.js';
 import { CONTACT_FIELDS, sensors, sensorsCalled, sitesOfSensorsCalled, storedReadingIds } from '../../data/sensors.js';
-import { accountOf, sites } from '../../data/sites.js';
-import { raiseAlerts } from '../alerts/raise.js';
 import { recordReadings } from '../readings/record.js';
-import { writeSites } from '../transaction.js';
-import { admit } from './admit.js';
-import { callersOf, matchCallers, refuseStranger } from './callers.js';
-import { noteContact, noteRefusal } from './contact.js';
-import { checkBattery, nextCheck } from './health.js';
-import { readMeasurement } from './measurements.js';
-import { sitesOf } from './places.js';
+import { transact } from '../transaction.js';
+import { admit, answerUnlinked, refuseStranger } from './admit.js';
+import { adoptSensors, callersOf, integrationOf, integrationsCalled, matchCallers } from './callers.js';
+import { noteContact } from './contact.js';
+import { keepNew, possibleRepeats, readDelivery, worthKeeping } from './deliveries.js';
+import { checkOnContact, nextCheck, reportHealth } from './health.js';
+import { HeardDevices } from './heard.js';
+import { loadGauges, sitesOf } from './places.js';
 
 // All else that a message can change. While these stay as they are, the narrow write is enough.
-const RARELY_CHANGED = ['pendingConfig', 'offeredIntervalMin', 'refusals', 'refusing', 'offline', 'batteryAlerted'];
+const RARELY_CHANGED = [
+  ...['pendingConfig', 'offeredIntervalMin', 'refusals', 'refusing', 'offline', 'idle', 'missedSince'],
+  ...['batteryAlerted', 'batteryUnit', 'batteryFullV', 'integrationId'],
+];
 
-/** The gauges that these sensors are or were on, and `gaugeFor(sensor, id)`, which gives one that it may write to. */
-async function loadGauges(db, rows) {
-  const ids = rows.flatMap(({ gaugeId, formerPlaces }) => [gaugeId, ...formerPlaces.map((place) => place.gaugeId)]);
-  const gaugesById = indexById(await gauges.byIds(db, ids));
-  const sitesById = indexById(await sites.byIds(db, rows.filter(({ moved }) => moved).flatMap(sitesOf)));
-  const accountAt = ({ siteId }) => accountOf(sitesById.get(siteId) ?? {});
-  function gaugeFor(sensor, id) {
-    const gauge = gaugesById.get(id);
-    return gauge?.deletedAt === null && accountAt(gauge) === accountAt(sensor) ? gauge : null;
-  }
-  return { gaugesById, gaugeFor };
-}
-
-function readDelivery(message, sensor, gaugeFor, now) {
-  const body = message.bodyFor(sensor);
-  const delivery = { sensor, body, readings: [], refused: [] };
-  if (body.problem) delivery.refused.push({ index: 0, error: { code: 'invalid', message: body.problem } });
-  if (body.note) noteRefusal(sensor, now, body.note);
-  const gaugeOfSensor = (id) => gaugeFor(sensor, id);
-  body.measurements?.forEach((measurement, index) => {
-    const { reading, error } = readMeasurement(sensor, measurement, gaugeOfSensor, now);
-    if (error) delivery.refused.push({ index, error });
-    else delivery.readings.push(reading);
+/** Gives each message as `{message, answer}` if it is turned away, or else as `{message, channels, device}`. */
+function admitAll(messages, { rows, called, gaugesById, now }) {
+  const candidatesFor = matchCallers(rows);
+  return messages.map((message) => {
+    const integration = integrationOf(message, called);
+    const candidates = candidatesFor(message, integration);
+    const { channels, answer } = admit(message, { candidates, integration, gaugesById, now });
+    if (answer) return { message, answer };
+    return { message, channels, device: channels[0] ?? { integrationId: integration.id, serial: message.serial } };
   });
-  // A gauge's first reading sets its baseline, which must be the message's oldest.
-  delivery.readings.sort((a, b) => a.takenAt - b.takenAt);
-  return delivery;
 }
 
-function knownIds(db, deliveries) {
-  const mayRepeat = ({ sensor: { lastTakenAt }, readings }) =>
-    lastTakenAt === null ? [] : readings.filter(({ takenAt }) => takenAt <= lastTakenAt).map(({ id }) => id);
-  return storedReadingIds(db, deliveries.flatMap(mayRepeat));
-}
-
-/** Adds a delivery's new readings to `changes`, and gives its counts. */
-function keepNew({ sensor, readings, refused }, known, changes) {
-  let stored = 0;
-  for (const reading of readings) {
-    if (known.has(reading.id)) continue;
-    known.add(reading.id);
-    changes.push({ before: null, after: reading });
-    stored++;
-    sensor.lastTakenAt = Math.max(sensor.lastTakenAt ?? -Infinity, reading.takenAt);
-    if (reading.takenAt >= sensor.installedAt) sensor.receivedCount++;
+/** Dates and keeps the uplinks among these entries, and answers those that no gauge waits for. */
+async function hearUplinks(heard, entries) {
+  const uplinks = entries.filter(({ message, answer }) => message.uplink && !answer);
+  await heard.open(uplinks.map(({ device }) => device));
+  for (const entry of uplinks) {
+    const { message, device, channels } = entry;
+    if (heard.has(device)) entry.message = { uplink: heard.hear(device, message.uplink, message.arrivedAt) };
+    if (channels.length === 0) entry.answer = answerUnlinked(heard.has(device));
   }
-  return { stored, duplicates: readings.length - stored, refused };
 }
 
-async function saveSensors(transaction, rows, originals, heard) {
+async function keepRefused(heard, entries, now) {
+  const refusing = entries.filter(({ message, answer }) => message.body && answer.refused.length > 0);
+  await heard.open(refusing.map(({ device }) => device));
+  for (const { message, device, answer } of refusing) {
+    for (const measurement of worthKeeping(message.body, answer.refused, now)) heard.keep(device, measurement);
+  }
+}
+
+/** Adds a message's new readings to `changes`, notes it on its channels, and gives the reply. */
+function deliver({ message, deliveries }, known, changes, now) {
+  const reply = { stored: 0, duplicates: 0, refused: [], config: undefined };
+  for (const delivery of deliveries) {
+    const stored = keepNew(delivery, known, changes);
+    const field = deliveries.length > 1 ? delivery.sensor.valueField : undefined;
+    reply.stored += stored;
+    reply.duplicates += delivery.taken.length - stored;
+    for (const refusal of delivery.refused) reply.refused.push({ ...refusal, field });
+    reply.config = noteContact(delivery, message, now);
+  }
+  return reply;
+}
+
+async function saveSensors(transaction, rows, originals, reached) {
   const changed = new Set(
     rows.filter((row, index) => RARELY_CHANGED.some((name) => row[name] !== originals[index][name])),
   );
   for (const sensor of changed) sensor.checkAt = nextCheck(sensor);
   await transaction.save(sensors, [...changed]);
-  const onlyHeard = [...heard].filter((sensor) => !changed.has(sensor));
-  await transaction.update(sensors, onlyHeard, CONTACT_FIELDS);
+  const onlyReached = [...reached].filter((sensor) => !changed.has(sensor));
+  await transaction.update(sensors, onlyReached, CONTACT_FIELDS);
 }
 
-async function ingestLocked(transaction, messages, rows) {
+async function ingestLocked(transaction, messages, rows, called) {
   const { db, now } = transaction;
   const originals = rows.map((sensor) => ({ ...sensor }));
-  const { gaugesById, gaugeFor } = await loadGauges(db, rows);
-  const candidatesFor = matchCallers(rows);
+  const problems = called.map(({ problem }) => problem);
+  await adoptSensors(db, messages, called, rows);
+  const places = await loadGauges(db, rows);
+  const { gaugesById } = places;
+  const entries = admitAll(messages, { rows, called, gaugesById, now });
+  const heard = new HeardDevices(transaction);
+  await hearUplinks(heard, entries);
 
-  const answers = [];
-  const deliveries = [];
-  for (const [index, message] of messages.entries()) {
-    const { sensor, answer } = admit(message, candidatesFor(message), gaugesById, now);
-    if (sensor) deliveries.push({ index, ...readDelivery(message, sensor, gaugeFor, now) });
-    else answers[index] = answer;
+  const linked = entries.filter(({ answer }) => !answer);
+  for (const entry of linked) {
+    const { message, channels } = entry;
+    entry.deliveries = channels.map((sensor) => readDelivery(message, sensor, { channels, places, now }));
   }
-
-  const known = new Set(await knownIds(db, deliveries));
+  const known = new Set(await storedReadingIds(db, possibleRepeats(linked.flatMap(({ deliveries }) => deliveries))));
   const [changes, alerts] = [[], []];
-  for (const delivery of deliveries) {
-    const { index, sensor, body } = delivery;
-    answers[index] = noteContact(sensor, body, keepNew(delivery, known, changes), now);
-    const alert = checkBattery(sensor);
-    if (alert) alerts.push({ gauge: gaugesById.get(sensor.gaugeId), ...alert });
+  for (const entry of linked) {
+    entry.answer = deliver(entry, known, changes, now);
+    alerts.push(...checkOnContact(entry.channels, gaugesById));
   }
 
   await recordReadings(transaction, gaugesById, changes);
-  await raiseAlerts(transaction, alerts);
-  await saveSensors(transaction, rows, originals, new Set(deliveries.map(({ sensor }) => sensor)));
-  return answers;
+  await reportHealth(transaction, alerts, { before: originals, after: rows });
+  await saveSensors(transaction, rows, originals, new Set(linked.flatMap(({ channels }) => channels)));
+  await keepRefused(heard, linked, now);
+  await heard.save();
+  const troubled = called.filter(({ problem }, index) => problem !== problems[index]);
+  await integrations.update(db, troubled, ['problem']);
+  return entries.map(({ answer }) => answer);
 }
 
 /**
- * Takes in any number of messages in one transaction, with a fixed number of queries. A message has its sender (see
- * callers.js), `serial`, and either `refusal` or `bodyFor(sensor)`. Gives each one's reply, or its Refusal.
+ * Takes in any number of messages in one transaction, with a fixed number of queries. Gives each one's reply, or its
+ * Refusal. A message is plain data: its sender (see callers.js), `serial`, `isWebhook`, and one of
+ * - `body`, as a direct sensor sent it
+ * - `uplink` (see webhooks.js), with `arrivedAt`
+ * - `refusal`, as `{status, code, message, fields}`, if it could not be read.
  */
 export async function ingest(app, messages) {
-  const callers = callersOf(messages);
+  const called = await integrationsCalled(app.db, messages);
+  const callers = callersOf(messages, called);
   const siteIds = new Set(await sitesOfSensorsCalled(app.db, callers));
-  if (siteIds.size === 0) return messages.map(refuseStranger);
+  if (siteIds.size === 0 && called.length === 0) return messages.map(refuseStranger);
 
-  const answers = await writeSites(app, [...siteIds], async (transaction) => {
-    const rows = await sensorsCalled(transaction.db, callers);
+  const answers = await transact(app, async (transaction) => {
+    const locked = await lockIntegrations(transaction.db, distinct(called, 'id'));
+    await transaction.lockSites([...siteIds]);
+    const rows = (await sensorsCalled(transaction.db, callers)).sort((a, b) => a.createdAt - b.createdAt);
     const allLocked = rows.every((sensor) => sitesOf(sensor).every((siteId) => siteIds.has(siteId)));
-    return allLocked && ingestLocked(transaction, messages, rows);
+    return allLocked && ingestLocked(transaction, messages, rows, locked);
   });
   // A sensor moved to another site between the look-up and the lock.
   return answers || ingest(app, messages);

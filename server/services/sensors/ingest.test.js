@@ -158,14 +158,14 @@ test('a malformed or oversized message is refused whole, and the panel keeps the
 test('messages that arrive together share a commit, and one that fails leaves the others whole', async (t) => {
   const { gauge, key, serial } = await linkTestSensor(server, owner);
   const submit = createIntake(server.app);
-  const deliver = (bodyFor) => submit({ ...senderReader({})(key), serial, bodyFor });
-  const good = (minute) => deliver(() => ({ measurements: [measurement(START + minute * MINUTE, 1, { tempC: 5 })] }));
+  const deliver = (body) => submit({ ...senderReader({})(key), serial, body });
+  const good = (minute) => deliver({ measurements: [measurement(START + minute * MINUTE, 1, { tempC: 5 })] });
 
   const transactions = t.mock.method(server.app.db, 'transaction');
   await Promise.all([0, 1, 2, 3, 4].map(good));
   assert.equal(transactions.mock.callCount(), 1);
 
-  const outcomes = await Promise.allSettled([good(5), deliver(() => assert.fail('a fault')), good(6), good(7)]);
+  const outcomes = await Promise.allSettled([good(5), deliver({ measurements: 'no list' }), good(6), good(7)]);
   assert.deepEqual(
     outcomes.map(({ value }) => value?.stored),
     [1, undefined, 1, 1],

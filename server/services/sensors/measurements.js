@@ -12,7 +12,7 @@ const firstProblem = (schema, input) => schema.safeParse(input).error?.issues[0]
 
 // Millions of measurements pass here, so the schemas are run only to word a refusal.
 const ISO_TIME = z.regexes.datetime({ offset: true });
-const timeOf = (text) => (typeof text === 'string' && ISO_TIME.test(text) ? Date.parse(text) : NaN);
+export const timeOf = (text) => (typeof text === 'string' && ISO_TIME.test(text) ? Date.parse(text) : NaN);
 
 const NO_GAUGE = { code: 'gone', message: 'It was taken on a gauge that has been deleted or handed over' };
 const invalid = (message) => ({ error: { code: 'invalid', message } });
@@ -22,7 +22,7 @@ function outOfRange(given, value, problem) {
   return invalid(`value: ${shown} is out of range. ${problem}`);
 }
 
-/** One measurement as `{reading}` on the gauge where it was taken, or `{error}`. `gaugeFor(id)` gives one that may take it. */
+/** One measurement as `{reading, figure}` on the gauge where it was taken, or `{error}`. `gaugeFor(id)` gives a writable one. */
 export function readMeasurement(sensor, measurement, gaugeFor, now) {
   const { takenAt: givenTime, value: givenValue, tempC: givenTemp, humidityPct: givenHumidity } = measurement ?? {};
   const takenAt = timeOf(givenTime);
@@ -49,5 +49,5 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
     source: 'sensor',
     approval,
   });
-  return { reading };
+  return { reading, figure: givenValue };
 }

@@ -1,10 +1,10 @@
-import { distinct, indexById } from '../../../domain/collections.js';
-import { HOUR } from '../../../domain/time.js';
+import { distinct, groupBy, indexById } from '../../../domain/collections.js';
 import { readFact, writeFact } from '../../data/facts.js';
 import { gauges } from '../../data/gauges.js';
 import { excuseSilence, sensors, sensorsToCheck } from '../../data/sensors.js';
 import { transact, writeSites } from '../transaction.js';
-import { checkTimedHealth } from './health.js';
+import { checkOnTime, reportHealth } from './health.js';
+import { lockChannels } from './ownSensor.js';
 
 export const WATCH_EVERY = 30_000;
 const SENSORS_PER_STEP = 500;
@@ -12,18 +12,11 @@ const SENSORS_PER_STEP = 500;
 const HEARTBEAT = 'sensorsWatchedAt';
 
 async function checkSensors(transaction, due) {
-  const siteIds = new Set(distinct(due, 'siteId'));
-  const current = await sensors.byIds(transaction.db, distinct(due, 'id'));
-  const rows = current.filter(({ siteId, deletedAt }) => siteIds.has(siteId) && deletedAt === null);
+  const rows = await lockChannels(transaction, distinct(due, 'deviceId'));
   const gaugesById = indexById(await gauges.byIds(transaction.db, distinct(rows, 'gaugeId')));
-  const linked = [];
-  for (const sensor of rows) {
-    const gauge = gaugesById.get(sensor.gaugeId);
-    if (gauge?.deletedAt === null) linked.push({ sensor, gauge });
-    // Nobody wants alerts about a deleted gauge, but it may be restored.
-    else Object.assign(sensor, { quietSince: transaction.now, checkAt: transaction.now + HOUR });
-  }
-  await checkTimedHealth(transaction, linked);
+  const devices = [...groupBy(rows, ({ deviceId }) => deviceId).values()];
+  const alerts = devices.flatMap((channels) => checkOnTime(channels, gaugesById, transaction.now));
+  await reportHealth(transaction, alerts);
   await transaction.save(sensors, rows);
 }
 

@@ -1,64 +1,62 @@
 import { z } from 'zod';
-import { parseDecimal } from '../../../domain/numbers.js';
-import { number, time } from '../../../domain/schemas/fields.js';
+import { number, text } from '../../../domain/schemas/fields.js';
 import { serial } from '../../../domain/schemas/sensors.js';
+import { timeOf } from './measurements.js';
+import { figuresIn } from './payload.js';
 
-// The webhooks of LoRaWAN networks, as sensor messages. Both write protocol buffers as JSON, which leaves out a field
-// of their own that is zero or false. A decoded payload is free-form, keeps its zeros, and so lacks only what is missing.
+// The webhooks of LoRaWAN networks. `read` gives `{serial, uplink}`, where an uplink has `name`, `figures`,
+// `gatewayTime` and `networkTimes`, and may have `signalDbm`, the network's own `batteryPct`, a `problem` that cost its
+// measurements, or a `note`.
+//
+// Both networks write protocol buffers as JSON, which leaves out a field of their own that is zero or false. A decoded
+// payload is free-form, keeps its zeros, and so lacks only what is missing.
+
+const NOT_DECODED = 'The uplink was not decoded. Set a payload decoder for the device on its network.';
 
 const decoded = z.record(z.string(), z.unknown()).nullish();
-const receptions = z.array(z.object({ rssi: number.optional() })).optional();
+// A wrong clock or an odd name must not cost the measurement, so these are checked where they are used.
+const anyTime = z.unknown().optional().describe('ISO 8601');
+const nameOf = (given) => text(120).safeParse(given).data ?? null;
 
 function strongest(gateways = []) {
   const levels = gateways.map(({ rssi }) => rssi).filter(Boolean);
   return levels.length > 0 ? levels.reduce((a, b) => Math.max(a, b)) : null;
 }
 
-/** A field by its name, or by a path such as `channels.0.width`. Decoders often give numbers as text. */
-function numberAt(payload, field) {
-  if (!field) return null;
-  const found = payload[field] ?? field.split('.').reduce((part, name) => part?.[name], payload);
-  const value = typeof found === 'string' ? parseDecimal(found) : found;
-  return Number.isFinite(value) ? value : null;
-}
-
-function fromPayload(sensor, payload, takenAt) {
-  if (!payload) return { problem: 'The uplink was not decoded. Set a payload decoder for the device on its network.' };
-  const batteryPct = numberAt(payload, sensor.batteryField);
-  const value = numberAt(payload, sensor.valueField);
-  if (value === null) {
-    const fields = Object.keys(payload).join(', ') || 'none';
-    return {
-      batteryPct,
-      problem: `The decoded payload has no number in "${sensor.valueField}". Its fields: ${fields}`,
-    };
-  }
-  return { batteryPct, measurements: [{ takenAt, value, tempC: numberAt(payload, sensor.tempField) }] };
-}
+/** An uplink with no port and no data carries only network commands. */
+const contentOf = (payload, hasData) => ({
+  figures: figuresIn(payload),
+  problem: hasData && !payload ? NOT_DECODED : null,
+});
 
 // ChirpStack names the event in the address, and reports the battery in an event of its own.
 const CHIRPSTACK_EVENTS = {
-  up: (sensor, { time, fPort, data, object, rxInfo }) => ({
+  up: ({ time, fPort, data, object, rxInfo = [] }) => ({
+    ...contentOf(object, fPort || data),
     signalDbm: strongest(rxInfo),
-    // An uplink with no port and no data carries only network commands.
-    ...((object || fPort || data) && fromPayload(sensor, object, time)),
+    // The event's time is a gateway's, if any gave one.
+    gatewayTime: timeOf(time),
+    networkTimes: rxInfo.map(({ nsTime }) => timeOf(nsTime)),
   }),
-  status(sensor, { batteryLevel = 0, batteryLevelUnavailable, externalPowerSource }) {
-    const known = !batteryLevelUnavailable && !externalPowerSource && !sensor.batteryField;
-    return { batteryPct: known ? batteryLevel : null };
-  },
-  log: (sensor, { description = '' }) => ({ note: `ChirpStack could not decode an uplink: ${description}` }),
+  status: ({ batteryLevel = 0, batteryLevelUnavailable, externalPowerSource }) => ({
+    batteryPct: batteryLevelUnavailable || externalPowerSource ? null : batteryLevel,
+  }),
+  log: ({ description = '' }) => ({ note: `ChirpStack could not decode an uplink: ${description.slice(0, 200)}` }),
 };
 
 export const chirpstack = {
   summary: "Events of ChirpStack v4's HTTP integration, as JSON",
   schema: z.object({
-    deviceInfo: z.object({ devEui: serial }, 'Required: is this a ChirpStack v4 event?'),
-    time: time.optional(),
+    deviceInfo: z.object(
+      { devEui: serial, deviceName: z.unknown().optional() },
+      'Required: is this a ChirpStack v4 event?',
+    ),
+    time: anyTime,
+    fCnt: number.optional(),
     fPort: number.optional(),
     data: z.string().optional(),
     object: decoded,
-    rxInfo: receptions,
+    rxInfo: z.array(z.object({ rssi: number.optional(), nsTime: anyTime })).optional(),
     batteryLevel: number.optional(),
     batteryLevelUnavailable: z.boolean().optional(),
     externalPowerSource: z.boolean().optional(),
@@ -66,18 +64,12 @@ export const chirpstack = {
     description: z.string().optional(),
   }),
   read(body, { event = 'up' }) {
-    const wanted = Object.hasOwn(CHIRPSTACK_EVENTS, event) && (event !== 'log' || body.code === 'UPLINK_CODEC');
-    return wanted && { serial: body.deviceInfo.devEui, bodyFor: (sensor) => CHIRPSTACK_EVENTS[event](sensor, body) };
+    if (!Object.hasOwn(CHIRPSTACK_EVENTS, event) || (event === 'log' && body.code !== 'UPLINK_CODEC')) return null;
+    const { devEui, deviceName } = body.deviceInfo;
+    const blank = { name: nameOf(deviceName), frame: body.fCnt, figures: [], networkTimes: [] };
+    return { serial: devEui, uplink: { ...blank, ...CHIRPSTACK_EVENTS[event](body) } };
   },
 };
-
-function fromThingsStack(sensor, { uplink_message: uplink, received_at: receivedAt }) {
-  const hasPayload = uplink.decoded_payload || uplink.f_port || uplink.frm_payload;
-  const body = hasPayload ? fromPayload(sensor, uplink.decoded_payload, uplink.received_at ?? receivedAt) : {};
-  const reported = uplink.last_battery_percentage;
-  if (reported && !sensor.batteryField) body.batteryPct = reported.value ?? 0;
-  return { ...body, signalDbm: strongest(uplink.rx_metadata) };
-}
 
 export const thingsStack = {
   summary: 'Uplink messages of a webhook of The Things Stack v3, as JSON',
@@ -86,21 +78,32 @@ export const thingsStack = {
       { device_id: serial, dev_eui: serial.optional() },
       'Required: is this a message of The Things Stack v3?',
     ),
-    received_at: time.optional(),
+    received_at: anyTime,
     uplink_message: z
       .object({
-        received_at: time.optional(),
+        received_at: anyTime,
+        f_cnt: number.optional(),
         f_port: number.optional(),
         frm_payload: z.string().optional(),
         decoded_payload: decoded,
-        rx_metadata: receptions,
+        rx_metadata: z.array(z.object({ rssi: number.optional() })).optional(),
         last_battery_percentage: z.object({ value: number.nullish() }).optional(),
       })
       .optional(),
   }),
-  read(body) {
+  read({ end_device_ids: ids, received_at: receivedAt, uplink_message: message }) {
+    if (!message) return null;
+    const battery = message.last_battery_percentage;
+    const uplink = {
+      name: ids.device_id,
+      frame: message.f_cnt,
+      ...contentOf(message.decoded_payload, message.f_port || message.frm_payload),
+      signalDbm: strongest(message.rx_metadata),
+      batteryPct: battery ? (battery.value ?? 0) : null,
+      // Its network server's, and then its application server's.
+      networkTimes: [message.received_at, receivedAt].map(timeOf),
+    };
     // A device activated by personalisation may have no EUI.
-    const { dev_eui: eui, device_id: name } = body.end_device_ids;
-    return body.uplink_message && { serial: eui ?? name, bodyFor: (sensor) => fromThingsStack(sensor, body) };
+    return { serial: ids.dev_eui ?? ids.device_id, uplink };
   },
 };

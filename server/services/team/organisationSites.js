@@ -1,5 +1,6 @@
 import { distinct } from '../../../domain/collections.js';
 import { mayManage, mayOwn, siteRoleOf } from '../../../domain/roles.js';
+import { passIntegrationsWithSites } from '../../data/integrations.js';
 import { membership, membershipsOn } from '../../data/members.js';
 import { lockOrganisations, staffOf } from '../../data/organisations.js';
 import { sites } from '../../data/sites.js';
@@ -75,6 +76,7 @@ export function moveSites(app, userId, siteIds, organisationId) {
     }
 
     await passSites(transaction, moving, organisationId, userId);
+    if (organisationId) await passIntegrationsWithSites(db, userId, organisationId);
     const action = organisationId ? 'moved-in' : 'moved-out';
     await noteEvents(
       transaction,

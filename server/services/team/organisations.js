@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { distinct } from '../../../domain/collections.js';
+import { updateMatching } from '../../data/anyTable.js';
 import { invites } from '../../data/invites.js';
 import { organisations, postsOf, staff, staffOf } from '../../data/organisations.js';
 import { undeliverableAmong } from '../../data/undeliverable.js';
@@ -68,7 +69,7 @@ export async function setLogo(app, userId, organisation, { file }) {
   return changeOrganisation(app, userId, organisation, { logo: `data:image/png;base64,${png.toString('base64')}` });
 }
 
-/** No record is lost: the sites become the closing admin's own, and the rest of the staff leave them. */
+/** No record is lost: the sites and integrations become the closing admin's own, and the rest of the staff leave. */
 export function closeOrganisation(app, userId, { id: organisationId }) {
   return writeOrganisation(app, { userId, organisationId }, async (transaction) => {
     const rows = await lockSitesOf(transaction, organisationId);
@@ -78,6 +79,7 @@ export function closeOrganisation(app, userId, { id: organisationId }) {
       rows.map(({ id }) => ({ siteId: id, action: 'moved-out', doneBy: userId })),
     );
     for (const table of [staff, invites]) await table.deleteWhere(transaction.db, 'organisationId', [organisationId]);
+    await updateMatching(transaction.db, 'integrations', { organisationId }, { organisationId: null, ownerId: userId });
     await organisations.deleteWhere(transaction.db, 'id', [organisationId]);
     return {};
   });
