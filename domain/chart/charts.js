@@ -65,13 +65,18 @@ function pointsNear(points, buckets, period) {
 }
 
 const COLORS = ['rawSeries', 'pinkSeries', 'compensatedSeries', 'fittedSeries', 'humiditySeries', 'oliveSeries', 'ink'];
-const DASHES = [undefined, '8 3', '2 3', '8 3 2 3'];
+const DASHES = [undefined, '8 3', '2 3', '8 3 2 3', '14 4'];
+
+/** Beyond this many, two lines would look alike. */
+export const MOST_COMPARED = COLORS.length * DASHES.length;
 
 /**
  * The movement of several gauges together. Each of `compared` is `{gauge, buckets, rules}`. A limit that only some of
  * them have carries their labels. The temperature is that of the gauge that has the most.
  */
-export function comparisonChart(compared, { unit, withTemperature = false, diary = [], period }) {
+export function comparisonChart(given, { unit, withTemperature = false, diary = [], period }) {
+  // The unit that most of them have takes the first axis, which is the one with the limits.
+  const compared = [...groupBy(given, ({ gauge }) => gauge.unit).values()].sort((a, b) => b.length - a.length).flat();
   const lines = compared.map(({ gauge, buckets }, index) => ({
     ...MEASURED_LINES.movement(gauge, buckets, unit),
     key: gauge.id,

@@ -2,6 +2,7 @@ import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { layOutChart, readChartAt } from '../../../domain/chart/layout.js';
 import { DEVICE_DATES } from '../../../domain/dates.js';
+import { useRecord, useRecords } from '../../hooks/Sync/useRecords.js';
 import { SPACE, themed } from '../../styles/theme.js';
 import { Banner, Button, Inline } from '../ui/index.js';
 import { Legend } from './Legend.js';
@@ -10,10 +11,11 @@ import { SavePicture } from './SavePicture.js';
 import { TouchLayer } from './TouchLayer.js';
 
 /**
- * Draws a chart of domain/chart with its legend. A touch reads the nearest values, and a drag zooms. A parent that
- * fetches finer data for the zoomed period holds `zoom` itself, and gives `onZoom`. `headings` go on a saved picture.
+ * Draws a chart of domain/chart with its legend and its site's diary. A touch reads the nearest values, and a drag zooms.
+ * A parent that fetches finer data for the zoomed period holds `zoom` itself, and gives `onZoom`. `heading` goes on a
+ * saved picture.
  */
-export const Chart = memo(function Chart({ label, headings = [label], chart: whole, zoom: heldZoom, onZoom }) {
+export const Chart = memo(function Chart({ siteId, label, heading = label, chart: whole, zoom: heldZoom, onZoom }) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const height = width > 700 ? 340 : 240;
@@ -21,7 +23,12 @@ export const Chart = memo(function Chart({ label, headings = [label], chart: who
   const [ownZoom, setOwnZoom] = useState(null);
   const [zoom, setZoom] = onZoom ? [heldZoom, onZoom] : [ownZoom, setOwnZoom];
 
-  const chart = useMemo(() => (zoom ? { ...whole, period: zoom } : whole), [whole, zoom]);
+  const site = useRecord('site', siteId);
+  const diary = useRecords('diaryEntry', { siteId });
+  const chart = useMemo(
+    () => ({ ...whole, events: [...(whole.events ?? []), ...diary], ...(zoom && { period: zoom }) }),
+    [whole, diary, zoom],
+  );
   const layout = useMemo(
     () => (width > 0 ? layOutChart(chart, { width, height, dates: DEVICE_DATES }) : null),
     [chart, width, height],
@@ -50,7 +57,7 @@ export const Chart = memo(function Chart({ label, headings = [label], chart: who
       <Legend chart={chart} reading={reading} footnotes={layout?.footnotes ?? []} />
       <Inline style={styles.actions}>
         {zoom && <Button variant="text" icon="contract-outline" title="Zoom out" onPress={() => zoomTo(null)} />}
-        <SavePicture chart={chart} label={label} headings={headings} />
+        <SavePicture chart={chart} label={label} headings={site ? [heading, site.name] : [heading]} />
       </Inline>
     </View>
   );

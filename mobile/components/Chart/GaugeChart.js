@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo } from 'react';
 import { gaugeChart } from '../../../domain/chart/charts.js';
+import { useRules } from '../../hooks/Alerts/useRules.js';
 import { useAnalysis } from '../../hooks/Analysis/useAnalysis.js';
 import { useChartPeriod, useChartSettings } from '../../hooks/Chart/useChartSettings.js';
 import { useSeries } from '../../hooks/Chart/useSeries.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
-import { useRecord, useRecords } from '../../hooks/Sync/useRecords.js';
 import { RANGES } from '../../utils/chartSettings.js';
 import { ChoiceField } from '../Form/index.js';
 import { Banner, Card, IconButton, Loading, Text } from '../ui/index.js';
@@ -16,14 +16,13 @@ const NO_BUCKETS = [];
 export function GaugeChart({ gauge }) {
   const navigation = useNavigation();
   const { unit } = useUnits();
-  const site = useRecord('site', gauge.siteId);
   const [settings, setSettings] = useChartSettings(gauge.id);
   const { period, zoom, setZoom } = useChartPeriod(settings);
   const series = useSeries(gauge.id, period);
   // Until its readings are loaded a gauge has only its latest, which would flash as a chart of one dot.
   const buckets = useDeferredValue(series.loading ? NO_BUCKETS : series.buckets);
   const { analysis } = useAnalysis(gauge);
-  const rules = useRecords('threshold', { gaugeId: gauge.id });
+  const rules = useRules(gauge);
 
   const chart = useMemo(() => {
     const yRange = settings.yAxis === 'fixed' ? [settings.min, settings.max] : undefined;
@@ -48,7 +47,8 @@ export function GaugeChart({ gauge }) {
       ) : (
         <Chart
           label={`Chart of ${gauge.label}`}
-          headings={[`${gauge.label}: ${chart.title.toLowerCase()}`, site?.name ?? '']}
+          heading={`${gauge.label}: ${chart.title.toLowerCase()}`}
+ siteId={gauge.siteId}
           chart={chart}
           zoom={zoom}
           onZoom={setZoom}

@@ -5,7 +5,7 @@ import { chartSvg } from '../../../domain/chart/svg.js';
 import { DEVICE_DATES } from '../../../domain/dates.js';
 import { useSharePicture } from '../../hooks/Chart/useSharePicture.js';
 import { Sheet } from '../Modal/Sheet.js';
-import { Button } from '../ui/index.js';
+import { Button, Text } from '../ui/index.js';
 
 const PICTURE = { width: 760, height: 380, margin: 16, dates: DEVICE_DATES };
 
@@ -29,7 +29,9 @@ export function SavePicture({ label, ...picture }) {
 function PictureSheet({ chart, label, headings, onClose }) {
   const share = useSharePicture();
   const drawing = useRef(null);
-  const { svg, width, height } = useMemo(() => chartSvg(chart, { ...PICTURE, headings }), [chart, headings]);
+  // A picture is made to be sent on.
+  const events = chart.events.filter(({ shared }) => shared !== false);
+  const { svg, width, height } = chartSvg({ ...chart, events }, { ...PICTURE, headings });
   const ast = useMemo(() => parse(svg, decoded), [svg]);
 
   async function save() {
@@ -43,6 +45,7 @@ function PictureSheet({ chart, label, headings, onClose }) {
       <View accessible role="img" aria-label={`Picture: ${label}`} style={{ aspectRatio: width / height }}>
         <SvgAst ast={ast} override={{ ref: drawing, width: '100%', height: '100%' }} />
       </View>
+      {events.length < chart.events.length && !chart.against && <Text variant="caption">Diary entries that are not shared are left out.</Text>}
     </Sheet>
   );
 }

@@ -25,6 +25,6 @@ function usePaced(revision) {
 
 export const usePacedRevision = (where) => usePaced(useRevision(where));
 
-/** Rises when a gauge's chart and verdict are worth fetching again, which a few new measurements are not. */
-export const useHistoryRevision = (gaugeId) =>
-  usePaced(useSelector(({ records }) => records.histories[gaugeId]?.revision ?? 0));
+/** Rises when the chart and verdict of any of these gauges are worth fetching again, which a few new measurements are not. */
+export const useHistoryRevision = (...gaugeIds) =>
+  usePaced(useSelector(({ records }) => gaugeIds.reduce((sum, id) => sum + (records.histories[id]?.revision ?? 0), 0)));

@@ -43,7 +43,7 @@ function OverTime({ gauge, analysis }) {
   const explanations = chart.lines.map(({ key }) => EXPLANATIONS[key]).filter(Boolean);
   return (
     <Card title="Movement over time">
-      <Chart label={`Movement of ${gauge.label}`} chart={chart} />
+      <Chart siteId={gauge.siteId} label={`Movement of ${gauge.label}`} chart={chart} />
       {explanations.length > 0 && <Text variant="caption">{explanations.join(' ')}</Text>}
     </Card>
   );
@@ -54,7 +54,7 @@ function AgainstTemperature({ gauge, analysis }) {
   const chart = useMemo(() => temperatureChart(gauge, { analysis, unit }), [gauge, analysis, unit]);
   return (
     <Card title="Movement against temperature">
-      {chart && <Chart label={`Movement of ${gauge.label} against temperature`} chart={chart} />}
+      {chart && <Chart siteId={gauge.siteId} label={`Movement of ${gauge.label} against temperature`} chart={chart} />}
       <Text variant="caption">
         {chart
           ? 'Dots along one slope follow the temperature, and a loop lags it. Later dots above or below the earlier ones are drift.'
