@@ -13,3 +13,10 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+/** At most `most` of the items, evenly spread from the first to the last. */
+export function spreadOut(items, most) {
+  if (items.length <= most) return items;
+  const stride = (items.length - 1) / Math.max(most - 1, 1);
+  return Array.from({ length: most }, (_, index) => items.at(-1 - Math.round((most - 1 - index) * stride)));
+}

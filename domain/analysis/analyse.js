@@ -18,7 +18,7 @@ const UNUSUAL_IN_SCATTERS = 2.5;
 
 /**
  * Is it moving, or only breathing with the seasons? `samples` are a gauge's approved readings in any order, or means
- * of them with a `count`. The gauge must be one that `hasVerdict`. schemas/analysis.js describes the result.
+ * of them with a `count`. The gauge must be one that `hasVerdict`. docs/verdict.md describes the result.
  */
 export function analyse(gauge, samples) {
   const limits = VERDICT_LIMITS[gauge.unit];
@@ -164,6 +164,7 @@ function report(days, found, { limits, resolution }) {
       days: Math.max(0, Math.ceil((FULL_YEAR - spanOf(kept)) / DAY)),
       readings: Math.max(0, ENOUGH_READINGS - kept.length),
     },
+    daysWithoutTemperature: fit?.seasons.thermal.length > 0 ? days.length - withTemperature(days).length : 0,
     slips: slips.map(({ at }) => toIso(at)),
     expected: (isLongEnough(kept) ? expectedBand(kept, model, found, resolution) : []).map(({ at, low, high }) => ({
       at: toIso(at),

@@ -1,6 +1,8 @@
-import { continuousValue } from '../movement.js';
+import { changeBetween, continuousValue, opensReplacement } from '../movement.js';
+import { tidy } from '../numbers.js';
 import { DAY, YEAR, toMs } from '../time.js';
 import { thinned } from './days.js';
+import { VERDICT_LIMITS } from './limits.js';
 import { LEVEL, regress, studentT95, weightedSum } from './regression.js';
 import { EVEN_CYCLE } from './seasons.js';
 
@@ -44,14 +46,27 @@ export function expectedBand(allDays, model, { drift, episode }, resolution) {
   });
 }
 
-/** The `{low, high}` expected of a reading at this time, on the scale of the instrument then fitted, or null. */
+/** The `[low, high]` expected of a reading at this time, on the scale of the instrument then fitted, or null. */
 export function expectedRange(gauge, analysis, takenAt) {
-  const [band, time] = [analysis?.expected ?? [], toMs(takenAt)];
+  const [band, time] = [analysis.expected ?? [], toMs(takenAt)];
   const next = band.findIndex(({ at }) => toMs(at) > time);
   if (next < 1) return null;
   const [before, after] = [band[next - 1], band[next]];
   const share = (time - toMs(before.at)) / STEP;
   const shift = continuousValue(gauge, { value: 0, takenAt });
-  const [low, high] = ['low', 'high'].map((end) => before[end] + share * (after[end] - before[end]) - shift);
-  return { low, high };
+  return ['low', 'high'].map((end) => before[end] + share * (after[end] - before[end]) - shift);
+}
+
+/**
+ * The expected range, in whole steps of the gauge, if a new reading lies outside it; else null. One that repeats the
+ * `last` reading confirms it, and is not questioned.
+ */
+export function rangeMissed(gauge, analysis, reading, last) {
+  const range = !opensReplacement(gauge, reading, last) && expectedRange(gauge, analysis, reading.takenAt);
+  const { slowestDrift, leastScatter } = VERDICT_LIMITS[gauge.unit];
+  if (!range || Math.abs(changeBetween(gauge, last, reading)) <= slowestDrift) return null;
+  const step = Math.max(analysis.resolution, 2 * leastScatter);
+  const inSteps = (value, round) => tidy(last.value + step * round((value - last.value) / step));
+  const [low, high] = [inSteps(range[0], Math.floor), inSteps(range[1], Math.ceil)];
+  return reading.value < low || reading.value > high ? [low, high] : null;
 }

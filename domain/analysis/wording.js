@@ -181,11 +181,10 @@ function stillNeeded({ days, readings }) {
 
 /** What else a reader should know about the fit, as `[{label, value}]`. The `essential` ones belong even in a summary. */
 export function verdictDetails(gauge, analysis, units, dates = datesIn('UTC')) {
-  const { verdict, perDegree, lagDays, scatter, totalDrift, recent, slips, basis, points } = analysis;
+  const { verdict, perDegree, lagDays, scatter, totalDrift, recent, slips, daysWithoutTemperature } = analysis;
   const { fine, signed } = sizeWriter(gauge, analysis, units);
   const degree = displayUnit('C', units);
   const fitted = verdict !== 'too-early' && scatter !== null;
-  const unused = basis === 'temperature' ? points.filter(({ tempC }) => tempC === null).length : 0;
   const movedBefore = recent && Math.abs(recent.earlierMovement) >= VERDICT_LIMITS[gauge.unit].slowestDrift;
   return [
     fitted &&
@@ -202,7 +201,11 @@ export function verdictDetails(gauge, analysis, units, dates = datesIn('UTC')) {
       value: signed(recent.earlierMovement),
     },
     fitted && { label: 'Scatter about the fit', value: fine(scatter) },
-    fitted && unused > 0 && { label: 'Left out for lack of a temperature', value: count(unused, 'day') },
+    fitted &&
+      daysWithoutTemperature > 0 && {
+        label: 'Left out for lack of a temperature',
+        value: count(daysWithoutTemperature, 'day'),
+      },
     slips.length > 0 && {
       essential: true,
       label: 'Left out as far from the rest',

@@ -1,3 +1,4 @@
+import { spreadOut } from '../collections.js';
 import { movementOf, stepsOf } from '../movement.js';
 import { toMs } from '../time.js';
 
@@ -99,10 +100,7 @@ export function fittedLines(gauge, analysis, unit) {
   const moved = (value) => movementOf(gauge, { value, takenAt: -Infinity });
   function daily(name) {
     const known = analysis.points.filter((day) => day[name] !== null);
-    const step = Math.ceil(known.length / MOST_FITTED_POINTS);
-    const points = known
-      .filter((day, index) => index % step === 0 || index === known.length - 1)
-      .map((day) => ({ x: toMs(day.at), y: moved(day[name]) }));
+    const points = spreadOut(known, MOST_FITTED_POINTS).map((day) => ({ x: toMs(day.at), y: moved(day[name]) }));
     return withSilences(gauge, points);
   }
   const points = {

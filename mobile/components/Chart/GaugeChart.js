@@ -48,7 +48,7 @@ export function GaugeChart({ gauge }) {
         <Chart
           label={`Chart of ${gauge.label}`}
           heading={`${gauge.label}: ${chart.title.toLowerCase()}`}
- siteId={gauge.siteId}
+          siteId={gauge.siteId}
           chart={chart}
           zoom={zoom}
           onZoom={setZoom}

@@ -23,7 +23,12 @@ export function GaugePicker({ gauges, zones, chosen, onPick, onClose }) {
       {isFull && <Text variant="caption">A chart holds {MOST_COMPARED} gauges.</Text>}
       <Inline>
         <Button variant="secondary" title="Clear" disabled={picked.length === 0} onPress={() => setPicked([])} />
-        <Button grow title={`Compare ${plural(picked.length, 'gauge')}`} disabled={picked.length === 0} onPress={() => onPick(picked)} />
+        <Button
+          grow
+          title={`Compare ${plural(picked.length, 'gauge')}`}
+          disabled={picked.length === 0}
+          onPress={() => onPick(picked)}
+        />
       </Inline>
     </>
   );
@@ -40,7 +45,9 @@ export function GaugePicker({ gauges, zones, chosen, onPick, onClose }) {
           onChange={(on) => setPicked((ids) => [...ids.filter((id) => id !== gauge.id), ...(on ? [gauge.id] : [])])}
         />
       ))}
-      {found.length > MOST_LISTED && <Text variant="caption">Search to find the other {found.length - MOST_LISTED}.</Text>}
+      {found.length > MOST_LISTED && (
+        <Text variant="caption">Search to find the other {found.length - MOST_LISTED}.</Text>
+      )}
       {found.length === 0 && <Text variant="caption">Nothing found. Try fewer or other words.</Text>}
     </Sheet>
   );

@@ -45,7 +45,9 @@ function PictureSheet({ chart, label, headings, onClose }) {
       <View accessible role="img" aria-label={`Picture: ${label}`} style={{ aspectRatio: width / height }}>
         <SvgAst ast={ast} override={{ ref: drawing, width: '100%', height: '100%' }} />
       </View>
-      {events.length < chart.events.length && !chart.against && <Text variant="caption">Diary entries that are not shared are left out.</Text>}
+      {events.length < chart.events.length && !chart.against && (
+        <Text variant="caption">Diary entries that are not shared are left out.</Text>
+      )}
     </Sheet>
   );
 }

@@ -31,7 +31,8 @@ function useFetchedSeries(gauges, { from, to, points }) {
   const key = keyOf(gauges);
   const load = useCallback(
     async (show) => {
-      const byId = async (work) => Object.fromEntries(await Promise.all(key.split(',').map(async (id) => [id, await work(id)])));
+      const byId = async (work) =>
+        Object.fromEntries(await Promise.all(key.split(',').map(async (id) => [id, await work(id)])));
       const stored = await byId(async (id) => ({ buckets: await storedSeries(account, id, { from, to }) }));
       if (Object.values(stored).some(({ buckets }) => buckets)) show(stored);
       return byId(async (id) => {
@@ -60,7 +61,11 @@ export function useSeriesOfEach(gaugeIds, { from, to, points } = {}) {
   const { data, error, running } = useFetchedSeries(gauges.filter(isLogged), { from, to, points });
 
   const each = useMemo(
-    () => gauges.map((gauge, index) => ({ gauge, buckets: bucketsOf(gauge, readings[index], data?.[gauge.id], { from, to }) })),
+    () =>
+      gauges.map((gauge, index) => ({
+        gauge,
+        buckets: bucketsOf(gauge, readings[index], data?.[gauge.id], { from, to }),
+      })),
     [gauges, readings, data, from, to],
   );
   return { each, loading: (Boolean(unread) && !local.error) || (running && !data), error: local.error ?? error };

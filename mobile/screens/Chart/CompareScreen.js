@@ -49,7 +49,9 @@ function Compare({ site, zoneId }) {
   }
   return (
     <Screen wide>
-      {groups.length > 1 && <SelectField label="Show" options={groups} value={choice.group} onChange={(group) => choose({ group })} />}
+      {groups.length > 1 && (
+        <SelectField label="Show" options={groups} value={choice.group} onChange={(group) => choose({ group })} />
+      )}
       <Card title="Movement" action={<Button variant="text" title="Choose gauges" onPress={() => setPicking(true)} />}>
         {error && <Banner tone="warning" title="Showing what this device holds" message={error.message} />}
         {loading && !zoom ? (
@@ -77,7 +79,15 @@ function Compare({ site, zoneId }) {
           onChange={(withTemperature) => choose({ withTemperature })}
         />
       </Card>
-      {picking && <GaugePicker gauges={candidates} zones={zones} chosen={gaugeIds} onPick={pick} onClose={() => setPicking(false)} />}
+      {picking && (
+        <GaugePicker
+          gauges={candidates}
+          zones={zones}
+          chosen={gaugeIds}
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -32,14 +32,22 @@ function Form({ siteId, entry, onDone }) {
         multiline
         label="What happened"
         placeholder="Piling"
-        hint={form.values.shared ? 'Read by anyone with a link to the site, and in reports.' : 'Read by the site’s team only.'}
+        hint={
+          form.values.shared
+            ? 'Read by anyone with a link to the site, and in reports.'
+            : 'Read by the site’s team only.'
+        }
         {...form.field('text')}
       />
       <DateField label="Day" {...form.dayField('at')} />
       <DateField label="Last day" emptyText="Only if it went on" {...form.dayField('until')} />
       <SwitchField label="Shared" hint="Shown on links, in reports and in saved pictures." {...form.field('shared')} />
       {entry && (
-        <Button variant="dangerText" title="Delete entry" onPress={async () => (await confirm(DELETE)) && form.remove()} />
+        <Button
+          variant="dangerText"
+          title="Delete entry"
+          onPress={async () => (await confirm(DELETE)) && form.remove()}
+        />
       )}
     </FormScreen>
   );

@@ -31,7 +31,11 @@ function Diary({ site, navigation }) {
             <Text variant="strong">{entry.text}</Text>
             <Inline>
               <Text variant="caption">{formatPeriod(DEVICE_DATES, entry.at, entry.until)}</Text>
-              {entry.shared ? <Chip label="Shared" tone="accent" icon="link" /> : <Chip label="Team only" icon="lock-closed" />}
+              {entry.shared ? (
+                <Chip label="Shared" tone="accent" icon="link" />
+              ) : (
+                <Chip label="Team only" icon="lock-closed" />
+              )}
               <SyncChip record={entry} />
             </Inline>
           </Card>
