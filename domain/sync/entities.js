@@ -3,6 +3,7 @@ import { id, requiredText, time, writable } from '../schemas/fields.js';
 import { ALERT_SCHEMA, THRESHOLD_SCHEMA, TRIGGER_SCHEMA } from '../schemas/alerts.js';
 import { DIARY_ENTRY_SCHEMA } from '../schemas/diary.js';
 import { GAUGE_SCHEMA, READING_SCHEMA } from '../schemas/gauges.js';
+import { PLAN_FILE_FIELDS } from '../schemas/plans.js';
 import { POINT_SCHEMA } from '../schemas/points.js';
 import { SITE_SCHEMA } from '../schemas/sites.js';
 import { VISIT_SCHEMA } from '../schemas/visits.js';
@@ -61,7 +62,7 @@ export const ENTITIES = defineEntities({
     parent: 'site',
     schema: writable({ siteId: id, name: requiredText(80) }),
     writers: BY_ENGINEERS,
-    file: { upload: '/sites/:id/plans', download: '/plans/:id', fields: { fileId: id.optional() } },
+    file: { upload: '/sites/:id/plans', download: '/plans/:id', fields: PLAN_FILE_FIELDS },
     erased: { name: '' },
     example: { name: 'North façade' },
   },
@@ -94,7 +95,7 @@ export const ENTITIES = defineEntities({
       pendingCount: 0,
       denseCount: 0,
     },
-    erased: { label: '', latest: null, baseline: null, rate: null, stale: null, lat: null, lng: null },
+    erased: { label: '', latest: null, baseline: null, rate: null, stale: null, lat: null, lng: null, directions: null },
     example: { type: 'crack', kind: 'mechanical', model: 'G1', label: 'North crack', unit: 'mm' },
   },
 

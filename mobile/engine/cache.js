@@ -33,27 +33,42 @@ function holderOf({ records }, fileId) {
   return others.find((record) => fileIdOf(record) === fileId) ?? { entity: 'photo', id: fileId, siteId: NO_SITE };
 }
 
+export const copyName = (holder, thumb) => `${holder.siteId}/${thumb ? 'thumb-' : ''}${photoFile(fileIdOf(holder))}`;
+
+/** Downloads a record's picture, and gives its size in bytes. */
+export async function fetchCopy(account, holder, thumb) {
+  const path = ENTITIES[holder.entity].file.download.replace(':id', holder.id);
+  const { type, read } = await account.client().open(path, { params: thumb ? { size: 'thumb' } : undefined });
+  let bytes = 0;
+  const counting = (write) =>
+    read((chunk) => {
+      write(chunk);
+      bytes += chunk.length;
+    });
+  await account.db.cachedPhotos.receive(copyName(holder, thumb), { type, read: counting });
+  return bytes;
+}
+
 /**
  * A local address for the picture of any record, named by its `fileIdOf`: this phone's own file, or a copy, which is
- * downloaded if there is none.
+ * downloaded if there is none. If that fails, its thumbnail will do.
  */
 export async function photoUri(account, fileId, { thumb, siteId }) {
   const { ownPhotos, cachedPhotos } = account.db;
-  const holder = holderOf(account.getState(), fileId);
-  const name = `${siteId ?? holder.siteId}/${thumb ? 'thumb-' : ''}${photoFile(fileId)}`;
-  const stored = (await ownPhotos.uriOf(photoFile(fileId))) ?? (await cachedPhotos.uriOf(name));
+  const holder = { ...holderOf(account.getState(), fileId), ...(siteId && { siteId }) };
+  const copy = (small) => cachedPhotos.uriOf(copyName(holder, small));
+  // The own file of a plan with a `page` is the PDF.
+  const stored = (holder.page ? null : await ownPhotos.uriOf(photoFile(fileId))) ?? (await copy(thumb));
   if (stored) return stored;
-  const path = ENTITIES[holder.entity].file.download.replace(':id', holder.id);
-  await cachedPhotos.receive(
-    name,
-    await account.client().open(path, { params: thumb ? { size: 'thumb' } : undefined }),
+  return fetchCopy(account, holder, thumb).then(
+    () => copy(thumb),
+    async (error) => (await copy(true)) ?? Promise.reject(error),
   );
-  return cachedPhotos.uriOf(name);
 }
 
-export async function forgetCachedWhere({ db }, isUnwantedSite) {
+export async function forgetCachedWhere({ db }, isUnwantedSite, spared) {
   await db.cache.removeMany((await db.cache.keys()).filter((key) => isUnwantedSite(key.split(':')[0])));
-  await db.cachedPhotos.removeWhere((name) => isUnwantedSite(name.split('/')[0]));
+  await db.cachedPhotos.removeWhere((name) => isUnwantedSite(name.split('/')[0]) && !spared?.has(name));
 }
 
 export const forgetCached = (account, siteIds) =>

@@ -2,6 +2,7 @@ import { HOUR, toIso, toMs } from '../../domain/time.js';
 import { photoUri } from './cache.js';
 import { fetchSeries, keepNewestLogged } from './loggedReadings.js';
 import { setPreference } from './preferences.js';
+import { pictureDownloads } from './sitePictures.js';
 import { selectGroup, selectRecords } from '../context/store/selectors/records.js';
 
 // A site's typed readings are always on the phone. Keeping it offline adds what is otherwise fetched when opened.
@@ -18,6 +19,7 @@ export async function keepSiteOffline(account, siteId, onProgress) {
   const readingIds = new Set(details.filter(({ entity }) => entity === 'reading').map(({ id }) => id));
   const photos = details.filter(({ entity, readingId }) => entity === 'photo' && readingIds.has(readingId));
   const steps = [
+    ...(await pictureDownloads(account, siteId)),
     ...logged.map(
       ({ id }) =>
         async () =>

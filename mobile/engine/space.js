@@ -5,6 +5,7 @@ import { forgetCachedWhere } from './cache.js';
 import { serverTimeOf } from './clock.js';
 import { selectKeptAt } from './offline.js';
 import { isUpload, uploadedFileId } from './queue/entries.js';
+import { copiesAhead } from './sitePictures.js';
 
 const bytesOf = (files) => files.reduce((sum, { size }) => sum + size, 0);
 const filesOf = (entries) => new Set(entries.filter(isUpload).map((entry) => photoFile(uploadedFileId(entry))));
@@ -40,6 +41,6 @@ export function forgetOldChanges(account) {
 }
 
 export async function freeSpace(account) {
-  await forgetCachedWhere(account, (siteId) => !selectKeptAt(account.getState(), siteId));
+  await forgetCachedWhere(account, (siteId) => !selectKeptAt(account.getState(), siteId), copiesAhead(account.getState()));
   await forgetOldChanges(account);
 }

@@ -5,20 +5,20 @@ export const MAX_ZOOM = 16;
 export const WHOLE_PLAN = { x: 0.5, y: 0.5, zoom: 1 };
 
 /** Keeps a pin on the plan's edge in the frame. */
-export const MARGIN = 36;
+export const MARGIN = 20;
 
 const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
 export function sheetIn(frame, aspect) {
-  const width = Math.max(1, Math.min(frame.width - MARGIN, (frame.height - MARGIN) * aspect));
+  const width = Math.max(1, Math.min(frame.width - 2 * MARGIN, (frame.height - 2 * MARGIN) * aspect));
   return { width, height: width / aspect };
 }
 
 /** The nearest view that leaves no more than the margin of the frame empty. */
-export function withinPlan({ x, y, zoom: wanted }, sheet, frame, margin = MARGIN) {
+export function withinPlan({ x, y, zoom: wanted }, sheet, frame) {
   const zoom = clamp(wanted, 1, MAX_ZOOM);
   function along(centre, side) {
-    const reach = Math.min(0.5, (frame[side] / 2 - (zoom > 1 ? margin : 0)) / (sheet[side] * zoom));
+    const reach = Math.min(0.5, (frame[side] / 2 - MARGIN) / (sheet[side] * zoom));
     return clamp(centre, reach, 1 - reach);
   }
   return { x: along(x, 'width'), y: along(y, 'height'), zoom };

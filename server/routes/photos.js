@@ -6,6 +6,10 @@ import { photoQuery } from '../http/query.js';
 import { readUpload } from '../http/upload.js';
 import { readPhoto } from '../services/photos/files.js';
 import { uploadFile } from '../services/photos/upload.js';
+import { storePlanFiles } from '../services/plans/files.js';
+
+/** Where an entity's file need not be a photo. */
+const STORES = { plan: storePlanFiles };
 
 function registerUpload(http, app, entity) {
   const { noun, parent, ancestorFields, schema, file } = ENTITIES[entity];
@@ -20,7 +24,7 @@ function registerUpload(http, app, entity) {
     { config: parentInPath ? memberOf(parent) : signedIn, schema: { summary, upload } },
     async (request) => {
       const given = await readUpload(request, { maxBytes: MAX_PHOTO_BYTES });
-      return uploadFile(app, request.userId, entity, { [parentField]: request.record?.id, ...given });
+      return uploadFile(app, request.userId, entity, { [parentField]: request.record?.id, ...given }, STORES[entity]);
     },
   );
 }

@@ -60,12 +60,12 @@ async function uploadsFor(account, lookup, reading, photos) {
 
 /** Queues a new record with its file, or another file for a record. That takes the place of one not yet sent. */
 async function queueFile(account, queue, { change, file, current }) {
-  const upload = newEntry(account, { ...change, action: 'upload' });
+  const upload = newEntry(account, { ...change, action: 'upload', fields: { ...change.fields, ...file.fields } });
   if (current) {
     const { schema, file: declared } = ENTITIES[change.entity];
     // Where a file cannot be replaced, this is the same save made twice.
     if (!declared.fields?.fileId) return {};
-    const fields = { ...schema.create.parse(current), ...change.fields, fileId: account.newId() };
+    const fields = { ...schema.create.parse(current), ...upload.fields, fileId: account.newId() };
     Object.assign(upload, { fields, replaces: true });
   }
   await account.db.ownPhotos.copyIn(file.uri, photoFile(uploadedFileId(upload)));
@@ -93,7 +93,7 @@ function apartFromUploads(change, queue) {
 
 /**
  * Checks and queues `[{entity, fields, id?, photos?, file?}]`, and resolves with their ids once all are stored. Nothing
- * is stored unless all are valid. `photos` go on a reading, and `file` is `{uri}` for an entity that holds one.
+ * is stored unless all are valid. `photos` go on a reading, and `file` is `{uri, fields?}` for an entity that holds one.
  * A `stamp` dates a change earlier than now. With `whole`, the server too takes all of the changes or none.
  */
 export async function saveMany(account, writes, { whole = false } = {}) {

@@ -5,6 +5,7 @@ import { listenForEvents } from '../../api/events.js';
 import { refreshKeptSites } from '../offline.js';
 import { nextUpload } from '../queue/entries.js';
 import { retryPhotos } from '../queue/repairs.js';
+import { fetchPicturesAhead } from '../sitePictures.js';
 import { forgetOldChanges } from '../space.js';
 import { sendChanges } from './exchange.js';
 import { uploadNextFile } from './photos.js';
@@ -97,6 +98,7 @@ export function startSyncLoop(account, { onReconnect }) {
       if (files.isIdle() && nextUpload(account.getState().queue)) files.runIn(0);
     }
     if (performance.now() - tidiedAt > HOUR) tidy().catch(account.report);
+    fetchPicturesAhead(account).catch((error) => error instanceof AppError || account.report(error));
     changes.runIn(POLL_INTERVAL);
   }
 

@@ -45,7 +45,7 @@ export function usePlanZoom(sheet, frame) {
       zoomStep: 1,
       contentWidth: sheet.width,
       contentHeight: sheet.height,
-      panBoundaryPadding: step > 1 ? MARGIN / step : 0,
+      panBoundaryPadding: MARGIN,
       zoomAnimatedValue: animated.zoom,
       panAnimatedValueXY: animated.pan,
       visualTouchFeedbackEnabled: false,

@@ -67,11 +67,11 @@ async function saveUpload(transaction, userId, entity, fields, stored) {
 }
 
 /** Makes a record of an entity that holds a file, or gives one another file. It is safe to repeat. */
-export async function uploadFile(app, userId, entity, { id = randomUUID(), file, ...given }) {
+export async function uploadFile(app, userId, entity, { id = randomUUID(), file, ...given }, store = storePhotoFiles) {
   const fields = { id, ...given };
   const { parent, existing, isRepeat } = await checkUpload(app.db, userId, entity, fields);
   if (isRepeat) return { id, storageKey: existing.storageKey };
-  const stored = await storePhotoFiles(app, id, file);
+  const stored = await store(app, id, file, fields);
   if (FEED_TABLES[entity].columns.takenAt) fields.takenAt ??= await timeInFile(app, file, parent.siteId);
   const { storageKey } = await writeSites(app, [parent.siteId], (transaction) =>
     saveUpload(transaction, userId, entity, fields, stored),
