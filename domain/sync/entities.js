@@ -95,7 +95,16 @@ export const ENTITIES = defineEntities({
       pendingCount: 0,
       denseCount: 0,
     },
-    erased: { label: '', latest: null, baseline: null, rate: null, stale: null, lat: null, lng: null, directions: null },
+    erased: {
+      label: '',
+      latest: null,
+      baseline: null,
+      rate: null,
+      stale: null,
+      lat: null,
+      lng: null,
+      directions: null,
+    },
     example: { type: 'crack', kind: 'mechanical', model: 'G1', label: 'North crack', unit: 'mm' },
   },
 

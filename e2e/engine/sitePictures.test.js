@@ -15,7 +15,8 @@ before(async () => (server = await startTestServer()));
 after(() => server.close());
 
 async function addPictures(owner, { id, siteId }) {
-  const upload = async (path, fields) => (await owner.post(path, formOf({ ...fields, file: await plainJpeg() }))).body.id;
+  const upload = async (path, fields) =>
+    (await owner.post(path, formOf({ ...fields, file: await plainJpeg() }))).body.id;
   return [await upload(`/sites/${siteId}/plans`, { name: 'Cellar' }), await upload(`/gauges/${id}/location-photo`)];
 }
 

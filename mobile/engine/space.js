@@ -41,6 +41,10 @@ export function forgetOldChanges(account) {
 }
 
 export async function freeSpace(account) {
-  await forgetCachedWhere(account, (siteId) => !selectKeptAt(account.getState(), siteId), copiesAhead(account.getState()));
+  await forgetCachedWhere(
+    account,
+    (siteId) => !selectKeptAt(account.getState(), siteId),
+    copiesAhead(account.getState()),
+  );
   await forgetOldChanges(account);
 }

@@ -16,8 +16,9 @@ export function OfflineSitesScreen() {
         search={SEARCH}
         header={
           <Text variant="caption">
-            Every site, gauge and typed reading is already on this device, with up to 50 MB of plans and location photos.
-            Keeping a site offline adds the rest of those, its sensor charts, recent sensor readings and thumbnails.
+            Every site, gauge and typed reading is already on this device, with up to 50 MB of plans and location
+            photos. Keeping a site offline adds the rest of those, its sensor charts, recent sensor readings and
+            thumbnails.
           </Text>
         }
         empty={<EmptyState icon="business-outline" title="No sites yet" message="Create one on the Sites tab." />}
