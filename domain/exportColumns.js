@@ -1,20 +1,20 @@
-import { UNIT_SYMBOLS } from './gauges.js';
+import { displayUnit } from './units.js';
 
 /**
  * The columns of an export, in order, for gauges of these `units`. The importer knows our own files by these headers.
  * Where units are mixed, as in the csv of a whole site, the headers name none and the Unit column tells them apart.
  */
-export function exportColumns(units) {
+export function exportColumns(units, timeZone = 'UTC', choices) {
   const [unit, ...others] = new Set(units);
-  const measured = (name) => (unit && others.length === 0 ? `${name} (${UNIT_SYMBOLS[unit]})` : name);
+  const measured = (name) => (unit && others.length === 0 ? `${name} (${displayUnit(unit, choices).symbol})` : name);
   return [
-    { key: 'takenAt', header: 'Time (UTC)' },
+    { key: 'takenAt', header: `Time (${timeZone})` },
     { key: 'gauge', header: 'Gauge' },
     { key: 'value', header: measured('Raw') },
     { key: 'compensatedValue', header: measured('Compensated') },
     { key: 'movement', header: measured('Movement') },
     { key: 'unit', header: 'Unit' },
-    { key: 'tempC', header: 'Temperature (°C)' },
+    { key: 'tempC', header: `Temperature (${displayUnit('C', choices).symbol})` },
     { key: 'tempOrigin', header: 'Temperature origin' },
     { key: 'humidityPct', header: 'Humidity (%RH)' },
     { key: 'source', header: 'Source' },
@@ -24,6 +24,7 @@ export function exportColumns(units) {
     { key: 'gaugeId', header: 'Gauge id' },
     // In the instrument's own units, before the gauge's zero and factor.
     { key: 'asRead', header: 'As read' },
+    { key: 'asReadUnit', header: 'Unit as read' },
   ];
 }
 

@@ -7,6 +7,9 @@ export const EXPORT_FORMATS = {
   zip: { name: 'ZIP with photos', mediaType: 'application/zip' },
 };
 
+/** What the cells of a table of dates by gauges can hold. */
+export const TABLE_SERIES = { raw: 'Raw', compensated: 'Compensated', movement: 'Movement' };
+
 // File systems allow 255 bytes, a UTF-16 unit takes up to 3, and a timestamp, a number and an extension follow.
 const LONGEST_STEM = 75;
 // Control characters, and the marks that reverse text and so could disguise an extension.

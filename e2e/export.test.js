@@ -37,24 +37,34 @@ test('acceptance check 11: a ZIP export holds readings.csv and photos with times
   assert.equal(name, 'Mill house.zip');
   assert.deepEqual(
     [...files.keys()],
-    ['readings.csv', 'North crack_20260106T093000Z.jpg', 'North crack_20260106T093000Z_2.jpg'],
+    ['readings.csv', 'North crack_20260106T103000+0100.jpg', 'North crack_20260106T103000+0100_2.jpg'],
   );
   assert.equal(csvRows(files.get('readings.csv'))[0].Comment, 'By the façade');
 });
 
-test('a gauge is exported alone from its own screen', async () => {
+test('a gauge is exported alone from its own screen, once it has a reading', async () => {
   const owner = await app.server.signUp();
   const gauge = await owner.createGauge();
-  await owner.createGauge({ siteId: gauge.siteId, label: 'Another' });
+  await owner.createReading(await owner.createGauge({ siteId: gauge.siteId, label: 'Another' }));
   const page = await app.open(owner, { path: `gauges/${gauge.id}` });
   await press(page, /Export/);
+  await press(page, 'Export');
+  await see(page, 'There is no approved reading yet');
+  await seeNo(page, 'Exported');
+
+  await owner.createReading(gauge, { takenAt: '2026-06-01T00:00:00+02:00' });
+  await choose(page, 'Dates by gauges');
   const { name, bytes } = await download(page, 'Export');
   assert.equal(name, 'Mill house - North crack.xlsx');
-  assert.deepEqual(await workbookSheets(bytes), [{ name: 'North crack', rows: [] }]);
+  assert.deepEqual(await workbookSheets(bytes), [
+    { name: 'Raw', rows: [{ 'Date (Europe/Paris)': new Date('2026-06-01'), 'North crack (mm)': 0.5 }] },
+  ]);
+  await screenshot(page, 'export-table');
 });
 
-test("the range is whole days in the user's time zone, on a day of 25 hours too", async () => {
-  const { owner, gauge, page } = await openExport({ timezoneId: 'America/New_York' });
+test("the range is whole days in the site's time zone, on a day of 25 hours too", async () => {
+  const { owner, gauge, page } = await openExport({ timezoneId: 'Asia/Tokyo' });
+  await owner.edit('site', gauge.siteId, { timeZone: 'America/New_York' });
   const times = {
     2: '2026-10-31T23:59:59-04:00',
     3: '2026-11-01T00:00:00-04:00',

@@ -5,11 +5,13 @@ import { DAY } from '../../domain/time.js';
 // In a query string, an offset's unescaped + arrives as a space.
 const instant = z.string().overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'));
 
-function timeOrDate(offsetInDay) {
-  return instant
-    .pipe(z.union([time, z.iso.date()], 'Must be an ISO 8601 date, or a time with a zone'))
-    .transform((text) => Date.parse(text) + (text.includes('T') ? 0 : offsetInDay));
-}
+/** Left as text, for a caller that knows the zone of a date. */
+export const timeOrDateText = instant.pipe(
+  z.union([time, z.iso.date()], 'Must be an ISO 8601 date, or a time with a zone'),
+);
+
+const timeOrDate = (offsetInDay) =>
+  timeOrDateText.transform((text) => Date.parse(text) + (text.includes('T') ? 0 : offsetInDay));
 
 /** A time, as epoch milliseconds. */
 export const queryTime = timeOrDate(0);

@@ -73,11 +73,11 @@ export function valueReader(table, series, mapping) {
     if (valueError(gauge, value)) return { reason: outOfRange(gauge, value), rawValue: number };
     const reading = { takenAt, value, asRead, comment: readComment(cells), ...readConditions(cells) };
     if (!table.own) return reading;
-    const figure = (key) => tidy(readNumber(cells[table.own[key]], decimalMark).number * scale);
+    const figure = (key, by = scale) => tidy(readNumber(cells[table.own[key]], decimalMark).number * by);
     const figures = {
       compensatedValue: figure('compensatedValue'),
       movement: figure('movement'),
-      asRead: figure('asRead'),
+      asRead: figure('asRead', cells[table.own.asReadUnit] === unit ? scale : 1),
     };
     return { ...reading, ...figures, tempOrigin: cells[table.own.tempOrigin] };
   }

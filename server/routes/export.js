@@ -1,10 +1,22 @@
-import { EXPORT_FORMATS } from '../../domain/exportFiles.js';
+import { z } from 'zod';
+import { EXPORT_FORMATS, TABLE_SERIES } from '../../domain/exportFiles.js';
 import { id, oneOf } from '../../domain/schemas/fields.js';
 import { memberOf } from '../http/access.js';
 import { attachment } from '../http/download.js';
-import { timeRange } from '../http/query.js';
+import { timeOrDateText } from '../http/query.js';
 
-const querystring = timeRange.safeExtend({ format: oneOf(Object.keys(EXPORT_FORMATS)), gaugeId: id.optional() });
+const yesOrNo = z.stringbool('Must be true or false').optional();
+
+const querystring = z.object({
+  format: oneOf(Object.keys(EXPORT_FORMATS)),
+  from: timeOrDateText.optional(),
+  to: timeOrDateText.optional(),
+  gaugeId: id.optional(),
+  local: yesOrNo.describe("Use the site's time zone and units, and not UTC and metric"),
+  layout: oneOf(['list', 'table']).default('list').describe('A row for each reading, or dates by gauges'),
+  series: oneOf(Object.keys(TABLE_SERIES)).default('raw').describe("What a table's cells hold"),
+  refuseEmpty: yesOrNo.describe('Answer 409 in place of a file with no readings'),
+});
 
 export function register(http, app) {
   const running = new Set();

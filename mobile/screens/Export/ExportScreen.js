@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { EXPORT_FORMATS } from '../../../domain/exportFiles.js';
+import { EXPORT_FORMATS, TABLE_SERIES } from '../../../domain/exportFiles.js';
+import { siteZone } from '../../../domain/sites.js';
 import { ChoiceField, DateField } from '../../components/Form/index.js';
 import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
 import { SiteGate } from '../../components/Site/SiteGate.js';
@@ -11,10 +12,22 @@ import { useOnline } from '../../hooks/Sync/useOnline.js';
 import { formatBytes, plural } from '../../utils/format.js';
 
 const FORMATS = Object.entries(EXPORT_FORMATS).map(([value, { name }]) => ({ value, label: name }));
+const LAYOUTS = [
+  { value: 'list', label: 'Every reading' },
+  { value: 'table', label: 'Dates by gauges' },
+];
+const SERIES = Object.entries(TABLE_SERIES).map(([value, label]) => ({ value, label }));
 const CONTENTS = {
-  xlsx: 'A workbook with one sheet per gauge.',
-  csv: 'One table, for any spreadsheet or script.',
-  zip: 'readings.csv, and each photo named by its gauge and time.',
+  list: {
+    xlsx: 'A workbook with one sheet per gauge.',
+    csv: 'One table, for any spreadsheet or script.',
+    zip: 'readings.csv, and each photo named by its gauge and time.',
+  },
+  table: {
+    xlsx: 'One sheet, with a row for each day and a column for each gauge.',
+    csv: 'A row for each day, and a column for each gauge.',
+    zip: 'table.csv, beside readings.csv and the photos.',
+  },
 };
 
 const checkRange = (fields) =>
@@ -47,7 +60,7 @@ function ExportForm({ site, gauge }) {
     message: 'The file is made on the server, so readings and photos that are only on this device will not be in it.',
   };
   const form = useForm({
-    initial: { format: 'xlsx', from: null, to: null },
+    initial: { format: 'xlsx', layout: 'list', series: 'raw', from: null, to: null },
     check: checkRange,
     async onSubmit(fields) {
       setExported(null);
@@ -64,6 +77,7 @@ function ExportForm({ site, gauge }) {
     );
   }
 
+  const { format, layout } = form.values;
   const footer = (
     <>
       {form.message && <Banner tone="danger" message={form.message} />}
@@ -91,12 +105,22 @@ function ExportForm({ site, gauge }) {
       )}
       {unsentCount > 0 && <Banner tone="warning" {...unsent} />}
       <Card title={gauge ? `${gauge.label}, ${site.name}` : `${site.name}, ${plural(gauges.length, 'gauge')}`}>
-        <ChoiceField label="Format" options={FORMATS} hint={CONTENTS[form.values.format]} {...form.field('format')} />
+        <ChoiceField label="Format" options={FORMATS} {...form.field('format')} />
+        <ChoiceField label="Layout" options={LAYOUTS} hint={CONTENTS[layout][format]} {...form.field('layout')} />
+        {layout === 'table' && (
+          <ChoiceField
+            label="Figure"
+            options={SERIES}
+            hint="From the gauge’s last reading of that day."
+            {...form.field('series')}
+          />
+        )}
         <DateField label="First day" emptyText="From the start" {...form.field('from')} />
         <DateField label="Last day" emptyText="Until now" {...form.field('to')} />
       </Card>
       <Text variant="caption">
-        Both days are included, in your time zone. The file holds approved readings, in metric units and UTC.
+        Both days are included. The file holds approved readings, in the site’s time zone ({siteZone(site)}) and its
+        units ({site.units ?? 'metric'}).
       </Text>
     </Screen>
   );

@@ -1,13 +1,13 @@
 import { readPhoto } from '../photos/files.js';
 import { csvText } from './csv.js';
 
-/** The entries of a zip export: the table, and then each photo that it names. */
-export async function* archiveEntries(app, gauges, rows) {
-  yield { name: 'readings.csv', content: csvText(gauges, rows) };
+/** The entries of a zip export: its `tables` by file name, and then each photo that they name. */
+export async function* archiveEntries(app, tables, namedPhotos, clock) {
+  for (const [name, table] of Object.entries(tables)) yield { name, content: csvText(table, clock) };
 
   // One lost file must not hold back a site's whole record, nor go unmentioned.
   const missing = [];
-  for (const photo of rows.namedPhotos) {
+  for (const photo of namedPhotos) {
     try {
       yield { name: photo.name, content: await readPhoto(app, photo, 'full'), mtime: new Date(photo.takenAt) };
     } catch (error) {

@@ -1,5 +1,4 @@
-import { exportColumns, guardText } from '../../../domain/exportColumns.js';
-import { toIso } from '../../../domain/time.js';
+import { guardText } from '../../../domain/exportColumns.js';
 
 const BYTE_ORDER_MARK = '\ufeff';
 
@@ -9,14 +8,12 @@ function cell(value) {
   return /[",;\t\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-/** The text of one table for all the gauges, in pieces. */
-export async function* csvText(gauges, rows) {
-  const columns = exportColumns(gauges.map(({ unit }) => unit));
+/** The text of a table, in pieces. */
+export async function* csvText({ columns, pages }, clock) {
+  const writers = columns.map(({ key }) => ({ takenAt: clock.isoTime, day: clock.isoDate })[key] ?? cell);
   const line = (valueOf) => `${columns.map(valueOf).join(',')}\r\n`;
-  const rowLine = (row) => line(({ key }) => (key === 'takenAt' ? toIso(row.takenAt) : cell(row[key])));
+  const rowLine = (row) => line(({ key }, index) => writers[index](row[key]));
 
   yield BYTE_ORDER_MARK + line(({ header }) => cell(header));
-  for (const gauge of gauges) {
-    for await (const page of rows.pagesOf(gauge)) yield page.map(rowLine).join('');
-  }
+  for await (const page of pages) yield page.map(rowLine).join('');
 }

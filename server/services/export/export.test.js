@@ -8,6 +8,7 @@ import { formOf } from '../../testing/client.js';
 import { addLoggedReadings } from '../../testing/loggedReadings.js';
 import { plainJpeg } from '../../testing/images.js';
 import { startTestServer } from '../../testing/server.js';
+import { exportClock } from './clock.js';
 import { exportRows } from './rows.js';
 import { workbookEntries } from './workbook.js';
 import { zipStream } from './zipStream.js';
@@ -46,6 +47,7 @@ test('a csv starts with a byte-order mark and gives each figure with its unit', 
     Gauge: 'North façade',
     'Raw (mm)': '-0.5',
     'As read': '-0.5',
+    'Unit as read': 'mm',
     'Compensated (mm)': '-0.512',
     'Movement (mm)': '-0.5',
     Unit: 'mm',
@@ -144,11 +146,9 @@ test('a gauge with more rows than a sheet holds continues on another, and loses 
   const gauge = await owner.createGauge();
   await addLoggedReadings(server.app, gauge, 2400);
   async function sheetsOf(lines) {
-    const entries = workbookEntries(
-      await gauges.byIds(server.app.db, [gauge.id]),
-      exportRows(server.app.db, {}),
-      lines,
-    );
+    const clock = exportClock('UTC');
+    const table = exportRows(server.app.db, { clock }).tableOf(await gauges.byIds(server.app.db, [gauge.id]));
+    const entries = workbookEntries([{ name: gauge.label, ...table }], clock, lines);
     return workbookSheets(await buffer(zipStream(entries)));
   }
   const sizes = (sheets) => sheets.map(({ name, rows }) => `${name}: ${rows.length}`);

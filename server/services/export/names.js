@@ -18,12 +18,18 @@ function uniqueNames(reserved = []) {
 }
 
 /** Names the photos of one export. Times take the basic form of ISO 8601, since Windows forbids colons. */
-export function photoNamer() {
+export function photoNamer(isoTime = toIso) {
   const claim = uniqueNames();
   return (label, takenAt) => {
-    const stem = `${fileStem(label)}_${toIso(takenAt).replace(/[-:]|\.\d+/g, '')}`;
+    const stem = `${fileStem(label)}_${isoTime(takenAt).replace(/-(?=.*T)|:|\.\d+/g, '')}`;
     return claim((number) => (number === 1 ? `${stem}.jpg` : `${stem}_${number}.jpg`));
   };
+}
+
+/** Tells apart the columns of gauges that share a label. */
+export function columnNamer() {
+  const claim = uniqueNames();
+  return (label) => claim((number) => (number === 1 ? label : `${label} #${number}`));
 }
 
 /** Names the sheets of one workbook. Excel keeps `History` for itself. */

@@ -1,8 +1,8 @@
-import { exportColumns } from '../../../domain/exportColumns.js';
 import { sheetNamer } from './names.js';
-import { rowXml, SHEET_END, sheetPart, sheetStart, workbookParts } from './workbookXml.js';
+import { rowWriter, SHEET_END, sheetPart, sheetStart, workbookParts } from './workbookXml.js';
 
 const LINES_IN_A_SHEET = 1_048_576;
+export const COLUMNS_IN_A_SHEET = 16_384;
 
 /** Hands out rows in batches of a limited size, and can tell whether any remain. */
 function rowQueue(pages) {
@@ -16,7 +16,7 @@ function rowQueue(pages) {
   };
 }
 
-async function* sheetText(columns, queue, lastLine) {
+async function* sheetText(columns, queue, lastLine, rowXml) {
   yield sheetStart(columns);
   let line = 1;
   while (line < lastLine && (await queue.hasMore())) {
@@ -26,16 +26,17 @@ async function* sheetText(columns, queue, lastLine) {
   yield SHEET_END;
 }
 
-/** The zip entries of a workbook with a sheet per gauge. A gauge that fills its sheet continues on the next. */
-export async function* workbookEntries(gauges, rows, linesInASheet = LINES_IN_A_SHEET) {
+/** The zip entries of a workbook with a sheet for each `{name, columns, pages}`. A full sheet continues on the next. */
+export async function* workbookEntries(tables, clock, linesInASheet = LINES_IN_A_SHEET) {
   const nameSheet = sheetNamer();
+  const { rowXml, offsets } = rowWriter(clock);
   const names = [];
-  for (const gauge of gauges) {
-    const queue = rowQueue(rows.pagesOf(gauge));
+  for (const { name, columns, pages } of tables) {
+    const queue = rowQueue(pages);
     do {
-      names.push(nameSheet(gauge.label));
-      yield { name: sheetPart(names.length), content: sheetText(exportColumns([gauge.unit]), queue, linesInASheet) };
+      names.push(nameSheet(name));
+      yield { name: sheetPart(names.length), content: sheetText(columns, queue, linesInASheet, rowXml) };
     } while (await queue.hasMore());
   }
-  yield* workbookParts(names);
+  yield* workbookParts(names, offsets);
 }
