@@ -11,6 +11,7 @@ import { excuseDowntime, WATCH_EVERY, watchSensors } from './services/sensors/wa
 import { forgetExpiredInvites } from './services/team/invites.js';
 import { fillNewWeather, fillPastWeather } from './services/weather/fill.js';
 import { fillBlanksFromNewSource } from './services/weather/redo.js';
+import { sendWeeklyMails } from './services/weeklyMail/send.js';
 
 // Three retries, the last an hour after the first try.
 const WEATHER_RETRIES = [5 * MINUTE, 15 * MINUTE, 40 * MINUTE];
@@ -35,6 +36,7 @@ export const JOB_KINDS = {
   mail: { run: deliver, concurrency: 2 },
   alertDigest: { run: sendAlertDigest, concurrency: 2 },
   remind: { run: sendReminders },
+  weeklyMail: { run: sendWeeklyMails, every: HOUR },
   showDelivery: { run: showDelivery },
 
   weather: { run: fillNewWeather, retryDelays: WEATHER_RETRIES, concurrency: 3 },

@@ -11,6 +11,8 @@ function isTimeZone(timeZone) {
   }
 }
 
+export const timeZone = text(80).refine(isTimeZone, 'Must be a time zone, such as Europe/Paris');
+
 export const SITE_SCHEMA = field.writable(
   { name: requiredText(80), lat: field.latitude, lng: field.longitude },
   {
@@ -18,7 +20,7 @@ export const SITE_SCHEMA = field.writable(
     reference: text(80).nullable(),
     client: text(200).nullable(),
     accessNotes: text(MAX_COMMENT_LENGTH).nullable(),
-    timeZone: text(80).refine(isTimeZone, 'Must be a time zone, such as Europe/Paris').nullable(),
+    timeZone: timeZone.nullable(),
     units: field.oneOf(['metric', 'imperial']).nullable(),
     visitEveryDays: field.numberBetween(1, 3660).int('Must be a whole number').nullable(),
     assigneeId: field.id.nullable(),

@@ -1,9 +1,11 @@
+import { isClosed } from '../../domain/sites.js';
 import { HOUR, toIso, toMs } from '../../domain/time.js';
 import { photoUri } from './cache.js';
 import { fetchSeries, keepNewestLogged } from './loggedReadings.js';
 import { setPreference } from './preferences.js';
 import { pictureDownloads } from './sitePictures.js';
 import { selectGroup, selectRecords } from '../context/store/selectors/records.js';
+import { selectSiteIdsToVisit } from '../context/store/selectors/schedule.js';
 
 // A site's typed readings are always on the phone. Keeping it offline adds what is otherwise fetched when opened.
 
@@ -13,7 +15,8 @@ const preferenceOf = (siteId) => `keptOffline:${siteId}`;
 
 export const selectKeptAt = (state, siteId) => state.preferences[preferenceOf(siteId)] ?? null;
 
-export async function keepSiteOffline(account, siteId, onProgress) {
+/** Notes the time of the download under `preference`. */
+async function download(account, siteId, preference, onProgress) {
   const logged = selectGroup(account.getState(), 'gauge', 'siteId', siteId).filter(({ denseCount }) => denseCount > 0);
   const details = await account.db.records.readSiteDetails(siteId);
   const readingIds = new Set(details.filter(({ entity }) => entity === 'reading').map(({ id }) => id));
@@ -40,14 +43,25 @@ export async function keepSiteOffline(account, siteId, onProgress) {
     onProgress?.({ done, total: steps.length });
     await step();
   }
-  await setPreference(account, preferenceOf(siteId), toIso(account.now().wall));
+  await setPreference(account, preference, toIso(account.now().wall));
 }
+
+export const keepSiteOffline = (account, siteId, onProgress) =>
+  download(account, siteId, preferenceOf(siteId), onProgress);
 
 export const releaseSite = (account, siteId) => setPreference(account, preferenceOf(siteId), null);
 
+/** Keeps the sites that the user chose, and those that they are to visit this week for as long as that holds. */
 export async function refreshKeptSites(account) {
-  for (const siteId of selectRecords(account.getState(), 'site').keys()) {
-    const keptAt = selectKeptAt(account.getState(), siteId);
-    if (keptAt && account.now().wall - toMs(keptAt) > REFRESH_AFTER) await keepSiteOffline(account, siteId);
+  const [state, now] = [account.getState(), account.now().wall];
+  const chosen = [...selectRecords(state, 'site').values()].filter(
+    (site) => selectKeptAt(state, site.id) && !isClosed(site),
+  );
+  const preferences = new Map([
+    ...selectSiteIdsToVisit(state, now).map((siteId) => [siteId, `keptForVisit:${siteId}`]),
+    ...chosen.map(({ id }) => [id, preferenceOf(id)]),
+  ]);
+  for (const [siteId, preference] of preferences) {
+    if (now - toMs(state.preferences[preference] ?? 0) > REFRESH_AFTER) await download(account, siteId, preference);
   }
 }

@@ -8,6 +8,7 @@ import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { useSessionStatus } from '../hooks/Account/useSession.js';
 import { SignInScreen } from '../screens/Account/SignInScreen.js';
 import { FONT, useColors } from '../styles/theme.js';
+import { DeskFrame } from './DeskFrame.js';
 import { PacedScreen } from './PacedScreen.js';
 import { LINKING, SCREENS } from './routes.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -30,6 +31,8 @@ const pacedLayout = ({ navigation, route, children }) => (
     </CrashBoundary>
   </PacedScreen>
 );
+
+const deskLayout = (props) => <DeskFrame {...props} />;
 
 function navigationTheme(colors) {
   const [regular, bold] = [FONT.regular, FONT.bold].map((fontFamily) => ({ fontFamily, fontWeight: 'normal' }));
@@ -55,6 +58,7 @@ export function AppNavigator({ initialState }) {
     <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE} initialState={initialState}>
       {/* After signing in, go on to the address that was asked for. */}
       <Stack.Navigator
+        layout={deskLayout}
         screenOptions={SCREEN_OPTIONS}
         screenLayout={pacedLayout}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

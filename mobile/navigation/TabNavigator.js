@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { Icon } from '../components/ui/index.js';
+import { useIsDesk } from '../hooks/Desk/useIsDesk.js';
+import { useTabBadges } from '../hooks/Desk/useTabBadges.js';
 import { useReturnToPick } from '../hooks/Photo/useResumablePicker.js';
-import { useSites } from '../hooks/Site/useSites.js';
-import { useSyncSummary } from '../hooks/Sync/useSyncStatus.js';
 import { FONT, TYPE, useColors } from '../styles/theme.js';
 import { TABS } from './tabs.js';
 
@@ -12,33 +12,30 @@ const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
 
 const guardedLayout = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
+const noTabBar = () => null;
 
-function badge(count, meaning, backgroundColor, color) {
-  if (count === 0) return null;
-  const shown = count > 99 ? '99+' : count;
-  return {
-    tabBarBadge: shown,
-    tabBarBadgeStyle: { backgroundColor, color, fontFamily: FONT.bold, fontSize: 11 },
-    // Starts with the words on the screen, in their order, for those who steer by voice.
-    tabBarAccessibilityLabel: `${shown} ${meaning}`,
+const badgeOptions = (badge, colors) =>
+  badge && {
+    tabBarBadge: badge.shown,
+    tabBarBadgeStyle: {
+      backgroundColor: colors[badge.fill],
+      color: colors[badge.ink],
+      fontFamily: FONT.bold,
+      fontSize: 11,
+    },
+    tabBarAccessibilityLabel: badge.label,
   };
-}
 
 export function TabNavigator() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const openAlerts = useSites().reduce((sum, site) => sum + site.openAlerts, 0);
-  const { unsentCount, problemCount } = useSyncSummary();
+  const isDesk = useIsDesk();
+  const badges = useTabBadges();
   useReturnToPick();
-  const badges = {
-    Alerts: badge(openAlerts, 'alerts open', colors.dangerFill, colors.onFill),
-    Sync:
-      badge(problemCount, 'sync items to look at', colors.dangerFill, colors.onFill) ??
-      badge(unsentCount, 'sync items waiting', colors.warning, colors.card),
-  };
   return (
     <Tab.Navigator
       backBehavior="history"
+      tabBar={isDesk ? noTabBar : undefined}
       screenLayout={guardedLayout}
       screenOptions={{
         headerTitleAlign: 'left',
@@ -61,7 +58,7 @@ export function TabNavigator() {
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'line' : 'secondary'} size={24} />
             ),
-            ...badges[name],
+            ...badgeOptions(badges[name], colors),
           }}
         />
       ))}

@@ -1,6 +1,7 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { accountScreens } from './groups/account.js';
 import { alertsScreens } from './groups/alerts.js';
+import { deskScreens } from './groups/desk.js';
 import { fieldWorkScreens } from './groups/fieldWork.js';
 import { historyScreens } from './groups/history.js';
 import { plansScreens } from './groups/plans.js';
@@ -20,6 +21,7 @@ export const SCREENS = [
   ...sensorsScreens,
   ...alertsScreens,
   ...accountScreens,
+  ...deskScreens,
 ];
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));

@@ -27,6 +27,11 @@ export const SHADOW = { card: '0 1px 3px rgba(0, 0, 0, 0.12)', floating: '0 3px 
 export const COLUMN = { width: '100%', maxWidth: 760, alignSelf: 'center' };
 export const WIDE_COLUMN = { ...COLUMN, maxWidth: 1040 };
 
+export const HAS_MOUSE = Boolean(globalThis.matchMedia?.('(pointer: fine)').matches);
+
+/** A window this wide has a side bar and tables. A table's row is lower than a touch target only under a mouse. */
+export const DESK = { fromWidth: 1100, sideBar: 200, row: HAS_MOUSE ? 32 : TOUCH };
+
 const ColorsContext = createContext(LIGHT);
 
 /** Follows the system's scheme once for the whole app: in a browser, each listener is renewed at every render. */

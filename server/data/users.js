@@ -19,6 +19,9 @@ export const userByEmail = (db, email) => users.first(users.select(db).where('em
 /** Take this before any site's lock. */
 export const lockUser = (db, id) => users.first(locking(db, users.select(db).where('id', '=', id)));
 
+export const usersDueWeeklyMail = (db, now, limit) =>
+  users.all(users.select(db).where('weeklyMailAt', '<=', now).limit(limit));
+
 export function usersWithActivity(db) {
   const own = (query, table) => query.selectFrom(table).whereRef('userId', '=', 'users.id');
   const withActivity = users

@@ -57,6 +57,7 @@ export const ROUTES = {
   'GET /account': [ACCOUNT],
   'PATCH /account': [ACCOUNT, { body: () => ({ displayName: 'Renamed' }) }],
   'PUT /account/password': [ACCOUNT, { body: () => ({ currentPassword: PASSWORD, password: PASSWORD }) }],
+  'PUT /account/weekly-mail': [ACCOUNT, { body: () => ({ enabled: false }) }],
   'POST /account/confirmation': [ACCOUNT],
   'POST /account/confirm': [{ ...all(400), ...SIGNED_OUT }, { body: (scene, { token = 'none' }) => ({ token }) }],
   'GET /account/sessions': [ACCOUNT],

@@ -113,6 +113,7 @@ export async function exampleCalls(url) {
     'PATCH /account': { json: { displayName: 'Ada' } },
     'DELETE /account': { token: deleting.token, query: { readings: 'delete' } },
     'PUT /account/password': { json: { currentPassword: PASSWORD, password: PASSWORD } },
+    'PUT /account/weekly-mail': { json: { enabled: true, timeZone: 'Europe/Paris' } },
     'POST /account/confirm': { json: { token: undefined, code: '123456' } },
     'POST /auth/signup': { json: { email: 'new@example.org', password: PASSWORD, displayName: 'Ada' } },
     'POST /auth/login': { json: { email: leaving.user.email, password: PASSWORD } },

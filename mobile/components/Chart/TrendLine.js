@@ -8,11 +8,13 @@ const DOT = 3;
 
 const extent = (numbers) => [Math.min(...numbers), Math.max(...numbers)];
 
-/** The shape of a series at a glance, with no axes. `points` are `{x, y}`, oldest first. */
-export function TrendLine({ label, points, width = 120, height = 40 }) {
+/** The shape of a series at a glance, with no axes. `points` are `{x, y}`, oldest first. Its height stands for `leastSpan` or more. */
+export function TrendLine({ label, points, leastSpan = 0, width = 120, height = 40 }) {
   const color = useColors().line;
   const x = scaleLinear(extent(points.map((point) => point.x)), [DOT, width - DOT]);
-  const y = scaleLinear(extent(points.map((point) => point.y)), [height - DOT, DOT]);
+  const [low, high] = extent(points.map((point) => point.y));
+  const margin = Math.max(0, leastSpan - (high - low)) / 2;
+  const y = scaleLinear([low - margin, high + margin], [height - DOT, DOT]);
   const drawn = points.map((point) => [x(point.x), y(point.y)]);
   return (
     <View accessible role="img" aria-label={label} style={{ width, height }}>

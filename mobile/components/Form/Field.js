@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, themed, TOUCH, TYPE } from '../../styles/theme.js';
 import { Text } from '../ui/Text.js';
 
-/** The label above a control, with any error beside it, and a hint below. */
-export function Field({ label, error, hint, style, children }) {
+/** The label above a control, with any error beside it, and a hint below. `bare` leaves the label out, as in a grid. */
+export function Field({ label, error, hint, bare, style, children }) {
   return (
-    <View style={[styles.field, style]}>
+    <View style={[!bare && styles.field, style]}>
       <View style={styles.head}>
-        <Text variant="label">{label}</Text>
+        {!bare && <Text variant="label">{label}</Text>}
         {error ? (
           <Text variant="label" tone="danger" role="alert" style={styles.error}>
             {String(error)}

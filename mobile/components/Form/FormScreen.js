@@ -16,7 +16,7 @@ const DISCARD = {
 };
 
 /** A screen for a `useForm` or a `useDraftForm`. Nothing typed is dropped without a question. */
-export function FormScreen({ form, saveTitle, footer, children }) {
+export function FormScreen({ form, saveTitle, footer, wide, children }) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const { draft } = form;
@@ -35,6 +35,7 @@ export function FormScreen({ form, saveTitle, footer, children }) {
   if (draft && !draft.ready) return <Loading />;
   return (
     <Screen
+      wide={wide}
       footer={
         <FormFooter form={form} saveTitle={saveTitle} onCancel={cancel}>
           {footer}

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { FONT, SPACE, TOUCH, useColors } from '../../styles/theme.js';
+import { DESK, FONT, SPACE, TOUCH, useColors } from '../../styles/theme.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Field, useBoxStyles } from './Field.js';
 
@@ -13,7 +13,8 @@ const KINDS = {
 
 /** `before` and `after` stand inside the box. Other props go to the `TextInput`. */
 export function TextField(props) {
-  const { label, value, onChange, error, hint, kind, large, before, after, focusRequest, style, ref, ...input } = props;
+  const { label, value, onChange, error, hint, kind, large, bare, before, after, focusRequest, style, ref, ...input } =
+    props;
   const box = useBoxStyles();
   const colors = useColors();
   const control = useRef(null);
@@ -26,8 +27,8 @@ export function TextField(props) {
   }, [focusRequest]);
 
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
-      <View style={[box.box, focused && box.focused, error && box.invalid]}>
+    <Field label={label} error={error} hint={hint} bare={bare} style={style}>
+      <View style={[box.box, bare && styles.low, focused && box.focused, error && box.invalid]}>
         {before}
         <TextInput
           ref={control}
@@ -39,7 +40,13 @@ export function TextField(props) {
           onBlur={() => setFocused(false)}
           placeholderTextColor={colors.placeholder}
           secureTextEntry={kind === 'password' && !revealed}
-          style={[box.text, styles.input, input.multiline && styles.multiline, large && styles.large]}
+          style={[
+            box.text,
+            styles.input,
+            input.multiline && styles.multiline,
+            large && styles.large,
+            bare && styles.low,
+          ]}
           {...KINDS[kind]}
           {...input}
         />
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  low: { minHeight: DESK.row },
   multiline: { minHeight: 2 * TOUCH, paddingVertical: SPACE.md, textAlignVertical: 'top' },
   large: { minHeight: 68, fontFamily: FONT.bold, fontSize: 36 },
 });

@@ -17,17 +17,10 @@ const MATERIAL_OPTIONS = MATERIALS.map(({ name, alphaPerC }) => ({
   note: `${MILLIONTHS.show(alphaPerC)} ${MILLIONTHS.symbol}`,
 }));
 
-export function CompensationFields({ form }) {
-  const { unit } = useUnits();
+export function MaterialFields({ form }) {
   const { value, onChange } = form.field('alphaPerC');
   return (
-    <Card title="Thermal compensation">
-      <DecimalField
-        label="Base length"
-        unit={unit('mm')}
-        hint="The distance between the gauge’s two fixing points. Without it, readings are not compensated."
-        {...form.field('baseLengthMm')}
-      />
+    <>
       <SelectField
         label="Material"
         placeholder="Another material"
@@ -36,6 +29,21 @@ export function CompensationFields({ form }) {
         onChange={onChange}
       />
       <DecimalField signed label="Expansion coefficient" unit={MILLIONTHS} {...form.field('alphaPerC')} />
+    </>
+  );
+}
+
+export function CompensationFields({ form }) {
+  const { unit } = useUnits();
+  return (
+    <Card title="Thermal compensation">
+      <DecimalField
+        label="Base length"
+        unit={unit('mm')}
+        hint="The distance between the gauge’s two fixing points. Without it, readings are not compensated."
+        {...form.field('baseLengthMm')}
+      />
+      <MaterialFields form={form} />
       <DecimalField signed label="Reference temperature" unit={unit('C')} {...form.field('refTempC')} />
     </Card>
   );

@@ -14,19 +14,11 @@ export const zoneOptions = (zones) => [
   ...zones.map(({ id, name }) => ({ value: id, label: name })),
 ];
 
-export function PlacementFields({ form, siteId }) {
-  const site = useSite(siteId);
+/** Sets a form's `zoneId`, and the `zoneName` of a new zone. */
+export function ZoneFields({ form, siteId, hint }) {
   const zones = useZones(siteId);
-  const [placing, setPlacing] = useState(false);
-  const ownPosition = placing || form.values.lat !== null || form.values.lng !== null;
-
-  function setOwnPosition(wanted) {
-    setPlacing(wanted);
-    if (!wanted) form.set({ lat: null, lng: null });
-  }
-
   return (
-    <Card title="Where it is">
+    <>
       {zones.length > 0 && (
         <SelectField
           label="Zone"
@@ -38,11 +30,28 @@ export function PlacementFields({ form, siteId }) {
         <TextField
           label={zones.length > 0 ? 'Name of the new zone' : 'Zone'}
           placeholder="e.g. North façade"
-          hint="Optional. Gauges are listed and read zone by zone."
+          hint={hint}
           {...form.field('zoneName')}
           onChange={(zoneName) => form.set({ zoneName, zoneId: NEW_ZONE })}
         />
       )}
+    </>
+  );
+}
+
+export function PlacementFields({ form, siteId }) {
+  const site = useSite(siteId);
+  const [placing, setPlacing] = useState(false);
+  const ownPosition = placing || form.values.lat !== null || form.values.lng !== null;
+
+  function setOwnPosition(wanted) {
+    setPlacing(wanted);
+    if (!wanted) form.set({ lat: null, lng: null });
+  }
+
+  return (
+    <Card title="Where it is">
+      <ZoneFields form={form} siteId={siteId} hint="Optional. Gauges are listed and read zone by zone." />
       <TextField {...DIRECTIONS} {...form.field('directions')} />
       <SwitchField {...INDOORS} {...form.field('indoor')} />
       <SwitchField

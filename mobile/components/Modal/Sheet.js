@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsDesk } from '../../hooks/Desk/useIsDesk.js';
 import { COLUMN, RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
@@ -9,18 +10,19 @@ import { FeedbackOutlet } from './FeedbackProvider.js';
 export function Sheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="slide"
+      animationType={isDesk ? 'fade' : 'slide'}
       aria-label={title}
       onRequestClose={onClose}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.xl }]}>
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, isDesk && styles.rounded, { paddingBottom: insets.bottom }]}>
           <View style={styles.head}>
             <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
               {title}
@@ -50,6 +52,8 @@ const useStyles = themed((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
+  centred: { justifyContent: 'center', paddingBottom: SPACE.xl },
+  rounded: { borderRadius: RADIUS.sheet },
   head: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: SPACE.lg },
   title: { flex: 1 },
   content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },

@@ -3,7 +3,8 @@ import { RETENTION_DAYS } from '../../../domain/limits.js';
 import { Card, ListItem } from '../ui/index.js';
 
 const manages = (site) => site.mayManage;
-const managesSeveral = (site) => site.mayManage && site.gaugeCount > 1;
+const hasSeveral = (site) => site.gaugeCount > 1;
+const managesSeveral = (site) => manages(site) && hasSeveral(site);
 
 /**
  * A site's tools by group. Each opens its `route` with `{siteId}`, and is offered only `when(site)`. A closed site
@@ -11,6 +12,13 @@ const managesSeveral = (site) => site.mayManage && site.gaugeCount > 1;
  */
 const TOOLS = {
   Results: [
+    {
+      icon: 'git-compare-outline',
+      title: 'Compare gauges',
+      subtitle: 'Their movement on one chart',
+      route: 'Compare',
+      when: hasSeveral,
+    },
     {
       icon: 'share-outline',
       title: 'Export',
@@ -20,6 +28,7 @@ const TOOLS = {
     },
   ],
   Record: [
+    { icon: 'calendar-outline', title: 'Diary', subtitle: 'Works and events, drawn on the charts', route: 'Diary' },
     {
       icon: 'push-outline',
       title: 'Import history',
@@ -38,6 +47,20 @@ const TOOLS = {
     },
   ],
   'Set up': [
+    {
+      icon: 'map-outline',
+      title: 'Plans',
+      subtitle: 'Pin gauges on a photo or a drawing',
+      route: 'Plans',
+      when: manages,
+    },
+    {
+      icon: 'checkbox-outline',
+      title: 'Change several gauges',
+      subtitle: 'Their zone or settings, at once',
+      route: 'GaugesEdit',
+      when: managesSeveral,
+    },
     {
       icon: 'flag-outline',
       title: 'Trigger levels',

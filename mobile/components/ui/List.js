@@ -21,18 +21,20 @@ function withHeadings(items, sectionOf) {
 }
 
 /**
- * A virtual list of items that have an `id`, for a `Screen` that does not scroll. `search` is `{label, textOf(item)}`.
+ * A virtual list of items that have an `id`, for a `Screen` that does not scroll. `search` is `{label, textOf(item)}`,
+ * and may have `beyond(query)`, which gives what else was found.
  * `sectionOf(item)` names the heading over each run of items. Rows are recycled, so they should hold no state.
  * A `header` that acts on the items is a function, which is given those that the search found.
  */
 export function List({ items, renderItem, search, sectionOf, header, footer, empty, wide, onEndReached }) {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const textOf = search?.textOf;
+  const { textOf, beyond } = search ?? {};
   const found = useMemo(() => {
     const matches = matcher(query);
-    return query && textOf ? items.filter((item) => matches(textOf(item))) : items;
-  }, [items, query, textOf]);
+    if (!query || !textOf) return items;
+    return items.filter((item) => matches(textOf(item))).concat(beyond?.(query) ?? []);
+  }, [items, query, textOf, beyond]);
   const rows = useMemo(() => (sectionOf ? withHeadings(found, sectionOf) : found), [found, sectionOf]);
 
   const cell = [styles.cell, wide ? WIDE_COLUMN : COLUMN];

@@ -3,7 +3,7 @@ import { RADIUS, SPACE, themed, TOUCH, TYPE, useColors } from '../../styles/them
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 
-export function SearchBox({ label, value, onChange, autoFocus }) {
+export function SearchBox({ label, value, onChange, onSubmit, autoFocus }) {
   const styles = useStyles();
   return (
     <View style={styles.box}>
@@ -16,6 +16,7 @@ export function SearchBox({ label, value, onChange, autoFocus }) {
         placeholderTextColor={useColors().placeholder}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -3,6 +3,7 @@ import { PhoneCard } from '../../components/Device/PhoneCard.js';
 import { AccountCard } from '../../components/Settings/AccountCard.js';
 import { LeaveCard } from '../../components/Settings/LeaveCard.js';
 import { NotificationsCard, UnitsCard } from '../../components/Settings/PreferenceCards.js';
+import { WeeklyMailCard } from '../../components/Site/WeeklyMailCard.js';
 import { Screen } from '../../components/ui/index.js';
 
 export function SettingsScreen() {
@@ -10,6 +11,7 @@ export function SettingsScreen() {
     <Screen>
       <UnitsCard />
       <NotificationsCard />
+      <WeeklyMailCard />
       <OrganisationsCard />
       <AccountCard />
       <PhoneCard />

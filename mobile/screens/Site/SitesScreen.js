@@ -1,23 +1,38 @@
 import { useLayoutEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ConfirmEmailPrompt } from '../../components/Account/ConfirmEmailPrompt.js';
 import { BrowserNotices } from '../../components/Device/BrowserNotices.js';
 import { InstallBanner } from '../../components/Device/Install.js';
+import { ChoiceField } from '../../components/Form/index.js';
 import { SitesMap } from '../../components/Map/SitesMap.js';
-import { SiteRow } from '../../components/Site/SiteRow.js';
+import { FoundRow } from '../../components/Site/FoundRow.js';
+import { SitesTable } from '../../components/Site/SitesTable.js';
 import { ConnectionBanner } from '../../components/Sync/ConnectionBanner.js';
-import { Button, EmptyState, Fab, List, Loading, Screen } from '../../components/ui/index.js';
+import { Button, EmptyState, Fab, List, Loading, Screen, Stack } from '../../components/ui/index.js';
+import { useIsDesk } from '../../hooks/Desk/useIsDesk.js';
 import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
-import { useSites } from '../../hooks/Site/useSites.js';
+import { useGaugeFinder } from '../../hooks/Site/useGaugeFinder.js';
+import { useSiteFilter } from '../../hooks/Site/useSiteFilter.js';
 import { useSyncSummary } from '../../hooks/Sync/useSyncStatus.js';
 import { SPACE } from '../../styles/theme.js';
+import { siteText } from '../../utils/siteWords.js';
 
-const SEARCH = { label: 'Search sites', textOf: (site) => `${site.name} ${site.address ?? ''}` };
 const TOGGLES = { list: { title: 'Map', icon: 'map-outline' }, map: { title: 'List', icon: 'list' } };
 
-const byAttention = (site) => (site.attention ? 'Needs attention' : 'Other sites');
+const NONE_LEFT = {
+  all: { icon: 'archive-outline', title: 'All your sites are closed', message: 'Reopen one, or make a new site.' },
+  mine: {
+    icon: 'calendar-outline',
+    title: 'Nothing of yours is due',
+    message: 'A site that is assigned to you appears here in the week that its visit is due.',
+  },
+  overdue: { icon: 'checkmark-circle-outline', title: 'No visit is overdue' },
+};
 
 export function SitesScreen({ navigation }) {
-  const sites = useSites();
+  const isDesk = useIsDesk();
+  const { sites, choice } = useSiteFilter();
+  const findGauges = useGaugeFinder();
   const [view, setView] = useState('list');
   // Fetched here, so that a site made later with no signal can still be given to the user's organisation.
   useOrganisations();
@@ -30,27 +45,52 @@ export function SitesScreen({ navigation }) {
     });
   }, [navigation, view]);
 
-  const list = (
+  const newSite = { title: 'New site', icon: 'add', onPress: () => navigation.navigate('SiteForm') };
+  const filter = choice && <ChoiceField bare {...choice} />;
+  const empty = choice ? <EmptyState {...NONE_LEFT[choice.value]} /> : <NoSites />;
+
+  function sectionOf(row) {
+    if (row.entity === 'gauge') return 'Gauges';
+    return sites[0].attention && (row.attention ? 'Needs attention' : 'Other sites');
+  }
+  const list = isDesk ? (
+    <Stack style={styles.desk}>
+      <Notices />
+      <SitesTable sites={sites} empty={empty}>
+        {filter}
+        <Button {...newSite} />
+      </SitesTable>
+    </Stack>
+  ) : (
     <List
       items={sites}
-      renderItem={(site) => <SiteRow site={site} />}
-      search={SEARCH}
-      sectionOf={sites[0]?.attention ? byAttention : undefined}
+      renderItem={(row) => <FoundRow found={row} />}
+      search={{ label: 'Search sites', textOf: siteText, beyond: findGauges }}
+      sectionOf={sectionOf}
       header={
         <>
-          <ConnectionBanner />
-          <BrowserNotices />
-          <InstallBanner />
-          <ConfirmEmailPrompt />
+          <Notices />
+          {filter}
         </>
       }
-      empty={<NoSites />}
+      empty={empty}
     />
   );
   return (
-    <Screen scroll={false} fab={<Fab title="New site" onPress={() => navigation.navigate('SiteForm')} />}>
+    <Screen scroll={false} fab={!isDesk && <Fab {...newSite} />}>
       {view === 'map' ? <SitesMap fallback={list} /> : list}
     </Screen>
+  );
+}
+
+function Notices() {
+  return (
+    <>
+      <ConnectionBanner />
+      <BrowserNotices />
+      <InstallBanner />
+      <ConfirmEmailPrompt />
+    </>
   );
 }
 
@@ -65,3 +105,5 @@ function NoSites() {
     />
   );
 }
+
+const styles = StyleSheet.create({ desk: { flex: 1, padding: SPACE.lg, paddingTop: SPACE.md } });

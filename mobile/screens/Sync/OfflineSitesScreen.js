@@ -2,7 +2,7 @@ import { SwitchField } from '../../components/Form/index.js';
 import { Banner, Card, EmptyState, List, ProgressBar, Screen, Text } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/ui/useAction.js';
 import { useOfflineSite } from '../../hooks/Sync/useOfflineSite.js';
-import { useSites } from '../../hooks/Site/useSites.js';
+import { useOpenSites } from '../../hooks/Site/useSites.js';
 import { formatAgo, plural } from '../../utils/format.js';
 
 const SEARCH = { label: 'Search sites', textOf: (site) => site.name };
@@ -11,7 +11,7 @@ export function OfflineSitesScreen() {
   return (
     <Screen scroll={false}>
       <List
-        items={useSites()}
+        items={useOpenSites()}
         renderItem={(site) => <OfflineSite key={site.id} site={site} />}
         search={SEARCH}
         header={

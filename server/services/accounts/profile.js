@@ -9,13 +9,14 @@ import { transact } from '../transaction.js';
 export const newUser = (email, createdAt, fields) =>
   users.build({ id: randomUUID(), email, displayName: email.split('@')[0].slice(0, 80), createdAt, ...fields });
 
-export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedAt, passwordHash }) => ({
+export const presentUser = ({ id, email, displayName, createdAt, emailConfirmedAt, passwordHash, weeklyMailAt }) => ({
   id,
   email,
   displayName,
   createdAt: toIso(createdAt),
   emailConfirmed: emailConfirmedAt != null,
   hasPassword: passwordHash != null,
+  weeklyMail: weeklyMailAt != null,
 });
 
 export const readProfile = async ({ db }, session) => ({

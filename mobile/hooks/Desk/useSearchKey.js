@@ -1,0 +1,2 @@
+/** A phone or tablet has no keys of its own to listen for. */
+export function useSearchKey() {}
