@@ -1,5 +1,5 @@
 import { distinct } from './collections.js';
-import { HOUR, toIso, toMs } from './time.js';
+import { CLOCK_TOLERANCE, HOUR, toIso, toMs } from './time.js';
 
 // A `visit` record is one person's part of a visit: when they came and left, what they skipped, and their note. Parts
 // that overlap in time are one visit. So two people who each start one in a cellar share it once they have synced, and
@@ -55,3 +55,15 @@ export function isOfVisit({ parts, startedAt }, { visitId, source, takenAt }) {
 
 /** Why a gauge was skipped on the visit, or undefined. A reading of it on that visit outranks this. */
 export const whySkipped = ({ skipped }, gaugeId) => skipped.find((skip) => skip.gaugeId === gaugeId)?.reason;
+
+/**
+ * The times that a part is finished with, given the readings taken on it. One whose readings are all dated before it
+ * began was typed up from paper, and takes their times. One that was left open ended with its last reading.
+ */
+export function timesAtFinish(part, readings, now) {
+  const start = toMs(part.startedAt);
+  const times = readings.map(({ takenAt }) => toMs(takenAt));
+  const [first, last] = [Math.min(...times), Math.max(...times)];
+  if (times.length > 0 && last < start - CLOCK_TOLERANCE) return { startedAt: toIso(first), endedAt: toIso(last) };
+  return { endedAt: toIso(Math.max(start, isUnderWay(part, now) ? now : last)) };
+}

@@ -5,6 +5,8 @@ const domain = path.resolve(__dirname, '../domain');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [...config.watchFolders, domain];
+// The QR decoder of the web app.
+config.resolver.assetExts.push('wasm');
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const origin = context.originModulePath;

@@ -53,10 +53,10 @@ export function PointMovement({ point }) {
       {previous && (
         <>
           <Card title="Trend">
-            <Chart label={`Chart of ${point.label}`} chart={charts[0]} />
+            <Chart siteId={point.siteId} label={`Chart of ${point.label}`} chart={charts[0]} />
           </Card>
           <Card title="Path">
-            <Chart label={`Path of ${point.label}`} chart={charts[1]} />
+            <Chart siteId={point.siteId} label={`Path of ${point.label}`} chart={charts[1]} />
           </Card>
         </>
       )}

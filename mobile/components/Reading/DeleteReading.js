@@ -21,7 +21,8 @@ export function DeleteReading({ reading }) {
     if (!(await confirm(QUESTION))) return;
     await remove('reading', reading);
     toast('Reading deleted');
-    navigation.popTo('Gauge', { gaugeId: reading.gaugeId });
+    if (navigation.getState().routes.at(-2)?.name === 'Visit') navigation.goBack();
+    else navigation.popTo('Gauge', { gaugeId: reading.gaugeId });
   }
 
   return <Button variant="dangerText" icon="trash-outline" title="Delete reading" onPress={deleteReading} />;

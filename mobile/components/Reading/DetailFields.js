@@ -4,10 +4,15 @@ import { PhotoField } from '../Photo/PhotoField.js';
 import { ConditionFields } from './ConditionFields.js';
 
 /** All of a reading's form below its figures. `entry` is from `useReadingForm`, or from `useReadingEdit` for `reading`. */
-export function DetailFields({ entry: { form, conditions, photos, removePhoto, mayRemove }, gauge, reading }) {
+export function DetailFields({
+  entry: { form, conditions, carries, photos, removePhoto, mayRemove },
+  gauge,
+  reading,
+  conditionInput,
+}) {
   return (
     <>
-      <ConditionFields form={form} gauge={gauge} reading={reading} conditions={conditions} />
+      <ConditionFields {...{ form, gauge, reading, conditions, carries }} input={conditionInput} />
       <PhotoField
         photos={photos}
         onAdd={form.draft.addPhoto}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { readingRoute, useRound } from '../../hooks/Reading/useRound.js';
+import { useRound } from '../../hooks/Reading/useRound.js';
 import { Button, Inline } from '../ui/index.js';
+import { VisitButton } from '../Visit/VisitButton.js';
 
 /** A site's main buttons. Its children stand between them. */
 export function SiteActions({ site, children }) {
@@ -18,9 +19,7 @@ export function SiteActions({ site, children }) {
         />
       )}
       {children}
-      {stops.length > 1 && (
-        <Button grow icon="walk" title="Start a round" onPress={() => navigation.navigate(...readingRoute(stops[0]))} />
-      )}
+      <VisitButton site={site} />
     </Inline>
   );
 }

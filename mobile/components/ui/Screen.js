@@ -13,7 +13,7 @@ export const FAB_CLEARANCE = 88;
  * unless `scroll` is false, as for a `List` or a map. `footer` stays at the bottom, and `fab` floats above it.
  * One with no control in it is `readOnly`, which lets a keyboard reach it to scroll.
  */
-export function Screen({ scroll = true, wide, readOnly, footer, fab, children }) {
+export function Screen({ scroll = true, wide, readOnly, footer, fab, scrollRef, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
@@ -30,6 +30,7 @@ export function Screen({ scroll = true, wide, readOnly, footer, fab, children })
         <View style={[styles.fill, styles.page]}>
           {scroll ? (
             <ScrollView
+              ref={scrollRef}
               tabIndex={readOnly ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, column, fab && styles.clearOfFab]}

@@ -8,13 +8,13 @@ import { useRecord, useRecords } from '../Sync/useRecords.js';
 
 /**
  * A point as screens use it, with `gauges` by axis and as `read` those of them that are read, in order. It stands in
- * lists as a gauge does, so it has its first gauge's zone, model and kind.
+ * lists as a gauge does, so it has its first gauge's zone, model, kind and place in the walk.
  */
 function withGauges(point, members) {
   const gauges = gaugesOfPoint(point, members);
   const read = LAYOUTS[point.layout].axes.flatMap((axis) => gauges[axis] ?? []);
   const total = (name) => Object.values(gauges).reduce((sum, gauge) => sum + gauge[name], 0);
-  const { zoneId = null, model = '', kind, unit = 'mm' } = read[0] ?? {};
+  const { zoneId = null, model = '', kind, unit = 'mm', indoor, order } = read[0] ?? {};
   const status = read.some((gauge) => gauge.status === 'active') ? 'active' : 'archived';
   return {
     ...point,
@@ -24,6 +24,8 @@ function withGauges(point, members) {
     model,
     kind,
     unit,
+    indoor,
+    order,
     status,
     openAlerts: total('openAlerts'),
     pendingCount: total('pendingCount'),

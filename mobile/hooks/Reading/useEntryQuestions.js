@@ -3,6 +3,7 @@ import { GAUGE_TYPES } from '../../../domain/gauges.js';
 import { isSurprising } from '../../../domain/plausibility.js';
 import { formatDate } from '../../utils/format.js';
 import { STUD_WARNINGS } from '../../utils/readingEntry.js';
+import { useSecondLook } from '../Analysis/useSecondLook.js';
 import { useDialog } from '../Modal/useFeedback.js';
 import { useUnits } from '../Settings/useUnits.js';
 
@@ -12,10 +13,11 @@ const SAVE_ANYWAY = { confirmTitle: 'Save anyway', cancelTitle: 'Check again' };
 export function useEntryQuestions() {
   const { confirm } = useDialog();
   const { choices } = useUnits();
+  const fitsPattern = useSecondLook();
   return {
     /** Asks about what may be a slipped decimal point, or a reading of the wrong gauge. */
     async looksRight(gauge, entry, neighbour) {
-      if (!isSurprising(gauge, entry, neighbour)) return true;
+      if (!isSurprising(gauge, entry, neighbour)) return fitsPattern(gauge, entry, neighbour);
       const { formatRead } = gaugeFigures(gauge, choices);
       return confirm({
         title: `Is ${formatRead(entry)} right?`,

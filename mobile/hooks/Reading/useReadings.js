@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { loadOlderLogged, refreshLogged } from '../../engine/loggedReadings.js';
+import { loadOlderLogged, loadOneLogged, refreshLogged } from '../../engine/loggedReadings.js';
 import { loadGauges } from '../../engine/details.js';
 import { counts } from '../../context/store/selectors/details.js';
 import { selectReadings } from '../../context/store/selectors/readings.js';

@@ -11,6 +11,7 @@ import { ReadingFormScreen } from '../../screens/Reading/ReadingFormScreen.js';
 import { ReadingsScreen } from '../../screens/Reading/ReadingsScreen.js';
 import { SiteFormScreen } from '../../screens/Site/SiteFormScreen.js';
 import { SiteScreen } from '../../screens/Site/SiteScreen.js';
+import { visitsScreens } from './visits.js';
 
 const titled =
   (noun, idParam, verb = 'New') =>
@@ -45,4 +46,5 @@ export const fieldWorkScreens = [
   { name: 'PointReading', component: PointReadingScreen, title: 'Add reading', path: 'points/:pointId/reading-form' },
   { name: 'CameraRead', component: CameraReadScreen, title: 'Camera read', path: 'gauges/:gaugeId/camera' },
   { name: 'OfflineSites', component: OfflineSitesScreen, title: 'Keep sites offline', path: 'sync/sites' },
+  ...visitsScreens,
 ];

@@ -5,6 +5,7 @@ import { GaugeAlerts } from '../../components/Alerts/GaugeAlerts.js';
 import { VerdictChip } from '../../components/Analysis/VerdictChip.js';
 import { Heading } from '../../components/Gauge/Heading.js';
 import { PhotoTimelineLink } from '../../components/Photo/PhotoTimelineLink.js';
+import { WhereaboutsCard } from '../../components/Plan/WhereaboutsCard.js';
 import { PointGate } from '../../components/Point/PointGate.js';
 import { PointMovement } from '../../components/Point/PointMovement.js';
 import { ApprovalBanner } from '../../components/Sharing/ApprovalBanner.js';
@@ -60,6 +61,7 @@ function Point({ point, navigation }) {
         </Card>
       ) : null}
       {first && <PhotoTimelineLink gauge={first} />}
+      {first && <WhereaboutsCard of={point} />}
       {gauges.length > 0 && (
         <Card title="Its gauges">
           {gauges.map((gauge) => (

@@ -61,16 +61,16 @@ test('gauges are grouped into a point that names its directions', async () => {
   expect(await see(/left side down/)).toHaveLength(1);
 });
 
-test('a point is one row of its site and one stop of a round', async () => {
+test('a point is one row of its site and one stop of a visit', async () => {
   const point = { entity: 'point', id: crypto.randomUUID(), siteId: SITE.id, label: 'Bay', layout: 'two-axis' };
   const axes = ['x', 'y'].map((axis) => aGauge({ label: `Bay ${axis}`, pointId: point.id, axis }));
   await openSite([point, ...axes, aGauge({ label: 'Arch' }), aGauge({ label: 'Cellar' })]);
   await see('Bay');
   expect(screen.queryByText('Bay x')).toBeNull();
-  await press('Start a round');
+  await press('Start a visit');
   await fill({ Value: '1' });
-  await press('Save and next gauge');
+  await press('Save and next');
   await fill({ X: '1', Y: '2' });
-  await press('Save and next gauge');
-  await see('gauge 3 of 3');
+  await press('Save and next');
+  await see('3 of 3');
 });

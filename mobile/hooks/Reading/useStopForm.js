@@ -1,7 +1,7 @@
 import { figuresOf } from '../../../domain/calibration.js';
 import { hasAllAxes, studMovement, studPosition } from '../../../domain/points.js';
-import { useEntryQuestions } from '../Reading/useEntryQuestions.js';
-import { useReadingForm } from '../Reading/useReadingForm.js';
+import { useEntryQuestions } from './useEntryQuestions.js';
+import { useReadingForm } from './useReadingForm.js';
 
 /** What three studs' `figures`, by axis, come to as they are typed. Null for another layout, or until all are there. */
 export function typedStudMovement(point, figures, takenAt) {
@@ -20,13 +20,14 @@ export function typedStudMovement(point, figures, takenAt) {
   return studMovement(gauges, Object.fromEntries(readings));
 }
 
-/** `useReadingForm` for the axes of a point that are in use, which it gives as `gauges`. */
-export function usePointReading({ point, onSaved }) {
+const axesInUse = ({ read }) =>
+  Object.fromEntries(read.filter(({ status }) => status === 'active').map((gauge) => [gauge.axis, gauge]));
+
+/** `useReadingForm` for a gauge, or for the axes of a point that are in use. It gives them as `gauges`, by field. */
+export function useStopForm(stop, options) {
   const { acceptsStuds } = useEntryQuestions();
-  const gauges = Object.fromEntries(
-    point.read.filter(({ status }) => status === 'active').map((gauge) => [gauge.axis, gauge]),
-  );
-  const approve = (figures, takenAt) => acceptsStuds(typedStudMovement(point, figures, takenAt)?.warning);
+  const gauges = stop.entity === 'point' ? axesInUse(stop) : { value: stop };
+  const approve = (figures, takenAt) => acceptsStuds(typedStudMovement(stop, figures, takenAt)?.warning);
   // Studs are nearly always further apart than a value may be.
-  return { gauges, ...useReadingForm({ gauges, approve, zeroesItself: point.layout === 'three-stud', onSaved }) };
+  return { gauges, ...useReadingForm({ gauges, approve, zeroesItself: stop.layout === 'three-stud', ...options }) };
 }
