@@ -85,6 +85,7 @@ export const ROUTES = {
   'GET /location-photos/:id': [MEMBERS, { params: ({ locationPhoto }) => locationPhoto }],
   'GET /readings/:id/history': [MEMBERS],
   'GET /sites/:id/export': [MEMBERS, { query: () => 'format=csv' }],
+  'GET /sites/:id/labels': [MEMBERS],
   'GET /sites/:id/activity': [MEMBERS],
   'GET /sites/:id/search': [MEMBERS, { query: () => 'q=crack' }],
   'GET /sites/:id/people': [MEMBERS],

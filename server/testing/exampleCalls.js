@@ -141,6 +141,7 @@ export async function exampleCalls(url) {
     'POST /gauges/:id/import/columns': { form: { sheet: undefined, file } },
     'POST /gauges/:id/import': { form: { ...columns, ...unused, offset: 0, scale: 1, file } },
     'GET /sites/:id/export': { query: { ...range, format: 'csv', gaugeId: gauge.id } },
+    'GET /sites/:id/labels': { query: { paper: 'letter' } },
     'GET /sites/:id/activity': { query: page },
     'GET /sites/:id/search': { query: { ...page, q: 'dry' } },
     'GET /sites/:id/deleted': { query: page },
