@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { HOUR, MINUTE } from '../../../domain/time.js';
 import { retryPhotos } from '../../../mobile/engine/queue/repairs.js';
+import * as anchors from './anchors.js';
 import { checkWorld } from './checks.js';
+import * as drafts from './drafts.js';
+import * as entities from './entities.js';
 import * as faults from './faults.js';
 import * as work from './work.js';
 import { createWorld } from './world.js';
 
-const STEPS = 70;
+const STEPS = 90;
 
 const sync = (world, phone) => work.outcomeOf(phone, phone.sync);
 
@@ -27,18 +30,47 @@ const WORK = [
   [1, work.editGauge],
   [1, work.deleteGauge],
   [1, work.addSite],
+  [1, work.deleteSite],
   [1, work.repairRefusal],
 ];
 
-const EVENTS = [
-  ...WORK,
-  [16, sync],
-  [12, syncAndRepair],
+/** A seed adds one of these to the common work, so that its steps come often enough to meet each other. */
+const SUBJECTS = [
+  [
+    [12, drafts.typeReading],
+    [8, drafts.saveDraft],
+    [1, drafts.cancelDraft],
+    [4, drafts.rescueDraft],
+    [2, work.deleteGauge],
+    [2, work.addGauge],
+  ],
+  [
+    [9, anchors.readStillCrack],
+    [5, anchors.replaceGauge],
+    [5, anchors.repeatReplacement],
+    [3, anchors.redateReplacement],
+    [4, anchors.deleteStillReading],
+    [4, anchors.deleteFirstReading],
+    [2, anchors.restoreReading],
+    [1, anchors.chooseBaseline],
+  ],
+  [
+    [16, entities.addOther],
+    [4, entities.editOther],
+    [5, entities.deleteOther],
+    [2, entities.skipGauge],
+    [4, work.editGauge],
+  ],
+];
+
+const SYNCS_AND_FAULTS = [
+  [22, sync],
+  [15, syncAndRepair],
   [2, work.confirmTimes],
   [1, work.freeUpSpace],
   [1, signOut],
-  [7, faults.killSoon],
-  [3, faults.fillDisk],
+  [9, faults.killSoon],
+  [4, faults.fillDisk],
   [2, faults.restartApp],
   [3, faults.setClock],
   [2, faults.sleep],
@@ -67,11 +99,13 @@ async function pickUp(world, phone, { insist }) {
 
 async function liveThrough(world, seed) {
   const { random, phones, server } = world;
+  const allWork = [...WORK, ...SUBJECTS[seed % SUBJECTS.length]];
+  const events = [...allWork, ...SYNCS_AND_FAULTS];
   for (const phone of phones) {
     faults.troubleNetwork(world, phone, async () => {
       server.skip(MINUTE);
       const other = random.pick(phones);
-      if (other.alive && other.account) await perform(world, other, random.weighted(WORK));
+      if (other.alive && other.account) await perform(world, other, random.weighted(allWork));
     });
   }
 
@@ -82,7 +116,7 @@ async function liveThrough(world, seed) {
     if (hasRestore(seed) && step === backupAt) await perform(world, null, faults.takeBackup);
     if (hasRestore(seed) && restoresAt.includes(step)) await perform(world, null, faults.restoreBackup);
     const phone = random.pick(phones);
-    if (await pickUp(world, phone, { insist: false })) await perform(world, phone, random.weighted(EVENTS));
+    if (await pickUp(world, phone, { insist: false })) await perform(world, phone, random.weighted(events));
   }
 }
 

@@ -20,7 +20,7 @@ async function addUser(server, displayName) {
   return user;
 }
 
-/** An owner with two devices and a colleague with one, on a site with one gauge. */
+/** An owner with two devices and a colleague with one, on a site with two gauges. */
 export async function createWorld(server, seed, { sabotage, log }) {
   const random = createRandom(seed);
   const [owner, colleague] = [await addUser(server, 'Owner'), await addUser(server, 'Colleague')];
@@ -31,12 +31,14 @@ export async function createWorld(server, seed, { sabotage, log }) {
       Object.assign(phone, {
         name,
         user,
+        typed: new Map(),
         clockChanges: 0,
         clockOut: random.chance(25) ? random.pick(WRONG_CLOCKS) : 0,
       }),
     );
   }
-  await phones[0].addGauge();
+  const { siteId } = phones[0].gauge(await phones[0].addGauge());
+  const stillId = await phones[0].addGauge({ siteId });
   await phones[0].sync();
   await join(server, phones[0].all('site')[0], colleague);
   for (const phone of phones) await phone.sync();
@@ -49,6 +51,10 @@ export async function createWorld(server, seed, { sabotage, log }) {
     owner,
     colleague,
     backup: null,
+    /** The gauge on a crack that never moves, and the true times of its replacements. */
+    still: { gaugeId: stillId, replacedAt: [] },
+    /** A value in a draft → when it was typed. */
+    typedAt: new Map(),
     /** How often each thing happened. */
     tally,
     note(phone, what) {
@@ -57,7 +63,7 @@ export async function createWorld(server, seed, { sabotage, log }) {
     },
 
     // What the users were told, against which the end is checked. An outcome is saved, failed, or unknown (killed).
-    /** Id → `{entity, phone, outcome, parentId, at}`. */
+    /** Id → `{entity, phone, outcome, parentId, goesWith, at}`. */
     made: new Map(),
     /** `{id, phone, outcome}`. */
     deletions: [],
