@@ -8,7 +8,11 @@ import { BROWSERS, isInstalled, startBrowser } from './support/webDriver.js';
 
 const PHOTO = fileURLToPath(new URL('../server/vision/fixtures/clear-13.47mm.jpg', import.meta.url));
 
-const showsPhoto = () => [...document.images].some((image) => image.src.startsWith('blob:') && image.naturalWidth);
+function showsPhoto() {
+  const photo = document.querySelector('img[src^="blob:"]');
+  photo?.scrollIntoView();
+  return photo?.naturalWidth > 0;
+}
 
 // WebDriver fills a file input itself, and cannot close the system's dialog.
 const keepFileDialogShut = () => void (HTMLInputElement.prototype.dispatchEvent = () => true);
