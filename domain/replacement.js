@@ -1,4 +1,5 @@
-import { isAfterReplacement } from './movement.js';
+import { isBaselineChosen } from './baseline.js';
+import { baselineReading, isAfterReplacement } from './movement.js';
 import { toMs } from './time.js';
 
 // A gauge's `replacements` are the times at which its instrument changed, oldest first:
@@ -20,17 +21,21 @@ const isNearer = (value, one, other) => Math.abs(value - one) <= Math.abs(value 
  *
  * Where a closing or opening reading is missing, its neighbour stands in: with 10.0, then 3.0 deleted, then 3.1, the
  * step is from 10.0 to 3.1. Once all its own readings are deleted, a replacement counts only if the next reading looks
- * like the new instrument's, so that 10.5 in place of that 3.1 is half a millimetre of movement.
+ * like the new instrument's, so that 10.5 in place of that 3.1 is half a millimetre of movement. A chosen
+ * baseline outlives its reading, so it stands in where an instrument has no reading left.
  */
-export function replacementsFrom({ replacements }, readings) {
+export function replacementsFrom(gauge, readings) {
+  const { replacements } = gauge;
+  const chosen = isBaselineChosen(gauge) ? [baselineReading(gauge)] : [];
   const find = (wanted) => wanted && readings.find(({ id }) => id === wanted);
   return replacements.map((step, index) => {
     const following = replacements[index + 1];
+    const isOnOld = (reading) => !isAfterReplacement(step, reading);
     const isOnNew = (reading) =>
       isAfterReplacement(step, reading) && !(following && isAfterReplacement(following, reading));
     const [ownClosing, ownOpening] = [find(step.closingId), find(step.openingId)];
-    const closing = (ownClosing || readings.findLast((reading) => !isAfterReplacement(step, reading)))?.value;
-    const opening = (ownOpening || readings.find(isOnNew))?.value;
+    const closing = (ownClosing || readings.findLast(isOnOld) || chosen.find(isOnOld))?.value;
+    const opening = (ownOpening || readings.find(isOnNew) || chosen.find(isOnNew))?.value;
     const entered = step.entered ?? step.opening ?? null;
     const isWithdrawn =
       step.openingId && !step.before && !ownClosing && !ownOpening && !isNearer(opening, entered, closing);
@@ -44,28 +49,35 @@ export function addsReplacement(stored, written) {
   return written.some((step) => !known.has(replacementKey(step)));
 }
 
-/** Of two replacements entered without knowledge of each other, whether the later also closes on the old instrument. */
-const repeats = (later, earlier) =>
-  later.closing != null && earlier.closing != null && isNearer(later.closing, earlier.closing, earlier.opening);
+/** Of two replacements entered without knowledge of each other, whether both go between the same two instruments. */
+function repeats(later, earlier) {
+  if (later.closing == null) return false;
+  const isAbout = (value, other) => Math.abs(value - other) <= Math.abs(later.closing - later.opening) / 2;
+  const fitted = earlier.opening ?? earlier.entered;
+  return fitted != null && isAbout(fitted, later.opening) && isAbout(earlier.closing ?? later.closing, later.closing);
+}
 
 /**
- * A device writes the whole list as it knows it. A list that adds a replacement never removes a colleague's, and one
- * replacement entered on two devices counts once, from the earlier time. Gives `{replacements, repeated}`, where each of
- * `repeated` is `{closingId, at}`: a reading of the old instrument that is dated after that was taken off.
+ * A device writes the whole list as it knows it. A list that adds or re-dates a replacement never removes a
+ * colleague's, and one replacement entered on two devices counts once, from the earlier time. Gives `{replacements,
+ * repeated}`, where each of `repeated` is `{closingId, at}`: a reading of the old instrument that is dated after that
+ * was taken off.
  */
 export function mergeReplacements(stored, written) {
   const [storedByKey, writtenKeys] = [
     new Map(stored.map((step) => [replacementKey(step), step])),
     new Set(written.map(replacementKey)),
   ];
+  const leftOut = stored.filter((step) => !writtenKeys.has(replacementKey(step)));
   if (!addsReplacement(stored, written)) {
     const kept = written.map((step) => ({ ...storedByKey.get(replacementKey(step)), at: step.at }));
-    return { replacements: kept.sort(byTime), repeated: [] };
+    const redates = written.some((step) => byTime(step, storedByKey.get(replacementKey(step))) !== 0);
+    return { replacements: [...kept, ...(redates ? leftOut : [])].sort(byTime), repeated: [] };
   }
   const added = written.filter((step) => !storedByKey.has(replacementKey(step)));
   const merged = new Set([...stored, ...added]);
   const repeated = [];
-  for (const unseen of stored.filter((step) => !writtenKeys.has(replacementKey(step)))) {
+  for (const unseen of leftOut) {
     for (const step of added) {
       const [earlier, later] = [unseen, step].sort(byTime);
       if (!merged.has(earlier) || !repeats(later, earlier) || !merged.delete(later)) continue;

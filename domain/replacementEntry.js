@@ -47,11 +47,11 @@ export function replacementWrites(gauge, readings, entry, [closingId, openingId]
   const note = comment?.trim() || (fittedAt ? null : 'First reading after the gauge was replaced.');
   const first = reading(openingId, { ...gauge, ...calibration }, opening, toMs(takenAt), note);
   step.closing = (last ? last.fields : lastBefore(readings, step.at))?.value ?? null;
-  step.opening = step.closing === null ? null : first.fields.value;
+  step.opening = first.fields.value;
 
-  // The gauge goes first, since its calibration gives the opening reading its value.
+  // The edit may date the closing reading back, if it repeats a colleague's, and gives the opening one its calibration.
   const edit = { ...(recalibrates && calibration), replacements: [...gauge.replacements, step] };
-  return [{ entity: 'gauge', id: gauge.id, fields: edit }, last, first].filter(Boolean);
+  return [last, { entity: 'gauge', id: gauge.id, fields: edit }, first].filter(Boolean);
 }
 
 export const replacementOf = (gauge, { id }) =>

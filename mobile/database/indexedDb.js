@@ -42,7 +42,8 @@ function asOnlyWriter(inTransaction, write) {
 /** One IndexedDB object store, for the web twins of the storage and the file store. */
 export function openObjectStore(name) {
   const withStore = createStore(`hairline-${name}`, name);
-  const read = (ask) => withStore('readonly', (store) => Promise.all(requestAndCommit(store, ask).map(promisifyRequest)));
+  const read = (ask) =>
+    withStore('readonly', (store) => Promise.all(requestAndCommit(store, ask).map(promisifyRequest)));
 
   // By default a browser reports a commit before it has reached the disk.
   const inTransaction = (work) =>

@@ -33,7 +33,7 @@ async function enterReplacement(world, phone, closing, opening) {
   await outcomeOf(phone, () => saveMany(phone.account, writes, { whole: true }));
   if (!phone.alive) await phone.start();
   const isStored = phone.state.queue.some(({ recordId }) => recordId === writes.at(-1).id);
-  for (const { entity, id, fields } of writes.slice(1)) {
+  for (const { entity, id, fields } of writes.filter(({ entity }) => entity === 'reading')) {
     world.made.set(id, { entity, phone, outcome: isStored ? 'saved' : 'failed', parentId: fields.gaugeId });
   }
   return isStored;
@@ -106,11 +106,17 @@ function checkBaseline({ id, baseline, baselineReadingId }, readings) {
 export async function checkAnchors(world, phone, held) {
   const records = [...held.values()];
   for (const gauge of records.filter(({ entity }) => entity === 'gauge')) {
-    checkBaseline(gauge, records.filter(({ entity, gaugeId }) => entity === 'reading' && gaugeId === gauge.id));
+    checkBaseline(
+      gauge,
+      records.filter(({ entity, gaugeId }) => entity === 'reading' && gaugeId === gauge.id),
+    );
   }
   const readings = await phone.readings(world.still.gaugeId);
   const { baseline, replacements } = stillGauge(world, phone);
   const history = readings.map(({ id, takenAt, value, movement }) => `${id} ${takenAt} ${value} moved ${movement}`);
   const evidence = JSON.stringify({ baseline, replacements, history }, null, 1);
-  assert.ok(readings.every(({ movement }) => movement === 0), `a crack that is still has moved\n${evidence}`);
+  assert.ok(
+    readings.every(({ movement }) => movement === 0),
+    `a crack that is still has moved\n${evidence}`,
+  );
 }

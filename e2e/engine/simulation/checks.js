@@ -41,7 +41,8 @@ function checkRecords(world, held) {
     }
   }
   for (const { entity, id } of held.values()) {
-    if (entity !== 'gauge' && ENTITIES[entity].writers.create.length > 0) assert.ok(world.made.has(id), `${entity} ${id} is doubled`);
+    if (entity !== 'gauge' && ENTITIES[entity].writers.create.length > 0)
+      assert.ok(world.made.has(id), `${entity} ${id} is doubled`);
   }
   for (const { id, phone, outcome } of world.deletions) {
     if (outcome === 'saved' && !isQueued(phone, id)) assert.ok(!held.has(id), `${id} was deleted, and is back`);

@@ -3,7 +3,9 @@ import { JPEG, make, outcomeOf, pickGauge, remove, someReferences } from './work
 
 // Work on every entity that work.js has no steps for, from its entry in the table. A new entity joins by itself.
 
-const OTHERS = entitiesWhere(({ writers, storage, plural }) => writers.create.length > 0 && storage === 'site' && plural !== 'gauges');
+const OTHERS = entitiesWhere(
+  ({ writers, storage, plural }) => writers.create.length > 0 && storage === 'site' && plural !== 'gauges',
+);
 
 const pickOther = ({ random }, phone) => random.pick(OTHERS.flatMap((entity) => phone.all(entity)));
 

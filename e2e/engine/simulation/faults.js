@@ -95,7 +95,7 @@ export async function expireSession({ server }, phone) {
 
 async function pickSite({ server, owner, random }) {
   const owned = await sites.whereAny(server.app.db, 'ownerId', [owner.id]);
-  return random.pick(owned.sort((a, b) => (a.id < b.id ? -1 : 1)));
+  return random.pick(owned.filter(({ deletedAt }) => deletedAt === null).sort((a, b) => (a.id < b.id ? -1 : 1)));
 }
 
 export const joinSite = async (world) => join(world.server, await pickSite(world), world.colleague);

@@ -101,13 +101,13 @@ async function liveThrough(world, seed) {
   const { random, phones, server } = world;
   const allWork = [...WORK, ...SUBJECTS[seed % SUBJECTS.length]];
   const events = [...allWork, ...SYNCS_AND_FAULTS];
-  for (const phone of phones) {
-    faults.troubleNetwork(world, phone, async () => {
-      server.skip(MINUTE);
-      const other = random.pick(phones);
-      if (other.alive && other.account) await perform(world, other, random.weighted(allWork));
-    });
+  let meanwhile;
+  async function workMeanwhile() {
+    server.skip(MINUTE);
+    const other = random.pick(phones);
+    if (other.alive && other.account) await perform(world, other, random.weighted(allWork));
   }
+  for (const phone of phones) faults.troubleNetwork(world, phone, () => (meanwhile = workMeanwhile()));
 
   const backupAt = random.below(STEPS / 2);
   const restoresAt = [backupAt + 10 + random.below(25), random.chance(30) && STEPS - 1 - random.below(10)];
@@ -117,6 +117,8 @@ async function liveThrough(world, seed) {
     if (hasRestore(seed) && restoresAt.includes(step)) await perform(world, null, faults.restoreBackup);
     const phone = random.pick(phones);
     if (await pickUp(world, phone, { insist: false })) await perform(world, phone, random.weighted(events));
+    // A kill ends a request at once, and not the work that was going on during it.
+    await meanwhile;
   }
 }
 

@@ -25,7 +25,8 @@ export async function outcomeOf(phone, work) {
   }
 }
 
-export const pickGauge = ({ random, still }, phone) => random.pick(phone.all('gauge').filter(({ id }) => id !== still.gaugeId));
+export const pickGauge = ({ random, still }, phone) =>
+  random.pick(phone.all('gauge').filter(({ id }) => id !== still.gaugeId));
 
 /** Fields that name some of the records of this site that the entity can refer to, such as a zone or a visit. */
 export function someReferences({ random }, phone, entity, siteId) {
@@ -69,7 +70,8 @@ export async function remove(world, phone, entity, record) {
 
 export const addSite = (world, phone) => make(world, phone, null, { entity: 'site', fields: SAMPLE_SITE });
 
-export const deleteSite = (world, phone) => remove(world, phone, 'site', world.random.pick(phone.all('site').filter(({ id }) => world.made.has(id))));
+export const deleteSite = (world, phone) =>
+  remove(world, phone, 'site', world.random.pick(phone.all('site').filter(({ id }) => world.made.has(id))));
 
 export async function addGauge(world, phone) {
   const site = world.random.pick(phone.all('site'));

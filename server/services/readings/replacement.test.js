@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { chosenBaseline } from '../../../domain/baseline.js';
 import { stepsOf } from '../../../domain/movement.js';
 import { startTestServer } from '../../testing/server.js';
 import { onDay, readGauge } from './fixtures/readGauge.js';
@@ -68,6 +69,31 @@ test('one replacement entered on two devices counts once, whichever syncs first'
 test('a second replacement from a device that has not heard of the first keeps both', async () => {
   const { gauge } = await replacedGauge();
   await gauge.replace(20, 3, 15, { device: owner.another() });
+  await assertStill(gauge);
+});
+
+test('a replacement counts once where only one of two devices could read the old gauge', async () => {
+  const gauge = await readGauge(owner, []);
+  await gauge.replace(10, null, 3);
+  await gauge.replace(12, 10, 3, { device: owner.another() });
+  await assertStill(gauge);
+});
+
+test('re-dating or undoing a replacement leaves one that the device has not heard of', async () => {
+  const { gauge, step } = await replacedGauge();
+  const unseen = await gauge.replace(20, 3, 15, { device: owner.another(), known: [step] });
+  const timesAfter = async (replacements) =>
+    (await owner.edit('gauge', gauge.id, { replacements })).replacements.map(({ at }) => at);
+  assert.deepEqual(await timesAfter([{ ...step, at: onDay(9) }]), [onDay(9), unseen.at]);
+  for (const id of [step.openingId, step.closingId]) await owner.remove('reading', id);
+  assert.deepEqual(await timesAfter([]), [unseen.at]);
+});
+
+test('a chosen baseline carries across a replacement when no reading of the old gauge is left', async () => {
+  const { gauge, step } = await replacedGauge();
+  await gauge.add(12, 3);
+  await owner.edit('gauge', gauge.id, { baseline: chosenBaseline(gauge.readings[1]) });
+  for (const { id } of [...gauge.readings, { id: step.closingId }]) await owner.remove('reading', id);
   await assertStill(gauge);
 });
 

@@ -1,14 +1,14 @@
 import { distinct } from '../../../domain/collections.js';
 import { impliedByGaugeEdit } from '../../../domain/gaugeEdits.js';
 import { LAYOUTS } from '../../../domain/points.js';
-import { addsReplacement, closingTimeOf, mergeReplacements } from '../../../domain/replacement.js';
+import { addsReplacement, closingTimeOf, mergeReplacements, replacementKey } from '../../../domain/replacement.js';
 import { gaugesInPoints, points } from '../../data/points.js';
 import { readings } from '../../data/readings.js';
 import { invalidFields } from '../../errors.js';
 
 /**
- * Loads what these changes to gauges depend on: their points with the other gauges in them, and the closing readings
- * that a colleague's entry of the same replacement may have to date back.
+ * Loads what these changes to gauges depend on: their points with the other gauges in them, and the readings of their
+ * replacements.
  */
 export async function loadGaugeContext(db, batch, changes) {
   const written = changes.filter(({ entity, fields }) => entity === 'gauge' && fields);
@@ -21,7 +21,7 @@ export async function loadGaugeContext(db, batch, changes) {
   for (const { recordId, fields } of written) {
     const gauge = fields.replacements && batch.get('gauge', recordId);
     if (!gauge) continue;
-    const ids = gauge.replacements.flatMap(({ closingId }) => closingId ?? []);
+    const ids = gauge.replacements.flatMap(({ closingId, openingId }) => [closingId, openingId]).filter(Boolean);
     const own = (await readings.byIds(db, ids)).filter(({ gaugeId }) => gaugeId === gauge.id);
     batch.load('reading', own);
   }
@@ -32,6 +32,14 @@ function dateBackRepeatedClosings(batch, gauge, written) {
     const closing = batch.get('reading', step.closingId);
     if (closing?.gaugeId === gauge.id) batch.put('reading', { ...closing, takenAt: closingTimeOf(step) });
   }
+}
+
+/** The app undoes a replacement by deleting its readings and leaving it out. Any other that it leaves out is news to it. */
+function withUnseenReplacements(batch, gauge, written) {
+  const keys = new Set(written.map(replacementKey));
+  const leftOut = gauge.replacements.filter((step) => !keys.has(replacementKey(step)));
+  const standing = leftOut.filter(({ openingId }) => !batch.get('reading', openingId)?.deletedAt);
+  return standing.length < leftOut.length ? [...written, ...standing] : written;
 }
 
 function axisError(batch, { id, pointId, axis, unit }) {
@@ -62,7 +70,8 @@ export const gaugeRules = {
       // A replacement happened, however late the news of it comes.
       const isReplaced = replacements && addsReplacement(current.replacements, replacements);
       if (isReplaced) dateBackRepeatedClosings(batch, current, replacements);
-      Object.assign(gauge, impliedByGaugeEdit(current, isReplaced ? { ...won, replacements } : won));
+      const list = isReplaced ? replacements : won.replacements && withUnseenReplacements(batch, current, replacements);
+      Object.assign(gauge, impliedByGaugeEdit(current, list ? { ...won, replacements: list } : won));
       if (gauge.unit !== current.unit) gauge.clocks.unitChange = gauge.clocks.unit;
     }
     return { derive };
