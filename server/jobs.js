@@ -7,6 +7,7 @@ import { forgetExpired } from './services/expiry.js';
 import { deliver } from './services/mail/deliver.js';
 import { removeUnusedFiles } from './services/photos/files.js';
 import { refreshSubscriptions } from './services/sensors/renew.js';
+import { makeReport } from './services/reports/make.js';
 import { excuseDowntime, WATCH_EVERY, watchSensors } from './services/sensors/watch.js';
 import { forgetExpiredInvites } from './services/team/invites.js';
 import { fillNewWeather, fillPastWeather } from './services/weather/fill.js';
@@ -50,6 +51,8 @@ export const JOB_KINDS = {
   recalibrate: { run: inWriter('continueRecalibrating') },
   summariseGauges: { run: inWriter('summariseGauges') },
   undoImport: { run: inWriter('continueUndoing') },
+
+  makeReport: { run: makeReport, concurrency: 2 },
 
   watchSensors: { run: watchSensors, every: WATCH_EVERY, onStart: excuseDowntime },
   resettleReadings: { run: inWriter('continueResettling') },

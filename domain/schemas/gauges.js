@@ -8,6 +8,7 @@ import { CLOCK_TOLERANCE, toMs } from '../time.js';
 import { outOfRange } from './fieldError.js';
 import * as field from './fields.js';
 import { axis } from './points.js';
+import { verdictChoice } from './reports.js';
 
 const { id, number, numberBetween, oneOf, requiredText, text, time, writable } = field;
 const origin = oneOf(['typed', 'sensor', 'weather']);
@@ -59,6 +60,7 @@ export const GAUGE_SCHEMA = {
       alphaPerC: numberBetween(-0.001, 0.001, 'per °C').nullable(),
       refTempC: field.temperature.nullable(),
       indoor: field.flag.nullable(),
+      verdictChoice: verdictChoice.nullable(),
       baseline: z.object({ value: gaugeValue, takenAt: time, readingId: id.optional() }).nullable(),
       replacements: z.array(replacement).max(1000).nullable(),
       zero: figure.nullable(),

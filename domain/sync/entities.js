@@ -176,6 +176,7 @@ export const ENTITIES = defineEntities({
     erased: { note: null, skipped: [] },
     example: { startedAt: '2024-03-04T09:00:00.000Z', note: 'Scaffolding on the gable' },
   },
+  report: { noun: 'report', plural: 'reports', parent: 'site', file: { download: '/reports/:id' } },
 
   reading: {
     noun: 'reading',

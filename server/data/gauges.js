@@ -40,6 +40,7 @@ export const gauges = defineFeedTable(
     denseCount: 'plain',
     stale: 'json',
     verdict: 'plain',
+    verdictChoice: 'json',
     level: 'plain',
     createdAt: 'time',
   },

@@ -28,12 +28,16 @@ export function annotatedPage(db, gaugeId, { after, limit }) {
   return readings.all(query.orderBy('takenAt', 'desc').orderBy('id', 'desc').limit(limit));
 }
 
-/** A gauge's newest photos on readings that count. */
-export function newestCountedPhotos(db, gaugeId, limit) {
+/** A gauge's photos on readings that count and, with `to`, that were taken by then. The newest come first. */
+export function countedPhotos(db, gaugeId, { limit, to, oldestFirst = false }) {
+  const itsReading = (is) =>
+    counted(is.selectFrom('readings').select('id'))
+      .whereRef('id', '=', 'photos.readingId')
+      .$if(to !== undefined, (reading) => reading.where('readings.takenAt', '<=', to));
   const query = photos
     .select(db)
     .where('gaugeId', '=', gaugeId)
     .where('deletedAt', 'is', null)
-    .where((is) => is.exists(counted(is.selectFrom('readings').select('id')).whereRef('id', '=', 'photos.readingId')));
-  return photos.all(query.orderBy('takenAt', 'desc').limit(limit));
+    .where((is) => is.exists(itsReading(is)));
+  return photos.all(query.orderBy('takenAt', oldestFirst ? 'asc' : 'desc').limit(limit));
 }

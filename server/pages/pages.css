@@ -109,6 +109,57 @@ dd {
   font-weight: 400;
 }
 
+/* Fixed, so that no label can push the figures out of view. */
+.table.overview {
+  table-layout: fixed;
+}
+.overview .figure-column {
+  width: 5.9em;
+}
+.overview .word-column {
+  width: 10.5em;
+}
+.overview .date {
+  font-size: 0.75rem;
+}
+.mark-of-level {
+  flex: none;
+}
+.level {
+  color: var(--secondary);
+}
+.level-red {
+  color: var(--danger);
+}
+.level-amber {
+  color: var(--warning);
+}
+.level-green {
+  color: var(--success);
+}
+.state {
+  background: var(--neutralTint);
+}
+.state-red {
+  background: var(--dangerTint);
+}
+.state-amber {
+  background: var(--warningTint);
+}
+.state-green {
+  background: var(--successTint);
+}
+.lines > li {
+  padding: 0.5rem 0;
+  border-top: 1px solid var(--divider);
+}
+.plan svg {
+  display: block;
+  width: 100%;
+  max-height: 760px;
+  overflow: visible;
+}
+
 /* Positions in a chart are percentages, so it takes any width while its text and lines keep their size. */
 .chart {
   margin: 0 0 1rem;
@@ -134,7 +185,7 @@ dd {
 .chart .key {
   margin-right: 4px;
 }
-.chart .wide {
+figure .wide {
   display: none;
 }
 
@@ -142,11 +193,17 @@ dd {
   .chart > div > svg {
     height: 250px;
   }
-  .chart .wide {
+  figure .wide {
     display: block;
   }
-  .chart .narrow {
+  figure .narrow {
     display: none;
+  }
+}
+
+@media (min-width: 992px) {
+  .overview .figure-column {
+    width: 6.8em;
   }
 }
 

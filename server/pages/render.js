@@ -1,44 +1,46 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
-import { datesIn } from '../../domain/dates.js';
 import { GAUGE_TYPES } from '../../domain/gauges.js';
 import { MAX_COMMENT_LENGTH } from '../../domain/limits.js';
 import { MAX_GUEST_NAME_LENGTH, MAX_SEARCH_LENGTH } from '../../domain/schemas/sharing.js';
-import { siteUnits, siteZone } from '../../domain/sites.js';
+import { siteUnits } from '../../domain/sites.js';
 import { gaugeFigures } from '../../domain/figures.js';
 import { NO_LONGER_VALID } from '../services/links/access.js';
 import { linkPath } from '../services/linkAddress.js';
-import { countOf, gaugeView } from './gaugeView.js';
+import { levelMark } from '../summary/levelMark.js';
+import { countOf, localTo } from '../summary/words.js';
+import { gaugeView } from './gaugeView.js';
 import { STYLESHEET_PATH } from './stylesheet.js';
+import { summaryView } from './summaryView.js';
 
-// <%= %> escapes what it prints. <%~ %> does not, and is used only for other templates' output and charts' paths.
+// <%= %> escapes what it prints. <%~ %> does not, and is used only for other templates' output and our own SVG.
 const eta = new Eta({ views: fileURLToPath(new URL('./templates/', import.meta.url)), cache: true, autoEscape: true });
 
-export const render = (template, data) => eta.render(template, { countOf, stylesheet: STYLESHEET_PATH, ...data });
+export const render = (template, data) => eta.render(template, { countOf, levelMark, stylesheet: STYLESHEET_PATH, ...data });
 
 function withQuery(path, query) {
   const given = new URLSearchParams(Object.entries(query).filter(([, value]) => value));
   return given.size > 0 ? `${path}?${given}` : path;
 }
 
-const localTo = (site) => ({ units: siteUnits(site), dates: datesIn(siteZone(site)) });
-
 const viewFrame = ({ link, site, letterhead }, now) => ({
   letterhead,
   ...localTo(site).dates,
   base: linkPath(link),
-  site: { name: site.name, address: site.address },
+  site: { name: site.name, address: site.address, reference: site.reference, client: site.client },
   now,
 });
 
-export function sitePage(shared, { q = '' }, { entries, total, page, pages }, now) {
+export function sitePage(shared, { q = '' }, { summary, reports, entries, total, page, pages }, now) {
+  const local = localTo(shared.site);
   const frame = viewFrame(shared, now);
   const pageUrl = (number) => (number >= 1 && number <= pages ? withQuery(frame.base, { q, page: number }) : null);
   return render('site', {
     ...frame,
     title: frame.site.name,
-    entries: entries.map((entry) => gaugeView(entry, localTo(shared.site))),
+    summary: page === 1 && !q && summaryView(summary, reports, local),
+    entries: entries.map((entry) => gaugeView({ ...entry, diary: summary.diary }, local)),
     search: (pages > 1 || q) && { q, maxLength: MAX_SEARCH_LENGTH },
     paging: { total, page, pages, previous: pageUrl(page - 1), next: pageUrl(page + 1) },
   });
@@ -59,14 +61,14 @@ export function gaugePage(shared, { after, only }, { next, ...entry }, now) {
 }
 
 /** The form, with what was `typed` and why it met a `refusal`, if it comes back. */
-export function guestForm({ link, letterhead, gauge }, typed = {}, refusal) {
+export function guestForm({ link, letterhead, site, gauge }, typed = {}, refusal) {
   return render('guestForm', {
     title: `Send a reading · ${gauge.label}`,
     narrow: true,
     letterhead,
     action: linkPath(link),
     label: gauge.label,
-    symbol: gaugeFigures(gauge).readUnit().symbol,
+    symbol: gaugeFigures(gauge, siteUnits(site)).readUnit().symbol,
     // A phone's decimal keypad may have no minus key.
     inputMode: GAUGE_TYPES[gauge.type].min < 0 ? 'text' : 'decimal',
     limits: { name: MAX_GUEST_NAME_LENGTH, comment: MAX_COMMENT_LENGTH },
@@ -77,13 +79,14 @@ export function guestForm({ link, letterhead, gauge }, typed = {}, refusal) {
   });
 }
 
-export const guestReceipt = ({ link, gauge }, reading) =>
+export const guestReceipt = ({ link, letterhead, site, gauge }, reading) =>
   render('guestReceipt', {
     title: 'Sent for approval',
     narrow: true,
+    letterhead,
     action: linkPath(link),
     label: gauge.label,
-    value: gaugeFigures(gauge).formatRead(reading),
+    value: gaugeFigures(gauge, siteUnits(site)).formatRead(reading),
   });
 
 export function refusalPage({ message }) {

@@ -3,17 +3,19 @@ import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
 import { id } from '../../domain/schemas/fields.js';
 import { searchText } from '../../domain/schemas/sharing.js';
 import { anyone } from '../http/access.js';
+import { sendPdf } from '../http/download.js';
 import { asRefusal } from '../http/errorReplies.js';
 import { answerWithPages, sendPage, sendRefusal } from '../http/pages.js';
 import { photoQuery, queryCount, readingKey } from '../http/query.js';
 import { readParts } from '../http/upload.js';
 import { gaugePage, guestForm, guestReceipt, sitePage } from '../pages/render.js';
 import { STYLESHEET_PATH, stylesheet } from '../pages/stylesheet.js';
-import { requireLink, requireSharedPhoto } from '../services/links/access.js';
+import { requireLink, requireSharedPhoto, requireSharedPlan, requireSharedReport } from '../services/links/access.js';
 import { LINK_PATHS } from '../services/linkAddress.js';
 import { contribute } from '../services/links/contribute.js';
 import { viewGauge, viewSite } from '../services/links/view.js';
 import { readPhoto } from '../services/photos/files.js';
+import { readReport } from '../services/reports/file.js';
 
 const byId = z.object({ token: z.string(), id });
 const siteQuery = z.object({ page: queryCount(1_000_000, 1), q: searchText.optional() });
@@ -54,6 +56,18 @@ export function register(http, app) {
       const jpeg = await readPhoto(app, await requireSharedPhoto(app.db, shared.site, params.id), query.size);
       return reply.type('image/jpeg').send(jpeg);
     },
+  );
+  http.get(
+    `${view}/plans/:id`,
+    through('view', 'A plan, through a view link', { params: byId }),
+    async ({ shared, params }, reply) =>
+      reply.type('image/jpeg').send(await readPhoto(app, await requireSharedPlan(app.db, shared.site, params.id))),
+  );
+  http.get(
+    `${view}/reports/:id`,
+    through('view', "A report's PDF, through a view link", { params: byId }),
+    async ({ shared, params }, reply) =>
+      sendPdf(reply, await readReport(app, await requireSharedReport(app.db, shared.site, params.id))),
   );
 
   http.get(form, through('contribute', "A contribution link's form"), ({ shared }, reply) =>

@@ -1,4 +1,5 @@
 import { alertRecipients } from '../data/alertRecipients.js';
+import { makeReport } from '../services/reports/make.js';
 import { createCaller, formOf } from './client.js';
 import { createMissingExamples } from './examples.js';
 import { plainJpeg } from './images.js';
@@ -53,6 +54,7 @@ export async function buildScene(
   const threshold = await owner.create('threshold', rule);
   const reading = await owner.createReading(gauge, { value: 2 });
   const [view, form] = [await viewLink(owner, siteId), await contributionLink(owner, gauge)];
+  const report = await succeeds(owner.post(`/sites/${siteId}/reports`, { onLink: true }));
   const holderOf = (link) => createCaller(server.url, link.url.split('/').at(-1));
 
   const scene = {
@@ -65,6 +67,8 @@ export async function buildScene(
     trigger: await owner.create('trigger', { ...rule, siteId, level: 'amber', type: 'tilt' }),
     colleague,
     link: view,
+    report,
+    finishReport: () => makeReport(server.app, { reportId: report.id }),
     point: await owner.create('point', { siteId, label: 'Gable', layout: 'two-axis' }),
     zone: await owner.create('zone', { siteId, name: 'Cellar' }),
     reply: await owner.create('reply', { readingId: reading.id, text: 'Seen' }),

@@ -29,6 +29,8 @@ const ofIntegration = (inOrganisation) => ({
   inOrganisation,
   params: ({ actors, organisation }) => addIntegration(actors.owner, { organisationId: organisation?.id }),
 });
+const pinnedPlan = ({ actors, gauge, plan }) =>
+  actors.owner.edit('gauge', gauge.id, { pin: { planId: plan.id, x: 0.5, y: 0.5 } }).then(() => plan);
 const sensorKey = ({ sensor }) => sensor.key;
 
 /**
@@ -159,6 +161,13 @@ export const ROUTES = {
   'GET /view/:token': [VIEWER],
   'GET /view/:token/gauges/:id': [VIEWER],
   'GET /view/:token/photos/:id': [VIEWER],
+  'GET /view/:token/plans/:id': [VIEWER, { params: pinnedPlan }],
+  'GET /view/:token/reports/:id': [VIEWER, { params: ({ finishReport }) => finishReport() }],
+  'POST /sites/:id/reports': [ENGINEERS],
+  'POST /sites/:id/reports/preview': [ENGINEERS],
+  'GET /reports/:id': [MEMBERS, { params: ({ finishReport }) => finishReport() }],
+  'PATCH /reports/:id': [ENGINEERS, { body: () => ({ onLink: false }) }],
+  'POST /reports/:id/withdraw': [ENGINEERS],
   'GET /contribute/:token': [GUEST],
   'POST /contribute/:token': [GUEST, { body: () => formOf({ value: '1', photo: jpeg }) }],
   'GET /stop/:token': [all(410), { secret: ({ recipient }) => recipient.id }],
@@ -298,4 +307,5 @@ export const ENTITIES = {
   member: SERVER_OWNED,
   sensor: SERVER_OWNED,
   link: SERVER_OWNED,
+  report: SERVER_OWNED,
 };

@@ -76,6 +76,7 @@ export async function exampleCalls(url) {
     sensor: sensor.id,
     integration: (await addIntegration(owner)).id,
     link: view.id,
+    report: (await succeeds(owner.post(`/sites/${siteId}/reports`))).id,
   };
   const tokens = { view: tokenOf(view), contribute: tokenOf(contribute), invites: invite.token, stop: 'unknown' };
 
@@ -146,6 +147,9 @@ export async function exampleCalls(url) {
     'GET /sites/:id/search': { query: { ...page, q: 'dry' } },
     'GET /sites/:id/deleted': { query: page },
     'POST /sites/:id/links': { json: { kind: 'contribute', gaugeId: gauge.id, note: 'Tenant', expiresAt: undefined } },
+    'POST /sites/:id/reports': { json: { id: undefined, ...range, visitId: null, commentary: 'Dry', paper: 'a4', onLink: true } },
+    'POST /sites/:id/reports/preview': { json: { firstPage: 9 } },
+    'PATCH /reports/:id': { json: { onLink: true } },
     'POST /sites/:id/invites': { json: { email: 'c@example.org', role: 'engineer' } },
     'PATCH /sites/:id/members/:userId': { json: { role: 'engineer' } },
     'PUT /sites/:id/organisation': { json: { organisationId: organisation.id } },

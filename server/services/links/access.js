@@ -1,9 +1,13 @@
 import { linkState } from '../../../domain/links.js';
 import { isCounted } from '../../../domain/readings.js';
+import { isOnLink } from '../../../domain/reports.js';
+import { rowsWithValue } from '../../data/feed.js';
 import { gauges } from '../../data/gauges.js';
 import { linkByToken } from '../../data/links.js';
 import { photos } from '../../data/photos.js';
+import { plans } from '../../data/plans.js';
 import { readings } from '../../data/readings.js';
+import { reports } from '../../data/reports.js';
 import { sites } from '../../data/sites.js';
 import { gone, Refusal } from '../../errors.js';
 import { letterheadOf } from '../letterhead.js';
@@ -37,4 +41,18 @@ export async function requireSharedPhoto(db, site, photoId) {
   if (photo?.deletedAt !== null || !isCounted(await readings.byId(db, photo.readingId))) throw notShared();
   await requireSharedGauge(db, site, photo.gaugeId);
   return photo;
+}
+
+/** A plan with no pin on it may be the team's own, such as a key to the alarm panel. */
+export async function requireSharedPlan(db, site, planId) {
+  const plan = await plans.byId(db, planId);
+  const isOnIt = ({ pin, status, deletedAt }) => pin.planId === planId && status !== 'archived' && deletedAt === null;
+  if (plan?.deletedAt !== null || !(await rowsWithValue(db, gauges, 'pin', [site.id])).some(isOnIt)) throw notShared();
+  return plan;
+}
+
+export async function requireSharedReport(db, site, reportId) {
+  const report = await reports.byId(db, reportId);
+  if (report?.siteId !== site.id || !isOnLink(report)) throw notShared();
+  return report;
 }

@@ -1,13 +1,15 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { figuresOf } from '../../../domain/calibration.js';
-import { figureError } from '../../../domain/figures.js';
+import { figureError, gaugeFigures } from '../../../domain/figures.js';
 import { indexById } from '../../../domain/collections.js';
 import { MAX_PHOTO_BYTES } from '../../../domain/limits.js';
 import { GUEST_READINGS_PER_HOUR } from '../../../domain/links.js';
 import { parseDecimal } from '../../../domain/numbers.js';
 import { photoDate } from '../../../domain/photos.js';
+import { FieldError } from '../../../domain/schemas/fieldError.js';
 import { checkFields } from '../../../domain/schemas/records.js';
 import { guestName } from '../../../domain/schemas/sharing.js';
+import { siteUnits } from '../../../domain/sites.js';
 import { HOUR } from '../../../domain/time.js';
 import { links } from '../../data/links.js';
 import { photos } from '../../data/photos.js';
@@ -21,15 +23,24 @@ import { requireLink } from './access.js';
 
 const refusedPhoto = ({ status, code, message }) => new Refusal(status, code, message, { fields: { photo: message } });
 
-function checkForm(gauge, { fields: typed, file, tooLarge }) {
-  const asRead = parseDecimal(String(typed.value ?? ''));
+/** `{asRead, error}` for a value typed in the site's units. The form names its unit, as that may change while it is open. */
+function checkValue({ site, gauge }, typed) {
+  const unit = gaugeFigures(gauge, siteUnits(site)).readUnit();
+  if (typed.unit && typed.unit !== unit.symbol) return { error: `The unit has changed from ${typed.unit} to ${unit.symbol}` };
+  const figure = parseDecimal(String(typed.value ?? ''));
+  const asRead = Number.isFinite(figure) ? unit.store(figure) : figure;
+  const error = figureError(gauge, { asRead });
+  return { asRead, error: error instanceof FieldError ? error.wordedIn(unit) : error };
+}
+
+function checkForm(shared, { fields: typed, file, tooLarge }) {
+  const { asRead, error: valueError } = checkValue(shared, typed);
   // A browser counts a line break as one character, and sends two.
   const comment =
     String(typed.comment ?? '')
       .replaceAll('\r\n', '\n')
       .trim() || null;
   const { fields, errors = {} } = checkFields('reading', { comment }, { current: {} });
-  const valueError = figureError(gauge, { asRead });
   if (valueError) errors.value = valueError;
   const name = guestName.safeParse(typed.name ?? '');
   if (name.error) errors.name = name.error.issues[0].message;
@@ -60,8 +71,8 @@ function readingIdOf(link, { fields, file }) {
 }
 
 /** Takes a guest's form, as `readParts` gives it, into the owner's approval queue. */
-export async function contribute(app, { link: opened, gauge }, upload) {
-  const fields = checkForm(gauge, upload);
+export async function contribute(app, { link: opened, site, gauge }, upload) {
+  const fields = checkForm({ site, gauge }, upload);
   const id = readingIdOf(opened, upload);
   const admit = async (db, now) => {
     const shared = await requireLink(db, 'contribute', opened.token, now);

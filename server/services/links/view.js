@@ -1,69 +1,62 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { distinct, groupBy, indexById } from '../../../domain/collections.js';
 import { hasVerdict } from '../../../domain/analysis/limits.js';
-import { compensate } from '../../../domain/compensation.js';
-import { sharedComment } from '../../../domain/links.js';
-import { movementOf } from '../../../domain/movement.js';
-import { gauges } from '../../data/gauges.js';
+import { distinct, groupBy } from '../../../domain/collections.js';
+import { sharedDiary } from '../../data/diaryEntries.js';
 import { photos } from '../../data/photos.js';
 import { readingsPage } from '../../data/readings.js';
-import { annotatedPage, newestCountedPhotos } from '../../data/sharedReadings.js';
+import { reportsOnLink } from '../../data/reports.js';
+import { annotatedPage, countedPhotos } from '../../data/sharedReadings.js';
+import { gaugeLabels } from '../../data/siteLog.js';
 import { cutPage, placeOfKey } from '../readings/paging.js';
-import { findGauges } from '../siteLog/search.js';
 import { chartSeries } from '../series/chart.js';
+import { gaugeEntries, sharedReading, siteSummary } from '../summary/siteSummary.js';
 import { requireSharedGauge } from './access.js';
 
 const GAUGES_PER_PAGE = 20;
 const ON_SITE_PAGE = { readings: 10, photos: 6, points: 200 };
 const ON_GAUGE_PAGE = { readings: 200, points: 500 };
 
-// These name each field that a viewer gets, so that nothing about an author or a guest can reach a page.
-
 const sharedPhoto = ({ id, takenAt }) => ({ id, takenAt });
 
-const sharedReading = (gauge, reading) => ({
-  takenAt: reading.takenAt,
-  value: reading.value,
-  movement: movementOf(gauge, reading),
-  compensatedValue: compensate(gauge, reading),
-  tempC: reading.tempC,
-  comment: sharedComment(reading),
-});
-
-async function describeGauge(app, gauge, points) {
-  const { id, label, type, model, unit, status, rate, readingCount, firstTakenAt, latest } = gauge;
-  const { kind, baseline, replacements, baseLengthMm, alphaPerC, resolution } = gauge;
-  const forCharts = { kind, baseline, replacements, baseLengthMm, alphaPerC, resolution };
+async function withHistory(app, { stored, ...entry }, points) {
+  const isJudged = stored.latest && hasVerdict(stored) && !stored.verdictChoice;
+  const analysis = isJudged ? await app.cachedAnalysis(stored) : null;
   return {
-    gauge: { id, label, type, model, unit, status, rate, readingCount, firstTakenAt, ...forCharts },
-    latest: latest && sharedReading(gauge, latest),
-    buckets: (await chartSeries(app, gauge, { points })).buckets,
-    analysis: latest && hasVerdict(gauge) ? await app.cachedAnalysis(gauge) : null,
+    ...entry,
+    // The stored verdict follows a new reading only after a moment.
+    gauge: { ...entry.gauge, verdict: analysis?.verdict },
+    buckets: (await chartSeries(app, stored, { points })).buckets,
+    analysis,
   };
 }
 
-/** One page of a site's gauges, optionally of those that match `q`, each with its latest readings and photos. */
+/**
+ * A site's `summary` and `reports`, and a page of its gauges, worst first, each with its latest readings and photos.
+ * `q` narrows the page to those that match.
+ */
 export async function viewSite(app, site, { page: asked, q }) {
-  const found = await findGauges(app.db, site.id, q);
+  const summary = await siteSummary(app, site);
+  const matching = q && new Set(distinct(await gaugeLabels(app.db, site.id, q), 'id'));
+  const found = [...summary.entries, ...summary.studs].filter(({ gauge }) => !q || matching.has(gauge.id));
   const pages = Math.max(1, Math.ceil(found.length / GAUGES_PER_PAGE));
   const page = Math.min(asked, pages);
-  const listed = found.slice((page - 1) * GAUGES_PER_PAGE, page * GAUGES_PER_PAGE);
-  const rows = indexById(await gauges.byIds(app.db, distinct(listed, 'id')));
 
-  const entries = [];
-  for (const { id, zone } of listed) {
+  const onPage = new Map();
+  for (const entry of found.slice((page - 1) * GAUGES_PER_PAGE, page * GAUGES_PER_PAGE)) {
     // SQLite answers without yielding, so other requests would wait for the whole page.
     await letRequestsIn();
-    const gauge = rows.get(id);
-    const readings = await readingsPage(app.db, id, { limit: ON_SITE_PAGE.readings, newestFirst: true });
-    entries.push({
-      ...(await describeGauge(app, gauge, ON_SITE_PAGE.points)),
-      zone,
-      readings: readings.map((reading) => sharedReading(gauge, reading)),
-      photos: (await newestCountedPhotos(app.db, id, ON_SITE_PAGE.photos)).map(sharedPhoto),
+    const { id } = entry.gauge;
+    onPage.set(entry, {
+      ...(await withHistory(app, entry, ON_SITE_PAGE.points)),
+      readings: (await readingsPage(app.db, id, { limit: ON_SITE_PAGE.readings, newestFirst: true })).map(sharedReading),
+      photos: (await countedPhotos(app.db, id, { limit: ON_SITE_PAGE.photos })).map(sharedPhoto),
     });
   }
-  return { entries, total: found.length, page, pages };
+  return {
+    summary: { ...summary, entries: summary.entries.map((entry) => onPage.get(entry) ?? entry) },
+    reports: await reportsOnLink(app.db, site.id),
+    ...{ entries: [...onPage.values()], total: found.length, page, pages },
+  };
 }
 
 /** One gauge with a page of its readings, or of only those with a comment or a photo. */
@@ -77,10 +70,12 @@ export async function viewGauge(app, site, gaugeId, { after, only }) {
     attached.filter(({ deletedAt }) => deletedAt === null),
     (photo) => photo.readingId,
   );
+  const [entry] = await gaugeEntries(app, site, [gauge]);
   return {
-    ...(await describeGauge(app, gauge, ON_GAUGE_PAGE.points)),
+    ...(await withHistory(app, entry, ON_GAUGE_PAGE.points)),
+    diary: await sharedDiary(app.db, site.id),
     readings: shown.map((reading) => ({
-      ...sharedReading(gauge, reading),
+      ...sharedReading(reading),
       photos: (photosByReading.get(reading.id) ?? []).map(sharedPhoto),
     })),
     next,

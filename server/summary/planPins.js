@@ -1,0 +1,70 @@
+import { shorten } from '../../domain/exportFiles.js';
+import { levelRank } from '../../domain/levels.js';
+import { LIGHT } from '../../domain/palette.js';
+import { escapeXml } from '../../domain/chart/svg.js';
+import { markPaths } from './levelMark.js';
+
+const RADIUS = 10;
+const FONT_SIZE = 11;
+const TAG_HEIGHT = 15;
+const LONGEST_TAG = 22;
+
+const widthOf = (text) => 8 + [...text].reduce((sum, letter) => sum + (/\p{Lu}|[mw…]/u.test(letter) ? 7.8 : 6.2), 0);
+const overlap = (a, b) =>
+  a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
+
+const clamp = (value, high) => Math.max(0, Math.min(value, high));
+
+/** Where a tag may stand in a box, best first: under its pin as on the map, then beside and above it, then at its corners. */
+function placesFor({ x, y }, text, box) {
+  const size = { text, width: widthOf(text), height: TAG_HEIGHT };
+  const gap = RADIUS + 1;
+  const [before, centred, after] = [x - gap - size.width, x - size.width / 2, x + gap];
+  const [above, level, below] = [y - gap - TAG_HEIGHT, y - TAG_HEIGHT / 2, y + gap];
+  const at = (left, top) => ({ ...size, left: clamp(left, box.width - size.width), top: clamp(top, box.height - TAG_HEIGHT) });
+  const corners = [x - RADIUS, x + RADIUS - size.width].flatMap((left) => [at(left, below), at(left, above)]);
+  return [at(centred, below), at(after, level), at(before, level), at(centred, above), ...corners];
+}
+
+function withTags(pins, box, textOf) {
+  const taken = pins.map(({ x, y }) => ({ left: x - RADIUS, top: y - RADIUS, width: 2 * RADIUS, height: 2 * RADIUS }));
+  const roomFor = (pin, text) => placesFor(pin, text, box).find((place) => !taken.some((other) => overlap(place, other)));
+  let numbered = 0;
+  return pins.map((pin) => {
+    const named = roomFor(pin, shorten(textOf(pin), LONGEST_TAG));
+    const tag = named ?? roomFor(pin, `#${numbered + 1}`);
+    if (tag) taken.push(tag);
+    return { ...pin, tag, named: Boolean(named), number: tag && !named ? ++numbered : null };
+  });
+}
+
+const firstWord = ({ label }) => label.split(/\s/)[0];
+
+/**
+ * A plan's pins in a box, worst first, each with the `svg` that draws it. No tag covers a pin or another tag. On a crowded
+ * plan "C10 parapet" becomes "C10", if such first words tell the pins apart. A pin with no room even so gets a `number`,
+ * or nothing, and is named by `pinKey`.
+ */
+export function placePins(pins, box) {
+  const placed = pins
+    .map((pin) => ({ ...pin, x: Math.round(pin.x * box.width), y: Math.round(pin.y * box.height) }))
+    .sort((a, b) => levelRank(a.level) - levelRank(b.level) || a.x - b.x);
+  const inFull = withTags(placed, box, ({ label }) => label);
+  const isShortened = inFull.some(({ named }) => !named) && new Set(placed.map(firstWord)).size === placed.length;
+  return (isShortened ? withTags(placed, box, firstWord) : inFull).map((pin) => ({
+    ...pin,
+    svg: `<g transform="translate(${pin.x} ${pin.y})">${markPaths(pin.level)}</g>${pin.tag ? tagSvg(pin.tag) : ''}`,
+  }));
+}
+
+const tagSvg = ({ text, left, top, width, height }) =>
+  `<rect x="${left.toFixed(1)}" y="${top}" width="${width.toFixed(1)}" height="${height}" rx="3" fill="${LIGHT.ink}"/>` +
+  `<text x="${(left + width / 2).toFixed(1)}" y="${top + FONT_SIZE + 0.5}" font-size="${FONT_SIZE}" text-anchor="middle" ` +
+  `fill="${LIGHT.onFill}">${escapeXml(text)}</text>`;
+
+/** What to write under a plan about the pins that have no label on it, or null. */
+export function pinKey(placed) {
+  const numbered = placed.filter(({ number }) => number).map(({ number, label }) => `#${number} ${label}`);
+  const bare = placed.filter(({ named, number }) => !named && !number).map(({ label }) => label);
+  return [...numbered, ...(bare.length > 0 ? [`Too close to label: ${bare.join(', ')}`] : [])].join(' · ') || null;
+}
