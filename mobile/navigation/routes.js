@@ -5,6 +5,7 @@ import { deskScreens } from './groups/desk.js';
 import { fieldWorkScreens } from './groups/fieldWork.js';
 import { historyScreens } from './groups/history.js';
 import { plansScreens } from './groups/plans.js';
+import { reportsScreens } from './groups/reports.js';
 import { sensorsScreens } from './groups/sensors.js';
 import { sharingScreens } from './groups/sharing.js';
 import { TABS } from './tabs.js';
@@ -18,6 +19,7 @@ export const SCREENS = [
   ...plansScreens,
   ...historyScreens,
   ...sharingScreens,
+  ...reportsScreens,
   ...sensorsScreens,
   ...alertsScreens,
   ...accountScreens,
