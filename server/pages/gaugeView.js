@@ -32,7 +32,10 @@ export function gaugeView(entry, { units, dates, inFull = false }) {
   return {
     ...{ gauge, level, symbol, photos },
     levelName: levelName(entry),
-    latest: latest && { takenAt: latest.takenAt, figure: withSymbol(readingRows(gauge, [latest], units)[0].figure, symbol) },
+    latest: latest && {
+      takenAt: latest.takenAt,
+      figure: withSymbol(readingRows(gauge, [latest], units)[0].figure, symbol),
+    },
     readings: readingRows(gauge, readings, units),
     degrees: displayUnit('C', units).symbol,
     compensated: GAUGE_TYPES[gauge.type].compensated,

@@ -17,7 +17,8 @@ import { summaryView } from './summaryView.js';
 // <%= %> escapes what it prints. <%~ %> does not, and is used only for other templates' output and our own SVG.
 const eta = new Eta({ views: fileURLToPath(new URL('./templates/', import.meta.url)), cache: true, autoEscape: true });
 
-export const render = (template, data) => eta.render(template, { countOf, levelMark, stylesheet: STYLESHEET_PATH, ...data });
+export const render = (template, data) =>
+  eta.render(template, { countOf, levelMark, stylesheet: STYLESHEET_PATH, ...data });
 
 function withQuery(path, query) {
   const given = new URLSearchParams(Object.entries(query).filter(([, value]) => value));

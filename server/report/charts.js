@@ -24,7 +24,13 @@ function chartOf({ gauge, buckets, analysis, rules }, { diary, to, fewGauges }, 
     unit: (stored) => displayUnit(stored, units),
   });
   // The diary's own section names its entries, once.
-  const { svg } = chartSvg(chart, { width: Math.round(width / scale), height: Math.round(height / scale), dates, fontFamily: FONT, footnotes: false });
+  const { svg } = chartSvg(chart, {
+    width: Math.round(width / scale),
+    height: Math.round(height / scale),
+    dates,
+    fontFamily: FONT,
+    footnotes: false,
+  });
   return { svg, width };
 }
 
@@ -39,19 +45,30 @@ function verdictOf(entry, { fewGauges }, page) {
 
 /** Each gauge's whole history up to the end of the period, with its limits, the diary and its verdict. */
 export const gaugeCharts = (contents, page) =>
-  grid(page.width, contents.fewGauges ? 1 : 2, contents.entries.filter(({ gauge }) => gauge.latest || gauge.verdictChoice?.words), (entry, width) => [
-    rule(width),
-    {
-      columns: [
-        { text: entry.gauge.label, bold: true, fontSize: contents.fewGauges ? 10 : 8.5, width: width - LEVEL_WIDTH },
-        { text: '' },
-        { ...levelLabel(entry.level, contents.level ? levelName(entry) : ''), width: 'auto', noWrap: true, style: 'table', marginTop: 1 },
-      ],
-      columnGap: 0,
-      lineHeight: 1,
-      marginTop: 3,
-    },
-    note(captionOf(entry), 0),
-    chartOf(entry, contents, page, width),
-    ...verdictOf(entry, contents, page),
-  ]);
+  grid(
+    page.width,
+    contents.fewGauges ? 1 : 2,
+    contents.entries.filter(({ gauge }) => gauge.latest || gauge.verdictChoice?.words),
+    (entry, width) => [
+      rule(width),
+      {
+        columns: [
+          { text: entry.gauge.label, bold: true, fontSize: contents.fewGauges ? 10 : 8.5, width: width - LEVEL_WIDTH },
+          { text: '' },
+          {
+            ...levelLabel(entry.level, contents.level ? levelName(entry) : ''),
+            width: 'auto',
+            noWrap: true,
+            style: 'table',
+            marginTop: 1,
+          },
+        ],
+        columnGap: 0,
+        lineHeight: 1,
+        marginTop: 3,
+      },
+      note(captionOf(entry), 0),
+      chartOf(entry, contents, page, width),
+      ...verdictOf(entry, contents, page),
+    ],
+  );

@@ -12,7 +12,10 @@ const PAPER_SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 61
 const MARGINS = { side: 42, top: 40, bottom: 52 };
 
 const paragraphs = ({ commentary }) =>
-  (commentary ?? '').split(/\n\s*\n/).filter(Boolean).map((text) => ({ text, marginBottom: 5, preserveLeadingSpaces: true }));
+  (commentary ?? '')
+    .split(/\n\s*\n/)
+    .filter(Boolean)
+    .map((text) => ({ text, marginBottom: 5, preserveLeadingSpaces: true }));
 
 /** In order. Each takes the contents and the page, and gives its nodes. One with none is left out. */
 const SECTIONS = {
@@ -44,7 +47,10 @@ function footer({ letterhead, site, number, draft }, { width }) {
   const text = [...names, draft ? 'Draft report' : `Report no. ${number}`].join(' · ').replace(/\s+/g, ' ');
   return (current, count) => ({
     margin: [MARGINS.side, 14, MARGINS.side, 0],
-    stack: [rule(width), { columns: [{ text, width: width - 70 }, right(`Page ${current} of ${count}`)], style: 'note', marginTop: 4 }],
+    stack: [
+      rule(width),
+      { columns: [{ text, width: width - 70 }, right(`Page ${current} of ${count}`)], style: 'note', marginTop: 4 },
+    ],
   });
 }
 
@@ -52,11 +58,19 @@ function footer({ letterhead, site, number, draft }, { width }) {
 export function reportDocument(contents) {
   const { site, number, letterhead, issuedBy, issuedAt, paper, draft } = contents;
   const pageSize = PAPER_SIZES[paper];
-  const page = { ...localTo(site), width: pageSize.width - 2 * MARGINS.side, height: pageSize.height - MARGINS.top - MARGINS.bottom };
+  const page = {
+    ...localTo(site),
+    width: pageSize.width - 2 * MARGINS.side,
+    height: pageSize.height - MARGINS.top - MARGINS.bottom,
+  };
   return {
     pageSize,
     pageMargins: [MARGINS.side, MARGINS.top, MARGINS.side, MARGINS.bottom],
-    info: { title: `${site.name}: monitoring report no. ${number}`, author: letterhead?.name ?? issuedBy, creationDate: new Date(issuedAt) },
+    info: {
+      title: `${site.name}: monitoring report no. ${number}`,
+      author: letterhead?.name ?? issuedBy,
+      creationDate: new Date(issuedAt),
+    },
     displayTitle: true,
     defaultStyle: { fontSize: 9, lineHeight: 1.1 },
     styles: STYLES,

@@ -24,7 +24,8 @@ function says(text, ...phrases) {
 
 async function gaugeWith(siteId, fields, valuesByDay) {
   const gauge = await owner.createGauge({ siteId, ...fields });
-  for (const [day, value] of Object.entries(valuesByDay)) await owner.createReading(gauge, { takenAt: noon(day), value });
+  for (const [day, value] of Object.entries(valuesByDay))
+    await owner.createReading(gauge, { takenAt: noon(day), value });
   return gauge;
 }
 
@@ -50,7 +51,11 @@ test('page one stands alone, with worked figures as at the end of the period', a
   const red = owner.all('alert').find(({ gaugeId, level }) => gaugeId === cellar.id && level === 'red');
   await owner.edit('alert', red.id, { acknowledgedBy: owner.user.id, note: 'Propped the same day' });
 
-  const { pages, all } = await report(siteId, { from: '2024-06-01', to: '2024-06-30', commentary: 'The cellar moved.' });
+  const { pages, all } = await report(siteId, {
+    from: '2024-06-01',
+    to: '2024-06-30',
+    commentary: 'The cellar moved.',
+  });
   says(pages[0], 'Arch & Partners', 'No. 1', 'Mill Trust', 'J-104', '1 Jun 2024 to 30 Jun 2024', 'Olive Owner');
   says(pages[0], 'Red: 1 gauge is past a red limit', 'Of 4 gauges: 1 red, 1 amber, 2 green', 'Europe/Paris');
   const rows = [
@@ -60,7 +65,10 @@ test('page one stands alone, with worked figures as at the end of the period', a
     'Door 10 May 2024* mm 1.00 1.00 1.05 +0.05 +0.05 Green',
   ];
   says(pages[0], ...rows);
-  assert.deepEqual(rows.toSorted((a, b) => all.indexOf(a) - all.indexOf(b)), rows);
+  assert.deepEqual(
+    rows.toSorted((a, b) => all.indexOf(a) - all.indexOf(b)),
+    rows,
+  );
   says(all, 'The cellar moved.', 'Movement beyond ±2.00 mm Stop work', 'Propped the same day');
   pages.forEach((page, index) => says(page, `Page ${index + 1} of ${pages.length}`));
   assert.doesNotMatch(all, /Fitted later|DRAFT|undefined|NaN|null/);
@@ -71,7 +79,11 @@ test('page one stands alone, with worked figures as at the end of the period', a
 test('figures are in the site’s units, as read on a caliper, and carry across a replacement', async () => {
   const { id: siteId } = await owner.createSite({ units: 'imperial', timeZone: 'America/Chicago' });
   await gaugeWith(siteId, { label: 'Studs', zero: 101.6 }, { '2024-04-10': 0, '2024-05-10': 2.54 });
-  const swapped = await gaugeWith(siteId, { label: 'Sill' }, { '2024-04-10': 12.7, '2024-05-10': 15.24, '2024-05-11': 0, '2024-06-10': 2.54 });
+  const swapped = await gaugeWith(
+    siteId,
+    { label: 'Sill' },
+    { '2024-04-10': 12.7, '2024-05-10': 15.24, '2024-05-11': 0, '2024-06-10': 2.54 },
+  );
   await owner.edit('gauge', swapped.id, { replacements: [{ at: noon('2024-05-11'), closing: 15.24, opening: 0 }] });
   const { all, paper } = await report(siteId);
   says(all, 'Studs 10 May 2024 in 4.00 4.00 4.10 +0.10 +0.10', 'Sill † 10 Jun 2024 in 0.50 0.00 0.10 +0.10 +0.20');
@@ -82,7 +94,13 @@ test('figures are in the site’s units, as read on a caliper, and carry across 
 test('a visit’s report counts change from the visit before, and lists what was skipped', async () => {
   const siteId = await siteWithLimits({ visitEveryDays: 14 });
   const visitOn = (day, skipped) =>
-    owner.create('visit', { siteId, startedAt: `${day}T11:00:00Z`, endedAt: `${day}T13:00:00Z`, skipped, note: 'Dog bites' });
+    owner.create('visit', {
+      siteId,
+      startedAt: `${day}T11:00:00Z`,
+      endedAt: `${day}T13:00:00Z`,
+      skipped,
+      note: 'Dog bites',
+    });
   const twice = await gaugeWith(siteId, { label: 'Twice' }, { '2024-04-10': 1, '2024-05-10': 1.5 });
   await owner.createReading(twice, { takenAt: '2024-05-10T12:05:00Z', value: 1.6 });
   const locked = await gaugeWith(siteId, { label: 'Locked' }, { '2024-04-10': 3 });
@@ -119,7 +137,8 @@ test('a verdict is as at the end of the period; report and link follow the engin
   says((await report(gauge.siteId, { to: month(15) })).pages[0], '0.00 Stable');
 
   const link = await viewLink(owner, gauge.siteId);
-  const pagesOfLink = () => [link.url, `${link.url}/gauges/${gauge.id}`].map((url) => succeeds(server.anonymous.get(url)));
+  const pagesOfLink = () =>
+    [link.url, `${link.url}/gauges/${gauge.id}`].map((url) => succeeds(server.anonymous.get(url)));
   const everywhere = async () => [(await report(gauge.siteId)).all, ...(await Promise.all(pagesOfLink()))];
   const computed = /Progressive|Opening by|Underlying trend|Total drift/;
   for (const text of await everywhere()) says(text, 'Progressive');
@@ -157,7 +176,9 @@ test('neither a report nor a link carries what is the team’s own', async () =>
 
 test('Latin, Greek and Cyrillic print, markup stays text, and other scripts are kept as codes', async () => {
   const { id: siteId } = await owner.createSite({ name: 'Łódź façade' });
-  const plan = await succeeds(owner.post(`/sites/${siteId}/plans`, formOf({ name: 'Κάτοψη', file: await plainJpeg() })));
+  const plan = await succeeds(
+    owner.post(`/sites/${siteId}/plans`, formOf({ name: 'Κάτοψη', file: await plainJpeg() })),
+  );
   const labels = ['Ρωγμή', 'Трещина', '北墙', '<image href="x"/>&'];
   for (const [index, label] of labels.entries()) {
     await gaugeWith(siteId, { label, pin: { planId: plan.id, x: index / 3, y: index / 3 } }, { '2024-04-10': 1 });
@@ -175,7 +196,11 @@ test('thirty gauges with a plan and photos fit in twelve pages, and their table 
   const jpeg = await plainJpeg();
   const plan = await succeeds(owner.post(`/sites/${siteId}/plans`, formOf({ name: 'Front', file: jpeg })));
   for (let number = 1; number <= 30; number++) {
-    const gauge = await owner.createGauge({ siteId, label: `Pier ${number}`, pin: { planId: plan.id, x: number / 31, y: 0.5 } });
+    const gauge = await owner.createGauge({
+      siteId,
+      label: `Pier ${number}`,
+      pin: { planId: plan.id, x: number / 31, y: 0.5 },
+    });
     for (const index of [0, 1]) {
       const reading = await owner.createReading(gauge, { takenAt: month(index), value: (index * number) / 14 });
       await succeeds(owner.uploadPhoto(reading, jpeg));

@@ -61,8 +61,15 @@ function stateBox(contents, page) {
   };
   const mark = level ? [{ svg: levelMark(level, 24), width: 24, marginTop: 1 }] : [];
   return {
-    table: { widths: ['*'], body: [[{ columns: [...mark, words], columnGap: 9, fillColor: tintOf(level), margin: [6, 5] }]] },
-    layout: { hLineWidth: () => 0, vLineWidth: (line) => (line === 0 ? 3 : 0), vLineColor: () => pinState({ level }).fill },
+    table: {
+      widths: ['*'],
+      body: [[{ columns: [...mark, words], columnGap: 9, fillColor: tintOf(level), margin: [6, 5] }]],
+    },
+    layout: {
+      hLineWidth: () => 0,
+      vLineWidth: (line) => (line === 0 ? 3 : 0),
+      vLineColor: () => pinState({ level }).fill,
+    },
     lineHeight: 1,
     marginBottom: 10,
   };
@@ -82,7 +89,10 @@ function summaryTable({ entries, level, from, to, visitStart }, page) {
   const since = visitStart ?? from ?? -Infinity;
   const rows = entries.map((entry) => {
     const { latest } = entry.gauge;
-    return { ...summaryRow(entry, page), unread: latest?.takenAt < (latest?.source === 'sensor' ? (from ?? -Infinity) : since) };
+    return {
+      ...summaryRow(entry, page),
+      unread: latest?.takenAt < (latest?.source === 'sensor' ? (from ?? -Infinity) : since),
+    };
   });
   const ifLimited = (item) => (level ? [item] : []);
   const cells = rows.map((row) =>

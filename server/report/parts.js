@@ -73,7 +73,10 @@ export function table(width, columns, rows) {
 export function under(heading, node) {
   if (!node.table) return { stack: [heading, node], unbreakable: true };
   const { widths, body, headerRows } = node.table;
-  const row = [{ stack: [heading], colSpan: widths.length, margin: [-CELL_PADDING, -2] }, ...widths.slice(1).map(() => ({}))];
+  const row = [
+    { stack: [heading], colSpan: widths.length, margin: [-CELL_PADDING, -2] },
+    ...widths.slice(1).map(() => ({})),
+  ];
   return { ...node, table: { ...node.table, body: [row, ...body], headerRows: headerRows + 1 } };
 }
 
@@ -81,7 +84,9 @@ export function under(heading, node) {
 export function grid(width, across, items, cell) {
   const cellWidth = (width - GUTTER * (across - 1)) / across;
   return Array.from({ length: Math.ceil(items.length / across) }, (_, row) => ({
-    columns: items.slice(row * across, (row + 1) * across).map((item) => ({ width: cellWidth, stack: cell(item, cellWidth) })),
+    columns: items
+      .slice(row * across, (row + 1) * across)
+      .map((item) => ({ width: cellWidth, stack: cell(item, cellWidth) })),
     columnGap: GUTTER,
     unbreakable: true,
     marginBottom: 9,

@@ -16,7 +16,10 @@ const inTurn = (items, convert) => {
   return Promise.all(items.map((item) => limit(convert, item)));
 };
 
-const sizeOf = (bytes) => sharp(bytes).metadata().then(({ width, height }) => ({ width, height }));
+const sizeOf = (bytes) =>
+  sharp(bytes)
+    .metadata()
+    .then(({ width, height }) => ({ width, height }));
 
 async function printSized({ jpeg, ...picture }, side) {
   if (!jpeg) return picture;
@@ -58,12 +61,21 @@ function pinnedPlan(plan, page) {
     `<svg width="${width * PIN_SCALE}" height="${height * PIN_SCALE}" viewBox="${-PIN_MARGIN} ${-PIN_MARGIN} ${width} ${height}">` +
     `<image href="data:image/jpeg;base64,${plan.jpeg.toString('base64')}" width="${box.width}" height="${box.height}"/>` +
     `<rect width="${box.width}" height="${box.height}" fill="none" stroke="${LIGHT.border}"/>` +
-    `${placed.map((pin) => pin.svg).reverse().join('')}</svg>`;
+    `${placed
+      .map((pin) => pin.svg)
+      .reverse()
+      .join('')}</svg>`;
   const legend = [...new Set(placed.map(({ level }) => level))].flatMap((level) => [
     { svg: levelMark(level, 8.5), width: 8.5 },
     { text: LEVELS[level]?.name ?? 'No limit', width: 'auto', noWrap: true, style: 'note', marginRight: 8 },
   ]);
-  return { picture: [{ svg, alignment: 'center', margin: [-PIN_MARGIN * PIN_SCALE, -3] }, { columns: legend, columnGap: 2.5 }], key: pinKey(placed) };
+  return {
+    picture: [
+      { svg, alignment: 'center', margin: [-PIN_MARGIN * PIN_SCALE, -3] },
+      { columns: legend, columnGap: 2.5 },
+    ],
+    key: pinKey(placed),
+  };
 }
 
 export const planPictures = ({ plans }, page) =>

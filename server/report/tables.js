@@ -70,7 +70,11 @@ export function skipsTable(contents, { width, dates }) {
   return unlessEmpty(
     width,
     [['Visit', 110], ['Gauge', 150], ['Reason']],
-    contents.skips.map(({ at, gaugeId, reason }) => [dates.formatDate(at), { text: gauges.get(gaugeId).label, bold: true }, reason]),
+    contents.skips.map(({ at, gaugeId, reason }) => [
+      dates.formatDate(at),
+      { text: gauges.get(gaugeId).label, bold: true },
+      reason,
+    ]),
   );
 }
 

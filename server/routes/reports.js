@@ -7,10 +7,15 @@ import { readReport } from '../services/reports/file.js';
 import { issueReport, showOnLink, withdrawReport } from '../services/reports/issue.js';
 import { previewReport } from '../services/reports/make.js';
 
-const previewSchema = reportSchema.extend({ firstPage: numberBetween(1, 100_000).int('Must be a whole number').default(1) });
+const previewSchema = reportSchema.extend({
+  firstPage: numberBetween(1, 100_000).int('Must be a whole number').default(1),
+});
 
 export function register(http, app) {
-  const byEngineer = (entity, summary, body) => ({ config: engineerOf(entity), schema: { summary, ...(body && { body }) } });
+  const byEngineer = (entity, summary, body) => ({
+    config: engineerOf(entity),
+    schema: { summary, ...(body && { body }) },
+  });
 
   http.post(
     '/sites/:id/reports',
@@ -24,7 +29,10 @@ export function register(http, app) {
   );
   http.get(
     '/reports/:id',
-    { config: memberOf('report'), schema: { summary: "A report's PDF, which never changes; 202 while it is being made" } },
+    {
+      config: memberOf('report'),
+      schema: { summary: "A report's PDF, which never changes; 202 while it is being made" },
+    },
     async ({ record }, reply) => {
       const file = await readReport(app, record);
       return file ? sendPdf(reply, file) : reply.code(202).header('retry-after', 1).send({ status: record.status });

@@ -21,14 +21,19 @@ function placesFor({ x, y }, text, box) {
   const gap = RADIUS + 1;
   const [before, centred, after] = [x - gap - size.width, x - size.width / 2, x + gap];
   const [above, level, below] = [y - gap - TAG_HEIGHT, y - TAG_HEIGHT / 2, y + gap];
-  const at = (left, top) => ({ ...size, left: clamp(left, box.width - size.width), top: clamp(top, box.height - TAG_HEIGHT) });
+  const at = (left, top) => ({
+    ...size,
+    left: clamp(left, box.width - size.width),
+    top: clamp(top, box.height - TAG_HEIGHT),
+  });
   const corners = [x - RADIUS, x + RADIUS - size.width].flatMap((left) => [at(left, below), at(left, above)]);
   return [at(centred, below), at(after, level), at(before, level), at(centred, above), ...corners];
 }
 
 function withTags(pins, box, textOf) {
   const taken = pins.map(({ x, y }) => ({ left: x - RADIUS, top: y - RADIUS, width: 2 * RADIUS, height: 2 * RADIUS }));
-  const roomFor = (pin, text) => placesFor(pin, text, box).find((place) => !taken.some((other) => overlap(place, other)));
+  const roomFor = (pin, text) =>
+    placesFor(pin, text, box).find((place) => !taken.some((other) => overlap(place, other)));
   let numbered = 0;
   return pins.map((pin) => {
     const named = roomFor(pin, shorten(textOf(pin), LONGEST_TAG));

@@ -31,7 +31,8 @@ export const OWN_WORDS = 'Engineer’s opinion';
 /** The verdict's name as a client may read it, or null. */
 function verdictName(gauge) {
   if (gauge.verdictChoice) return gauge.verdictChoice.words ? OWN_WORDS : null;
-  return gauge.latest && hasVerdict(gauge) ? VERDICT_NAMES[gauge.verdict ?? 'too-early'] : null;
+  const isNew = gauge.latest && hasVerdict(gauge) && gauge.readingCount === 1;
+  return VERDICT_NAMES[isNew ? 'too-early' : gauge.verdict] ?? null;
 }
 
 const isSaidToMove = (gauge) => !gauge.verdictChoice && isOnTheMove(gauge.verdict);
@@ -65,7 +66,11 @@ function tableFigures(gauge, units) {
 
 /** Readings with their `figure`, `movement`, `compensated` value and `temperature`, as a table writes them. */
 export function readingRows(gauge, readings, units) {
-  const [figures, unit, degrees] = [tableFigures(gauge, units), displayUnit(gauge.unit, units), displayUnit('C', units)];
+  const [figures, unit, degrees] = [
+    tableFigures(gauge, units),
+    displayUnit(gauge.unit, units),
+    displayUnit('C', units),
+  ];
   const inFull = (value) => (value === null ? '–' : unit.show(value).toFixed(unit.decimals).replace('-', '−'));
   return readings.map((reading) => ({
     ...reading,
@@ -77,7 +82,8 @@ export function readingRows(gauge, readings, units) {
 }
 
 /** A figure of those tables, on its own. */
-export const withSymbol = (figure, symbol) => (figure === '–' ? figure : `${figure}${symbol === '°' ? '' : ' '}${symbol}`);
+export const withSymbol = (figure, symbol) =>
+  figure === '–' ? figure : `${figure}${symbol === '°' ? '' : ' '}${symbol}`;
 
 /** One line of the summary's table. It is `replaced` if its current reading and its baseline are on different scales. */
 export function summaryRow(entry, { units, dates }) {
@@ -139,7 +145,10 @@ export function overallState({ level, entries }, { units }) {
     level,
     headline: level ? HEADLINES[level](byLevel.get(level).length, active.length) : withoutLevel,
     details: [
-      [tally.length > 1 && `Of ${active.length} gauges: ${tally.join(', ')}.`, onTheMove && `${level ? onTheMove : otherwise}.`]
+      [
+        tally.length > 1 && `Of ${active.length} gauges: ${tally.join(', ')}.`,
+        onTheMove && `${level ? onTheMove : otherwise}.`,
+      ]
         .filter(Boolean)
         .join(' '),
       furthest.length > 0 && `Largest movement from the baseline: ${furthest.join('; ')}.`,
@@ -158,13 +167,17 @@ export function limitsInForce({ entries }, { units }) {
     .flatMap(({ gauge, zone, rules }) =>
       rules.map((rule) => {
         const limit = describeRule(rule, displayUnit(gauge.unit, units));
-        return { label: gauge.label, shown: { level: levelOfRule(rule), limit, action: rule.action, scope: scopeOf(rule, zone) } };
+        return {
+          label: gauge.label,
+          shown: { level: levelOfRule(rule), limit, action: rule.action, scope: scopeOf(rule, zone) },
+        };
       }),
     );
   return [...groupBy(uses, ({ shown }) => JSON.stringify(shown)).values()]
     .map((same) => {
       const { scope, ...shown } = same[0].shown;
-      const named = same.length > MOST_NAMED ? countOf(same.length, 'gauge') : same.map(({ label }) => label).join(', ');
+      const named =
+        same.length > MOST_NAMED ? countOf(same.length, 'gauge') : same.map(({ label }) => label).join(', ');
       return { ...shown, levelName: LEVELS[shown.level].name, covers: scope || named, isOwn: !scope };
     })
     .sort((a, b) => a.isOwn - b.isOwn || a.covers.localeCompare(b.covers) || levelRank(b.level) - levelRank(a.level));

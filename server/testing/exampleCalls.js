@@ -147,7 +147,9 @@ export async function exampleCalls(url) {
     'GET /sites/:id/search': { query: { ...page, q: 'dry' } },
     'GET /sites/:id/deleted': { query: page },
     'POST /sites/:id/links': { json: { kind: 'contribute', gaugeId: gauge.id, note: 'Tenant', expiresAt: undefined } },
-    'POST /sites/:id/reports': { json: { id: undefined, ...range, visitId: null, commentary: 'Dry', paper: 'a4', onLink: true } },
+    'POST /sites/:id/reports': {
+      json: { id: undefined, ...range, visitId: null, commentary: 'Dry', paper: 'a4', onLink: true },
+    },
     'POST /sites/:id/reports/preview': { json: { firstPage: 9 } },
     'PATCH /reports/:id': { json: { onLink: true } },
     'POST /sites/:id/invites': { json: { email: 'c@example.org', role: 'engineer' } },

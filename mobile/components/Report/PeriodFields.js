@@ -12,7 +12,13 @@ export function PeriodFields({ form, last, visits, dates }) {
   const hint = periods.find(({ value }) => value === period)?.hint;
   return (
     <>
-      <ChoiceField label="Period" options={periods} columns={periods.length > 3 ? 2 : undefined} hint={hint} {...form.field('period')} />
+      <ChoiceField
+        label="Period"
+        options={periods}
+        columns={periods.length > 3 ? 2 : undefined}
+        hint={hint}
+        {...form.field('period')}
+      />
       {period === 'visit' && (
         <SelectField
           label="Visit"

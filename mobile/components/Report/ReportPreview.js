@@ -11,7 +11,9 @@ import { Banner, Button, Inline, Screen, Text, Touchable } from '../ui/index.js'
 export function ReportPreview({ form, preview: { pages, pageCount, unprintable }, onMore, onClose }) {
   const navigation = useNavigation();
   const [enlarged, setEnlarged] = useState(null);
-  usePreventRemove(true, ({ data: { action } }) => (action.type === 'POP_TO' ? navigation.dispatch(action) : onClose()));
+  usePreventRemove(true, ({ data: { action } }) =>
+    action.type === 'POP_TO' ? navigation.dispatch(action) : onClose(),
+  );
 
   const footer = (
     <>
@@ -33,12 +35,19 @@ export function ReportPreview({ form, preview: { pages, pageCount, unprintable }
       )}
       <Text variant="caption">A preview of {plural(pageCount, 'page')}. Touch one to enlarge it.</Text>
       {pages.map((page, index) => (
-        <Touchable key={index} aria-label={`Enlarge page ${index + 1}`} onPress={() => setEnlarged(index)} style={styles.page}>
+        <Touchable
+          key={index}
+          aria-label={`Enlarge page ${index + 1}`}
+          onPress={() => setEnlarged(index)}
+          style={styles.page}
+        >
           <PhotoImage photo={page} style={{ aspectRatio: page.width / page.height }} />
         </Touchable>
       ))}
       {pages.length < pageCount && <Button variant="secondary" title="Show the next pages" onPress={onMore} />}
-      {enlarged !== null && <PhotoViewer photos={pages} index={enlarged} onShow={setEnlarged} onClose={() => setEnlarged(null)} />}
+      {enlarged !== null && (
+        <PhotoViewer photos={pages} index={enlarged} onShow={setEnlarged} onClose={() => setEnlarged(null)} />
+      )}
     </Screen>
   );
 }

@@ -31,7 +31,10 @@ export function ReportSheet({ site, report, dates, onClose }) {
       )}
       {status === 'making' && <Loading message="The server is making the PDF. You need not wait here." />}
       {status === 'failed' && (
-        <Banner tone="danger" message="The server could not make it. Issue a new one, and if that fails too, tell whoever runs the server." />
+        <Banner
+          tone="danger"
+          message="The server could not make it. Issue a new one, and if that fails too, tell whoever runs the server."
+        />
       )}
       {bytes > 0 && <Button icon="share-outline" title={`Share PDF (${formatBytes(bytes)})`} onPress={share} />}
       {site.mayManage && status === 'issued' && (

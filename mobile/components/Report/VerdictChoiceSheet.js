@@ -26,7 +26,11 @@ export function VerdictChoiceSheet({ gauge, onClose }) {
     initial: { kind: words ? 'words' : leftOut ? 'leftOut' : 'computed', words },
     check: (values) => (values.kind === 'words' ? checkWords(values) : { fields: values }),
     async onSubmit(fields, { draft }) {
-      const choices = { computed: null, leftOut: { leftOut: true }, words: { words: fields.words, at: toIso(clock.now()) } };
+      const choices = {
+        computed: null,
+        leftOut: { leftOut: true },
+        words: { words: fields.words, at: toIso(clock.now()) },
+      };
       await save('gauge', { verdictChoice: choices[fields.kind] }, gauge.id);
       await draft.clear();
       onClose();

@@ -52,7 +52,12 @@ export function useReportForm(site, visitId, onIssued) {
   const path = `/sites/${site.id}/reports`;
 
   async function loadPages(fields, shown = []) {
-    const reply = await call('POST', `${path}/preview`, { ...fields, firstPage: shown.length + 1 }, { timeout: PREVIEW_TIMEOUT });
+    const reply = await call(
+      'POST',
+      `${path}/preview`,
+      { ...fields, firstPage: shown.length + 1 },
+      { timeout: PREVIEW_TIMEOUT },
+    );
     return { ...reply, fields, pages: [...shown, ...reply.pages] };
   }
 
@@ -63,7 +68,8 @@ export function useReportForm(site, visitId, onIssued) {
       unsentCount > 0 && `${plural(unsentCount, 'change')} on this device may not be in it, for lack of a sync.`,
     ];
     const question = { title: `Issue report no. ${number}?`, message: message.filter(Boolean).join(' ') };
-    if (await confirm({ ...question, confirmTitle: 'Issue' })) await finish(await call('POST', path, { ...fields, id: draft.id }));
+    if (await confirm({ ...question, confirmTitle: 'Issue' }))
+      await finish(await call('POST', path, { ...fields, id: draft.id }));
   }
 
   const form = useDraftForm(`report:${site.id}`, {

@@ -25,17 +25,26 @@ function ClientVerdicts({ site }) {
         search={SEARCH}
         header={
           <Text variant="caption">
-            Choose what the client reads of each gauge, in new reports and on view links. The team always sees the verdict.
+            Choose what the client reads of each gauge, in new reports and on view links. The team always sees the
+            verdict.
           </Text>
         }
         renderItem={({ id, label, verdict, verdictChoice: choice }) => (
           <SummaryCard title={label} caption={choice?.words} onPress={() => setOpenedId(id)}>
             <VerdictLabel verdict={verdict ?? 'too-early'} />
-            {choice?.words && <Chip tone="accent" icon="create-outline" label={`Own words, ${formatDate(choice.at)}`} />}
+            {choice?.words && (
+              <Chip tone="accent" icon="create-outline" label={`Own words, ${formatDate(choice.at)}`} />
+            )}
             {choice?.leftOut && <Chip tone="accent" icon="eye-off-outline" label="Left out" />}
           </SummaryCard>
         )}
-        empty={<EmptyState icon="analytics-outline" title="No verdicts" message="Add a crack, tilt or extensometer gauge first." />}
+        empty={
+          <EmptyState
+            icon="analytics-outline"
+            title="No verdicts"
+            message="Add a crack, tilt or extensometer gauge first."
+          />
+        }
       />
       {opened && <VerdictChoiceSheet gauge={opened} onClose={() => setOpenedId(null)} />}
     </Screen>

@@ -13,11 +13,17 @@ const PAPER_OPTIONS = Object.entries(PAPERS).map(([value, label]) => ({ value, l
 
 export function ReportFormScreen({ navigation, route }) {
   const { siteId, visitId } = route.params;
-  return <SiteGate siteId={siteId}>{(site) => <ReportForm site={site} visitId={visitId} navigation={navigation} />}</SiteGate>;
+  return (
+    <SiteGate siteId={siteId}>
+      {(site) => <ReportForm site={site} visitId={visitId} navigation={navigation} />}
+    </SiteGate>
+  );
 }
 
 function describeChoices(gauges) {
-  const [own, leftOut] = ['words', 'leftOut'].map((kind) => gauges.filter((gauge) => gauge.verdictChoice?.[kind]).length);
+  const [own, leftOut] = ['words', 'leftOut'].map(
+    (kind) => gauges.filter((gauge) => gauge.verdictChoice?.[kind]).length,
+  );
   const changed = [own > 0 && `${own} in your own words`, leftOut > 0 && `${leftOut} left out`].filter(Boolean);
   return changed.join(', ') || 'Leave one out, or use your own words';
 }
@@ -26,14 +32,26 @@ function ReportForm({ site, visitId, navigation }) {
   const online = useOnline();
   const judged = useGauges(site.id).filter(hasVerdict);
   const showIssued = ({ id }) => navigation.popTo('Reports', { siteId: site.id, reportId: id });
-  const { form, number, last, visits, dates, preview, showMorePages, closePreview } = useReportForm(site, visitId, showIssued);
+  const { form, number, last, visits, dates, preview, showMorePages, closePreview } = useReportForm(
+    site,
+    visitId,
+    showIssued,
+  );
   if (preview) return <ReportPreview form={form} preview={preview} onMore={showMorePages} onClose={closePreview} />;
 
   return (
     <FormScreen
       form={form}
       saveTitle="Issue report"
-      footer={<Button variant="secondary" icon="eye-outline" title="Preview" disabled={!online} onPress={() => form.submit('preview')} />}
+      footer={
+        <Button
+          variant="secondary"
+          icon="eye-outline"
+          title="Preview"
+          disabled={!online}
+          onPress={() => form.submit('preview')}
+        />
+      }
     >
       {!online && (
         <Banner

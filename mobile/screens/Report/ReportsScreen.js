@@ -9,7 +9,9 @@ import { useReports } from '../../hooks/Report/useReports.js';
 
 export function ReportsScreen({ navigation, route }) {
   const { siteId, reportId } = route.params;
-  return <SiteGate siteId={siteId}>{(site) => <Reports site={site} openedId={reportId} navigation={navigation} />}</SiteGate>;
+  return (
+    <SiteGate siteId={siteId}>{(site) => <Reports site={site} openedId={reportId} navigation={navigation} />}</SiteGate>
+  );
 }
 
 function Reports({ site, openedId, navigation }) {
@@ -23,7 +25,11 @@ function Reports({ site, openedId, navigation }) {
       <List
         items={reports}
         renderItem={(report) => (
-          <SummaryCard title={`Report no. ${report.number}`} caption={reportPeriod(dates, report)} onPress={() => open(report.id)}>
+          <SummaryCard
+            title={`Report no. ${report.number}`}
+            caption={reportPeriod(dates, report)}
+            onPress={() => open(report.id)}
+          >
             <ReportChips report={report} />
           </SummaryCard>
         )}

@@ -26,7 +26,8 @@ const refusedPhoto = ({ status, code, message }) => new Refusal(status, code, me
 /** `{asRead, error}` for a value typed in the site's units. The form names its unit, as that may change while it is open. */
 function checkValue({ site, gauge }, typed) {
   const unit = gaugeFigures(gauge, siteUnits(site)).readUnit();
-  if (typed.unit && typed.unit !== unit.symbol) return { error: `The unit has changed from ${typed.unit} to ${unit.symbol}` };
+  if (typed.unit && typed.unit !== unit.symbol)
+    return { error: `The unit has changed from ${typed.unit} to ${unit.symbol}` };
   const figure = parseDecimal(String(typed.value ?? ''));
   const asRead = Number.isFinite(figure) ? unit.store(figure) : figure;
   const error = figureError(gauge, { asRead });

@@ -48,7 +48,9 @@ export async function viewSite(app, site, { page: asked, q }) {
     const { id } = entry.gauge;
     onPage.set(entry, {
       ...(await withHistory(app, entry, ON_SITE_PAGE.points)),
-      readings: (await readingsPage(app.db, id, { limit: ON_SITE_PAGE.readings, newestFirst: true })).map(sharedReading),
+      readings: (await readingsPage(app.db, id, { limit: ON_SITE_PAGE.readings, newestFirst: true })).map(
+        sharedReading,
+      ),
       photos: (await countedPhotos(app.db, id, { limit: ON_SITE_PAGE.photos })).map(sharedPhoto),
     });
   }

@@ -8,7 +8,8 @@ import { normalisePhoto } from './normalise.js';
 const fileName = (storageKey, size) => (size === 'thumb' ? `${storageKey}.thumb.jpg` : `${storageKey}.jpg`);
 
 /** A picture is kept in two sizes. A report's key is the whole name of its one file. */
-export const fileNamesOf = (storageKey) => storageKey.endsWith('.pdf') ? [storageKey] : ['full', 'thumb'].map((size) => fileName(storageKey, size));
+export const fileNamesOf = (storageKey) =>
+  storageKey.endsWith('.pdf') ? [storageKey] : ['full', 'thumb'].map((size) => fileName(storageKey, size));
 
 /**
  * Checks and stores an upload for the photo with this id, and returns `{storageKey, width, height}` for its row.

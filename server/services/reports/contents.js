@@ -37,7 +37,9 @@ async function firstAndLatestPhotos(app, gauge, to, size) {
 async function appendixOf(app, stored, { from, to }, most) {
   const found = await readingsPage(app.db, stored.id, { from, to, limit: most + 1 });
   if (found.length > most) {
-    return { means: (await chartSeries(app, stored, { from: from ?? undefined, to, points: Math.min(most, 100) })).buckets };
+    return {
+      means: (await chartSeries(app, stored, { from: from ?? undefined, to, points: Math.min(most, 100) })).buckets,
+    };
   }
   return { readings: found.map(sharedReading) };
 }

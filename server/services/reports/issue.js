@@ -36,7 +36,8 @@ export async function issueReport(app, userId, site, fields) {
     const { db } = transaction;
     const report = nextAfter(await lastReport(db, site.id));
     const [taken] = await locate(db, Object.values(FEED_TABLES), [report.id]);
-    if (taken?.entity === 'report' && taken.siteId === site.id) return reports.toWire(await reports.byId(db, report.id));
+    if (taken?.entity === 'report' && taken.siteId === site.id)
+      return reports.toWire(await reports.byId(db, report.id));
     if (taken) throw conflict('This id belongs to another record');
     await transaction.insert(reports, [report]);
     transaction.schedule('makeReport', { reportId: report.id });

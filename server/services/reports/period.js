@@ -29,7 +29,12 @@ async function periodOfVisit(db, site, visitId) {
 /** `{from, to}` in milliseconds, for the fields of `reportSchema`. A period never reaches beyond now. */
 export async function periodOf({ db, now }, site, fields) {
   const edge = (side, text) =>
-    text?.includes('T') ? toMs(text) : text && DateTime.fromISO(text, { zone: siteZone(site) })[side]('day').toMillis();
+    text?.includes('T')
+      ? toMs(text)
+      : text &&
+        DateTime.fromISO(text, { zone: siteZone(site) })
+          [side]('day')
+          .toMillis();
   const ofVisit = fields.visitId ? await periodOfVisit(db, site, fields.visitId) : {};
   const from = edge('startOf', fields.from) ?? ofVisit.from ?? null;
   const to = edge('endOf', fields.to) ?? ofVisit.to ?? Infinity;

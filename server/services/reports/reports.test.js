@@ -15,7 +15,8 @@ after(() => server.close());
 const owner = await server.signUp();
 
 const issue = (siteId, fields) => owner.post(`/sites/${siteId}/reports`, fields);
-const storedPdfs = async () => (await fs.readdir(server.dataDir, { recursive: true })).filter((name) => name.endsWith('.pdf'));
+const storedPdfs = async () =>
+  (await fs.readdir(server.dataDir, { recursive: true })).filter((name) => name.endsWith('.pdf'));
 
 test('reports are numbered by site, once however often they are sent, and their bytes never change', async () => {
   const reading = await owner.createReading(await owner.createGauge());
@@ -52,7 +53,10 @@ test('the next report starts from the last one’s choices, and a preview uses n
 
 test('a period that makes no sense is refused, and uses no number', async () => {
   const { id: siteId } = await owner.createSite();
-  const elsewhere = await owner.create('visit', { siteId: (await owner.createSite()).id, startedAt: '2024-01-01T09:00:00Z' });
+  const elsewhere = await owner.create('visit', {
+    siteId: (await owner.createSite()).id,
+    startedAt: '2024-01-01T09:00:00Z',
+  });
   assert.ok((await issue(siteId, { from: '2024-02-01', to: '2024-01-31' })).body.error.fields.to);
   assert.ok((await issue(siteId, { from: '2999-01-01' })).body.error.fields.from);
   assert.ok((await issue(siteId, { to: '31/01/2024' })).body.error.fields.to);
@@ -66,7 +70,10 @@ test('a link gives only the reports that were put on it, until they are withdraw
   const [link, foreign] = [await viewLink(owner, siteId), await viewLink(owner, (await owner.createSite()).id)];
   const { id, pdf } = await issueAndRead(server, owner, siteId);
   const download = (through) => server.anonymous.get(`${through.url}/reports/${id}`);
-  const isShared = async () => [(await succeeds(server.anonymous.get(link.url))).includes(id), (await download(link)).status];
+  const isShared = async () => [
+    (await succeeds(server.anonymous.get(link.url))).includes(id),
+    (await download(link)).status,
+  ];
   assert.deepEqual(await isShared(), [false, 404]);
 
   await succeeds(owner.patch(`/reports/${id}`, { onLink: true }));

@@ -35,7 +35,8 @@ const worstFirst = (a, b) =>
 /** Only a sensor's present silence is stored. An earlier one shows as a gap in its measurements. */
 function sensorAsAt(sensor, { latest }, time, isStillLatest) {
   const allowed = sensor ? SILENT_INTERVALS * sensor.transmitIntervalMin * MINUTE : DAY;
-  if (sensor && isStillLatest && !(sensor.lastSeenAt > time)) return { offline: sensor.offline && time - sensor.quietSince >= allowed };
+  if (sensor && isStillLatest && !(sensor.lastSeenAt > time))
+    return { offline: sensor.offline && time - sensor.quietSince >= allowed };
   return { offline: latest?.source === 'sensor' && time - latest.takenAt > allowed };
 }
 
