@@ -1,9 +1,9 @@
-import { DateTime } from 'luxon';
 import { siteZone } from '../../../domain/sites.js';
 import { toMs } from '../../../domain/time.js';
 import { joinVisits, LONGEST_PART } from '../../../domain/visits.js';
 import { visits } from '../../data/visits.js';
 import { invalidFields, notFound } from '../../errors.js';
+import { exportClock } from '../export/clock.js';
 import { liveOnSite } from '../summary/siteSummary.js';
 
 /** A site's visits, newest first, each with its `start` and `end` in milliseconds. */
@@ -28,16 +28,10 @@ async function periodOfVisit(db, site, visitId) {
 
 /** `{from, to}` in milliseconds, for the fields of `reportSchema`. A period never reaches beyond now. */
 export async function periodOf({ db, now }, site, fields) {
-  const edge = (side, text) =>
-    text?.includes('T')
-      ? toMs(text)
-      : text &&
-        DateTime.fromISO(text, { zone: siteZone(site) })
-          [side]('day')
-          .toMillis();
+  const given = exportClock(siteZone(site)).range(fields);
   const ofVisit = fields.visitId ? await periodOfVisit(db, site, fields.visitId) : {};
-  const from = edge('startOf', fields.from) ?? ofVisit.from ?? null;
-  const to = edge('endOf', fields.to) ?? ofVisit.to ?? Infinity;
+  const from = given.from ?? ofVisit.from ?? null;
+  const to = given.to ?? ofVisit.to ?? Infinity;
   if (from > now()) throw invalidFields({ from: 'Cannot be in the future' });
   if (from !== null && from > to) throw invalidFields({ to: 'Must not be before the first day' });
   return { from, to: Math.min(to, now()) };
