@@ -1,18 +1,17 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { datesIn } from '../../../domain/dates.js';
 import { usualChoices } from '../../../domain/reports.js';
 import { reportSchema } from '../../../domain/schemas/reports.js';
 import { siteZone } from '../../../domain/sites.js';
 import { MINUTE, toIso, toMs } from '../../../domain/time.js';
-import { joinVisits } from '../../../domain/visits.js';
 import { calendarDay } from '../../utils/days.js';
 import { plural } from '../../utils/format.js';
 import { useDraftForm } from '../Form/useDraftForm.js';
 import { checkWith } from '../Form/useForm.js';
 import { useGauges } from '../Gauge/useGauges.js';
 import { useDialog } from '../Modal/useFeedback.js';
-import { useRecords } from '../Sync/useRecords.js';
 import { useServer } from '../Sync/useServer.js';
+import { useVisits } from '../Visit/useVisits.js';
 import { useReports } from './useReports.js';
 
 const PREVIEW_TIMEOUT = 3 * MINUTE;
@@ -40,8 +39,7 @@ function usualPeriod(last, visit, isAsked) {
 export function useReportForm(site, visitId, onIssued) {
   const { call } = useServer();
   const { confirm } = useDialog();
-  const [reports, parts] = [useReports(site.id), useRecords('visit', { siteId: site.id })];
-  const visits = useMemo(() => joinVisits(parts), [parts]);
+  const [reports, visits] = [useReports(site.id), useVisits(site.id)];
   const unsentCount = useGauges(site.id).reduce((sum, gauge) => sum + gauge.unsentCount, 0);
   const [preview, setPreview] = useState(null);
 
