@@ -142,9 +142,9 @@ export const unitChangedError = ({ label, type }) =>
 
 /** The `{value, asRead}` that writing these fields gives a reading, or null if they leave both as they are. */
 export function figuresWritten(gauge, { value, asRead, takenAt }, current) {
-  const when = { id: current?.id, takenAt: takenAt ?? current?.takenAt };
-  if (value !== undefined || asRead != null) return figuresOf(gauge, { ...when, value, asRead });
+  const [id, time] = [current?.id, takenAt ?? current?.takenAt];
+  if (value !== undefined || asRead != null) return figuresOf(gauge, { id, takenAt: time, value, asRead });
   // Another date may mean another instrument.
   const isRedated = takenAt && current && gauge.replacements?.some(({ before }) => before);
-  return isRedated ? figuresOf(gauge, { ...when, asRead: current.asRead ?? current.value }) : null;
+  return isRedated ? figuresOf(gauge, { id, takenAt: time, asRead: current.asRead ?? current.value }) : null;
 }

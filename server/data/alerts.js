@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { builtOnce } from './builtOnce.js';
 import { isAnyOf, tableOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
@@ -43,18 +44,18 @@ export const alerts = defineFeedTable(
 );
 
 /** For each `{ruleId, gaugeId, since}`, the alerts whose runs reach that time or later. */
-export function alertsRunningSince(db, wanted) {
-  if (wanted.length === 0) return [];
-  // A cross join tells SQLite to start from what is wanted.
-  const query = db
-    .selectFrom(tableOf(db, 'wanted', { ruleId: 'uuid', gaugeId: 'uuid', since: 'bigint' }, wanted))
-    .crossJoin('alerts')
-    .selectAll('alerts')
-    .whereRef('alerts.thresholdId', '=', 'wanted.ruleId')
-    .whereRef('alerts.gaugeId', '=', 'wanted.gaugeId')
-    .whereRef('alerts.runEnd', '>=', 'wanted.since');
-  return alerts.all(query);
-}
+export const alertsRunningSince = builtOnce(
+  (db, wanted) =>
+    // A cross join tells SQLite to start from what is wanted.
+    db
+      .selectFrom(tableOf(db, 'wanted', { ruleId: 'uuid', gaugeId: 'uuid', since: 'bigint' }, wanted))
+      .crossJoin('alerts')
+      .selectAll('alerts')
+      .whereRef('alerts.thresholdId', '=', 'wanted.ruleId')
+      .whereRef('alerts.gaugeId', '=', 'wanted.gaugeId')
+      .whereRef('alerts.runEnd', '>=', 'wanted.since'),
+  alerts.decode,
+);
 
 /** A rule's alerts on a gauge whose runs end between two times, and the next, which may have begun by then. */
 export function alertsRunningBetween(db, ruleId, gaugeId, { from = -END_OF_TIME, to = END_OF_TIME } = {}) {

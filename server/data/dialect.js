@@ -1,4 +1,6 @@
 import { CompiledQuery, sql, SqliteAdapter } from 'kysely';
+import { converted } from './builtOnce.js';
+import { generate, objectText } from './rowFunctions.js';
 import { RowBatch } from './sqlite.js';
 
 // The few things that SQLite and PostgreSQL spell differently. Each keeps its SQL text the same for any number of
@@ -8,18 +10,19 @@ export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapte
 
 export function isAnyOf(db, column, values) {
   return isSqlite(db)
-    ? sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+    ? sql`${sql.ref(column)} in (select value from json_each(${converted(values, JSON.stringify)}))`
     : sql`${sql.ref(column)} = any(${values})`;
 }
 
 /** Objects as a table to select from. `types` maps each column to its PostgreSQL type. */
 export function tableOf(db, alias, types, rows) {
   const columns = Object.entries(types);
-  const json = JSON.stringify(rows, Object.keys(types));
+  const asLists = (objects) => JSON.stringify(objects.map((row) => columns.map(([name]) => row[name])));
+  const json = converted(rows, asLists);
   const list = (format) => sql.raw(columns.map(format).join(', '));
   const select = isSqlite(db)
-    ? sql`(select ${list(([name]) => `value->>'${name}' as "${name}"`)} from json_each(${json}))`
-    : sql`(select * from json_to_recordset(${json}) as given(${list(([name, type]) => `"${name}" ${type}`)}))`;
+    ? sql`(select ${list(([name], index) => `value->>${index} as "${name}"`)} from json_each(${json}))`
+    : sql`(select ${list(([name, type], index) => `(value->>${index})::${type} as "${name}"`)} from jsonb_array_elements(${json}))`;
   return select.as(alias);
 }
 
@@ -35,29 +38,29 @@ const recordsOf = (table) => `json_populate_recordset(null::"${table}", $1)`;
 
 /** SQLite runs its statement once per row. PostgreSQL gets all the rows as one JSON parameter. */
 async function runOnRows(db, columns, rows, { sqlite, postgres }) {
-  if (rows.length === 0) return;
   if (isSqlite(db)) {
     await db.executeQuery(CompiledQuery.raw(sqlite, [new RowBatch(rows)]));
     return;
   }
-  const objects = rows.map((values) => {
-    const object = {};
-    for (let index = 0; index < columns.length; index++) {
-      if (values[index] !== null) object[columns[index]] = values[index];
-    }
-    return object;
-  });
+  const objects = rows.map(
+    generate(
+      'values',
+      objectText(columns, (name, index) => `values[${index}] ?? undefined`),
+    ),
+  );
   await db.executeQuery(CompiledQuery.raw(postgres, [JSON.stringify(objects)]));
 }
 
 /**
  * Inserts any number of rows, each an array in the order of `columns`. With `key`, a row that exists has its other
- * columns replaced. Call it in a transaction.
+ * columns replaced, unless `onConflict` says in SQL what to do. Call it in a transaction.
  */
-export function writeRows(db, table, columns, rows, { key } = {}) {
+export async function writeRows(db, table, columns, rows, { key, onConflict } = {}) {
+  if (rows.length === 0) return;
   const insert = `insert into "${table}" (${quoted(columns)})`;
   const others = columns.filter((name) => !key?.includes(name));
-  const conflict = key ? `on conflict (${quoted(key)}) do update set ${setFrom('excluded', others)}` : '';
+  const action = onConflict ?? `do update set ${setFrom('excluded', others)}`;
+  const conflict = key ? `on conflict (${quoted(key)}) ${action}` : '';
   return runOnRows(db, columns, rows, {
     sqlite: `${insert} values (${columns.map(() => '?').join(', ')}) ${conflict}`,
     postgres: `${insert} select ${quoted(columns)} from ${recordsOf(table)} ${conflict}`,
@@ -65,7 +68,8 @@ export function writeRows(db, table, columns, rows, { key } = {}) {
 }
 
 /** Sets `columns` of existing rows. Each row is an array of those values followed by its id. */
-export function updateRows(db, table, columns, rows) {
+export async function updateRows(db, table, columns, rows) {
+  if (rows.length === 0) return;
   return runOnRows(db, [...columns, 'id'], rows, {
     sqlite: `update "${table}" set ${columns.map((name) => `"${name}" = ?`).join(', ')} where id = ?`,
     postgres: `update "${table}" set ${setFrom('given', columns)} from ${recordsOf(table)} given where "${table}".id = given.id`,

@@ -1,9 +1,10 @@
+import { builtOnce } from './builtOnce.js';
+
 // Single values that describe the whole server, such as its epoch.
 
-export async function readFact(db, id) {
-  const row = await db.selectFrom('facts').select('value').where('id', '=', id).executeTakeFirst();
-  return row?.value ?? null;
-}
+const factCalled = builtOnce((db, id) => db.selectFrom('facts').select('value').where('id', '=', id));
+
+export const readFact = async (db, id) => (await factCalled(db, id))[0]?.value ?? null;
 
 export function writeFact(db, id, value, { keepExisting = false } = {}) {
   return db

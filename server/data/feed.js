@@ -1,29 +1,33 @@
 import { sql } from 'kysely';
+import { builtOnce } from './builtOnce.js';
 import { isAnyOf, locking, tableOf, updateRows, writeRows } from './dialect.js';
+import { FEED_TABLES } from './feedTables.js';
 
 /** Locks the sites in id order, so that two writers never wait on each other, and returns each one's last place. */
-export function lockHeads(db, siteIds) {
+export const lockHeads = builtOnce((db, siteIds) => {
   const heads = db
     .selectFrom('feed_heads')
     .select(['id', 'head'])
     .where(isAnyOf(db, 'id', siteIds));
-  return locking(db, heads.orderBy('id')).execute();
-}
+  return locking(db, heads.orderBy('id'));
+});
 
 export const saveHeads = (db, heads) => writeRows(db, 'feed_heads', ['id', 'head'], heads, { key: ['id'] });
 
+const spanQueries = {};
+
 /** All the rows of a table whose `column` lies in one of these spans, each `{siteId, after, upTo}`. */
 export function rowsInSpans(db, { table, column }, spans) {
-  const given = tableOf(db, 'spans', { siteId: 'uuid', after: 'bigint', upTo: 'bigint' }, spans);
   // A cross join tells SQLite to start from the spans.
-  const query = db
-    .selectFrom(given)
-    .crossJoin(table.name)
-    .selectAll(table.name)
-    .whereRef(`${table.name}.siteId`, '=', 'spans.siteId')
-    .whereRef(column, '>', 'spans.after')
-    .whereRef(column, '<=', 'spans.upTo');
-  return table.all(query);
+  const build = (db, given) =>
+    db
+      .selectFrom(tableOf(db, 'spans', { siteId: 'uuid', after: 'bigint', upTo: 'bigint' }, given))
+      .crossJoin(table.name)
+      .selectAll(table.name)
+      .whereRef(`${table.name}.siteId`, '=', 'spans.siteId')
+      .whereRef(column, '>', 'spans.after')
+      .whereRef(column, '<=', 'spans.upTo');
+  return (spanQueries[`${table.name}.${column}`] ??= builtOnce(build, table.decode))(db, spans);
 }
 
 /** The first rows of one span, in feed order, optionally of one gauge. */
@@ -53,8 +57,7 @@ export function rowsWithValue(db, table, column, siteIds) {
   return table.all(query.where(isAnyOf(db, 'siteId', siteIds)).where(column, 'is not', null));
 }
 
-/** Which of these ids exist in any of the tables, as `{id, siteId, entity}`, and for a reading its `changeId`. */
-export function locate(db, tables, ids) {
+const findInFeedTables = builtOnce((db, given) => {
   // A measurement that is not in the feed names only its gauge.
   const siteOfReading = sql`(select "siteId" from gauges where gauges.id = readings."gaugeId")`.as('siteId');
   const lookUpIn = (query, { name, entity }) =>
@@ -64,11 +67,16 @@ export function locate(db, tables, ids) {
       .whereRef(`${name}.id`, '=', 'wanted.id')
       .select(['wanted.id', sql.lit(entity).as('entity')])
       .select(entity === 'reading' ? [siteOfReading, 'changeId'] : ['siteId', sql`cast(null as text)`.as('changeId')]);
-  const given = ids.map((id) => ({ id }));
   const withWanted = db.with(
     (cte) => cte('wanted').materialized(),
     (query) => query.selectFrom(tableOf(db, 'given', { id: 'uuid' }, given)).select('id'),
   );
-  const [first, ...others] = tables;
-  return others.reduce((all, table) => all.unionAll(lookUpIn(db, table)), lookUpIn(withWanted, first)).execute();
+  const [first, ...others] = Object.values(FEED_TABLES);
+  return others.reduce((all, table) => all.unionAll(lookUpIn(db, table)), lookUpIn(withWanted, first));
+});
+
+/** Which of these ids exist in any feed table, as `{id, siteId, entity}`, and for a reading its `changeId`. */
+export function locate(db, ids) {
+  const given = ids.map((id) => ({ id }));
+  return findInFeedTables(db, given);
 }

@@ -1,37 +1,31 @@
 import { sql } from 'kysely';
-import { isAnyOf, isSqlite, locking, tableOf } from './dialect.js';
+import { builtOnce } from './builtOnce.js';
+import { isAnyOf, isSqlite, locking, tableOf, writeRows } from './dialect.js';
 
-const ROWS_PER_INSERT = 500;
 // Due work that belongs to no account takes its turn as one more.
 const NO_ACCOUNT = 'server';
+
+const SOONER = 'excluded."dueAt" < jobs."dueAt" and jobs.failures = 0';
+const MERGE = `do update set payload = excluded.payload, version = excluded.version,
+  "dueAt" = case when ${SOONER} then excluded."dueAt" else jobs."dueAt" end
+  where ${SOONER} or jobs."heldUntil" is not null or jobs.payload <> excluded.payload`;
 
 /**
  * Adds `{id, kind, payload, version, dueAt, account}` rows. One that already waits takes the new payload and keeps the earlier
  * time; if it is running, its new version makes it run again.
  */
-export async function addJobs(db, jobs, { keepExisting = false } = {}) {
-  const sooner = sql`excluded."dueAt" < jobs."dueAt" and jobs.failures = 0`;
-  const merge = (conflict) =>
-    conflict.column('id').doUpdateSet({
-      payload: sql`excluded.payload`,
-      version: sql`excluded.version`,
-      dueAt: sql`case when ${sooner} then excluded."dueAt" else jobs."dueAt" end`,
-    });
-  for (let start = 0; start < jobs.length; start += ROWS_PER_INSERT) {
-    const rows = jobs
-      .slice(start, start + ROWS_PER_INSERT)
-      .map((job) => ({
-        ...job,
-        account: job.account ?? NO_ACCOUNT,
-        payload: JSON.stringify(job.payload),
-        failures: 0,
-      }));
-    await db
-      .insertInto('jobs')
-      .values(rows)
-      .onConflict((conflict) => (keepExisting ? conflict.doNothing() : merge(conflict)))
-      .execute();
-  }
+export function addJobs(db, jobs, { keepExisting = false } = {}) {
+  const columns = ['id', 'kind', 'payload', 'version', 'dueAt', 'account', 'failures'];
+  const rows = jobs.map((job) => [
+    job.id,
+    job.kind,
+    JSON.stringify(job.payload),
+    job.version,
+    job.dueAt,
+    job.account ?? NO_ACCOUNT,
+    0,
+  ]);
+  return writeRows(db, 'jobs', columns, rows, { key: ['id'], onConflict: keepExisting ? 'do nothing' : MERGE });
 }
 
 const dueJobs = (db, now) =>
@@ -41,14 +35,16 @@ const dueJobs = (db, now) =>
     .where('dueAt', '<=', now)
     .where((is) => is.or([is('heldUntil', 'is', null), is('heldUntil', '<=', now)]));
 
-export async function kindsWithDueJobs(db, kinds, now) {
-  const given = kinds.map((kind) => ({ kind }));
-  const rows = await db
+const dueKinds = builtOnce((db, given, now) =>
+  db
     .selectFrom(tableOf(db, 'given', { kind: 'text' }, given))
     .select('kind')
-    .where((is) => is.exists(dueJobs(db, now).whereRef('jobs.kind', '=', 'given.kind')))
-    .execute();
-  return rows.map(({ kind }) => kind);
+    .where((is) => is.exists(dueJobs(db, now).whereRef('jobs.kind', '=', 'given.kind'))),
+);
+
+export async function kindsWithDueJobs(db, kinds, now) {
+  const given = kinds.map((kind) => ({ kind }));
+  return (await dueKinds(db, given, now)).map(({ kind }) => kind);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { builtOnce } from './builtOnce.js';
 import { isAnyOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
@@ -19,16 +20,17 @@ const activeMembers = (db) =>
     .where('members.deletedAt', 'is', null)
     .where((is) => is.or([is('members.paused', 'is', null), is('members.paused', '=', 0)]));
 
-/** The user's role on each of these sites, or on all of theirs, with the site's deletion and status, and its feed's head. */
-export function rolesOf(db, userId, siteIds) {
-  return activeMembers(db)
+const rolesQuery = (db, userId) =>
+  activeMembers(db)
     .innerJoin('sites', 'sites.id', 'members.siteId')
     .innerJoin('feed_heads', 'feed_heads.id', 'members.siteId')
     .select(['members.siteId', 'members.role', 'sites.deletedAt', 'sites.status', 'feed_heads.head'])
-    .where('members.userId', '=', userId)
-    .$if(Boolean(siteIds), (query) => query.where(isAnyOf(db, 'members.siteId', siteIds)))
-    .execute();
-}
+    .where('members.userId', '=', userId);
+const allRoles = builtOnce(rolesQuery);
+const someRoles = builtOnce((db, userId, ids) => rolesQuery(db, userId).where(isAnyOf(db, 'members.siteId', ids)));
+
+/** The user's role on each of these sites, or on all of theirs, with the site's deletion and status, and its feed's head. */
+export const rolesOf = (db, userId, siteIds) => (siteIds ? someRoles(db, userId, siteIds) : allRoles(db, userId));
 
 export function usersOnSites(db, userIds, siteIds) {
   return activeMembers(db)
@@ -39,15 +41,14 @@ export function usersOnSites(db, userIds, siteIds) {
 }
 
 /** The owners of these sites, as `{siteId, userId, email}`. */
-export function ownersOf(db, siteIds) {
-  return activeMembers(db)
+export const ownersOf = builtOnce((db, siteIds) =>
+  activeMembers(db)
     .innerJoin('users', 'users.id', 'members.userId')
     .select(['members.siteId', 'members.userId', 'users.email'])
     .where(isAnyOf(db, 'members.siteId', siteIds))
     .where('members.seq', 'is not', null)
-    .where('members.role', '=', 'owner')
-    .execute();
-}
+    .where('members.role', '=', 'owner'),
+);
 
 /** The user's row for a site, also if they have left it. */
 export const membership = (db, siteId, userId) =>

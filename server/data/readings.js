@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { groupBy } from '../../domain/collections.js';
 import { byTakenAt } from '../../domain/time.js';
+import { builtOnce } from './builtOnce.js';
 import { tableOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
@@ -61,25 +62,33 @@ export function exportPage(db, gaugeId, page) {
   return pageQuery(counted(db.selectFrom('readings').select(columns)), gaugeId, page).execute();
 }
 
-/** The approved readings just before and just after each `{gaugeId, at}`, by gauge and in time order. */
+const nearestToTargets = builtOnce((db, targets) => {
+  const nearestTimes = (comparison, direction) =>
+    db.selectFrom(tableOf(db, 'target', { gaugeId: 'uuid', at: 'bigint' }, targets)).select((query) => [
+      'gaugeId',
+      counted(query.selectFrom('readings').select('takenAt'))
+        .whereRef('readings.gaugeId', '=', 'target.gaugeId')
+        .whereRef('takenAt', comparison, 'target.at')
+        .orderBy('takenAt', direction)
+        // SQLite would plan the statement anew each time if its limit were a parameter.
+        .limit(sql.lit(1))
+        .as('takenAt'),
+    ]);
+  const nearest = nearestTimes('<=', 'desc').union(nearestTimes('>', 'asc')).as('nearest');
+  return counted(db.selectFrom(nearest).crossJoin('readings'))
+    .select(['id', 'readings.gaugeId', 'readings.takenAt', 'value', 'asRead'])
+    .whereRef('readings.gaugeId', '=', 'nearest.gaugeId')
+    .whereRef('readings.takenAt', '=', 'nearest.takenAt');
+});
+
+/**
+ * The approved readings just before and just after each `{gaugeId, at}`, by gauge and in time order. Of several taken
+ * at one time, only the last counts.
+ */
 export async function readingsAround(db, targets) {
-  if (targets.length === 0) return new Map();
-  const nearest = (comparison, direction) =>
-    db
-      .selectFrom(tableOf(db, 'target', { gaugeId: 'uuid', at: 'bigint' }, targets))
-      .select((query) =>
-        counted(query.selectFrom('readings').select('id'))
-          .whereRef('readings.gaugeId', '=', 'target.gaugeId')
-          .whereRef('takenAt', comparison, 'target.at')
-          .orderBy('takenAt', direction)
-          .orderBy('id', 'desc')
-          .limit(1)
-          .as('id'),
-      );
-  const found = await db
-    .selectFrom('readings')
-    .select(['id', 'gaugeId', 'takenAt', 'value', 'asRead'])
-    .where('id', 'in', nearest('<=', 'desc').unionAll(nearest('>', 'asc')))
-    .execute();
-  return groupBy(found.sort(byTakenAt), ({ gaugeId }) => gaugeId);
+  const found = targets.length > 0 ? await nearestToTargets(db, targets) : [];
+  const byGauge = groupBy(found, ({ gaugeId }) => gaugeId);
+  const isLastOfItsTime = ({ takenAt }, index, sorted) => takenAt !== sorted[index + 1]?.takenAt;
+  for (const [gaugeId, rows] of byGauge) byGauge.set(gaugeId, rows.sort(byTakenAt).filter(isLastOfItsTime));
+  return byGauge;
 }

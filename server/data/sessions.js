@@ -10,7 +10,7 @@ export const sessions = defineTable('sessions', {
   lastUsedAt: 'time',
 });
 
-export const sessionByToken = (db, tokenHash) => sessions.first(sessions.select(db).where('tokenHash', '=', tokenHash));
+export const sessionByToken = async (db, tokenHash) => (await sessions.whereAny(db, 'tokenHash', [tokenHash]))[0];
 
 export const touchSession = (db, id, lastUsedAt) =>
   db.updateTable('sessions').set({ lastUsedAt }).where('id', '=', id).execute();

@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
+import { generate, objectText } from './rowFunctions.js';
 import { acquire, createWriteLock, release } from './writeLock.js';
 
 const CACHED_STATEMENTS = 500;
@@ -16,20 +17,17 @@ function rowReader(statement) {
     .raw()
     .columns()
     .map(({ name }) => name);
-  // Rows of one fixed shape are built twice as fast here as by the binding.
-  const template = Object.fromEntries(keys.map((key) => [key, null]));
-  const toObject = (values) => {
-    const row = { ...template };
-    for (let index = 0; index < keys.length; index++) row[keys[index]] = values[index];
-    return row;
-  };
+  const toObject = generate(
+    'values',
+    objectText(keys, (key, index) => `values[${index}]`),
+  );
   return (parameters) => ({ rows: statement.all(parameters).map(toObject) });
 }
 
 const rowWriter = (statement) => (parameters) => {
   let changes = 0;
   for (const row of parameters[0] instanceof RowBatch ? parameters[0].rows : [parameters]) {
-    changes += statement.run(row).changes;
+    changes += statement.run(...row).changes;
   }
   return { rows: [], numAffectedRows: BigInt(changes) };
 };

@@ -1,3 +1,4 @@
+import { builtOnce } from './builtOnce.js';
 import { locking } from './dialect.js';
 import { defineTable } from './table.js';
 
@@ -16,8 +17,10 @@ export const users = defineTable('users', {
 
 export const userByEmail = (db, email) => users.first(users.select(db).where('email', '=', email));
 
+const lockUsers = builtOnce((db, id) => locking(db, users.select(db).where('id', '=', id)), users.decode);
+
 /** Take this before any site's lock. */
-export const lockUser = (db, id) => users.first(locking(db, users.select(db).where('id', '=', id)));
+export const lockUser = async (db, id) => (await lockUsers(db, id))[0] ?? null;
 
 export const usersDueWeeklyMail = (db, now, limit) =>
   users.all(users.select(db).where('weeklyMailAt', '<=', now).limit(limit));

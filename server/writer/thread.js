@@ -1,4 +1,6 @@
 // The writer thread. It has a database connection of its own, and the part of `app` that transactions need.
+// Zod's compiler comes first, as it works only on schemas made after it.
+import 'zod/compile';
 import { parentPort } from 'node:worker_threads';
 import pino from 'pino';
 import { openDatabase } from '../data/connection.js';

@@ -28,7 +28,7 @@ async function checkUpload(db, userId, entity, fields) {
     const isRepeat = !fields.fileId || fields.fileId === existing.fileId || existing.deletedAt !== null;
     return { parent, existing, isRepeat };
   }
-  if (isMeasurementId(fields.id) || (await locate(db, Object.values(FEED_TABLES), [fields.id])).length > 0) {
+  if (isMeasurementId(fields.id) || (await locate(db, [fields.id])).length > 0) {
     throw conflict('This id belongs to another record');
   }
   const others = attached.filter(({ deletedAt }) => deletedAt === null);

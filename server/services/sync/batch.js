@@ -110,7 +110,7 @@ async function loadDependants(db, batch, changes) {
 /** Locks the user's sites that these changes touch, and loads all that applying them needs. */
 export async function loadBatch(transaction, userId, changes) {
   const { db } = transaction;
-  const found = await locate(db, Object.values(FEED_TABLES), idsNamedBy(changes));
+  const found = await locate(db, idsNamedBy(changes));
   const ownSiteIds = [...(await rolesBySite(db, userId, distinct(found, 'siteId'))).keys()];
   await transaction.lockSites(ownSiteIds);
   // Read again under the lock: the user may have been removed while waiting for it.
