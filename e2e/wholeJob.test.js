@@ -62,16 +62,18 @@ async function setUpSite({ page, look, emailOf }) {
 
 async function readOffline({ page, look }) {
   await on.goOffline(page);
-  await on.press(page, 'Start a round');
+  await on.press(page, 'Start a visit');
   for (let number = 1; number <= GAUGES; number++) {
-    await on.see(page, `gauge ${number} of ${GAUGES}`);
+    await on.see(page, new RegExp(`^${number} of ${GAUGES}$`));
     await on.fill(page, { Value: `1.${number + 10}`, Temperature: '9' });
     await on.attach(page, 'Choose photo', PHOTO);
     await on.see(page, 'Photos (1 of 5)');
     if (number === 2) await look('round');
-    await on.press(page, number < GAUGES ? 'Save and next gauge' : 'Save');
+    await on.press(page, 'Save and next');
   }
-  await on.see(page, 'Start a round');
+  await on.press(page, 'Finish visit');
+  await on.press(page, 'Done');
+  await on.see(page, 'Start a visit');
   await page.reload();
   await on.see(page, 'not synced');
   await look('site-offline');

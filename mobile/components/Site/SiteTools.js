@@ -28,6 +28,7 @@ const TOOLS = {
     },
   ],
   Record: [
+    { icon: 'walk', title: 'Visits', subtitle: 'Who came, and what they found', route: 'Visits', when: hasSeveral },
     { icon: 'calendar-outline', title: 'Diary', subtitle: 'Works and events, drawn on the charts', route: 'Diary' },
     {
       icon: 'push-outline',
@@ -53,6 +54,20 @@ const TOOLS = {
       subtitle: 'Pin gauges on a photo or a drawing',
       route: 'Plans',
       when: manages,
+    },
+    {
+      icon: 'swap-vertical',
+      title: 'Walking order',
+      subtitle: 'The order of the gauges on a visit',
+      route: 'WalkingOrder',
+      when: managesSeveral,
+    },
+    {
+      icon: 'qr-code-outline',
+      title: 'QR labels',
+      subtitle: 'Print them, and scan one to read its gauge',
+      route: 'Labels',
+      when: hasSeveral,
     },
     {
       icon: 'checkbox-outline',

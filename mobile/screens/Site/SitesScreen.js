@@ -8,7 +8,9 @@ import { SitesMap } from '../../components/Map/SitesMap.js';
 import { FoundRow } from '../../components/Site/FoundRow.js';
 import { SitesTable } from '../../components/Site/SitesTable.js';
 import { ConnectionBanner } from '../../components/Sync/ConnectionBanner.js';
-import { Button, EmptyState, Fab, List, Loading, Screen, Stack } from '../../components/ui/index.js';
+import { Button, EmptyState, Fab, Inline, List, Loading, Screen, Stack } from '../../components/ui/index.js';
+import { ScanButton } from '../../components/Visit/ScanButton.js';
+import { VisitsUnderWay } from '../../components/Visit/VisitsUnderWay.js';
 import { useIsDesk } from '../../hooks/Desk/useIsDesk.js';
 import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
 import { useGaugeFinder } from '../../hooks/Site/useGaugeFinder.js';
@@ -40,7 +42,12 @@ export function SitesScreen({ navigation }) {
   useLayoutEffect(() => {
     const toggle = () => setView(view === 'list' ? 'map' : 'list');
     navigation.setOptions({
-      headerRight: () => <Button variant="text" {...TOGGLES[view]} onPress={toggle} />,
+      headerRight: () => (
+        <Inline gap="xs">
+          <ScanButton />
+          <Button variant="text" {...TOGGLES[view]} onPress={toggle} />
+        </Inline>
+      ),
       headerRightContainerStyle: { paddingRight: SPACE.sm },
     });
   }, [navigation, view]);
@@ -86,6 +93,7 @@ export function SitesScreen({ navigation }) {
 function Notices() {
   return (
     <>
+      <VisitsUnderWay />
       <ConnectionBanner />
       <BrowserNotices />
       <InstallBanner />
