@@ -20,3 +20,9 @@ export function spreadOut(items, most) {
   const stride = (items.length - 1) / Math.max(most - 1, 1);
   return Array.from({ length: most }, (_, index) => items.at(-1 - Math.round((most - 1 - index) * stride)));
 }
+
+/** A function of one argument that works each result out once. */
+export function remembered(work) {
+  const results = new Map();
+  return (key) => results.get(key) ?? results.set(key, work(key)).get(key);
+}

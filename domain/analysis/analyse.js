@@ -8,6 +8,7 @@ import { modelDays } from './model.js';
 import { LEVEL, least, mean, regress } from './regression.js';
 import { AIR, canUseTemperature, withTemperature } from './seasons.js';
 import { withoutLoneDays } from './slips.js';
+import { isSteady } from './trend.js';
 
 const FEWEST_FOR_A_LINE = 3;
 const CALM = ['stable', 'seasonal', 'settled'];
@@ -73,7 +74,7 @@ function examine(gauge, days, options) {
 function unusualLatest(days, { trendOn, seasonOn, variationOn, ramps }, limits) {
   const latest = days.at(-1);
   // A slight drift in a calm gauge may be the very movement that is looked for.
-  const steady = ramps.find(({ isSteady }) => isSteady);
+  const steady = ramps.find(isSteady);
   const residualOf = (day) => day.value - seasonOn(day) - trendOn(day) + (steady ? steady.size * steady.share(day) : 0);
   const earlier = days.filter(({ at }) => at < latest.at - LATELY).map(residualOf);
   if (earlier.length < FEWEST_FOR_A_LINE) return null;

@@ -52,7 +52,9 @@ export function describeCycle(gauge, days, model, usesTemperature) {
 
   // A hot summer is in the thermometer, so only what the thermometer does not explain may vary unseen.
   const byCalendar = sumOf(calendar, model.seasonCoefficients.slice(thermal.length));
-  const varying = kind === 'thermal' ? usualYear(days, SKEWED_CYCLE, byCalendar) : year;
+  // A temperature with little weather in it is much like the calendar, and the two may cancel each other.
+  const parts = kind === 'thermal' ? [usualYear(days, SKEWED_CYCLE, byCalendar), year] : [year];
+  const varying = least(parts, ({ swing }) => swing);
   const wettest = air.low.at + REST_AFTER_COLDEST;
   const rest = least([varying.low, varying.high], ({ at }) => Math.abs(laterInYear(at, wettest)));
   const highSeason = Math.abs(laterInYear(even.high.at, air.high.at + YEAR / 12)) < YEAR / 4 ? 'summer' : 'winter';

@@ -3,7 +3,7 @@ import { tidy } from '../numbers.js';
 import { DAY, YEAR, toMs } from '../time.js';
 import { thinned } from './days.js';
 import { VERDICT_LIMITS } from './limits.js';
-import { LEVEL, regress, studentT95, weightedSum } from './regression.js';
+import { LEVEL, regress, studentT95, varianceOf } from './regression.js';
 import { EVEN_CYCLE } from './seasons.js';
 
 const STEP = 14 * DAY;
@@ -30,11 +30,7 @@ export function expectedBand(allDays, model, { drift, episode }, resolution) {
     const day = { at: latest.at + step * STEP };
     const years = (step * STEP) / YEAR;
     // The usual year is least sure in a season that has few readings.
-    const row = terms.map((term) => term(day));
-    const leverage = weightedSum(
-      usual.inverse.map((cells) => weightedSum(cells, row)),
-      row,
-    );
+    const leverage = varianceOf(usual, terms.map((term) => term(day)));
     const spread = Math.hypot(
       studentT95(usual.freedom) * scatter * Math.sqrt(1 + Math.max(leverage, 0)),
       2 * model.variationOn(day),

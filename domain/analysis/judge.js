@@ -37,7 +37,7 @@ export function judge(days, model, { limits, resolution }) {
       ? { verdict: 'moving', episode, speedingUp }
       : { verdict: 'too-early' };
   }
-  const dated = model.ramps.filter(({ isSteady }) => !isSteady);
+  const dated = model.ramps.filter(({ dates }) => dates > 0);
   if (!episode || dated.length === 0) return over(first, latest);
 
   // What began within the last year has not met the same season twice. It is a departure from what went before.

@@ -3,6 +3,7 @@ import { describeCycle, variationsByPivot } from './cycle.js';
 import { thinned } from './days.js';
 import { isLongEnough } from './limits.js';
 import { createFitter } from './noise.js';
+import { createRamps } from './ramps.js';
 import { median } from './regression.js';
 import { seasonAccounts } from './seasons.js';
 import { chooseRamps, chooseSeasons, stepFitsAsWell, withDriftSince } from './trend.js';
@@ -24,7 +25,9 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
   const days = thinned(allDays);
   const floor = Math.max(limits.leastScatter, ROUNDING_SCATTER * resolution);
   const smallest = Math.max(limits.clearMovement, 0.8 * resolution);
-  const alikeYears = createFitter(days, { floor, closeEnough: limits.closeEnough });
+  const shapes = createRamps(days);
+  const fitterWith = (noise) => ({ ...createFitter(days, noise), shapes });
+  const alikeYears = fitterWith({ floor, closeEnough: limits.closeEnough });
   const first = chooseSeasons(alikeYears, seasonAccounts(allDays, usesTemperature), smallest);
 
   const cycleIn = (model) => (isLongEnough(days) ? describeCycle(gauge, days, model, usesTemperature) : null);
@@ -33,7 +36,7 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
   const pivots = varyingSwing >= limits.seasonalSwing ? variationsByPivot(days, cycle) : [];
   const readingError = Math.max(floor, limits.closeEnough, roughness(residualsOf(days, first)));
   const [fitter = alikeYears, ...otherFitters] = pivots.map((variations) =>
-    createFitter(days, { floor: readingError, variations }),
+    fitterWith({ floor: readingError, variations }),
   );
   const model = chooseRamps(fitter, first, Math.max(smallest, RAMP_IN_SWINGS * varyingSwing));
 

@@ -1,5 +1,7 @@
+import { remembered } from '../collections.js';
 import { DAY } from '../time.js';
-import { columnOf, combine, dot, least, solve, studentT95, weightedSum } from './regression.js';
+import { kalmanFilter } from './kalman.js';
+import { columnOf, least, solve, studentT95, varianceOf, weightedSum } from './regression.js';
 
 // What a fit leaves over is reading error, which is independent, plus a wander (damp, ground water) that fades with
 // time. Neither the wander's share nor its memory can be pinned down from a short series, so every pair is weighted by
@@ -22,10 +24,14 @@ const SEASON_MEMORY_DAYS = 180;
  * the usual one: a standard deviation for each day.
  */
 export function createFitter(days, { floor, closeEnough = 0, variations = [() => 0] }) {
+  const column = remembered((term) => columnOf(days, term));
+  const fades = remembered((memoryDays) =>
+    columnOf(days, ({ at }, i) => (i === 0 ? 0 : Math.exp((days[i - 1].at - at) / DAY / memoryDays))),
+  );
   const filters = variations.flatMap((variation) => {
-    const loads = columnOf(days, (day) => variation(day) / floor);
+    const season = { loads: columnOf(days, (day) => variation(day) / floor), seasonFades: fades(SEASON_MEMORY_DAYS) };
     return WANDERS.flatMap(({ memoryDays, shares }) =>
-      shares.map((share) => kalmanFilter(days, { memoryDays, share, loads })),
+      shares.map((share) => kalmanFilter(column, { ...season, share, wanderFades: fades(memoryDays) })),
     );
   });
   return {
@@ -36,10 +42,10 @@ export function createFitter(days, { floor, closeEnough = 0, variations = [() =>
 }
 
 const valueOf = ({ value }) => value;
+const solveThrough = ({ whitened, product, count }, terms) => solve([...terms, valueOf].map(whitened), product, count);
 
 function fitThrough(filter, terms, { floor, closeEnough }) {
-  const values = filter.whitened(valueOf);
-  const solution = solve(terms.map(filter.whitened), values);
+  const solution = solveThrough(filter, terms);
   const { squaredError, freedom, logDeterminant } = solution;
   function misfit(count, leastScatter) {
     const variance = Math.max(squaredError / count, leastScatter ** 2);
@@ -51,7 +57,7 @@ function fitThrough(filter, terms, { floor, closeEnough }) {
     filter,
     variance: restricted.variance,
     logLikelihood: -(restricted.deviance + logDeterminant) / 2,
-    deviance: misfit(values.length, Math.max(floor, closeEnough)).deviance,
+    deviance: misfit(filter.count, Math.max(floor, closeEnough)).deviance,
   };
 }
 
@@ -65,82 +71,30 @@ function averageFits(fits) {
   const coefficients = fits[0].coefficients.map((_, index) => average((fit) => fit.coefficients[index]));
   function estimate(weights) {
     const value = weightedSum(coefficients, weights);
-    const varianceIn = (fit) =>
-      fit.variance *
-        weightedSum(
-          fit.inverse.map((row) => weightedSum(row, weights)),
-          weights,
-        ) +
-      (weightedSum(fit.coefficients, weights) - value) ** 2;
+    const varianceIn = (fit) => fit.variance * varianceOf(fit, weights) + (weightedSum(fit.coefficients, weights) - value) ** 2;
     return { value, margin: studentT95(Math.max(freedom, 1)) * Math.sqrt(Math.max(average(varianceIn), 0)) };
   }
   return { coefficients, deviance, freedom, filter, estimate };
 }
 
-/** Gives a function that says by how much one more column would lower the squared error of a fit of `terms`. */
-export function gainOfColumn(filter, terms) {
-  const [columns, values] = [terms.map(filter.whitened), filter.whitened(valueOf)];
-  const { coefficients, inverse } = solve(columns, values);
-  const residuals = combine([values, combine(columns, coefficients)], [1, -1]);
-  return (column) => {
-    const white = filter.whiten(column);
-    const overlaps = columns.map((other) => dot(other, white));
-    const squares = dot(white, white);
-    const unexplained =
-      squares -
-      weightedSum(
-        inverse.map((row) => weightedSum(row, overlaps)),
-        overlaps,
-      );
-    return unexplained > 1e-9 * squares ? dot(white, residuals) ** 2 / unexplained : 0;
+/** Gives a function that says by how much the difference of two more terms would lower the squared error of a fit of `terms`. */
+export function gainOfDifference(filter, terms) {
+  const { whitened, product } = filter;
+  const [columns, values] = [terms.map(whitened), whitened(valueOf)];
+  const { coefficients, inverse } = solveThrough(filter, terms);
+  const partOf = remembered((term) => {
+    const column = whitened(term);
+    const overlaps = columns.map((other) => product(column, other));
+    const weights = inverse.map((row) => weightedSum(row, overlaps));
+    const squares = product(column, column);
+    const pull = product(column, values) - weightedSum(coefficients, overlaps);
+    return { column, overlaps, weights, squares, pull, unexplained: squares - weightedSum(weights, overlaps) };
+  });
+  return (term, otherTerm) => {
+    const one = partOf(term);
+    const other = partOf(otherTerm);
+    const shared = product(one.column, other.column) - weightedSum(one.weights, other.overlaps);
+    const unexplained = one.unexplained + other.unexplained - 2 * shared;
+    return unexplained > 1e-10 * one.squares ? (one.pull - other.pull) ** 2 / unexplained : 0;
   };
-}
-
-const fadesOver = (days, memoryDays) =>
-  columnOf(days, ({ at }, i) => (i === 0 ? 0 : Math.exp((days[i - 1].at - at) / DAY / memoryDays)));
-
-/**
- * Tracks two hidden quantities from day to day: the wander, and how unusual the season is, which moves a reading by its
- * `load`. `whiten` keeps only what each reading adds to them, so that its errors are independent and of equal size.
- */
-function kalmanFilter(days, { memoryDays, share, loads }) {
-  const [wanderFades, seasonFades] = [fadesOver(days, memoryDays), fadesOver(days, SEASON_MEMORY_DAYS)];
-  const [wanderGains, seasonGains, scales] = [0, 1, 2].map(() => new Float64Array(days.length));
-  let [wanderDoubt, seasonDoubt, sharedDoubt, logDeterminant] = [0, 0, 0, 0];
-  for (let i = 0; i < days.length; i++) {
-    wanderDoubt = wanderFades[i] ** 2 * (wanderDoubt - share) + share;
-    seasonDoubt = seasonFades[i] ** 2 * (seasonDoubt - 1) + 1;
-    sharedDoubt *= wanderFades[i] * seasonFades[i];
-    const withWander = wanderDoubt + loads[i] * sharedDoubt;
-    const withSeason = sharedDoubt + loads[i] * seasonDoubt;
-    const variance = Math.max(withWander + loads[i] * withSeason + 1 - share, 1e-6);
-    wanderGains[i] = withWander / variance;
-    seasonGains[i] = withSeason / variance;
-    scales[i] = 1 / Math.sqrt(variance);
-    logDeterminant += Math.log(variance);
-    wanderDoubt -= wanderGains[i] * withWander;
-    seasonDoubt -= seasonGains[i] * withSeason;
-    sharedDoubt -= wanderGains[i] * withSeason;
-  }
-
-  /** Overwrites the column. */
-  function whiten(column) {
-    let wander = 0;
-    let season = 0;
-    for (let i = 0; i < column.length; i++) {
-      wander *= wanderFades[i];
-      season *= seasonFades[i];
-      const surprise = column[i] - wander - loads[i] * season;
-      column[i] = surprise * scales[i];
-      wander += wanderGains[i] * surprise;
-      season += seasonGains[i] * surprise;
-    }
-    return column;
-  }
-  const byTerm = new Map();
-  function whitened(term) {
-    if (!byTerm.has(term)) byTerm.set(term, whiten(columnOf(days, term)));
-    return byTerm.get(term);
-  }
-  return { logDeterminant, whiten, whitened };
 }

@@ -6,7 +6,11 @@ export function columnOf(items, valueOf) {
 }
 
 /** For short lists of any kind. `dot` is kept to columns, because a loop that sees one type runs much faster. */
-export const weightedSum = (numbers, weights) => numbers.reduce((sum, number, i) => sum + number * weights[i], 0);
+export function weightedSum(numbers, weights) {
+  let sum = 0;
+  for (let i = 0; i < numbers.length; i++) sum += numbers[i] * weights[i];
+  return sum;
+}
 
 export function dot(a, b) {
   let sum = 0;
@@ -16,24 +20,17 @@ export function dot(a, b) {
 
 export const mean = (numbers) => numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
 
-/** The sum of `columns`, each multiplied by its weight. */
-export function combine(columns, weights, length = columns[0].length) {
-  const sum = new Float64Array(length);
-  columns.forEach((column, c) => {
-    for (let i = 0; i < length; i++) sum[i] += weights[c] * column[i];
-  });
-  return sum;
-}
-
 /**
- * Solves the normal equations with the sweep operator. A column that repeats earlier ones, as the annual cycle does
- * for readings taken on the same date each year, gets a coefficient of zero.
+ * Least squares of the last of `columns` on the others, given the `product` of any two and their length. It solves the
+ * normal equations with the sweep operator. A column that repeats earlier ones, as the annual cycle does for readings
+ * taken on the same date each year, gets a coefficient of zero.
  */
-export function solve(columns, values) {
-  const size = columns.length;
-  const all = [...columns, values];
-  const table = all.map((a, row) => all.map((b, column) => (column < row ? 0 : dot(a, b))));
-  table.forEach((cells, row) => cells.forEach((cell, column) => column > row && (table[column][row] = cell)));
+export function solve(columns, product, count) {
+  const size = columns.length - 1;
+  const table = columns.map(() => []);
+  for (let row = 0; row <= size; row++) {
+    for (let column = 0; column <= row; column++) table[column][row] = table[row][column] = product(columns[row], columns[column]);
+  }
   const squares = table.map((cells, row) => cells[row]);
   let logDeterminant = 0;
   let rank = 0;
@@ -48,26 +45,30 @@ export function solve(columns, values) {
     logDeterminant += Math.log(pivot);
     rank++;
   }
-  const rows = table.slice(0, size);
-  return {
-    coefficients: rows.map((cells) => cells[size]),
-    inverse: rows.map((cells) => cells.slice(0, size)),
-    squaredError: Math.max(table[size][size], 0),
-    freedom: values.length - rank,
-    logDeterminant,
-  };
+  const squaredError = Math.max(table.pop()[size], 0);
+  const coefficients = table.map((cells) => cells.pop());
+  return { coefficients, inverse: table, squaredError, freedom: count - rank, logDeterminant };
 }
 
+// Plain loops, because a phone interprets this hundreds of times for one verdict.
 function sweep(table, k) {
-  const pivot = table[k][k];
-  table[k] = table[k].map((cell, column) => (column === k ? 1 : cell) / pivot);
-  table.forEach((cells, row) => {
-    if (row === k) return;
+  const own = table[k];
+  const size = own.length;
+  const pivot = own[k];
+  own[k] = 1;
+  for (let column = 0; column < size; column++) own[column] /= pivot;
+  for (let row = 0; row < size; row++) {
+    if (row === k) continue;
+    const cells = table[row];
     const factor = cells[k];
     cells[k] = 0;
-    table[k].forEach((cell, column) => (cells[column] -= factor * cell));
-  });
+    for (let column = 0; column < size; column++) cells[column] -= factor * own[column];
+  }
 }
+
+/** The variance of a weighted sum of a solution's coefficients, for errors of variance 1. */
+export const varianceOf = ({ inverse }, weights) =>
+  weightedSum(inverse.map((row) => weightedSum(row, weights)), weights);
 
 /** The sum of `terms`, each a function of a day, times their coefficients. */
 export const sumOf = (terms, coefficients) => (day) =>
@@ -77,10 +78,8 @@ export const LEVEL = () => 1;
 
 /** Ordinary least squares of `valueOf(day)` on `terms`, as a spreadsheet would do it. */
 export function regress(days, terms, valueOf) {
-  const solution = solve(
-    terms.map((term) => columnOf(days, term)),
-    columnOf(days, valueOf),
-  );
+  const columns = [...terms, valueOf].map((term) => columnOf(days, term));
+  const solution = solve(columns, dot, days.length);
   return { ...solution, predict: sumOf(terms, solution.coefficients) };
 }
 
