@@ -5,6 +5,7 @@ import { DAY, toIso } from '../time.js';
 import { analyse } from './analyse.js';
 import { simulatedCrack } from './fixtures/simulatedCrack.js';
 import { scoreSimulation } from './fixtures/simulationScore.js';
+import { verdictDetails, verdictSentence } from './wording.js';
 
 const crack = { type: 'crack', unit: 'mm' };
 const verdictOf = (options, change = (reading) => reading) => analyse(crack, simulatedCrack(options).map(change));
@@ -88,7 +89,7 @@ test('a slow drift is seen when temperatures stopped coming long ago', () => {
   assert.equal(verdict, 'progressive');
 });
 
-test('any readings at all give finite figures', () => {
+test('any readings at all give finite figures, and whole sentences that call nothing safe', () => {
   const reading = fc.record({
     takenAt: fc.oneof(
       fc.nat(3000).map((day) => day * DAY),
@@ -102,7 +103,10 @@ test('any readings at all give finite figures', () => {
   });
   fc.assert(
     fc.property(fc.array(reading, { maxLength: 30, size: 'max' }), (readings) => {
-      JSON.stringify(analyse(crack, readings), (name, value) => {
+      const analysis = analyse(crack, readings);
+      const words = [verdictSentence(crack, analysis), ...verdictDetails(crack, analysis).map(({ value }) => value)];
+      assert.doesNotMatch(words.join(' '), /NaN|null|undefined|false|Invalid|safe|sound|harmless/);
+      JSON.stringify(analysis, (name, value) => {
         assert.ok(typeof value !== 'number' || Number.isFinite(value), name);
         return value;
       });

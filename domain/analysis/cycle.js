@@ -10,12 +10,14 @@ const LONGEST_THERMAL_LAG = 40 * DAY;
 const SWING_VARIATIONS = [0.25, 0.5];
 /** A long record may show that its years are more alike than that. */
 const PROVEN_VARIATIONS = [0.1, 0.04, ...SWING_VARIATIONS];
-const SPAN_TO_PROVE = 4 * YEAR;
+export const SPAN_TO_PROVE = 4 * YEAR;
 
 /** Ground is wettest, and a crack on it at rest, about this long after the coldest day. */
 const REST_AFTER_COLDEST = 50 * DAY;
 
 const STEPS_IN_A_YEAR = 73;
+/** A turn that is nearer than this is the one that the latest reading has seen. */
+const SOONEST_TURN = 31 * DAY;
 
 /** How much later in the year the first time is than the second, within half a year either way. */
 const laterInYear = (time, other) => time - other - YEAR * Math.round((time - other) / YEAR);
@@ -24,7 +26,7 @@ const laterInYear = (time, other) => time - other - YEAR * Math.round((time - ot
 function usualYear(days, waves, valueOf) {
   const on = regress(days, [LEVEL, ...waves], valueOf).predict;
   const year = Array.from({ length: STEPS_IN_A_YEAR }, (_, step) => ({
-    at: days.at(-1).at + Math.round(((step + 1) * YEAR) / STEPS_IN_A_YEAR),
+    at: days.at(-1).at + SOONEST_TURN + Math.round((step * YEAR) / STEPS_IN_A_YEAR),
   }));
   return { on, low: least(year, on), high: least(year, (day) => -on(day)), swing: rangeOf(days.map(on)) };
 }

@@ -1,18 +1,19 @@
-import { YEAR } from '../time.js';
-import { describeCycle, variationsByPivot } from './cycle.js';
+import { DAY, YEAR } from '../time.js';
+import { SPAN_TO_PROVE, describeCycle, variationsByPivot } from './cycle.js';
 import { thinned } from './days.js';
-import { isLongEnough } from './limits.js';
+import { isLongEnough, spanOf } from './limits.js';
 import { createFitter } from './noise.js';
 import { createRamps } from './ramps.js';
-import { median } from './regression.js';
+import { LEVEL, median, rangeOf, regress } from './regression.js';
 import { seasonAccounts } from './seasons.js';
-import { chooseRamps, chooseSeasons, stepFitsAsWell, withDriftSince } from './trend.js';
+import { chooseRamps, chooseSeasons, isSteady, stepFitsAsWell, withBendAt, withDriftSince } from './trend.js';
 
 /** A dry winter leaves a crack ajar, so even at rest it differs between years, by this share of its swing as a rule. */
 const REST_VARIATION = 0.08;
 
-/** A movement under this share of a swing that varies may be no more than an early or a late season. */
-const RAMP_IN_SWINGS = 0.5;
+/** Given this long, a dry or an early season may move a crack by this share of a swing that varies; a storm, by less. */
+const ODD_SEASON = { time: 120 * DAY, share: 0.7 };
+const WOBBLE_IN_SWINGS = [0.2, 1.5];
 
 /** The least scatter of a gauge, as a share of its resolution. */
 const ROUNDING_SCATTER = 0.2;
@@ -28,7 +29,7 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
   const shapes = createRamps(days);
   const fitterWith = (noise) => ({ ...createFitter(days, noise), shapes });
   const alikeYears = fitterWith({ floor, closeEnough: limits.closeEnough });
-  const first = chooseSeasons(alikeYears, seasonAccounts(allDays, usesTemperature), smallest);
+  const first = chooseSeasons(alikeYears, seasonAccounts(allDays, usesTemperature), movementTest(days, smallest, 0));
 
   const cycleIn = (model) => (isLongEnough(days) ? describeCycle(gauge, days, model, usesTemperature) : null);
   const cycle = cycleIn(first);
@@ -38,7 +39,7 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
   const [fitter = alikeYears, ...otherFitters] = pivots.map((variations) =>
     fitterWith({ floor: readingError, variations }),
   );
-  const model = chooseRamps(fitter, first, Math.max(smallest, RAMP_IN_SWINGS * varyingSwing));
+  const model = chooseRamps(fitter, first, movementTest(days, smallest, varyingSwing));
 
   const describe = (fitted) => ({
     ...fitted,
@@ -50,6 +51,9 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
     readingError,
     varyingSwing: pivots.length > 0 ? varyingSwing : 0,
     variationOn: (day) => Math.hypot(pivots[0]?.[0](day) ?? 0, REST_VARIATION * varyingSwing),
+
+    /** The lasting movement since a time, free to differ in pace from a drift that began at `from`. */
+    movedSince: (time, from) => withBendAt(fitter, withDriftSince(fitter, model, from), time).movedBetween(time, days.at(-1).at),
 
     /** The drift per year between two times with its margin, and the same by the `others` of the pivots. */
     driftBetween(from, to) {
@@ -72,6 +76,26 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
       };
     },
   };
+}
+
+/** Tests whether each dated ramp of a model is more than a season may do, and is not merely undone by a steady drift. */
+function movementTest(days, smallest, varyingSwing) {
+  const bySeason = ({ from, to }) => varyingSwing * ODD_SEASON.share * Math.min(1, 0.4 + (0.6 * (to - from)) / ODD_SEASON.time);
+  return ({ ramps, trendOn }) => {
+    const dated = ramps.filter((ramp) => !isSteady(ramp));
+    if (dated.some((ramp) => Math.abs(ramp.size) < Math.max(smallest, bySeason(ramp)))) return false;
+    if (dated.length === 0 || varyingSwing === 0) return true;
+    if (spanOf(days) < SPAN_TO_PROVE && isWobble(days.map(trendOn), varyingSwing)) return false;
+    const line = regress(days, [LEVEL, ({ at }) => (at - days[0].at) / YEAR], trendOn).predict;
+    return rangeOf(days.map((day) => trendOn(day) - line(day))) >= Math.min(...dated.map(bySeason));
+  };
+}
+
+/** A trend that goes out and comes back again, by no more than a swing or so, is a dry year beside a wet one. */
+function isWobble(trend, swing) {
+  const travelled = trend.slice(1).reduce((sum, value, i) => sum + Math.abs(value - trend[i]), 0);
+  const cameBack = (travelled - Math.abs(trend.at(-1) - trend[0])) / 2;
+  return cameBack > WOBBLE_IN_SWINGS[0] * swing && cameBack < WOBBLE_IN_SWINGS[1] * swing;
 }
 
 const residualsOf = (days, { trendOn, seasonOn }) => days.map((day) => day.value - trendOn(day) - seasonOn(day));

@@ -23,6 +23,8 @@ export function withoutLoneDays(days, { usesTemperature, smallest }) {
     return some.map((day) => day.value - predict(day));
   };
 
+  // However well a few readings of a wide cycle happen to fit, the next may differ by as much as they do.
+  const ordinary = 2 * median(changesOf(days.map(({ value }) => value)));
   let kept = days;
   const most = Math.min(MOST_SLIPS, Math.ceil(days.length / 8));
   while (days.length - kept.length < most && kept.length > 3) {
@@ -32,7 +34,7 @@ export function withoutLoneDays(days, { usesTemperature, smallest }) {
     // The suspect has bent the first fit toward itself.
     const residuals = residualsOf(kept, rest);
     const usualChange = median(changesOf(residuals.filter((residual, i) => i !== index)));
-    const far = Math.max(smallest, SLIP_IN_CHANGES * usualChange) * Math.sqrt(gapInUsualGaps(kept, index));
+    const far = Math.max(smallest, ordinary, SLIP_IN_CHANGES * usualChange) * Math.sqrt(gapInUsualGaps(kept, index));
     if (loneliness(residuals, index) <= 0 || missOf(residuals, index) < far) break;
     kept = rest;
   }

@@ -1,4 +1,4 @@
-import { LEVEL, least, sumOf } from './regression.js';
+import { LEVEL, sumOf } from './regression.js';
 
 // Chooses among models, each an account of the seasons plus some of the ramps of ramps.js. Every term has to pay for
 // itself by fitting better, in units of deviance. `fitter` is one of noise.js, with the series' `shapes` from createRamps.
@@ -43,18 +43,25 @@ export function withDriftSince(fitter, { seasons, ramps }, from) {
   return fitModel(fitter, seasons, hasOne ? ramps : [...ramps, fitter.shapes.driftSince(from)]);
 }
 
-/** Of the `accounts` of the seasons, the model that fits best with a drift, one ramp, both or neither. */
-export function chooseSeasons(fitter, accounts, smallest) {
+/** The model with a change of pace at this time, whether or not it pays for itself. */
+export const withBendAt = (fitter, { seasons, ramps }, time) => fitModel(fitter, seasons, [...ramps, fitter.shapes.driftSince(time)]);
+
+/** Of the `accounts` of the seasons, the model that fits best with a drift, one ramp, both, neither, or two steps. */
+export function chooseSeasons(fitter, accounts, counts) {
   const models = accounts.flatMap((seasons) =>
     [[], [steadyRamp(fitter)]]
       .flatMap((ramps) => [ramps, [...ramps, fitter.shapes.best(fitter.plainest, termsOf(seasons, ramps))]])
       .map((ramps) => fitModel(fitter, seasons, ramps)),
   );
-  return bestOf(models, smallest);
+  const best = bestOf(models, counts);
+  if (best.ramps.length === 0) return best;
+  // Two steps look much like a drift with a cycle, and no single change leads from that model to them.
+  const andStep = (ramps) => [...ramps, fitter.shapes.bestStep(fitter.plainest, termsOf(accounts[0], ramps))];
+  return bestOf([best, fitModel(fitter, accounts[0], andStep(andStep([])))], counts);
 }
 
 /** Starts from `ramps`, and adds, drops or moves one for as long as that improves the score. */
-export function chooseRamps(fitter, { seasons, ramps: start }, smallest) {
+export function chooseRamps(fitter, { seasons, ramps: start }, counts) {
   const steady = steadyRamp(fitter);
   const tried = new Set();
   const fitUntried = (lists) =>
@@ -62,7 +69,7 @@ export function chooseRamps(fitter, { seasons, ramps: start }, smallest) {
       .filter((ramps) => ramps.length <= MOST_RAMPS && !tried.has(nameOf(ramps)) && tried.add(nameOf(ramps)))
       .map((ramps) => fitModel(fitter, seasons, ramps));
 
-  let best = bestOf(fitUntried([[], [steady], start]), smallest);
+  let best = bestOf(fitUntried([[], [steady], start]), counts);
   for (let round = 0; round <= MOST_RAMPS; round++) {
     const { ramps, filter } = best;
     const fewer = ramps.map((dropped) => ramps.filter((ramp) => ramp !== dropped));
@@ -70,7 +77,7 @@ export function chooseRamps(fitter, { seasons, ramps: start }, smallest) {
     const grown = bases.flatMap((base) =>
       [...new Set([fitter.plainest, filter])].map((one) => [...base, fitter.shapes.best(one, termsOf(seasons, base))]),
     );
-    const next = bestOf([best, ...fitUntried([...bases, ...grown])], smallest);
+    const next = bestOf([best, ...fitUntried([...bases, ...grown])], counts);
     if (!(next.score < best.score - 1)) break;
     best = next;
   }
@@ -83,8 +90,7 @@ export function stepFitsAsWell(fitter, { seasons, ramps }) {
   return devianceOf([fitter.shapes.bestStep(fitter.plainest, termsOf(seasons, []))]) <= devianceOf(ramps);
 }
 
-/** A ramp under the `smallest` movement that counts is left to the noise. */
-function bestOf(models, smallest) {
-  const counts = (ramp) => isSteady(ramp) || Math.abs(ramp.size) >= smallest;
-  return least(models, ({ ramps, score }) => (ramps.every(counts) ? score : Infinity));
+/** Movement that does not `count` is left to the noise. */
+function bestOf(models, counts) {
+  return [...models].sort((a, b) => a.score - b.score || 0).find(counts) ?? models[0];
 }

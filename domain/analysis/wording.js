@@ -1,6 +1,7 @@
 import { datesIn } from '../dates.js';
 import { DAY, YEAR, toMs } from '../time.js';
 import { displayUnit } from '../units.js';
+import { MONTH, count, duration, sizeWriter } from './amounts.js';
 import { VERDICT_LIMITS } from './limits.js';
 
 // These words describe movement. None of them may say or suggest that a structure is safe, or give a cause as a fact.
@@ -25,9 +26,9 @@ export const VERDICT_METHOD =
 
 /** For a rising value, then a falling one. */
 const VERBS = {
-  crack: { did: ['Opened', 'Closed'], doing: ['Opening', 'Closing'], does: ['Opens', 'closes'] },
-  extenso: { did: ['Lengthened', 'Shortened'], doing: ['Lengthening', 'Shortening'], does: ['Lengthens', 'shortens'] },
-  tilt: { did: ['Tilt rose', 'Tilt fell'], doing: ['Tilt rising', 'Tilt falling'], does: ['Tilt rises', 'falls'] },
+  crack: { did: ['Opened', 'Closed'], doing: ['Opening', 'Closing'], does: ['opens', 'closes'] },
+  extenso: { did: ['Lengthened', 'Shortened'], doing: ['Lengthening', 'Shortening'], does: ['lengthens', 'shortens'] },
+  tilt: { did: ['Tilt rose', 'Tilt fell'], doing: ['Tilt rising', 'Tilt falling'], does: ['rises', 'falls'] },
 };
 
 const ALLOWANCES = {
@@ -35,40 +36,6 @@ const ALLOWANCES = {
   'annual-cycle': ' after allowing for its annual cycle',
   none: '',
 };
-
-const MONTH = YEAR / 12;
-const count = (number, noun) => `${number} ${noun}${number === 1 ? '' : 's'}`;
-
-function duration(time, more = '') {
-  if (time <= 45 * DAY) return count(Math.round(time / DAY), `${more}day`);
-  return time < 2 * YEAR
-    ? count(Math.round(time / MONTH), `${more}month`)
-    : count(Math.floor(time / YEAR), `${more}year`);
-}
-
-/** Writes sizes of movement in the user's unit, rounded to what the gauge or the fit can claim. */
-function sizeWriter(gauge, { resolution }, units) {
-  const { symbol, showChange } = displayUnit(gauge.unit, units);
-  const { sureMovement } = VERDICT_LIMITS[gauge.unit];
-  const decimals = symbol === 'in' || symbol === '°' ? 3 : 2;
-  const digits = (change, places = decimals) => Math.abs(showChange(change)).toFixed(places);
-  const suffix = symbol === '°' ? symbol : ` ${symbol}`;
-  const isRough = (change) =>
-    Math.abs(change) >= sureMovement / 2 || (resolution >= sureMovement / 10 && symbol !== 'in');
-  return {
-    size: (change) => digits(change, decimals - Number(isRough(change))) + suffix,
-    fine: (change) => digits(change) + suffix,
-    range(change, margin) {
-      // A margin never reads as zero, which would claim certainty.
-      const shownMargin = Math.max(Number(digits(margin)), 10 ** -decimals).toFixed(decimals);
-      return `${digits(change)} ± ${shownMargin}${suffix}`;
-    },
-    signed(change, extraPlaces = 0) {
-      const text = digits(change, decimals + extraPlaces);
-      return `${Number(text) === 0 ? '' : change < 0 ? '−' : '+'}${text}${suffix}`;
-    },
-  };
-}
 
 /**
  * The verdict in words: what was `observed`, what `follows` from it, and what would settle the rest `next`. Any may be
@@ -82,9 +49,11 @@ export function verdictWords(gauge, analysis, units, dates = datesIn('UTC')) {
     limits: VERDICT_LIMITS[gauge.unit],
   };
   const sentences = (...parts) => parts.filter(Boolean).join(' ');
+  const news = sentences(jumpSeen(analysis, say), movementSeen(analysis, say));
+  const [cycle, kind] = analysis.jump ? [] : [cycleSeen(analysis, say, news), cycleKind(analysis)];
   return {
-    observed: sentences(jumpSeen(analysis, say), movementSeen(analysis, say), cycleSeen(analysis, say)),
-    follows: sentences(conclusion(analysis, say), analysis.speedingUp && 'It is speeding up.', cycleKind(analysis)),
+    observed: news || (cycle ?? ''),
+    follows: sentences(conclusion(analysis, say), analysis.speedingUp && 'It is speeding up.', news && cycle, kind),
     next: whatNext(analysis, say) ?? '',
   };
 }
@@ -95,79 +64,91 @@ export const verdictSentence = (...verdict) =>
     .filter(Boolean)
     .join(' ');
 
-const jumpSeen = ({ jump }, { size }) =>
-  jump && `The latest reading is ${size(jump.size)} ${jump.size < 0 ? 'below' : 'above'} what went before.`;
-
-function movementSeen({ verdict, observed, settlesAt, cycle, resolution, jump, points }, { size, did, dates, limits }) {
-  // Across part of a cycle, the change between two dates says more about the dates than about the gauge.
-  if (!observed || (cycle && !observed.isEpisode)) return null;
-  const [from, to] = [toMs(observed.from), toMs(observed.to)];
-  const write = to - from < 4 * MONTH ? dates.formatDate : dates.formatMonth;
-  if (Math.abs(observed.size) < Math.max(limits.leastScatter, resolution / 2)) {
-    return jump || verdict === 'moving' ? null : `The same as ${to - from < 4 * MONTH ? 'on' : 'in'} ${write(from)}.`;
-  }
-  const division = Math.abs(observed.size) < 1.5 * resolution ? ', one division of the gauge,' : '';
-  const moved = `${did[Number(observed.size < 0)]} ${size(observed.size)}${division}`;
-  if (!settlesAt) return jump ? null : `${moved} since ${write(from)}.`;
-  const rest =
-    verdict === 'progressive' || jump ? '' : `, and has been still for ${duration(toMs(points.at(-1).at) - to)}`;
-  return `${moved} between ${write(from)} and ${write(to)}${rest}${rest && cycle ? ' apart from the seasons' : ''}.`;
+function jumpSeen({ jump }, { size }) {
+  if (!jump) return null;
+  const other = jump.isSudden ? 'the one before' : 'the gauge’s usual pattern';
+  return `The latest reading is ${size(jump.size)} ${jump.size < 0 ? 'below' : 'above'} ${other}.`;
 }
 
-function cycleSeen({ cycle, seasonalSwing }, { size, does, dates }) {
+function movementSeen({ verdict, observed, rest, cycle, resolution, jump, points }, { size, did, dates, limits }) {
+  // Across part of a cycle, the change between two dates says more about the dates than about the gauge.
+  if (!observed || (cycle && !observed.isEpisode && verdict !== 'progressive')) return null;
+  const [from, to] = [toMs(observed.from), toMs(observed.to)];
+  const [write, at] = to - from < 4 * MONTH ? [dates.formatDate, 'on'] : [dates.formatMonth, 'in'];
+  if (Math.abs(observed.size) < Math.max(limits.leastScatter, resolution / 2)) {
+    return jump || verdict === 'moving' ? null : `The same as ${at} ${write(from)}.`;
+  }
+  const isOneDivision = resolution >= limits.slowestDrift && Math.abs(Math.abs(observed.size) / resolution - 1) < 0.1;
+  const moved = `${did[Number(observed.size < 0)]} ${size(observed.size)}${isOneDivision ? ', one division of the gauge,' : ''}`;
+  const apart = cycle ? ', apart from the seasons' : '';
+  if (!rest || !observed.isEpisode) return jump ? null : `${moved} since ${write(from)}${apart}.`;
+  const when = `${moved} between ${write(from)} and ${write(to)}`;
+  if (jump) return `${when}.`;
+  return `${when}, and has been still for ${duration(toMs(points.at(-1).at) - to)}${apart}.`;
+}
+
+function cycleSeen({ cycle, seasonalSwing }, { size, does, dates }, isAside) {
   if (!cycle) return null;
-  const bySeason = { summer: ['summer', 'winter'], winter: ['winter', 'summer'] }[cycle.highSeason];
-  const [high, low] =
-    bySeason?.map((season) => `in ${season}`) ??
-    [cycle.highAt, cycle.lowAt].map((at) => `until ${dates.formatMonthName(at)}`);
-  return `${does[0]} ${high} and ${does[1]} ${low}, by about ${size(seasonalSwing)}.`;
+  const bySeason = { summer: ['in summer', 'in winter'], winter: ['in winter', 'in summer'] }[cycle.highSeason];
+  const [high, low] = bySeason ?? [cycle.highAt, cycle.lowAt].map((at) => `until ${dates.formatMonthName(at)}`);
+  return `${isAside ? `Each year it ${does[0]}` : does[0][0].toUpperCase() + does[0].slice(1)} ${high} and ${does[1]} ${low}, by about ${size(seasonalSwing)}.`;
 }
 
 function cycleKind({ cycle }) {
   if (cycle?.kind === 'thermal') return 'The cycle follows the temperature.';
-  const ground = 'Ground that dries and wets again can do this.';
-  if (cycle?.kind === 'opens-warm')
-    return `It opens in the warm, when a wall’s own expansion would close it. ${ground}`;
+  if (cycle?.kind === 'opens-warm') {
+    return 'It opens in the warm, when a wall’s own expansion would close it. Ground that dries in summer can do this.';
+  }
   if (cycle?.kind !== 'lagging') return null;
-  return `The cycle lags the temperature by about ${duration(cycle.lagDays * DAY)}. ${ground}`;
+  return `The cycle lags the temperature by about ${duration(cycle.lagDays * DAY)}, as drying ground or a very thick wall can.`;
 }
 
-function conclusion(analysis, { range, signed, size, doing, dates }) {
-  const { verdict, observed, driftPerYear, driftInterval, basis, recent, needs, jump } = analysis;
+function conclusion(analysis, say) {
+  const { verdict, observed, driftPerYear, needs, jump, points } = analysis;
   if (verdict === 'too-early') return `Too early to tell: it needs ${stillNeeded(needs)}.`;
-  if (jump && verdict !== 'progressive') return 'One reading cannot tell movement from a slip.';
-  if (driftPerYear === null) {
-    return verdict === 'settled'
-      ? 'That is longer than any season lasts.'
-      : 'No full year yet shows whether it will come back.';
+  if (jump && verdict !== 'progressive') {
+    if (!jump.isSudden) return 'This may be the start of movement.';
+    return jump.isRepeated ? 'It was read more than once, so this is no slip.' : 'One reading cannot tell movement from a slip.';
   }
+  if (driftPerYear !== null) return driftFound(analysis, say);
+  if (verdict === 'settled') return 'That is longer than any season lasts.';
+  if (needs.days > 0) {
+    const hasTemperatures = points.filter(({ tempC }) => tempC !== null).length > points.length / 2;
+    return hasTemperatures ? 'The temperature does not explain this, and no full year has been seen.' : 'No full year has been seen.';
+  }
+  if (needs.readings > 0) return 'The readings are too few to tell this from the seasons.';
+  return observed?.isEpisode && verdict === 'moving' ? 'The seasons do not explain this.' : 'That is too little to be sure of.';
+}
+
+function driftFound(analysis, { range, signed, size, doing, dates }) {
+  const { verdict, observed, rest, driftPerYear, driftInterval, basis, recent } = analysis;
   const [low, high] = driftInterval;
-  const since = recent ? ` since about ${dates.formatMonth(recent.since)}` : '';
+  const since = recent && verdict !== 'settled' ? ` since about ${dates.formatMonth(recent.since)}` : '';
   const ending = `a year${since}${ALLOWANCES[basis]}.`;
   if (verdict === 'progressive') {
     const drift = `${doing[Number(driftPerYear < 0)]} by ${range(driftPerYear, (high - low) / 2)} ${ending}`;
-    return observed?.isEpisode ? `Before that: ${drift[0].toLowerCase()}${drift.slice(1)}` : drift;
+    if (observed?.isEpisode) return `Before that: ${drift[0].toLowerCase()}${drift.slice(1)}`;
+    return rest ? `${drift} It has paused since about ${dates.formatMonth(rest.since)}.` : drift;
   }
-  const between = `between ${signed(low)} and ${signed(high)} ${ending}`;
-  if (verdict === 'settled') return `Any drift is ${between}`;
-  if (verdict === 'stable') return `Little movement: any drift is ${between}`;
-  if (verdict === 'seasonal') return `It has come back with the seasons: any drift is ${between}`;
-  if (observed?.isEpisode) {
-    return verdict === 'moving' ? 'The seasons do not explain this.' : 'That is too little to be sure of.';
-  }
-  const doubt = `the drift could be anywhere ${between}`;
-  if (verdict === 'inconclusive') return `The readings cannot settle it: ${doubt}`;
-  const side = driftPerYear < 0 ? 'below' : 'above';
-  return `It reads about ${size(driftPerYear)} ${side} a year before, but one year can differ from another: ${doubt}`;
+  const bounds = signed(low) === signed(high) ? `about ${signed(low)} ${ending}` : `between ${signed(low)} and ${signed(high)} ${ending}`;
+  if (verdict === 'settled') return `Any drift since then is ${bounds}`;
+  if (verdict === 'stable') return `Little movement: any drift is ${bounds}`;
+  if (verdict === 'seasonal') return `It has come back with the seasons: any drift is ${bounds}`;
+  const doubt = low * high > 0 ? 'that may be one step, or one unusual year' : 'one year can differ from another';
+  if (verdict === 'inconclusive' && low * high <= 0) return `The readings cannot settle it: the drift could be anywhere ${bounds}`;
+  return `It reads about ${size(driftPerYear)} ${driftPerYear < 0 ? 'below' : 'above'} a year before, but ${doubt}. As a drift it would be ${bounds}`;
 }
 
-function whatNext({ verdict, jump, settlesAt, observed, cycle, needs, driftInterval, seasonalSwing }, { dates }) {
-  if (jump) return 'Take a second reading to confirm it.';
+function whatNext({ verdict, jump, rest, observed, cycle, needs, driftInterval, seasonalSwing }, { dates }) {
+  if (jump) return jump.isRepeated ? 'The next readings will show whether it goes on.' : 'Take a second reading to confirm it.';
+  if (rest && verdict !== 'settled') return `Readings until ${dates.formatMonth(rest.settlesAt)} would show whether it has settled.`;
   const atRest = cycle?.restAt && `A reading in ${dates.formatMonth(cycle.restAt)} would show whether it has returned.`;
   if (verdict === 'seasonal') return driftInterval[1] - driftInterval[0] > seasonalSwing * 0.8 ? atRest : null;
   if (verdict !== 'moving' && verdict !== 'inconclusive') return null;
-  if (settlesAt) return `Readings until ${dates.formatMonth(settlesAt)} would show whether it has settled.`;
-  if (needs.days > 0 || needs.readings > 0) return `Keep reading it: that takes ${stillNeeded(needs)}.`;
+  if (needs.days > 0) {
+    return `A reading in ${dates.formatMonth(toMs(observed.from) + YEAR)} would show whether it comes back with the seasons.`;
+  }
+  if (needs.readings > 0) return `That takes ${stillNeeded(needs)}.`;
   if (observed?.isEpisode) return 'Read it more often, to see whether this goes on.';
   return atRest ?? 'More readings, in the same months as last year’s, would narrow this.';
 }
@@ -181,10 +162,12 @@ function stillNeeded({ days, readings }) {
 
 /** What else a reader should know about the fit, as `[{label, value}]`. The `essential` ones belong even in a summary. */
 export function verdictDetails(gauge, analysis, units, dates = datesIn('UTC')) {
-  const { verdict, perDegree, lagDays, scatter, totalDrift, recent, slips, daysWithoutTemperature } = analysis;
+  const { verdict, perDegree, lagDays, scatter, driftInterval, totalDrift, recent, slips, daysWithoutTemperature } = analysis;
   const { fine, signed } = sizeWriter(gauge, analysis, units);
   const degree = displayUnit('C', units);
   const fitted = verdict !== 'too-early' && scatter !== null;
+  // Over many years, a drift too slow to be called progressive adds up.
+  const hasDrifted = verdict === 'progressive' || (driftInterval?.[0] * driftInterval?.[1] > 0 && Math.abs(totalDrift) >= VERDICT_LIMITS[gauge.unit].clearMovement);
   const movedBefore = recent && Math.abs(recent.earlierMovement) >= VERDICT_LIMITS[gauge.unit].slowestDrift;
   return [
     fitted &&
@@ -194,7 +177,7 @@ export function verdictDetails(gauge, analysis, units, dates = datesIn('UTC')) {
         value: signed(perDegree / degree.showChange(1), 1),
       },
     fitted && perDegree !== null && lagDays > 0 && { label: 'Lags the temperature by', value: `about ${lagDays} days` },
-    verdict === 'progressive' && { label: recent ? 'Drift since then' : 'Total drift', value: signed(totalDrift) },
+    hasDrifted && { label: recent ? 'Drift since then' : 'Total drift', value: signed(totalDrift) },
     movedBefore && {
       essential: verdict !== 'settled',
       label: `Movement before ${dates.formatMonth(recent.since)}`,

@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { analyse } from '../../domain/analysis/analyse.js';
+import { readSeries } from '../../domain/analysis/fixtures/readSeries.js';
 import { simulatedCrack } from '../../domain/analysis/fixtures/simulatedCrack.js';
 import { HOUR, MINUTE, toIso } from '../../domain/time.js';
-import { formOf } from '../testing/client.js';
+import { gauges } from '../data/gauges.js';
+import { up as upgrade } from '../data/migrations/151-verdicts.js';
+import { analyseGauge } from '../services/analysis.js';
+import { createDevice, formOf } from '../testing/client.js';
 import { startTestServer } from '../testing/server.js';
 
 const server = await startTestServer();
@@ -59,4 +63,35 @@ test('a new gauge is too early, and a hygrometer has no verdict', async () => {
   assert.deepEqual([verdict, driftPerYear], ['too-early', null]);
   const hygrometer = await owner.createGauge({ type: 'hygro', unit: 'pctRH' });
   assert.equal((await owner.get(`/gauges/${hygrometer.id}/analysis`)).status, 400);
+});
+
+test('a sensor’s jump changes its verdict at once, and leaves that of the day before as it was', async () => {
+  const gauge = await owner.createGauge({ kind: 'connected' });
+  const { body } = await owner.post('/sensors', { serial: 'J-1', gaugeId: gauge.id });
+  const sensor = createDevice(server.url, { token: body.key });
+  const now = server.app.now();
+  const send = (hoursAgo, value) => {
+    const measurements = hoursAgo.map((hours) => ({ takenAt: toIso(now - hours * HOUR), value }));
+    return sensor.post('/sensor/messages', { serial: 'J-1', measurements });
+  };
+  await send(Array.from({ length: 240 }, (_, index) => 240.01 - index - 1), 1);
+  assert.equal(await storedVerdict(gauge), 'too-early');
+  await send([0], 4);
+  assert.equal(await storedVerdict(gauge), 'moving');
+
+  const { jump, points } = (await owner.get(`/gauges/${gauge.id}/analysis?points=4`)).body;
+  assert.deepEqual([jump.size, points.map(({ value }) => value)], [3, [1, 1, 1, 4]]);
+  const earlier = await analyseGauge(server.app.db, await gauges.byId(server.app.db, gauge.id), { to: now - 24 * HOUR });
+  assert.deepEqual([earlier.verdict, earlier.jump], ['too-early', null]);
+});
+
+test('the upgrade works stored verdicts out again', async () => {
+  const gauge = await owner.createGauge();
+  const readings = readSeries(new URL('../../domain/analysis/fixtures/cases/one-step.csv', import.meta.url));
+  await owner.sync(readings.map((one) => owner.change('reading', randomUUID(), { ...one, gaugeId: gauge.id, takenAt: toIso(one.takenAt) })));
+  await server.advance(MINUTE);
+  await gauges.update(server.app.db, [{ id: gauge.id, verdict: 'progressive' }], ['verdict']);
+  await upgrade(server.app.db);
+  await server.advance(MINUTE);
+  assert.equal((await gauges.byId(server.app.db, gauge.id)).verdict, 'settled');
 });

@@ -1,5 +1,5 @@
 import { analyse } from '../../domain/analysis/analyse.js';
-import { hasVerdict } from '../../domain/analysis/limits.js';
+import { VERDICT_LIMITS, hasVerdict } from '../../domain/analysis/limits.js';
 import { DAY, HOUR } from '../../domain/time.js';
 import { gauges } from '../data/gauges.js';
 import { badInput } from '../errors.js';
@@ -7,11 +7,13 @@ import { cutAtReplacements } from './series/spans.js';
 import { totalsIn } from './series/totals.js';
 import { writeSites } from './transaction.js';
 
-// Lets a sync or an import finish first. A sensor barely moves a fit of daily means, so it asks once a day, and waits.
+// Lets a sync or an import finish first. A sensor barely moves a fit of daily means, so it asks once a day, and waits,
+// unless it has jumped.
 const VERDICT_DELAY = 2000;
 const SENSOR_VERDICT_DELAY = HOUR;
 
 const dayOf = ({ takenAt }) => Math.floor(takenAt / DAY);
+const hasJumped = ({ latest, unit }, was) => Math.abs(latest?.value - was.latest?.value) >= VERDICT_LIMITS[unit]?.sureMovement;
 
 /** The verdict on a gauge's row, from its daily rollups. With `to`, it is the verdict as at that time. */
 export async function analyseGauge(db, gauge, { to = Infinity } = {}) {
@@ -24,10 +26,13 @@ export async function analyseGauge(db, gauge, { to = Infinity } = {}) {
         count: day.valueCount,
         takenAt: Math.round(day.timeSum / day.valueCount),
         value: day.valueSum / day.valueCount,
+        min: day.valueMin,
+        max: day.valueMax,
         tempC: day.tempCCount > 0 ? day.tempCSum / day.tempCCount : null,
       });
     }
   }
+  if (samples.length > 0 && gauge.latest.takenAt <= to) samples.at(-1).last = gauge.latest.value;
   return analyse(gauge, samples);
 }
 
@@ -36,7 +41,7 @@ export function scheduleVerdict(transaction, { gauge, was, changes, recomputed }
   if (changes.length === 0 && !recomputed) return;
   if (gauge.verdict === null && (!hasVerdict(gauge) || gauge.readingCount < 2)) return;
   const onlySensor = !recomputed && changes.every(({ before, after }) => !before && after.source === 'sensor');
-  const isRoutine = onlySensor && gauge.verdict !== null;
+  const isRoutine = onlySensor && gauge.verdict !== null && !hasJumped(gauge, was);
   if (isRoutine && was.latest && changes.every(({ after }) => dayOf(after) === dayOf(was.latest))) return;
   transaction.schedule(
     'verdict',
