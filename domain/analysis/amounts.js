@@ -10,7 +10,9 @@ export const count = (number, noun) => `${number} ${noun}${number === 1 ? '' : '
 
 export function duration(time, more = '') {
   if (time <= 45 * DAY) return count(Math.round(time / DAY), `${more}day`);
-  return time < 2 * YEAR ? count(Math.round(time / MONTH), `${more}month`) : count(Math.floor(time / YEAR), `${more}year`);
+  return time < 2 * YEAR
+    ? count(Math.round(time / MONTH), `${more}month`)
+    : count(Math.floor(time / YEAR), `${more}year`);
 }
 
 /** Writes sizes of movement in the reader's unit, rounded to what the gauge or the fit can claim. */
@@ -20,7 +22,8 @@ export function sizeWriter(gauge, { resolution }, units) {
   const decimals = symbol === 'in' || symbol === '°' ? 3 : 2;
   const digits = (change, places = decimals) => Math.abs(showChange(change)).toFixed(places);
   const suffix = symbol === '°' ? symbol : ` ${symbol}`;
-  const isRough = (change) => Math.abs(change) >= sureMovement / 2 || (resolution >= sureMovement / 10 && symbol !== 'in');
+  const isRough = (change) =>
+    Math.abs(change) >= sureMovement / 2 || (resolution >= sureMovement / 10 && symbol !== 'in');
   return {
     size: (change) => digits(change, decimals - Number(isRough(change))) + suffix,
     fine: (change) => digits(change) + suffix,

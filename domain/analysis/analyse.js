@@ -22,7 +22,11 @@ export function analyse(gauge, samples) {
   const limits = { ...usual, seasonalSwing: Math.max(usual.seasonalSwing, 0.8 * resolution) };
   // A change of one division may be a hair's breadth, so it is not yet clear.
   const scale = { limits, resolution, clear: Math.max(limits.clearMovement, 1.5 * resolution) };
-  return resultOf(days, days.length < FEWEST_FOR_A_LINE ? examineFew(days, scale) : examineAll(gauge, days, scale), scale);
+  return resultOf(
+    days,
+    days.length < FEWEST_FOR_A_LINE ? examineFew(days, scale) : examineAll(gauge, days, scale),
+    scale,
+  );
 }
 
 const jumpFrom = (before, day) => ({ day, size: day.value - before.value, isSudden: true });
@@ -38,7 +42,10 @@ function examineAll(gauge, days, scale) {
   if (!canUseTemperature(days)) return byCalendar();
 
   const known = withTemperature(days);
-  const byTemperature = { ...examine(gauge, known, { ...scale, usesTemperature: true }), unused: days.length - known.length };
+  const byTemperature = {
+    ...examine(gauge, known, { ...scale, usesTemperature: true }),
+    unused: days.length - known.length,
+  };
   if (known.at(-1) === days.at(-1)) return byTemperature;
 
   // Movement must not go unseen just because the latest readings came without a temperature.
@@ -59,9 +66,17 @@ function examine(gauge, days, options) {
 
   const day = days.at(-1);
   if (!isKept.has(day)) {
-    return { ...found, jump: jumpFrom(kept.at(-1), day), verdict: found.verdict === 'progressive' ? 'progressive' : 'moving' };
+    return {
+      ...found,
+      jump: jumpFrom(kept.at(-1), day),
+      verdict: found.verdict === 'progressive' ? 'progressive' : 'moving',
+    };
   }
   const size = CALM.includes(found.verdict) ? unusualLatest(kept, model, limits) : null;
   if (size === null) return found;
-  return { ...found, jump: { day, size, isSudden: false }, verdict: Math.abs(size) > limits.sureMovement ? 'moving' : 'inconclusive' };
+  return {
+    ...found,
+    jump: { day, size, isSudden: false },
+    verdict: Math.abs(size) > limits.sureMovement ? 'moving' : 'inconclusive',
+  };
 }

@@ -13,7 +13,18 @@ export function dailyMeans(gauge, samples) {
   for (const sample of samples) {
     const at = toMs(sample.takenAt);
     const day = Math.floor(at / DAY);
-    if (!sums.has(day)) sums.set(day, { count: 0, at: 0, value: 0, tempCount: 0, tempC: 0, min: Infinity, max: -Infinity, lastAt: -Infinity, last: 0 });
+    if (!sums.has(day))
+      sums.set(day, {
+        count: 0,
+        at: 0,
+        value: 0,
+        tempCount: 0,
+        tempC: 0,
+        min: Infinity,
+        max: -Infinity,
+        lastAt: -Infinity,
+        last: 0,
+      });
     const sum = sums.get(day);
     const count = sample.count ?? 1;
     sum.count += count;
@@ -34,7 +45,10 @@ export function dailyMeans(gauge, samples) {
       at: Math.round(at / count),
       value: value / count,
       tempC: tempCount > 0 ? tempC / tempCount : null,
-      count, min, max, last,
+      count,
+      min,
+      max,
+      last,
     }))
     .sort((a, b) => a.at - b.at);
 }

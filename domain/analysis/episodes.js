@@ -58,7 +58,12 @@ export function isSpeedingUp(allDays, model, { from, lastStretch, clear }) {
     const { coefficients, squaredError, freedom } = regress(days, terms, (day) => day.value - model.seasonOn(day));
     const [, atOldPace, extra] = coefficients.map((size) => size * Math.sign(lastStretch.pace));
     const noise = Math.max(Math.sqrt(squaredError / freedom), model.variationOn(days.at(-1)));
-    return freedom > 0 && atOldPace > -clear && extra >= Math.max(clear, CLEAR_OF_SCATTER * noise, (FASTER - 1) * atOldPace);
+    return (
+      freedom > 0 && atOldPace > -clear && extra >= Math.max(clear, CLEAR_OF_SCATTER * noise, (FASTER - 1) * atOldPace)
+    );
   }
-  return Math.abs(lastStretch.pace) > clear && [(from + to) / 2, lastStretch.from].some((bend) => bend > from && isFasterSince(bend));
+  return (
+    Math.abs(lastStretch.pace) > clear &&
+    [(from + to) / 2, lastStretch.from].some((bend) => bend > from && isFasterSince(bend))
+  );
 }

@@ -30,7 +30,10 @@ export function expectedBand(allDays, model, { drift, episode }, resolution) {
     const day = { at: latest.at + step * STEP };
     const years = (step * STEP) / YEAR;
     // The usual year is least sure in a season that has few readings.
-    const leverage = varianceOf(usual, terms.map((term) => term(day)));
+    const leverage = varianceOf(
+      usual,
+      terms.map((term) => term(day)),
+    );
     const spread = Math.hypot(
       studentT95(usual.freedom) * scatter * Math.sqrt(1 + Math.max(leverage, 0)),
       2 * model.variationOn(day),

@@ -15,7 +15,9 @@ function beforeLastVisit(traits) {
 }
 
 test('ordinary readings are seldom questioned', () => {
-  const visits = Object.values(UNMOVED_FAMILIES).flatMap((traits, index) => [0, 1, 2, 3, 4].map((run) => beforeLastVisit({ ...traits, seed: 5 * index + run })));
+  const visits = Object.values(UNMOVED_FAMILIES).flatMap((traits, index) =>
+    [0, 1, 2, 3, 4].map((run) => beforeLastVisit({ ...traits, seed: 5 * index + run })),
+  );
   const questioned = visits.filter(({ analysis, next, last }) => rangeMissed(crack, analysis, next, last));
   assert.ok(questioned.length <= 0.03 * visits.length, `${questioned.length} of ${visits.length}`);
 });

@@ -14,7 +14,13 @@ const verdictOf = (traits) => analyse(crack, readingsOf(traits));
 
 const TRIALS = [
   ['a clay cycle is seldom progressive', CLAY_FAMILIES, { months: 18 }, ['progressive'], [0, 0.05]],
-  ['a clay cycle that drifts is progressive', CLAY_FAMILIES, { months: 26, lasting: driftOf(1.5) }, ['progressive'], [0.8, 1]],
+  [
+    'a clay cycle that drifts is progressive',
+    CLAY_FAMILIES,
+    { months: 26, lasting: driftOf(1.5) },
+    ['progressive'],
+    [0.8, 1],
+  ],
   ['a clay cycle that returns is seasonal', CLAY_FAMILIES, { months: 26 }, ['seasonal'], [0.7, 1]],
   ['a step a year ago has settled', QUIET_FAMILIES, { months: 24, lasting: stepAgo(365) }, ['settled'], [0.8, 1]],
   ['a late start is not calm', QUIET_FAMILIES, { months: 39, lasting: lateStart }, ['stable', 'seasonal'], [0, 0.02]],
@@ -22,14 +28,21 @@ const TRIALS = [
 
 for (const [name, families, job, verdicts, [low, high]] of TRIALS) {
   test(`read every six weeks, ${name}`, () => {
-    const shares = Object.values(families).map((traits, index) => shareCalled(verdicts, { ...traits, ...job, everyDays: 42, runs: 12, firstSeed: 12 * index }));
+    const shares = Object.values(families).map((traits, index) =>
+      shareCalled(verdicts, { ...traits, ...job, everyDays: 42, runs: 12, firstSeed: 12 * index }),
+    );
     const share = shares.reduce((sum, one) => sum + one) / shares.length;
     assert.ok(share >= low && share <= high, String(shares));
   });
 }
 
 test('a six-week excavation is moving, with no drift per year', () => {
-  const { verdict, driftPerYear, driftInterval, speedingUp } = verdictOf({ ...thermal, months: 1.4, everyDays: 7, lasting: driftOf(8) });
+  const { verdict, driftPerYear, driftInterval, speedingUp } = verdictOf({
+    ...thermal,
+    months: 1.4,
+    everyDays: 7,
+    lasting: driftOf(8),
+  });
   assert.deepEqual([verdict, driftPerYear, driftInterval, speedingUp], ['moving', null, null, false]);
 });
 
@@ -40,18 +53,32 @@ test('a month of movement that the temperature explains is too early', () => {
 test('movement that speeds up says so, within weeks or over years', () => {
   const dig = verdictOf({ months: 2, everyDays: 7, lasting: (days) => 3 * (days / 61) ** 3 });
   const creep = verdictOf({ ...thermal, months: 36, lasting: (days) => 3 * (days / 1095) ** 2 });
-  assert.deepEqual([dig.verdict, dig.speedingUp, creep.verdict, creep.speedingUp], ['moving', true, 'progressive', true]);
+  assert.deepEqual(
+    [dig.verdict, dig.speedingUp, creep.verdict, creep.speedingUp],
+    ['moving', true, 'progressive', true],
+  );
 });
 
 test('settlement that died away, and two old steps, have settled', () => {
-  assert.equal(verdictOf({ ...thermal, months: 48, lasting: (days) => 3 * (1 - Math.exp(-days / 200)) }).verdict, 'settled');
+  assert.equal(
+    verdictOf({ ...thermal, months: 48, lasting: (days) => 3 * (1 - Math.exp(-days / 200)) }).verdict,
+    'settled',
+  );
   assert.equal(verdictOf({ lasting: (days, daysLeft) => 0.6 * ((days > 150) + (daysLeft < 420)) }).verdict, 'settled');
 });
 
 test('a jump waits for a second reading, which may come minutes later and go either way', () => {
   const readings = readingsOf(thermal);
   const last = readings.pop();
-  const after = (...changes) => analyse(crack, [...readings, ...changes.map((change, index) => ({ ...last, takenAt: last.takenAt + index * MINUTE, value: last.value + change }))]);
+  const after = (...changes) =>
+    analyse(crack, [
+      ...readings,
+      ...changes.map((change, index) => ({
+        ...last,
+        takenAt: last.takenAt + index * MINUTE,
+        value: last.value + change,
+      })),
+    ]);
   const told = ({ verdict, jump }) => [verdict, jump && Math.round(jump.size), jump?.isRepeated];
   assert.deepEqual(told(after(3)), ['moving', 3, false]);
   assert.deepEqual(told(after(3, 3)), ['moving', 3, true]);
@@ -64,7 +91,11 @@ function evenCycle({ swing, lagDays, months }) {
   return Array.from({ length: months + 1 }, (_, month) => {
     const takenAt = Math.round((month * YEAR) / 12 / HOUR) * HOUR;
     const wave = (lag) => Math.sin((2 * Math.PI * (takenAt - lag * DAY)) / YEAR);
-    return { takenAt, tempC: 12 + 8 * wave(0) + 0.05 * Math.cos(5 * month), value: (swing / 2) * wave(lagDays) + 0.03 * Math.cos(5 * month) };
+    return {
+      takenAt,
+      tempC: 12 + 8 * wave(0) + 0.05 * Math.cos(5 * month),
+      value: (swing / 2) * wave(lagDays) + 0.03 * Math.cos(5 * month),
+    };
   });
 }
 
@@ -84,8 +115,18 @@ test('a cellar’s temperature, as smooth as the calendar, leaves the interval n
 });
 
 test('one division of a coarse gauge is not yet movement, and two are', () => {
-  const read = (...values) => analyse({ ...crack, resolution: 0.5 }, values.map((value, week) => ({ takenAt: week * 7 * DAY, value }))).verdict;
+  const read = (...values) =>
+    analyse(
+      { ...crack, resolution: 0.5 },
+      values.map((value, week) => ({ takenAt: week * 7 * DAY, value })),
+    ).verdict;
   assert.equal(read(2, 2, 2, 2.5, 2.5, 2.5), 'too-early');
   assert.equal(read(2, 2, 2.5, 2.5, 3, 3), 'moving');
-  assert.equal(analyse({ ...crack, resolution: 1 }, [2, 2, 2, 3].map((value, week) => ({ takenAt: week * 7 * DAY, value }))).verdict, 'too-early');
+  assert.equal(
+    analyse(
+      { ...crack, resolution: 1 },
+      [2, 2, 2, 3].map((value, week) => ({ takenAt: week * 7 * DAY, value })),
+    ).verdict,
+    'too-early',
+  );
 });

@@ -26,7 +26,12 @@ export function judge(days, model, scale) {
   const stretches = stretchesOf(model, first, latest, scale.limits);
   const episode = latestEpisode(stretches, model, scale.limits);
   const found = judgeEpisode(days, model, { stretches, episode }, scale);
-  const isDrifting = episode && found.drift && !found.episode && !found.paused && ['progressive', 'inconclusive'].includes(found.verdict);
+  const isDrifting =
+    episode &&
+    found.drift &&
+    !found.episode &&
+    !found.paused &&
+    ['progressive', 'inconclusive'].includes(found.verdict);
   if (isDrifting && hasFadedOut(model, found.drift, first, scale.limits)) {
     return { verdict: 'settled', episode: episodeBetween(model, episode.from, latest - FULL_YEAR) };
   }
@@ -42,8 +47,12 @@ function hasFadedOut(model, { from, to, perYear, years }, first, limits) {
   if (years < 2) return false;
   const { value, margin } = model.movedSince(to - FULL_YEAR, from);
   const [pace, sign] = [Math.abs(perYear), Math.sign(perYear)];
-  const isTail = pace < limits.doubtfulDrift && sign * model.movedBetween(first, from).value >= Math.max(limits.sureMovement, 2 * pace * years);
-  return Math.abs(value) < limits.slowestDrift && (isTail || sign * value + margin < Math.min(pace, limits.doubtfulDrift));
+  const isTail =
+    pace < limits.doubtfulDrift &&
+    sign * model.movedBetween(first, from).value >= Math.max(limits.sureMovement, 2 * pace * years);
+  return (
+    Math.abs(value) < limits.slowestDrift && (isTail || sign * value + margin < Math.min(pace, limits.doubtfulDrift))
+  );
 }
 
 function judgeEpisode(days, model, { stretches, episode }, { limits, resolution, clear }) {
@@ -55,9 +64,7 @@ function judgeEpisode(days, model, { stretches, episode }, { limits, resolution,
     return since.verdict === 'progressive' ? since : { ...since, episode, verdict: 'settled' };
   }
   if (!isLongEnough(days)) {
-    return hasClearlyMoved(days, model, clear, limits)
-      ? { verdict: 'moving', episode }
-      : { verdict: 'too-early' };
+    return hasClearlyMoved(days, model, clear, limits) ? { verdict: 'moving', episode } : { verdict: 'too-early' };
   }
   const dated = model.ramps.filter(({ dates }) => dates > 0);
   if (!episode || dated.length === 0) return over(first, latest);
@@ -71,7 +78,11 @@ function judgeEpisode(days, model, { stretches, episode }, { limits, resolution,
   const isClear = (moved) => moved && Math.abs(moved.size) >= clear;
   const hasTurned = isClear(recent) && recent.size * before?.drift.perYear < 0;
   if (before?.verdict === 'progressive' && !hasTurned) {
-    return { ...before, episode: isClear(recent) ? recent : null, paused: latest - episode.to > SHORTEST_PAUSE ? episode : null };
+    return {
+      ...before,
+      episode: isClear(recent) ? recent : null,
+      paused: latest - episode.to > SHORTEST_PAUSE ? episode : null,
+    };
   }
   if (before && !recent) return { ...before, verdict: 'inconclusive' };
   const moved = recent ?? episode;
@@ -84,7 +95,8 @@ function mostThermalMovement(days, limits) {
 }
 
 export const hasSurelyMoved = (days, { limits, clear }) =>
-  Math.abs(days.at(-1).value - days[0].value) - (mostThermalMovement(days, limits) ?? 0) >= Math.max(limits.sureMovement, clear);
+  Math.abs(days.at(-1).value - days[0].value) - (mostThermalMovement(days, limits) ?? 0) >=
+  Math.max(limits.sureMovement, clear);
 
 /** Under a year: whether the gauge has moved by more than its temperatures and its scatter can account for. */
 function hasClearlyMoved(days, { trendOn, scatter, seasons }, clear, limits) {
@@ -106,7 +118,8 @@ function judgeDrift({ varyingSwing, readingError }, drift, { limits, resolution 
   const agrees = (other) =>
     other.perYear * Math.sign(perYear) > other.margin * (years < 2 || fit.cycle.kind === null ? 0.9 : 0.5);
   const drifts = pace > margin && pace >= limits.slowestDrift && standsClear;
-  const outrunsSeasons = pace >= (EARLY_SEASON.share * varyingSwing * (EARLY_SEASON.years - years)) / (EARLY_SEASON.years - 1);
+  const outrunsSeasons =
+    pace >= (EARLY_SEASON.share * varyingSwing * (EARLY_SEASON.years - years)) / (EARLY_SEASON.years - 1);
   const found = (verdict) => ({ verdict, drift });
 
   if (drifts && outrunsSeasons && drift.others().every(agrees) && !drift.mayBeOneStep()) return found('progressive');

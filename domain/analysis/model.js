@@ -53,7 +53,8 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
     variationOn: (day) => Math.hypot(pivots[0]?.[0](day) ?? 0, REST_VARIATION * varyingSwing),
 
     /** The lasting movement since a time, free to differ in pace from a drift that began at `from`. */
-    movedSince: (time, from) => withBendAt(fitter, withDriftSince(fitter, model, from), time).movedBetween(time, days.at(-1).at),
+    movedSince: (time, from) =>
+      withBendAt(fitter, withDriftSince(fitter, model, from), time).movedBetween(time, days.at(-1).at),
 
     /** The drift per year between two times with its margin, and the same by the `others` of the pivots. */
     driftBetween(from, to) {
@@ -80,7 +81,8 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
 
 /** Tests whether each dated ramp of a model is more than a season may do, and is not merely undone by a steady drift. */
 function movementTest(days, smallest, varyingSwing) {
-  const bySeason = ({ from, to }) => varyingSwing * ODD_SEASON.share * Math.min(1, 0.4 + (0.6 * (to - from)) / ODD_SEASON.time);
+  const bySeason = ({ from, to }) =>
+    varyingSwing * ODD_SEASON.share * Math.min(1, 0.4 + (0.6 * (to - from)) / ODD_SEASON.time);
   return ({ ramps, trendOn }) => {
     const dated = ramps.filter((ramp) => !isSteady(ramp));
     if (dated.some((ramp) => Math.abs(ramp.size) < Math.max(smallest, bySeason(ramp)))) return false;

@@ -71,7 +71,8 @@ function averageFits(fits) {
   const coefficients = fits[0].coefficients.map((_, index) => average((fit) => fit.coefficients[index]));
   function estimate(weights) {
     const value = weightedSum(coefficients, weights);
-    const varianceIn = (fit) => fit.variance * varianceOf(fit, weights) + (weightedSum(fit.coefficients, weights) - value) ** 2;
+    const varianceIn = (fit) =>
+      fit.variance * varianceOf(fit, weights) + (weightedSum(fit.coefficients, weights) - value) ** 2;
     return { value, margin: studentT95(Math.max(freedom, 1)) * Math.sqrt(Math.max(average(varianceIn), 0)) };
   }
   return { coefficients, deviance, freedom, filter, estimate };

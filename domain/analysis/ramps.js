@@ -12,7 +12,9 @@ const FIRST_SEARCH_PARTS = 10;
 /** The ramps of one series. Equal ones share their terms, so that a fitter knows them again. */
 export function createRamps(days) {
   const end = days.length - 1;
-  const shareBetween = remembered((from) => remembered((to) => (day) => Math.min(Math.max((day.at - from) / (to - from), 0), 1)));
+  const shareBetween = remembered((from) =>
+    remembered((to) => (day) => Math.min(Math.max((day.at - from) / (to - from), 0), 1)),
+  );
   const between = (from, to, dates) => ({ from, to, dates, share: shareBetween(from)(to) });
   const timeSince = remembered((index) => {
     const start = days[index].at;
@@ -38,7 +40,7 @@ export function createRamps(days) {
     best(filter, terms) {
       const bestAmong = chooser(filter, terms);
       let [first, last] = bestAmong(gridPairs);
-      for (let stride = widestStride; stride >= 1; ) {
+      for (let stride = widestStride; stride >= 1;) {
         const moves = [0, -stride, stride];
         const best = bestAmong(moves.flatMap((early) => moves.map((late) => [first + early, last + late])));
         if (best[0] === first && best[1] === last) stride = Math.floor(stride / 2);

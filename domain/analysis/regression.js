@@ -29,7 +29,8 @@ export function solve(columns, product, count) {
   const size = columns.length - 1;
   const table = columns.map(() => []);
   for (let row = 0; row <= size; row++) {
-    for (let column = 0; column <= row; column++) table[column][row] = table[row][column] = product(columns[row], columns[column]);
+    for (let column = 0; column <= row; column++)
+      table[column][row] = table[row][column] = product(columns[row], columns[column]);
   }
   const squares = table.map((cells, row) => cells[row]);
   let logDeterminant = 0;
@@ -68,7 +69,10 @@ function sweep(table, k) {
 
 /** The variance of a weighted sum of a solution's coefficients, for errors of variance 1. */
 export const varianceOf = ({ inverse }, weights) =>
-  weightedSum(inverse.map((row) => weightedSum(row, weights)), weights);
+  weightedSum(
+    inverse.map((row) => weightedSum(row, weights)),
+    weights,
+  );
 
 /** The sum of `terms`, each a function of a day, times their coefficients. */
 export const sumOf = (terms, coefficients) => (day) =>

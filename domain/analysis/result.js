@@ -27,7 +27,9 @@ export function resultOf(days, found, { limits, resolution }) {
     observed: observedIn(found, isFitted || isResting, cycle),
     rest: isResting ? { since: toIso(lastMoved.to), settlesAt: toIso(lastMoved.settlesAt) } : null,
     speedingUp: Boolean(found.speedingUp),
-    jump: jump ? { at: toIso(jump.day.at), size: figure(jump.size), isSudden: jump.isSudden, isRepeated: jump.day.count > 1 } : null,
+    jump: jump
+      ? { at: toIso(jump.day.at), size: figure(jump.size), isSudden: jump.isSudden, isRepeated: jump.day.count > 1 }
+      : null,
     cycle: cycle && {
       kind: cycle.kind,
       highAt: toIso(cycle.high.at),
@@ -44,7 +46,8 @@ export function resultOf(days, found, { limits, resolution }) {
         ? { since: toIso(drift.from), earlierMovement: figure(fit.movedBetween(kept[0].at, drift.from).value) }
         : null,
     perDegree: figure(perDegree),
-    basis: perDegree !== null ? 'temperature' : isFitted && thermal.length + calendar.length > 0 ? 'annual-cycle' : 'none',
+    basis:
+      perDegree !== null ? 'temperature' : isFitted && thermal.length + calendar.length > 0 ? 'annual-cycle' : 'none',
     lagDays: calendar.length > 0 && thermal.length > 0 ? null : lagDays,
     scatter: figure(fit?.scatter),
     seasonalSwing: figure(fit?.cycle?.swing),
@@ -66,7 +69,12 @@ export function resultOf(days, found, { limits, resolution }) {
 
 /** Until the model `isTrusted` to date it, the readings themselves say best what happened. */
 function observedIn({ verdict, episode, drift, kept }, isTrusted, cycle) {
-  const described = ({ from, to, size }, isEpisode) => ({ from: toIso(from), to: toIso(to), size: figure(size), isEpisode });
+  const described = ({ from, to, size }, isEpisode) => ({
+    from: toIso(from),
+    to: toIso(to),
+    size: figure(size),
+    isEpisode,
+  });
   if (episode && isTrusted) return described(episode, true);
   if (kept.length < 2) return null;
   if (verdict === 'progressive') {

@@ -33,7 +33,11 @@ function fitModel(fitter, seasons, ramps) {
     seasonOn: sumOf(seasons.terms, seasonCoefficients),
     /** The lasting movement between two times, as `{value, margin}`. */
     movedBetween: (from, to) =>
-      fit.estimate([0, ...ramps.map(({ share }) => share({ at: to }) - share({ at: from })), ...seasons.terms.map(() => 0)]),
+      fit.estimate([
+        0,
+        ...ramps.map(({ share }) => share({ at: to }) - share({ at: from })),
+        ...seasons.terms.map(() => 0),
+      ]),
   };
 }
 
@@ -44,7 +48,8 @@ export function withDriftSince(fitter, { seasons, ramps }, from) {
 }
 
 /** The model with a change of pace at this time, whether or not it pays for itself. */
-export const withBendAt = (fitter, { seasons, ramps }, time) => fitModel(fitter, seasons, [...ramps, fitter.shapes.driftSince(time)]);
+export const withBendAt = (fitter, { seasons, ramps }, time) =>
+  fitModel(fitter, seasons, [...ramps, fitter.shapes.driftSince(time)]);
 
 /** Of the `accounts` of the seasons, the model that fits best with a drift, one ramp, both, neither, or two steps. */
 export function chooseSeasons(fitter, accounts, counts) {

@@ -108,16 +108,22 @@ function conclusion(analysis, say) {
   if (verdict === 'too-early') return `Too early to tell: it needs ${stillNeeded(needs)}.`;
   if (jump && verdict !== 'progressive') {
     if (!jump.isSudden) return 'This may be the start of movement.';
-    return jump.isRepeated ? 'It was read more than once, so this is no slip.' : 'One reading cannot tell movement from a slip.';
+    return jump.isRepeated
+      ? 'It was read more than once, so this is no slip.'
+      : 'One reading cannot tell movement from a slip.';
   }
   if (driftPerYear !== null) return driftFound(analysis, say);
   if (verdict === 'settled') return 'That is longer than any season lasts.';
   if (needs.days > 0) {
     const hasTemperatures = points.filter(({ tempC }) => tempC !== null).length > points.length / 2;
-    return hasTemperatures ? 'The temperature does not explain this, and no full year has been seen.' : 'No full year has been seen.';
+    return hasTemperatures
+      ? 'The temperature does not explain this, and no full year has been seen.'
+      : 'No full year has been seen.';
   }
   if (needs.readings > 0) return 'The readings are too few to tell this from the seasons.';
-  return observed?.isEpisode && verdict === 'moving' ? 'The seasons do not explain this.' : 'That is too little to be sure of.';
+  return observed?.isEpisode && verdict === 'moving'
+    ? 'The seasons do not explain this.'
+    : 'That is too little to be sure of.';
 }
 
 function driftFound(analysis, { range, signed, size, doing, dates }) {
@@ -130,18 +136,24 @@ function driftFound(analysis, { range, signed, size, doing, dates }) {
     if (observed?.isEpisode) return `Before that: ${drift[0].toLowerCase()}${drift.slice(1)}`;
     return rest ? `${drift} It has paused since about ${dates.formatMonth(rest.since)}.` : drift;
   }
-  const bounds = signed(low) === signed(high) ? `about ${signed(low)} ${ending}` : `between ${signed(low)} and ${signed(high)} ${ending}`;
+  const bounds =
+    signed(low) === signed(high)
+      ? `about ${signed(low)} ${ending}`
+      : `between ${signed(low)} and ${signed(high)} ${ending}`;
   if (verdict === 'settled') return `Any drift since then is ${bounds}`;
   if (verdict === 'stable') return `Little movement: any drift is ${bounds}`;
   if (verdict === 'seasonal') return `It has come back with the seasons: any drift is ${bounds}`;
   const doubt = low * high > 0 ? 'that may be one step, or one unusual year' : 'one year can differ from another';
-  if (verdict === 'inconclusive' && low * high <= 0) return `The readings cannot settle it: the drift could be anywhere ${bounds}`;
+  if (verdict === 'inconclusive' && low * high <= 0)
+    return `The readings cannot settle it: the drift could be anywhere ${bounds}`;
   return `It reads about ${size(driftPerYear)} ${driftPerYear < 0 ? 'below' : 'above'} a year before, but ${doubt}. As a drift it would be ${bounds}`;
 }
 
 function whatNext({ verdict, jump, rest, observed, cycle, needs, driftInterval, seasonalSwing }, { dates }) {
-  if (jump) return jump.isRepeated ? 'The next readings will show whether it goes on.' : 'Take a second reading to confirm it.';
-  if (rest && verdict !== 'settled') return `Readings until ${dates.formatMonth(rest.settlesAt)} would show whether it has settled.`;
+  if (jump)
+    return jump.isRepeated ? 'The next readings will show whether it goes on.' : 'Take a second reading to confirm it.';
+  if (rest && verdict !== 'settled')
+    return `Readings until ${dates.formatMonth(rest.settlesAt)} would show whether it has settled.`;
   const atRest = cycle?.restAt && `A reading in ${dates.formatMonth(cycle.restAt)} would show whether it has returned.`;
   if (verdict === 'seasonal') return driftInterval[1] - driftInterval[0] > seasonalSwing * 0.8 ? atRest : null;
   if (verdict !== 'moving' && verdict !== 'inconclusive') return null;
@@ -162,12 +174,15 @@ function stillNeeded({ days, readings }) {
 
 /** What else a reader should know about the fit, as `[{label, value}]`. The `essential` ones belong even in a summary. */
 export function verdictDetails(gauge, analysis, units, dates = datesIn('UTC')) {
-  const { verdict, perDegree, lagDays, scatter, driftInterval, totalDrift, recent, slips, daysWithoutTemperature } = analysis;
+  const { verdict, perDegree, lagDays, scatter, driftInterval, totalDrift, recent, slips, daysWithoutTemperature } =
+    analysis;
   const { fine, signed } = sizeWriter(gauge, analysis, units);
   const degree = displayUnit('C', units);
   const fitted = verdict !== 'too-early' && scatter !== null;
   // Over many years, a drift too slow to be called progressive adds up.
-  const hasDrifted = verdict === 'progressive' || (driftInterval?.[0] * driftInterval?.[1] > 0 && Math.abs(totalDrift) >= VERDICT_LIMITS[gauge.unit].clearMovement);
+  const hasDrifted =
+    verdict === 'progressive' ||
+    (driftInterval?.[0] * driftInterval?.[1] > 0 && Math.abs(totalDrift) >= VERDICT_LIMITS[gauge.unit].clearMovement);
   const movedBefore = recent && Math.abs(recent.earlierMovement) >= VERDICT_LIMITS[gauge.unit].slowestDrift;
   return [
     fitted &&

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { groupBy } from '../collections.js';
 import { formatPeriod } from '../dates.js';
-import { HOUR, toMs } from '../time.js';
+import { DAY, HOUR, toMs } from '../time.js';
 import { extent, numberAxis, timeAxis } from './axes.js';
 
 /*
@@ -25,6 +25,8 @@ const PADDING = { top: 24, right: 14, bottom: 26 };
 const AXIS_GAP = 6;
 const MOST_DOTS = 60;
 const SHORTEST_EVENT_NAME = 5;
+/** A chart grows by up to this share to take in an event, such as work that began since the last visit. */
+const NEAR_EVENTS = 0.2;
 
 const within = ([low, high], value) => value >= low && value <= high;
 const clamp = (value, high) => Math.min(Math.max(value, 0), high);
@@ -90,12 +92,15 @@ export function layOutChart(chart, { width, height, dates }) {
   };
 }
 
-function spanOf({ lines, period = {}, against }) {
+function spanOf({ lines, events = [], period = {}, against }) {
   const xs = lines.flatMap(({ points }) => points.map(({ x }) => x));
   if (against) return extent(xs, against.change ? 0.02 : 2);
   const [from, to] = [period.from, period.to].map(toMs);
   const inside = xs.filter((x) => within([from ?? -Infinity, to ?? Infinity], x));
-  return extent([...inside, ...[from, to, period.reaches].filter((end) => end != null)], HOUR);
+  const [first, last] = extent([...inside, ...[from, to, period.reaches].filter((end) => end != null)], HOUR);
+  const reach = Math.max(DAY, NEAR_EVENTS * (last - first));
+  const near = events.map(({ at }) => toMs(at)).filter((at) => within([from ?? first - reach, to ?? last + reach], at));
+  return extent([first, last, ...near], HOUR);
 }
 
 const widthOf = (axes) => axes.reduce((sum, { width }) => sum + width, 0);

@@ -74,21 +74,30 @@ test('a sensor’s jump changes its verdict at once, and leaves that of the day 
     const measurements = hoursAgo.map((hours) => ({ takenAt: toIso(now - hours * HOUR), value }));
     return sensor.post('/sensor/messages', { serial: 'J-1', measurements });
   };
-  await send(Array.from({ length: 240 }, (_, index) => 240.01 - index - 1), 1);
+  await send(
+    Array.from({ length: 240 }, (_, index) => 240.01 - index - 1),
+    1,
+  );
   assert.equal(await storedVerdict(gauge), 'too-early');
   await send([0], 4);
   assert.equal(await storedVerdict(gauge), 'moving');
 
   const { jump, points } = (await owner.get(`/gauges/${gauge.id}/analysis?points=4`)).body;
   assert.deepEqual([jump.size, points.map(({ value }) => value)], [3, [1, 1, 1, 4]]);
-  const earlier = await analyseGauge(server.app.db, await gauges.byId(server.app.db, gauge.id), { to: now - 24 * HOUR });
+  const earlier = await analyseGauge(server.app.db, await gauges.byId(server.app.db, gauge.id), {
+    to: now - 24 * HOUR,
+  });
   assert.deepEqual([earlier.verdict, earlier.jump], ['too-early', null]);
 });
 
 test('the upgrade works stored verdicts out again', async () => {
   const gauge = await owner.createGauge();
   const readings = readSeries(new URL('../../domain/analysis/fixtures/cases/one-step.csv', import.meta.url));
-  await owner.sync(readings.map((one) => owner.change('reading', randomUUID(), { ...one, gaugeId: gauge.id, takenAt: toIso(one.takenAt) })));
+  await owner.sync(
+    readings.map((one) =>
+      owner.change('reading', randomUUID(), { ...one, gaugeId: gauge.id, takenAt: toIso(one.takenAt) }),
+    ),
+  );
   await server.advance(MINUTE);
   await gauges.update(server.app.db, [{ id: gauge.id, verdict: 'progressive' }], ['verdict']);
   await upgrade(server.app.db);

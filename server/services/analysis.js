@@ -13,7 +13,8 @@ const VERDICT_DELAY = 2000;
 const SENSOR_VERDICT_DELAY = HOUR;
 
 const dayOf = ({ takenAt }) => Math.floor(takenAt / DAY);
-const hasJumped = ({ latest, unit }, was) => Math.abs(latest?.value - was.latest?.value) >= VERDICT_LIMITS[unit]?.sureMovement;
+const hasJumped = ({ latest, unit }, was) =>
+  Math.abs(latest?.value - was.latest?.value) >= VERDICT_LIMITS[unit]?.sureMovement;
 
 /** The verdict on a gauge's row, from its daily rollups. With `to`, it is the verdict as at that time. */
 export async function analyseGauge(db, gauge, { to = Infinity } = {}) {
