@@ -13,8 +13,8 @@ const LOST_IN_SWING = 0.42;
 const BACK_AGAIN = 0.05;
 const BEYOND_SWING = 0.4;
 
-/** After one year, a season that came early may pass for a drift of this share of the swing. After these, for none. */
-const EARLY_SEASON = { share: 0.65, years: 2.5 };
+/** After one year, a very dry season may pass for a drift of this share of the swing. After these, for none. */
+const DRY_SEASON = { share: 1.2, years: 2.2 };
 
 /**
  * Reads a verdict from a model of model.js. With it come the `drift` that was measured, if a year allows one, and the
@@ -119,7 +119,7 @@ function judgeDrift({ varyingSwing, readingError }, drift, { limits, resolution 
     other.perYear * Math.sign(perYear) > other.margin * (years < 2 || fit.cycle.kind === null ? 0.9 : 0.5);
   const drifts = pace > margin && pace >= limits.slowestDrift && standsClear;
   const outrunsSeasons =
-    pace >= (EARLY_SEASON.share * varyingSwing * (EARLY_SEASON.years - years)) / (EARLY_SEASON.years - 1);
+    pace >= (DRY_SEASON.share * varyingSwing * (DRY_SEASON.years - years)) / (DRY_SEASON.years - 1);
   const found = (verdict) => ({ verdict, drift });
 
   if (drifts && outrunsSeasons && drift.others().every(agrees) && !drift.mayBeOneStep()) return found('progressive');

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { DAY } from '../time.js';
 import { analyse } from './analyse.js';
@@ -37,7 +38,7 @@ const CASES = {
 
 for (const [name, [verdict, ...parts]] of Object.entries(CASES)) {
   test(`${name} is ${verdict}, and says what was observed, what follows and what comes next`, () => {
-    const analysis = analyse(crack, readSeries(new URL(`./fixtures/cases/${name}.csv`, import.meta.url)));
+    const analysis = analyse(crack, readSeries(readFileSync(new URL(`./fixtures/cases/${name}.csv`, import.meta.url))));
     assert.equal(analysis.verdict, verdict);
     Object.values(verdictWords(crack, analysis)).forEach((words, index) => assert.match(words, parts[index]));
   });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { analyse } from '../../domain/analysis/analyse.js';
 import { readSeries } from '../../domain/analysis/fixtures/readSeries.js';
@@ -92,7 +93,9 @@ test('a sensor’s jump changes its verdict at once, and leaves that of the day 
 
 test('the upgrade works stored verdicts out again', async () => {
   const gauge = await owner.createGauge();
-  const readings = readSeries(new URL('../../domain/analysis/fixtures/cases/one-step.csv', import.meta.url));
+  const readings = readSeries(
+    readFileSync(new URL('../../domain/analysis/fixtures/cases/one-step.csv', import.meta.url)),
+  );
   await owner.sync(
     readings.map((one) =>
       owner.change('reading', randomUUID(), { ...one, gaugeId: gauge.id, takenAt: toIso(one.takenAt) }),
