@@ -1,22 +1,23 @@
-import { DecimalField } from '../Form/index.js';
+import { TextField } from '../Form/index.js';
 
-export function IntervalFields({ form }) {
-  return (
-    <>
-      <DecimalField
-        label="Measurement interval"
-        suffix="min"
-        inputMode="numeric"
-        hint="From 10 minutes to 1,440, which is a day."
-        {...form.field('measureIntervalMin')}
-      />
-      <DecimalField
-        label="Transmission interval"
-        suffix="min"
-        inputMode="numeric"
-        hint="Up to 10,080, which is a week. Sending less often saves the battery, but delays alerts."
-        {...form.field('transmitIntervalMin')}
-      />
-    </>
-  );
-}
+const FIELDS = [
+  { name: 'measureIntervalMin', label: 'Measurement interval', hint: 'In minutes, from 10 to 1,440, which is a day.' },
+  {
+    name: 'transmitIntervalMin',
+    label: 'Transmission interval',
+    hint: 'In minutes, up to 10,080, which is a week. Sending less often saves the battery, but delays alerts.',
+  },
+];
+
+/** The form holds what was typed, and `intervalsOf` reads it. */
+export const IntervalFields = ({ form }) =>
+  FIELDS.map(({ name, ...texts }) => (
+    <TextField
+      key={name}
+      inputMode="numeric"
+      autoComplete="off"
+      {...texts}
+      {...form.field(name)}
+      value={String(form.values[name])}
+    />
+  ));

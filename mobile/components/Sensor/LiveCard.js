@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { batteryStage, expectedMeasurements } from '../../../domain/sensors.js';
-import { useOnline } from '../../hooks/Sync/useOnline.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
+import { useOnline } from '../../hooks/Sync/useOnline.js';
 import { formatCount, formatDate, formatDateTime } from '../../utils/format.js';
 import { formatBattery, formatContact, formatSignal } from '../../utils/sensorWording.js';
 import { Card, Chip, Row, Text } from '../ui/index.js';
@@ -9,29 +9,21 @@ import { Card, Chip, Row, Text } from '../ui/index.js';
 const BATTERY_TONES = [undefined, 'warning', 'danger'];
 const LIVE = { tone: 'success', icon: 'pulse', label: 'Live' };
 const PAUSED = { tone: 'warning', icon: 'cloud-offline', label: 'No connection' };
+const NOT_LIVE = ['offline', 'refused', 'refusing', 'idle', 'archived'];
 
-export function LiveCard({ sensor, gauge, now }) {
+export function LiveCard({ sensor, channels, problems, now }) {
   const online = useOnline();
-  const { unit } = useUnits();
-  const latest = gauge?.latest;
+  const isLive = channels.every(({ latest }) => latest) && !problems.some((name) => NOT_LIVE.includes(name));
   // A sensor that measures ahead of its schedule has missed nothing.
   const expected = Math.max(expectedMeasurements(sensor, now), sensor.receivedCount);
   return (
     <Card
-      title="Latest value"
-      action={online ? sensor.lastSeenAt && !sensor.offline && <Chip {...LIVE} /> : <Chip {...PAUSED} />}
+      title={channels.length > 1 ? 'Latest values' : 'Latest value'}
+      action={online ? isLive && <Chip {...LIVE} /> : <Chip {...PAUSED} />}
     >
-      {latest ? (
-        <View>
-          <Text variant="figure">{unit(gauge.unit).format(latest.value)}</Text>
-          <Text variant="caption">
-            {formatDateTime(latest.takenAt)}
-            {latest.tempC != null && ` · ${unit('C').format(latest.tempC)}`}
-          </Text>
-        </View>
-      ) : (
-        <Text tone="secondary">No measurement yet.</Text>
-      )}
+      {channels.map((channel) => (
+        <LatestValue key={channel.sensor.id} {...channel} named={channels.length > 1} />
+      ))}
       <Row label="Last contact" value={formatContact(sensor, now)} />
       <Row label="Battery" value={formatBattery(sensor)} tone={BATTERY_TONES[batteryStage(sensor)]} />
       <Row label="Signal" value={formatSignal(sensor)} />
@@ -43,5 +35,25 @@ export function LiveCard({ sensor, gauge, now }) {
         />
       )}
     </Card>
+  );
+}
+
+function LatestValue({ gauge, latest, named }) {
+  const { unit } = useUnits();
+  return (
+    <View>
+      {named && <Text variant="label">{gauge?.label ?? 'A deleted gauge'}</Text>}
+      {latest ? (
+        <>
+          <Text variant="figure">{unit(gauge.unit).format(latest.value)}</Text>
+          <Text variant="caption">
+            {formatDateTime(latest.takenAt)}
+            {latest.tempC != null && ` · ${unit('C').format(latest.tempC)}`}
+          </Text>
+        </>
+      ) : (
+        <Text tone="secondary">No measurement yet.</Text>
+      )}
+    </View>
   );
 }

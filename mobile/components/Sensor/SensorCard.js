@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { deviceHealth } from '../../../domain/sensors.js';
+import { healthOf, useSensor } from '../../hooks/Sensor/useSensors.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
 import { useNow } from '../../hooks/ui/useNow.js';
-import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { formatBattery, formatContact } from '../../utils/sensorWording.js';
 import { Button, Card, Inline, Row, Text } from '../ui/index.js';
 import { HealthChips } from './HealthChips.js';
+import { KeptOffer } from './KeptOffer.js';
 import { KeySheet } from './KeySheet.js';
 
 export function SensorCard({ gauge }) {
-  const sensor = useRecord('sensor', gauge.sensorId);
+  const found = useSensor(gauge.sensorId);
   return (
     <>
-      {sensor && <Summary sensor={sensor} />}
-      {!sensor && gauge.kind === 'connected' && gauge.status === 'active' && <NoSensor gauge={gauge} />}
+      {found && <Summary {...found} />}
+      {!found && gauge.kind === 'connected' && gauge.status === 'active' && <NoSensor gauge={gauge} />}
       <KeySheet gaugeId={gauge.id} />
     </>
   );
 }
 
-function Summary({ sensor }) {
+function Summary({ sensor, site, channels }) {
   const navigation = useNavigation();
   const now = useNow();
   const open = () => navigation.navigate('Sensor', { sensorId: sensor.id });
@@ -29,8 +29,9 @@ function Summary({ sensor }) {
       action={<Button variant="text" title="Open" label="Open the sensor panel" onPress={open} />}
     >
       <Inline>
-        <HealthChips problems={deviceHealth([sensor], now).problems} />
+        <HealthChips problems={healthOf(channels, now).problems} />
       </Inline>
+      {site?.mayManage && <KeptOffer channels={channels} />}
       <Row label="Last contact" value={formatContact(sensor, now)} />
       <Row label="Battery" value={formatBattery(sensor)} />
     </Card>

@@ -1,7 +1,7 @@
 import { useSensor } from '../../hooks/Sensor/useSensors.js';
 import { Missing } from '../Sync/Missing.js';
 
-/** Renders `children({sensor, gauge, site})` for as long as the sensor is on this device. */
+/** Renders `children({sensor, gauge, site, channels})` for as long as the sensor is on this device. */
 export function SensorGate({ sensorId, children }) {
   const found = useSensor(sensorId);
   return found ? children(found) : <Missing noun="sensor" />;

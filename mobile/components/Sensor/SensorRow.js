@@ -1,16 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatBattery, formatContact } from '../../utils/sensorWording.js';
-import { ReadingFigures } from '../Reading/ReadingFigures.js';
-import { Chip, SummaryCard } from '../ui/index.js';
+import { Chip, SummaryCard, Text } from '../ui/index.js';
 import { HealthChips } from './HealthChips.js';
 
-export function SensorRow({ sensor, gauge, site, problems, now }) {
+const CHANNELS_NAMED = 3;
+
+/** A device of `useDevices`. */
+export function SensorRow({ sensor, site, channels, problems, now }) {
   const navigation = useNavigation();
+  const { unit } = useUnits();
+  const named = channels.filter(({ gauge }) => gauge).slice(0, CHANNELS_NAMED);
+  const figures = named.map(({ gauge, latest }) => (latest ? unit(gauge.unit).format(latest.value) : '–'));
+  const count = channels.length > CHANNELS_NAMED ? ` · ${channels.length} gauges` : '';
   return (
     <SummaryCard
-      title={gauge?.label ?? sensor.serial}
-      caption={`${site.name} · ${sensor.serial}`}
-      figures={gauge?.latest && <ReadingFigures gauge={gauge} reading={gauge.latest} />}
+      title={named.map(({ gauge }) => gauge.label).join('\n') || sensor.serial}
+      caption={`${site.name} · ${sensor.serial}${count}`}
+      figures={
+        <Text variant="strong" style={{ textAlign: 'right' }}>
+          {figures.join('\n')}
+        </Text>
+      }
       onPress={() => navigation.navigate('Sensor', { sensorId: sensor.id })}
     >
       <HealthChips problems={problems} />

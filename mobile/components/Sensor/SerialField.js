@@ -11,10 +11,11 @@ export function SerialField({ gauge, ...field }) {
   const { sensorNetwork } = useServerConfig();
   if (sensor) return <Row label="Sensor serial" value={sensor.serial} />;
   const checked = sensorNetwork ? 'Checked with the sensor network.' : 'As printed on the sensor.';
+  const others = sensorNetwork ? 'one with its own key, or a second channel, ' : 'or a second channel, ';
   return (
     <TextField
       label="Sensor serial"
-      hint={`${checked} For a LoRaWAN sensor, leave it blank and link it from the gauge's screen.`}
+      hint={`${checked} For a LoRaWAN sensor, ${others}leave it blank and link it from the gauge's screen.`}
       {...SERIAL_INPUT}
       {...field}
     />

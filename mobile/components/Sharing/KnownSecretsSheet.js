@@ -67,14 +67,15 @@ function KnownKey({ sensor }) {
   const { replaceKey } = useSensorActions(sensor);
   const [replaced, setReplaced] = useState(false);
   const replace = () => replaceKey().then(() => setReplaced(true));
+  const name = sensor.integrationId ? `${sensor.serial} and the rest of its integration` : sensor.serial;
   const action = (
-    <Button variant="text" title="Replace key" label={`Replace key of ${sensor.serial}`} onPress={replace} />
+    <Button variant="text" title="Replace key" label={`Replace key of ${name}`} onPress={replace} />
   );
   return (
     <>
       <ListItem
         icon="key-outline"
-        title={sensor.serial}
+        title={name}
         subtitle={useRecord('site', sensor.siteId)?.name}
         right={replaced ? <Chip tone="success" icon="checkmark" label="replaced" /> : action}
       />

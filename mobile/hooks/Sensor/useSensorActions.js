@@ -1,17 +1,25 @@
-import { holdSensorKey } from './useSensorKey.js';
 import { useServer } from '../Sync/useServer.js';
+import { holdKey } from './useNewKey.js';
 
-/** What an owner can do to a sensor. Each needs a connection. */
+/** What an engineer can do to a sensor. Each needs a connection. */
 export function useSensorActions(sensor) {
   const { call } = useServer();
   const path = `/sensors/${sensor.id}`;
+
+  /** A sensor's key is its integration's, unless that is someone else's, as after a hand-over. Then it gets its own. */
+  async function newKey() {
+    try {
+      if (sensor.integrationId) return await call('POST', `/integrations/${sensor.integrationId}/key`);
+    } catch (error) {
+      if (error.status !== 404) throw error;
+    }
+    return call('POST', `${path}/key`);
+  }
+
   return {
     setIntervals: (intervals) => call('PUT', `${path}/config`, intervals),
     changeSettings: (settings) => call('PATCH', path, settings),
-    // Naming the date on screen makes any repeat of this request harmless.
-    renew: () => call('POST', `${path}/renew`, { from: sensor.subscriptionEnd }),
-    reassign: (move) => call('POST', `${path}/reassign`, move),
-    replaceKey: async () => holdSensorKey(await call('POST', `${path}/key`)),
+    replaceKey: async () => holdKey(sensor.gaugeId, await newKey()),
     unlink: () => call('DELETE', path),
   };
 }

@@ -12,7 +12,9 @@ function secretsKnownTo(state, userId, siteIds) {
       .filter(({ highestRole, role }) => mightHave(highestRole ?? role))
       .flatMap(({ siteId }) => selectGroup(state, entity, 'siteId', siteId));
   const links = seen('link', mayOwn).filter((link) => ['live', 'paused'].includes(linkState(link, Date.now())));
-  return { links, sensors: seen('sensor', mayManage) };
+  // The channels of a device share a key, and so do the devices of an integration.
+  const byKey = seen('sensor', mayManage).map((sensor) => [sensor.integrationId ?? sensor.deviceId ?? sensor.id, sensor]);
+  return { links, sensors: [...new Map(byKey).values()] };
 }
 
 /** `removing(person, siteIds, remove)` runs the removal, and then sets `known` if they leave knowing links or keys. */

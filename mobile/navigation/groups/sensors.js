@@ -1,5 +1,9 @@
+import { DeviceScreen } from '../../screens/Sensor/DeviceScreen.js';
+import { IntegrationScreen } from '../../screens/Sensor/IntegrationScreen.js';
+import { IntegrationsScreen } from '../../screens/Sensor/IntegrationsScreen.js';
 import { SensorIntervalsScreen } from '../../screens/Sensor/SensorIntervalsScreen.js';
 import { SensorLinkScreen } from '../../screens/Sensor/SensorLinkScreen.js';
+import { SensorMoveScreen } from '../../screens/Sensor/SensorMoveScreen.js';
 import { SensorReassignScreen } from '../../screens/Sensor/SensorReassignScreen.js';
 import { SensorScreen } from '../../screens/Sensor/SensorScreen.js';
 import { SensorSettingsScreen } from '../../screens/Sensor/SensorSettingsScreen.js';
@@ -16,7 +20,7 @@ export const sensorsScreens = [
   {
     name: 'SensorSettings',
     component: SensorSettingsScreen,
-    title: 'Calibration',
+    title: 'Fields and calibration',
     path: 'sensors/:sensorId/calibration',
   },
   {
@@ -25,4 +29,8 @@ export const sensorsScreens = [
     title: 'Reassign sensor',
     path: 'sensors/:sensorId/reassign',
   },
+  { name: 'SensorMove', component: SensorMoveScreen, title: 'Correct the move', path: 'sensors/:sensorId/move' },
+  { name: 'Integrations', component: IntegrationsScreen, title: 'LoRaWAN integrations', path: 'integrations' },
+  { name: 'Integration', component: IntegrationScreen, title: 'Integration', path: 'integrations/:integrationId' },
+  { name: 'Device', component: DeviceScreen, title: 'Device', path: 'integrations/:integrationId/devices/:serial' },
 ];

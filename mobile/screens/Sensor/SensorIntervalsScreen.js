@@ -7,6 +7,7 @@ import { SensorGate } from '../../components/Sensor/SensorGate.js';
 import { Banner } from '../../components/ui/index.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useSensorActions } from '../../hooks/Sensor/useSensorActions.js';
+import { intervalsOf } from '../../utils/sensorEntry.js';
 
 export function SensorIntervalsScreen({ route }) {
   return <SensorGate sensorId={route.params.sensorId}>{({ sensor }) => <IntervalsForm sensor={sensor} />}</SensorGate>;
@@ -18,7 +19,7 @@ function IntervalsForm({ sensor }) {
   const { measureIntervalMin, transmitIntervalMin } = sensor.pendingConfig ?? sensor;
   const form = useForm({
     initial: { measureIntervalMin, transmitIntervalMin },
-    check: checkWith(intervalsSchema),
+    check: (values) => checkWith(intervalsSchema)(intervalsOf(values)),
     async onSubmit(intervals) {
       await setIntervals(intervals);
       navigation.goBack();

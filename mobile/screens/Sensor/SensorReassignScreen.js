@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { DateField, FormScreen, SelectField, TextField } from '../../components/Form/index.js';
+import { useState } from 'react';
+import { FormScreen, SelectField, TextField } from '../../components/Form/index.js';
+import { MoveTimes } from '../../components/Sensor/MoveTimes.js';
 import { SensorGate } from '../../components/Sensor/SensorGate.js';
-import { Banner, Card, Text } from '../../components/ui/index.js';
-import { useToast } from '../../hooks/Modal/useFeedback.js';
+import { Banner } from '../../components/ui/index.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
-import { NEW_GAUGE, useSensorReassignForm } from '../../hooks/Sensor/useSensorReassignForm.js';
+import { useToast } from '../../hooks/Modal/useFeedback.js';
+import { NEW_GAUGE, STAYS, useReassignForm } from '../../hooks/Sensor/useSensorMove.js';
 import { useSites } from '../../hooks/Site/useSites.js';
-
-const CREATE = { value: NEW_GAUGE, label: 'Create a gauge', note: "With the present gauge's model and compensation" };
+import { useRecords } from '../../hooks/Sync/useRecords.js';
+import { plural } from '../../utils/format.js';
+import { keyFor } from '../../utils/sensorEntry.js';
 
 const asOption = ({ id, label, model, status }) => ({
   value: id,
@@ -19,43 +22,70 @@ export function SensorReassignScreen({ route }) {
   return <SensorGate sensorId={route.params.sensorId}>{(found) => <ReassignForm {...found} />}</SensorGate>;
 }
 
-function ReassignForm({ sensor, gauge: present }) {
+function ReassignForm(found) {
   const navigation = useNavigation();
   const toast = useToast();
+  // As they were on opening, since they move one by one.
+  const [{ sensor, channels }] = useState(found);
   function onMoved() {
     toast('Sensor reassigned');
     navigation.goBack();
   }
-  const form = useSensorReassignForm({ sensor, present, onMoved });
-  const { siteId, gaugeId } = form.values;
+  const form = useReassignForm({ sensor, channels, onMoved });
   const sites = useSites().filter(({ mayManage }) => mayManage);
-  const free = useGauges(siteId).filter(({ sensorId, unit }) => !sensorId && (!present || unit === present.unit));
-  const targets = [...(present ? [CREATE] : []), ...free.map(asOption)];
+  const noTargets = Object.fromEntries(channels.map((channel) => [keyFor('gaugeId', channel.sensor), null]));
+  const leaving = channels.length > 1 ? 'Each gauge that it leaves' : channels[0].gauge?.label;
 
   return (
     <FormScreen form={form} saveTitle="Reassign">
-      {present && <Banner message={`${present.label} keeps its history and will be archived.`} />}
+      {leaving && <Banner message={`${leaving} keeps its history and will be archived.`} />}
       <SelectField
         label="New site"
         options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-        value={siteId}
-        onChange={(id) => form.set({ siteId: id, gaugeId: null })}
+        value={form.values.siteId}
+        onChange={(siteId) => form.set({ siteId, ...noTargets })}
       />
-      <SelectField
-        label="New gauge"
-        options={targets}
-        disabled={targets.length === 0}
-        placeholder={targets.length === 0 ? 'Add a gauge to this site first' : undefined}
-        {...form.field('gaugeId')}
-      />
-      {gaugeId === NEW_GAUGE && <TextField label="Label" {...form.field('label')} />}
-      <Card title="When it was moved">
-        <DateField label="Removed at" withTime emptyText="Now" {...form.field('removedAt')} />
-        <DateField label="Installed at" withTime emptyText="Now" {...form.field('installedAt')} />
-        <Text variant="caption">
-          Measurements taken between the two are kept, but are not charted and raise no alert.
-        </Text>
-      </Card>
+      {channels.map((channel) => (
+        <Target key={channel.sensor.id} form={form} {...channel} named={channels.length > 1} mayStay={channel.sensor.id !== sensor.id} />
+      ))}
+      <MoveTimes form={form} emptyText="Now" />
     </FormScreen>
   );
+}
+
+function Target({ form, sensor, gauge: present, named, mayStay }) {
+  const target = form.field(keyFor('gaugeId', sensor));
+  const thresholds = plural(useRecords('threshold', { gaugeId: sensor.gaugeId }).length, 'threshold');
+  const free = useGauges(form.values.siteId).filter(({ sensorId, unit }) => !sensorId && (!present || unit === present.unit));
+  const options = [
+    ...(present ? [{ value: NEW_GAUGE, label: 'Create a gauge' }] : []),
+    ...free.map(asOption),
+    ...(mayStay ? [{ value: STAYS, label: 'It stays where it is' }] : []),
+  ];
+  const suffix = named ? ` for ${present?.label ?? sensor.valueField}` : '';
+  const chosen = free.find(({ id }) => id === target.value);
+  return (
+    <>
+      <SelectField
+        label={`New gauge${suffix}`}
+        options={options}
+        disabled={options.length === 0}
+        placeholder={options.length === 0 ? 'Add a gauge to this site first' : undefined}
+        {...target}
+      />
+      {target.value === NEW_GAUGE && (
+        <TextField
+          label={`Label${suffix}`}
+          hint={`It gets the present gauge’s model, calibration, compensation and ${thresholds}.`}
+          {...form.field(keyFor('label', sensor))}
+        />
+      )}
+      {chosen && <Unwatched gauge={chosen} />}
+    </>
+  );
+}
+
+function Unwatched({ gauge }) {
+  if (useRules(gauge).length > 0) return null;
+  return <Banner tone="warning" message={`${gauge.label} has no threshold or trigger level, so its movement will raise no alert.`} />;
 }

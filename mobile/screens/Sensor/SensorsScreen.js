@@ -1,29 +1,48 @@
 import { SensorRow } from '../../components/Sensor/SensorRow.js';
 import { ConnectionBanner } from '../../components/Sync/ConnectionBanner.js';
-import { EmptyState, List, Screen } from '../../components/ui/index.js';
+import { Card, EmptyState, List, ListItem, Screen } from '../../components/ui/index.js';
 import { useNow } from '../../hooks/ui/useNow.js';
-import { useSensors } from '../../hooks/Sensor/useSensors.js';
+import { useDevices } from '../../hooks/Sensor/useSensors.js';
 import { SENSOR_PROBLEMS } from '../../utils/sensorWording.js';
 
 const SEARCH = {
   label: 'Search sensors',
-  textOf: ({ sensor, gauge, site, problems }) =>
-    [sensor.serial, gauge?.label, site.name, ...problems.map((name) => SENSOR_PROBLEMS[name].label)].join(' '),
+  textOf: ({ sensor, channels, site, problems }) =>
+    [sensor.serial, ...channels.map(({ gauge }) => gauge?.label), site.name, ...problems.map((name) => SENSOR_PROBLEMS[name].label)].join(' '),
 };
 
-const byHealth = ({ problems }) => (problems.length > 0 ? 'Needs attention' : 'Healthy');
+function byHealth({ problems: [worst] }) {
+  if (worst === 'archived') return 'On archived gauges';
+  return worst ? 'Needs attention' : 'Healthy';
+}
 
 export function SensorsScreen({ navigation }) {
   const now = useNow();
-  const sensors = useSensors(now);
+  const devices = useDevices(now);
+  const integrations = (
+    <Card>
+      <ListItem
+        icon="git-network-outline"
+        title="LoRaWAN integrations"
+        subtitle="Devices on ChirpStack or The Things Stack"
+        onPress={() => navigation.navigate('Integrations')}
+      />
+    </Card>
+  );
   return (
     <Screen scroll={false}>
       <List
-        items={sensors}
+        items={devices}
         renderItem={(item) => <SensorRow {...item} now={now} />}
         search={SEARCH}
-        sectionOf={sensors[0]?.problems.length > 0 ? byHealth : undefined}
-        header={<ConnectionBanner />}
+        sectionOf={devices.some(({ problems }) => problems.length > 0) ? byHealth : undefined}
+        header={
+          <>
+            <ConnectionBanner />
+            {devices.length > 0 && integrations}
+          </>
+        }
+        footer={devices.length === 0 && integrations}
         empty={
           <EmptyState
             icon="radio-outline"
