@@ -41,7 +41,8 @@ export function channelValues(gauge, field) {
   return withKeysFor(gauge, { valueField: field?.path ?? null, offset: zero, scale });
 }
 
-export const proposedChannel = (gauge, fields) => channelValues(gauge, fieldAt(fields, proposeValueField(fields, gauge)));
+export const proposedChannel = (gauge, fields) =>
+  channelValues(gauge, fieldAt(fields, proposeValueField(fields, gauge)));
 
 /** What the field's present figure would give: `{figure, value, error}`. Null while that cannot be told. */
 export function previewOf(values, gauge, fields) {

@@ -14,7 +14,12 @@ export const SENSOR_PROBLEMS = {
     'Gauge deleted',
     'Nothing is recorded. Restore the gauge, or reassign the sensor.',
   ),
-  archived: problem('neutral', 'archive', 'Gauge archived', 'Measurements are still stored, but its health raises no alert.'),
+  archived: problem(
+    'neutral',
+    'archive',
+    'Gauge archived',
+    'Measurements are still stored, but its health raises no alert.',
+  ),
   refused: problem('danger', 'close-circle', 'All measurements refused', REFUSAL_ADVICE),
   offline: problem(
     'danger',
@@ -30,7 +35,12 @@ export const SENSOR_PROBLEMS = {
   ),
   batteryEmpty: problem('danger', 'battery-dead', 'Battery nearly empty', 'Replace it now.'),
   refusing: problem('warning', 'close-circle', 'Last measurements refused', REFUSAL_ADVICE),
-  idle: problem('warning', 'help-circle', 'No measurements', 'It makes contact, but sends no measurement. Check its probe and its cable.'),
+  idle: problem(
+    'warning',
+    'help-circle',
+    'No measurements',
+    'It makes contact, but sends no measurement. Check its probe and its cable.',
+  ),
   batteryLow: problem('warning', 'battery-half', 'Battery low', 'Bring a new one on your next visit.'),
   expiring: problem('warning', 'calendar', 'Subscription ends soon', 'Renew it to keep measurements coming.'),
   notApplied: problem(

@@ -29,7 +29,11 @@ export function IntegrationSheet({ integration, onSave, onClose }) {
       {integration?.role !== 'engineer' && (
         <BelongsToField
           organisations={organisations}
-          hint={form.values.organisationId ? 'Its admins and engineers can link the devices.' : 'Only you can link the devices.'}
+          hint={
+            form.values.organisationId
+              ? 'Its admins and engineers can link the devices.'
+              : 'Only you can link the devices.'
+          }
           {...form.field('organisationId')}
         />
       )}

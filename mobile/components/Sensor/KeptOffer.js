@@ -39,7 +39,11 @@ function KeptSheet({ channels, onClose }) {
   }
   const footer = (
     <>
-      <Button title={offer ? `Add ${plural(offer.count, 'measurement')}` : 'Counting…'} disabled={!offer?.count} onPress={addThem} />
+      <Button
+        title={offer ? `Add ${plural(offer.count, 'measurement')}` : 'Counting…'}
+        disabled={!offer?.count}
+        onPress={addThem}
+      />
       <Button variant="text" title="Leave them out" onPress={() => decline().then(onClose)} />
     </>
   );

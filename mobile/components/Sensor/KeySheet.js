@@ -35,9 +35,17 @@ export function KeySheet({ gaugeId, integrationId }) {
   // A tap beside the sheet, or Back, may be a slip.
   const close = async () => (await confirm(CLOSE)) && done();
   return (
-    <Sheet title={`Key of ${holder.serial ?? holder.name}`} onClose={close} footer={<Button title="Done" onPress={done} />}>
+    <Sheet
+      title={`Key of ${holder.serial ?? holder.name}`}
+      onClose={close}
+      footer={<Button title="Done" onPress={done} />}
+    >
       <Banner tone="warning" title="Shown only once" message="If you lose it, you can replace it with a new one." />
-      {usesWebhook(holder) ? <WebhookKey holder={holder} secret={fresh.key} /> : <OwnKey sensor={holder} secret={fresh.key} />}
+      {usesWebhook(holder) ? (
+        <WebhookKey holder={holder} secret={fresh.key} />
+      ) : (
+        <OwnKey sensor={holder} secret={fresh.key} />
+      )}
     </Sheet>
   );
 }
@@ -64,7 +72,9 @@ function OwnKey({ sensor, secret }) {
   const valueFields = channels.map((channel) => channel.sensor.valueField);
   return (
     <>
-      {sensor.subscriptionEnd && <Text>The sensor network delivers its messages. The key is for posting directly.</Text>}
+      {sensor.subscriptionEnd && (
+        <Text>The sensor network delivers its messages. The key is for posting directly.</Text>
+      )}
       <CopyBox label="Key" text={secret} />
       <CopyBox label="A call to try it" text={exampleCall(server, sensor, secret)} />
       <CopyBox label="A whole message" text={exampleMessage(sensor, valueFields)} />

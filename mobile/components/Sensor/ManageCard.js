@@ -19,7 +19,11 @@ function unlinkQuestion({ sensor, gauge, channels }) {
     return { ...question, title: `Unlink from ${gauge?.label ?? 'the deleted gauge'}?`, message };
   }
   const freed = sensor.integrationId ? 'The device' : 'The key stops working, and the serial';
-  return { ...question, title: 'Unlink this sensor?', message: `The gauge keeps its readings. ${freed} can be linked elsewhere.` };
+  return {
+    ...question,
+    title: 'Unlink this sensor?',
+    message: `The gauge keeps its readings. ${freed} can be linked elsewhere.`,
+  };
 }
 
 export function ManageCard({ sensor, channels }) {
@@ -90,6 +94,7 @@ function Unlink({ isOpen, ...channel }) {
     toast('Sensor unlinked');
     if (isOpen) navigation.goBack();
   }
-  const title = channel.channels.length > 1 ? `Unlink from ${channel.gauge?.label ?? 'the deleted gauge'}` : 'Unlink sensor';
+  const title =
+    channel.channels.length > 1 ? `Unlink from ${channel.gauge?.label ?? 'the deleted gauge'}` : 'Unlink sensor';
   return <ListItem icon="unlink-outline" title={title} tone="danger" chevron={false} onPress={unlink} />;
 }

@@ -6,7 +6,9 @@ const REFUSALS_SHOWN = 10;
 
 /** Newest first. A message that could not be read at all is noted on every channel, and shown once. */
 function refusalsOf(channels) {
-  const all = channels.flatMap(({ sensor }) => sensor.refusals.map((refusal) => [refusal.at + refusal.reason, refusal]));
+  const all = channels.flatMap(({ sensor }) =>
+    sensor.refusals.map((refusal) => [refusal.at + refusal.reason, refusal]),
+  );
   return [...new Map(all).values()].sort((a, b) => b.at.localeCompare(a.at)).slice(0, REFUSALS_SHOWN);
 }
 

@@ -11,7 +11,9 @@ import { Banner, Card, Row, Text } from '../ui/index.js';
 /** `none` names the choice of no field, where there is one. */
 function FieldChoice({ fields, none, typedHint, ...props }) {
   if (fields.length === 0) {
-    return <TextField autoCapitalize="none" autoCorrect={false} hint={typedHint} {...props} value={props.value ?? ''} />;
+    return (
+      <TextField autoCapitalize="none" autoCorrect={false} hint={typedHint} {...props} value={props.value ?? ''} />
+    );
   }
   const { value } = props;
   const options = [
@@ -71,7 +73,9 @@ export function ChannelFields({ form, gauge, fields, optional, named }) {
 export function OtherFields({ form, fields }) {
   const volts = voltsOf(fieldAt(fields, form.values.batteryField));
   const usual = volts === null ? {} : usualBatteryLevels(volts);
-  const level = (label, name) => <DecimalField label={label} suffix="V" placeholder={usual[name]?.toString()} {...form.field(name)} />;
+  const level = (label, name) => (
+    <DecimalField label={label} suffix="V" placeholder={usual[name]?.toString()} {...form.field(name)} />
+  );
   const optional = { fields, typedHint: 'Optional.' };
   const hasLevels = volts !== null || form.values.batteryFullV !== null || form.values.batteryEmptyV !== null;
   return (
@@ -91,7 +95,9 @@ export function OtherFields({ form, fields }) {
             {level('Full at', 'batteryFullV')}
             {level('Empty at', 'batteryEmptyV')}
           </FieldPair>
-          <Text variant="caption">From the data sheet. If both are blank, the usual levels for its voltage are taken.</Text>
+          <Text variant="caption">
+            From the data sheet. If both are blank, the usual levels for its voltage are taken.
+          </Text>
         </>
       )}
     </Card>

@@ -26,13 +26,22 @@ function Subscription({ sensor, mayManage, now }) {
   const tone = TONES[subscriptionStage(sensor, now)];
   const { outcome, message, renew, tryAgain } = useRenewal(sensor, mayManage && Boolean(tone));
   const end = formatSubscriptionEnd(sensor.subscriptionEnd);
-  const renewed = sensor.renewedAt && now - toMs(sensor.renewedAt) < LATELY && `renewed ${formatAgo(sensor.renewedAt, now)}`;
+  const renewed =
+    sensor.renewedAt && now - toMs(sensor.renewedAt) < LATELY && `renewed ${formatAgo(sensor.renewedAt, now)}`;
 
   const announce = (newEnd) => newEnd && toast(`Renewed until ${formatSubscriptionEnd(newEnd)}`);
   async function buy() {
     const question = renewed
-      ? { title: 'Buy a further year?', message: `It was already ${renewed}, and runs until ${end}.`, confirmTitle: 'Buy another year' }
-      : { title: 'Renew for 1 year?', message: `This buys one more year for ${sensor.serial} from the sensor network.`, confirmTitle: 'Renew' };
+      ? {
+          title: 'Buy a further year?',
+          message: `It was already ${renewed}, and runs until ${end}.`,
+          confirmTitle: 'Buy another year',
+        }
+      : {
+          title: 'Renew for 1 year?',
+          message: `This buys one more year for ${sensor.serial} from the sensor network.`,
+          confirmTitle: 'Renew',
+        };
     if (await confirm(question)) announce(await renew());
   }
 
@@ -50,7 +59,11 @@ function Subscription({ sensor, mayManage, now }) {
         />
       ) : (
         mayManage && (
-          <Button variant={tone ? 'primary' : 'secondary'} title={renewed ? 'Buy a further year' : 'Renew for 1 year'} onPress={buy} />
+          <Button
+            variant={tone ? 'primary' : 'secondary'}
+            title={renewed ? 'Buy a further year' : 'Renew for 1 year'}
+            onPress={buy}
+          />
         )
       )}
     </Card>

@@ -68,9 +68,7 @@ function KnownKey({ sensor }) {
   const [replaced, setReplaced] = useState(false);
   const replace = () => replaceKey().then(() => setReplaced(true));
   const name = sensor.integrationId ? `${sensor.serial} and the rest of its integration` : sensor.serial;
-  const action = (
-    <Button variant="text" title="Replace key" label={`Replace key of ${name}`} onPress={replace} />
-  );
+  const action = <Button variant="text" title="Replace key" label={`Replace key of ${name}`} onPress={replace} />;
   return (
     <>
       <ListItem

@@ -24,8 +24,13 @@ function heardIntervals(device) {
 function initialValues(gauges, { integrationId, device }) {
   const fields = device?.fields ?? NO_FIELDS;
   const typed = (gauge) => channelValues(gauge, { path: gauge.axis ?? 'value' });
-  const { tempField, humidityField, batteryField, batteryFullV = null, batteryEmptyV = null } =
-    device?.sensors[0] ?? proposeOtherFields(fields);
+  const {
+    tempField,
+    humidityField,
+    batteryField,
+    batteryFullV = null,
+    batteryEmptyV = null,
+  } = device?.sensors[0] ?? proposeOtherFields(fields);
   return Object.assign(
     { serial: '' },
     ...gauges.map((gauge) => (integrationId ? proposedChannel(gauge, fields) : typed(gauge))),
@@ -44,7 +49,8 @@ export function useSensorLinkForm({ gauge, start, onLinked }) {
   const heard = useHeardDevices(integrationId);
   const device = heard.devices.find(({ serial }) => serial === heardSerial);
 
-  const isFreeAxis = (other) => other.pointId === gauge.pointId && other.id !== gauge.id && !other.sensorId && !isDerived(other);
+  const isFreeAxis = (other) =>
+    other.pointId === gauge.pointId && other.id !== gauge.id && !other.sensorId && !isDerived(other);
   const siteGauges = useGauges(gauge.siteId);
   const [gauges] = useState(() => [gauge, ...(gauge.pointId ? siteGauges.filter(isFreeAxis) : [])]);
   // Gauge id → its sensor, so that trying again after a failure goes on from there.

@@ -22,7 +22,8 @@ function useResettling() {
   const { confirm } = useDialog();
   return async (calls, { always, note, ...question }) => {
     const counts = [];
-    for (const [method, path, body] of calls) counts.push((await call(method, path, { ...body, dryRun: true })).measurements);
+    for (const [method, path, body] of calls)
+      counts.push((await call(method, path, { ...body, dryRun: true })).measurements);
     const effects = describeResettling(counts);
     const message = [effects, note].filter(Boolean).join(' ');
     if ((effects || always) && !(await confirm({ ...question, message, cancelTitle: 'Go back' }))) return false;
@@ -42,7 +43,10 @@ export function useReassignForm({ sensor, channels, onMoved }) {
   function checkChannel(values, moving) {
     const [target, label] = ['gaugeId', 'label'].map((name) => values[keyFor(name, moving)]);
     if (target === STAYS) return { calls: [] };
-    const created = target === NEW_GAUGE && { gaugeId: newIds.get(moving.id), newGauge: { siteId: values.siteId, label } };
+    const created = target === NEW_GAUGE && {
+      gaugeId: newIds.get(moving.id),
+      newGauge: { siteId: values.siteId, label },
+    };
     const { fields, errors } = checkWith(reassignmentSchema)({ ...values, gaugeId: target, ...created });
     if (!errors) return { calls: [['POST', `/sensors/${moving.id}/reassign`, fields]] };
     return { errors: withKeysFor(moving, created ? { label: errors.newGauge } : { gaugeId: errors.gaugeId }) };
@@ -53,7 +57,9 @@ export function useReassignForm({ sensor, channels, onMoved }) {
     const times = moveTimes(values, sensor.moved && sensor.installedAt, clock.now());
     const errors = Object.assign({}, ...[...each, times].map((one) => one.errors));
     const isOpenEnded = values.removedAt && !values.installedAt;
-    return Object.keys(errors).length > 0 ? { errors } : { fields: { calls: each.flatMap((one) => one.calls), isOpenEnded } };
+    return Object.keys(errors).length > 0
+      ? { errors }
+      : { fields: { calls: each.flatMap((one) => one.calls), isOpenEnded } };
   }
 
   const targets = channels.map((channel) => withKeysFor(channel.sensor, { gaugeId: null, label: '' }));
@@ -74,10 +80,15 @@ export function useLastMove(sensor, channels) {
   const { call } = useServer();
   const [moved] = useState(() => channels.map((channel) => channel.sensor).filter((one) => one.moved));
   const load = useCallback(async () => {
-    const describe = async ({ id, gaugeId }) => ({ sensorId: id, gaugeId, ...(await call('GET', `/sensors/${id}/move`)) });
+    const describe = async ({ id, gaugeId }) => ({
+      sensorId: id,
+      gaugeId,
+      ...(await call('GET', `/sensors/${id}/move`)),
+    });
     const moves = await Promise.all(moved.map(describe));
     const own = moves.find(({ sensorId }) => sensorId === sensor.id);
-    const isSameTrip = (move) => Math.abs(Date.parse(move.installedAt) - Date.parse(own?.installedAt)) < CLOCK_TOLERANCE;
+    const isSameTrip = (move) =>
+      Math.abs(Date.parse(move.installedAt) - Date.parse(own?.installedAt)) < CLOCK_TOLERANCE;
     return moves.filter(isSameTrip);
   }, [call, moved, sensor.id]);
   return useTask(load, useReconnections());

@@ -11,7 +11,9 @@ const OTHER_SETTINGS = ['tempField', 'humidityField', 'batteryField', 'batteryFu
 export function useSensorSettingsForm({ sensor, gauge, onSaved }) {
   const { changeSettings } = useSensorActions(sensor);
   const { askWhyRecalibrated } = useGaugeQuestions(sensor.siteId);
-  const { data, loading } = useServerQuery(usesWebhook(sensor) ? `/sensors/${sensor.id}/fields` : null, { refreshKey: sensor.lastSeenAt });
+  const { data, loading } = useServerQuery(usesWebhook(sensor) ? `/sensors/${sensor.id}/fields` : null, {
+    refreshKey: sensor.lastSeenAt,
+  });
   const { valueField, offset, scale } = sensor;
   const form = useForm({
     initial: {

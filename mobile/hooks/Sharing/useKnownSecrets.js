@@ -13,7 +13,10 @@ function secretsKnownTo(state, userId, siteIds) {
       .flatMap(({ siteId }) => selectGroup(state, entity, 'siteId', siteId));
   const links = seen('link', mayOwn).filter((link) => ['live', 'paused'].includes(linkState(link, Date.now())));
   // The channels of a device share a key, and so do the devices of an integration.
-  const byKey = seen('sensor', mayManage).map((sensor) => [sensor.integrationId ?? sensor.deviceId ?? sensor.id, sensor]);
+  const byKey = seen('sensor', mayManage).map((sensor) => [
+    sensor.integrationId ?? sensor.deviceId ?? sensor.id,
+    sensor,
+  ]);
   return { links, sensors: [...new Map(byKey).values()] };
 }
 

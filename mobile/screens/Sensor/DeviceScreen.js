@@ -6,7 +6,7 @@ import { SelectField } from '../../components/Form/index.js';
 import { Banner, Button, Card, EmptyState, ListItem, Loading, Row, Screen, Text } from '../../components/ui/index.js';
 import { useGauge, useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useHeardDevices } from '../../hooks/Sensor/useIntegrations.js';
-import { useSites } from '../../hooks/Site/useSites.js';
+import { useOpenSites } from '../../hooks/Site/useSites.js';
 import { useNow } from '../../hooks/ui/useNow.js';
 import { useHeader } from '../../navigation/useHeader.js';
 import { formatContact, formatField, formatSignal } from '../../utils/sensorWording.js';
@@ -56,14 +56,19 @@ function LinkedGauge({ sensor }) {
 
 function GaugeChoice({ device, firstSiteId }) {
   const navigation = useNavigation();
-  const sites = useSites().filter(({ mayManage }) => mayManage);
+  const sites = useOpenSites().filter(({ mayManage }) => mayManage);
   const [siteId = firstSiteId ?? sites[0]?.id, setSiteId] = useState();
   const free = useGauges(siteId).filter((gauge) => !gauge.sensorId && gauge.status === 'active' && !isDerived(gauge));
   if (sites.length === 0) return <Text tone="secondary">Create a site and a gauge first, and then link it here.</Text>;
   return (
     <>
       {sites.length > 1 && (
-        <SelectField label="Site" options={sites.map(({ id, name }) => ({ value: id, label: name }))} value={siteId} onChange={setSiteId} />
+        <SelectField
+          label="Site"
+          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          value={siteId}
+          onChange={setSiteId}
+        />
       )}
       {free.length > 0 && (
         <SelectField
@@ -75,7 +80,12 @@ function GaugeChoice({ device, firstSiteId }) {
           onChange={(gaugeId) => navigation.navigate('SensorLink', { gaugeId, ...device })}
         />
       )}
-      <Button variant="text" icon="add" title="Add a gauge" onPress={() => navigation.navigate('GaugeForm', { siteId })} />
+      <Button
+        variant="text"
+        icon="add"
+        title="Add a gauge"
+        onPress={() => navigation.navigate('GaugeForm', { siteId })}
+      />
     </>
   );
 }

@@ -37,7 +37,10 @@ export function IntegrationScreen({ navigation, route }) {
         />
       )}
       {devices.length >= KEPT.devices && (
-        <Banner tone="warning" message={`It lists ${formatCount(KEPT.devices)} devices. Further ones need a second integration.`} />
+        <Banner
+          tone="warning"
+          message={`It lists ${formatCount(KEPT.devices)} devices. Further ones need a second integration.`}
+        />
       )}
     </>
   );
@@ -53,7 +56,11 @@ export function IntegrationScreen({ navigation, route }) {
       <List
         items={sorted}
         renderItem={(device) => (
-          <DeviceRow device={device} now={now} onPress={() => navigation.navigate('Device', { integrationId, serial: device.serial })} />
+          <DeviceRow
+            device={device}
+            now={now}
+            onPress={() => navigation.navigate('Device', { integrationId, serial: device.serial })}
+          />
         )}
         search={SEARCH}
         sectionOf={sectionOf}
@@ -73,7 +80,10 @@ function Manage({ integration, gaugeCount, edit, replaceKey, remove }) {
   const { id, name, protocol, role } = integration;
 
   async function deleteIt() {
-    const fed = gaugeCount > 0 ? ` ${plural(gaugeCount, 'gauge')} will get nothing until another integration hears their devices.` : '';
+    const fed =
+      gaugeCount > 0
+        ? ` ${plural(gaugeCount, 'gauge')} will get nothing until another integration hears their devices.`
+        : '';
     const message = `Its key stops working, and uplinks that no gauge has taken are dropped. Readings stay.${fed}`;
     if (!(await confirm({ title: `Delete ${name}?`, message, confirmTitle: 'Delete', destructive: true }))) return;
     await remove(id);
@@ -83,9 +93,22 @@ function Manage({ integration, gaugeCount, edit, replaceKey, remove }) {
   return (
     <Card title={SENSOR_PROTOCOLS[protocol].name}>
       <ListItem icon="create-outline" title="Edit integration" chevron={false} onPress={() => setEditing(true)} />
-      <ListItem icon="key-outline" title="Replace key" chevron={false} onPress={async () => (await confirm(REPLACE_KEY)) && replaceKey(id)} />
-      {role === 'owner' && <ListItem icon="trash-outline" title="Delete integration" tone="danger" chevron={false} onPress={deleteIt} />}
-      {editing && <IntegrationSheet integration={integration} onSave={(fields) => edit(id, fields)} onClose={() => setEditing(false)} />}
+      <ListItem
+        icon="key-outline"
+        title="Replace key"
+        chevron={false}
+        onPress={async () => (await confirm(REPLACE_KEY)) && replaceKey(id)}
+      />
+      {role === 'owner' && (
+        <ListItem icon="trash-outline" title="Delete integration" tone="danger" chevron={false} onPress={deleteIt} />
+      )}
+      {editing && (
+        <IntegrationSheet
+          integration={integration}
+          onSave={(fields) => edit(id, fields)}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -31,7 +31,10 @@ export function IntegrationsScreen({ navigation }) {
         </Card>
       ))}
       {adding && (
-        <IntegrationSheet onSave={(fields) => create(fields).then(() => open(fields.id))} onClose={() => setAdding(false)} />
+        <IntegrationSheet
+          onSave={(fields) => create(fields).then(() => open(fields.id))}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Screen>
   );

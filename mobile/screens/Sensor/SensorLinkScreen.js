@@ -37,7 +37,14 @@ function LinkForm({ gauge, start }) {
       {(device || !integrationId) && (
         <>
           {gauges.map((one, index) => (
-            <ChannelFields key={one.id} form={form} gauge={one} fields={fields} optional={index > 0} named={gauges.length > 1} />
+            <ChannelFields
+              key={one.id}
+              form={form}
+              gauge={one}
+              fields={fields}
+              optional={index > 0}
+              named={gauges.length > 1}
+            />
           ))}
           {device && <OtherFields form={form} fields={fields} />}
           {!device?.sensors.length && (
@@ -58,13 +65,21 @@ function SourceChoice({ source, chooseSource }) {
   const options = [
     ...(sensorNetwork ? [{ value: NETWORK, label: 'The sensor network' }] : []),
     { value: OWN_KEY, label: SENSOR_PROTOCOLS.direct.name },
-    ...integrations.map(({ id, name, protocol }) => ({ value: id, label: `${name} (${SENSOR_PROTOCOLS[protocol].name})` })),
+    ...integrations.map(({ id, name, protocol }) => ({
+      value: id,
+      label: `${name} (${SENSOR_PROTOCOLS[protocol].name})`,
+    })),
   ];
   return (
     <>
       <ChoiceField label="It reports through" columns={1} options={options} value={source} onChange={chooseSource} />
       {integrations.length === 0 && (
-        <Button variant="text" icon="git-network-outline" title="Connect a LoRaWAN network" onPress={() => navigation.navigate('Integrations')} />
+        <Button
+          variant="text"
+          icon="git-network-outline"
+          title="Connect a LoRaWAN network"
+          onPress={() => navigation.navigate('Integrations')}
+        />
       )}
     </>
   );

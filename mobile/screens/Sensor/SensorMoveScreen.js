@@ -28,7 +28,12 @@ function CorrectionForm({ moves }) {
   return (
     <FormScreen form={form}>
       <MoveTimes form={form} />
-      <Button variant="secondary" icon="arrow-undo-outline" title="Take back the move" onPress={() => form.submit('undo')} />
+      <Button
+        variant="secondary"
+        icon="arrow-undo-outline"
+        title="Take back the move"
+        onPress={() => form.submit('undo')}
+      />
     </FormScreen>
   );
 }

@@ -4,10 +4,11 @@ import { FormScreen, SelectField, TextField } from '../../components/Form/index.
 import { MoveTimes } from '../../components/Sensor/MoveTimes.js';
 import { SensorGate } from '../../components/Sensor/SensorGate.js';
 import { Banner } from '../../components/ui/index.js';
+import { useRules } from '../../hooks/Alerts/useRules.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { NEW_GAUGE, STAYS, useReassignForm } from '../../hooks/Sensor/useSensorMove.js';
-import { useSites } from '../../hooks/Site/useSites.js';
+import { useOpenSites } from '../../hooks/Site/useSites.js';
 import { useRecords } from '../../hooks/Sync/useRecords.js';
 import { plural } from '../../utils/format.js';
 import { keyFor } from '../../utils/sensorEntry.js';
@@ -32,7 +33,7 @@ function ReassignForm(found) {
     navigation.goBack();
   }
   const form = useReassignForm({ sensor, channels, onMoved });
-  const sites = useSites().filter(({ mayManage }) => mayManage);
+  const sites = useOpenSites().filter(({ mayManage }) => mayManage);
   const noTargets = Object.fromEntries(channels.map((channel) => [keyFor('gaugeId', channel.sensor), null]));
   const leaving = channels.length > 1 ? 'Each gauge that it leaves' : channels[0].gauge?.label;
 
@@ -46,7 +47,13 @@ function ReassignForm(found) {
         onChange={(siteId) => form.set({ siteId, ...noTargets })}
       />
       {channels.map((channel) => (
-        <Target key={channel.sensor.id} form={form} {...channel} named={channels.length > 1} mayStay={channel.sensor.id !== sensor.id} />
+        <Target
+          key={channel.sensor.id}
+          form={form}
+          {...channel}
+          named={channels.length > 1}
+          mayStay={channel.sensor.id !== sensor.id}
+        />
       ))}
       <MoveTimes form={form} emptyText="Now" />
     </FormScreen>
@@ -56,7 +63,9 @@ function ReassignForm(found) {
 function Target({ form, sensor, gauge: present, named, mayStay }) {
   const target = form.field(keyFor('gaugeId', sensor));
   const thresholds = plural(useRecords('threshold', { gaugeId: sensor.gaugeId }).length, 'threshold');
-  const free = useGauges(form.values.siteId).filter(({ sensorId, unit }) => !sensorId && (!present || unit === present.unit));
+  const free = useGauges(form.values.siteId).filter(
+    ({ sensorId, unit }) => !sensorId && (!present || unit === present.unit),
+  );
   const options = [
     ...(present ? [{ value: NEW_GAUGE, label: 'Create a gauge' }] : []),
     ...free.map(asOption),
@@ -87,5 +96,10 @@ function Target({ form, sensor, gauge: present, named, mayStay }) {
 
 function Unwatched({ gauge }) {
   if (useRules(gauge).length > 0) return null;
-  return <Banner tone="warning" message={`${gauge.label} has no threshold or trigger level, so its movement will raise no alert.`} />;
+  return (
+    <Banner
+      tone="warning"
+      message={`${gauge.label} has no threshold or trigger level, so its movement will raise no alert.`}
+    />
+  );
 }

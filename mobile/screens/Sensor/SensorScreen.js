@@ -51,5 +51,12 @@ function SensorPanel({ sensor, site, channels }) {
 function FedGauge({ gauge }) {
   const navigation = useNavigation();
   const open = () => navigation.navigate('Gauge', { gaugeId: gauge.id }, { pop: true });
-  return <ListItem icon="analytics-outline" title={gauge.label} subtitle={useRecord('site', gauge.siteId)?.name} onPress={open} />;
+  return (
+    <ListItem
+      icon="analytics-outline"
+      title={gauge.label}
+      subtitle={useRecord('site', gauge.siteId)?.name}
+      onPress={open}
+    />
+  );
 }

@@ -5,12 +5,13 @@ import { pickOption } from '../../testing/gauges.js';
 
 const ago = (ms) => toIso(Date.now() - ms);
 const sensorId = crypto.randomUUID();
-const [gauge, reading] = aGaugeRead(0.52, { kind: 'connected', sensorId });
+const [gauge, reading] = aGaugeRead(0.9, { kind: 'connected', sensorId });
 const SENSOR = {
   ...{ entity: 'sensor', id: sensorId, siteId: SITE.id, gaugeId: gauge.id, serial: 'R1-0042', protocol: 'direct' },
   ...{ measureIntervalMin: 60, transmitIntervalMin: 60, pendingConfig: null, offset: 0, scale: 1, refusals: [] },
   ...{ batteryPct: 4, signalDbm: -97, lastSeenAt: ago(HOUR / 2), subscriptionEnd: '2090-06-30' },
   ...{ installedAt: ago(DAY), expected: { count: 0, at: ago(DAY) }, receivedCount: 20 },
+  ...{ valueField: 'value', lastFigure: 0.52, lastTakenAt: ago(HOUR) },
 };
 
 const openPanel = (fields, others = [gauge, reading]) =>

@@ -8,7 +8,12 @@ import { SENSOR_PROBLEMS } from '../../utils/sensorWording.js';
 const SEARCH = {
   label: 'Search sensors',
   textOf: ({ sensor, channels, site, problems }) =>
-    [sensor.serial, ...channels.map(({ gauge }) => gauge?.label), site.name, ...problems.map((name) => SENSOR_PROBLEMS[name].label)].join(' '),
+    [
+      sensor.serial,
+      ...channels.map(({ gauge }) => gauge?.label),
+      site.name,
+      ...problems.map((name) => SENSOR_PROBLEMS[name].label),
+    ].join(' '),
 };
 
 function byHealth({ problems: [worst] }) {

@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, HOUR, MINUTE } from '../../../domain/time.js';
-import { alertsOn, allReadings, linkTestSensor, measurement } from '../../testing/sensors.js';
+import {
+  addIntegration,
+  alertsOn,
+  allReadings,
+  linkTestSensor,
+  measurement,
+  newEui,
+  webhookOf,
+} from '../../testing/sensors.js';
 import { startTestServer } from '../../testing/server.js';
 import { rollUp } from '../series/rollUp.js';
 
@@ -112,3 +120,36 @@ test('a series in any order, with repeats, gives the readings, latest value and 
   });
   await fc.assert(property, { seed: 20_270_106, numRuns: 20 });
 });
+
+const mirrored = (series) => series.map((one) => ({ ...one, value: 1 - one.value }));
+const withTwoAxes = ({ value, ...rest }) => ({ ...rest, x: value, y: 1 - value });
+
+for (const protocol of ['direct', 'chirpstack', 'things-stack']) {
+  test(`so does each channel of a device that has several (${protocol})`, async () => {
+    const integration = protocol !== 'direct' && (await addIntegration(owner, { protocol }));
+    const property = fc.asyncProperty(scenario, async (given) => {
+      const device = { serial: newEui(), integrationId: integration.id };
+      const [x, y] = [
+        await linkTestSensor(server, owner, { ...device, valueField: 'x' }),
+        await linkTestSensor(server, owner, { ...device, valueField: 'y' }),
+      ];
+      const post = integration
+        ? ({ measurements }) => webhookOf(server, integration)(x.serial, { measurements })
+        : x.send;
+      const send = ({ measurements }) => post({ measurements: measurements.map(withTwoAxes) });
+      assert.equal(await deliver({ send, gauge: y.gauge }, given), 2 * given.series.length);
+
+      // A sample with no temperature would take that of a neighbour in its uplink, so these have none.
+      const series = given.series.map((one) => ({ ...one, tempC: integration ? null : one.tempC }));
+      for (const [{ gauge }, measurements] of [
+        [x, series],
+        [y, mirrored(series)],
+      ]) {
+        const ordered = await linkTestSensor(server, owner);
+        await ordered.send({ measurements });
+        assert.deepEqual(await outcomeOf(gauge), await outcomeOf(ordered.gauge));
+      }
+    });
+    await fc.assert(property, { seed: 20_270_107, numRuns: 4 });
+  });
+}

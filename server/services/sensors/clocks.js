@@ -31,7 +31,7 @@ function clockError(times, sentAt) {
   return !times.some(isSound) || (error > CLOCK_TOLERANCE && error < DAY) ? error : 0;
 }
 
-/** Gives each figure of an uplink its `takenAt`. */
+/** Gives each figure of an uplink its `takenAt`, which is NaN for a sample whose time cannot be true. */
 export function dateFigures(figures, sentAt) {
   const samples = figures.filter(({ sampledAt }) => sampledAt !== undefined);
   const error = clockError(
@@ -42,7 +42,9 @@ export function dateFigures(figures, sentAt) {
   const fresh = samples.filter(({ sampledAt }) => Math.abs(sampledAt - error - sentAt) <= CLOCK_TOLERANCE);
   const repeats = ({ path, value }) => fresh.some((sample) => sample.path === path && sample.value === value);
   return figures.flatMap(({ sampledAt, ...figure }) => {
-    if (sampledAt !== undefined) return { ...figure, takenAt: sampledAt - error };
+    const takenAt = sampledAt - error;
+    if (sampledAt !== undefined)
+      return { ...figure, takenAt: isBetween(takenAt, FIRST_UPLINK, sentAt) ? takenAt : NaN };
     return repeats(figure) ? [] : { ...figure, takenAt: sentAt };
   });
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { configState, expectedMeasurements } from '../../../domain/sensors.js';
 import { HOUR, MINUTE } from '../../../domain/time.js';
+import { createSimulatedSensor } from '../../../standins/sensor.js';
 import { linkTestSensor, measurement } from '../../testing/sensors.js';
 import { startTestServer } from '../../testing/server.js';
 
@@ -66,4 +67,33 @@ test('measurements received stand against those expected, across a change of int
   assert.deepEqual([sensor.receivedCount, expectedMeasurements(sensor, server.now())], [3, 4]);
   // The last half hour may still be in the sensor's buffer.
   assert.equal(expectedMeasurements(sensor, server.now() + 2 * HOUR), 7);
+});
+
+test('a healthy sensor that is handed a longer interval never shows it as not applied', async () => {
+  const linked = await linkTestSensor(server, owner);
+  const standIn = createSimulatedSensor({
+    url: server.url,
+    key: linked.key,
+    serial: linked.serial,
+    startAt: server.now(),
+  });
+  await configure(linked, 60, 120);
+  const states = new Set();
+  for (let minute = 0; minute < 200; minute += 20) {
+    server.skip(20 * MINUTE);
+    await standIn.runUntil(server.now());
+    states.add(configState(await owner.fresh(linked.id), server.now()));
+  }
+  assert.deepEqual([...states], ['pending', 'applied']);
+});
+
+test('unchanged intervals are not sent, unless the sensor has been handed others', async () => {
+  const linked = await linkTestSensor(server, owner);
+  const pendingAfter = async (...pair) => (await configure(linked, ...pair)).body.sensor.pendingConfig;
+  assert.equal(await pendingAfter(60, 60), null);
+  assert.deepEqual(await pendingAfter(60, 120), await pendingAfter(60, 120));
+  assert.equal(await pendingAfter(60, 60), null);
+  await pendingAfter(60, 120);
+  await linked.send({});
+  assert.equal((await pendingAfter(60, 60)).transmitIntervalMin, 60);
 });

@@ -23,8 +23,8 @@ const conditionFields = (sensor) =>
 
 function nearest(figures, time) {
   const distance = ({ takenAt }) => Math.abs(takenAt - time);
-  const best = figures.reduce((a, b) => (distance(b) < distance(a) ? b : a), figures[0]);
-  return best && distance(best) <= HOUR ? best : undefined;
+  const near = figures.filter((figure) => distance(figure) <= HOUR);
+  return near.reduce((a, b) => (distance(b) < distance(a) ? b : a), near[0]);
 }
 
 /** A channel's measurements among dated figures, as a direct sensor would send them: in `unit` and °C. */
@@ -34,7 +34,7 @@ export function measurementsIn(figures, sensor, unit) {
     const temperature = nearest(temperatures, figure.takenAt);
     const scale = scaleToGauge(figure, unit);
     return {
-      takenAt: new Date(figure.takenAt).toJSON(),
+      takenAt: new Date(figure.takenAt).toJSON() ?? 'impossible',
       value: scale ? tidy(figure.value * scale) : figure.value,
       tempC: temperature && toCelsius(temperature),
       humidityPct: nearest(humidities, figure.takenAt)?.value,

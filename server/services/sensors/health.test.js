@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { describeAlert, isOpenAlert } from '../../../domain/alerts.js';
 import { deviceHealth } from '../../../domain/sensors.js';
 import { DAY, HOUR, MINUTE, toIso } from '../../../domain/time.js';
 import { startSensorNetworkStandIn } from '../../../standins/sensorNetwork.js';
@@ -96,12 +97,16 @@ test('a sensor that was sent a longer interval is given time to acknowledge it, 
   assert.equal(await countAfter(31 * MINUTE), 1);
 });
 
-test('an unlinked sensor, and one on a deleted gauge, alert nobody', async () => {
-  const [unlinked, orphan] = [await linked(), await linked()];
+test('an unlinked sensor, and one on a deleted or archived gauge, alert nobody', async () => {
+  const [unlinked, orphan, archived] = [await linked(), await linked(), await linked()];
+  await owner.edit('gauge', archived.gauge.id, { status: 'archived' });
   await owner.delete(unlinked.path);
   await owner.remove('gauge', orphan.gauge.id);
   assert.equal(await unlinked.countAfter(DAY), 0);
   assert.equal((await owner.fresh(orphan.id)).offline, false);
+  assert.deepEqual(await archived.alerts(), []);
+  await owner.edit('gauge', archived.gauge.id, { status: 'active' });
+  assert.deepEqual([await archived.countAfter(2 * HOUR), await archived.countAfter(3 * HOUR)], [0, 1]);
 });
 
 test('a subscription alerts 30 days before its end and on the day, and again after a renewal', async () => {
@@ -121,4 +126,39 @@ test('a subscription that has already expired alerts once, on linking', async ()
   const { alerts, countAfter } = await linked({ subscriptionEnd: '2020-01-01' });
   assert.equal((await alerts('subscription')).length, 1);
   assert.equal(await countAfter(HOUR, 'subscription'), 1);
+});
+
+test('a sensor that only makes contact is not healthy, and after a day it alerts once', async () => {
+  const { send, alerts, id } = await linked();
+  const problems = async () => deviceHealth([await owner.fresh(id)], server.now()).problems;
+  await send({ measurements: [measurement(server.now(), 1)] });
+  for (let step = 1; step <= 15; step++) {
+    await server.advance(2 * HOUR);
+    await send({ batteryPct: 90 });
+    if (step === 2) assert.deepEqual([await problems(), await alerts()], [['idle'], []]);
+  }
+  assert.deepEqual(
+    (await alerts()).map(({ code }) => code),
+    ['sensor_idle'],
+  );
+  await send({ measurements: [measurement(server.now(), 1)] });
+  assert.deepEqual([await problems(), (await alerts()).some(isOpenAlert)], [[], false]);
+});
+
+test('offline and subscription alerts say when they are over, also after a renewal with the network itself', async () => {
+  const { send, alerts, serial, gauge, id } = await linked({ subscriptionEnd: '2020-01-01' });
+  await server.advance(4 * HOUR);
+  assert.equal((await alerts()).filter(isOpenAlert).length, 2);
+  network.devices.set(serial, '2098-01-01');
+  await send({});
+  await server.advance(61 * MINUTE);
+
+  assert.equal((await owner.fresh(id)).subscriptionEnd, '2098-01-01');
+  const endings = (await alerts()).map((alert) => [isOpenAlert(alert), describeAlert(alert, gauge).split('. ')[1]]);
+  assert.deepEqual(endings, [
+    [false, 'It has since been renewed.'],
+    [false, 'It is reporting again.'],
+  ]);
+  const mails = await server.mails(owner.user.email);
+  assert.equal(mails.filter(({ text }) => new RegExp(`${serial}.*reporting again`).test(text)).length, 1);
 });

@@ -112,6 +112,12 @@ describe('with a sensor network', () => {
     network.failWith = null;
   });
 
+  test('a sensor that is not on it can be linked with its own key, which the network cannot speak for', async () => {
+    const { sensor, send, serial } = await linkTestSensor(server, owner, { ownKey: true });
+    assert.deepEqual([sensor.subscriptionEnd, (await send(measurement(EARLIER, 1))).stored], [null, 1]);
+    assert.equal((await asNetwork({ serial })).status, 404);
+  });
+
   test('a serial belongs to one account at a time, however many claim it at once', async () => {
     const serial = registered();
     const devices = [owner, stranger, owner, stranger];

@@ -17,7 +17,7 @@ const MOST_DEPTH = 12;
 const LONGEST_PATH = 120;
 const LONGEST_UNIT = 20;
 
-const NUMBER_AND_UNIT = /^([+-]?\d+(?:[.,]\d+)?) ?([\p{L}°%℃℉][\p{L}/]{0,7})$/u;
+const NUMBER_AND_UNIT = /^(?!0x)([+-]?\d+(?:[.,]\d+)?) ?([\p{L}°%℃℉][\p{L}/]{0,7})$/u;
 const TIME_KEY = /^(ts|t|at|date|epoch|(taken|measured|sampled)_?at|\w{0,30}time(_?stamp)?)$/i;
 const NAME_KEY = /^(variable|name|field|type)$/i;
 // As seconds this is in 2001, and a smaller number is a duration or a count unless it is called a timestamp.

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { DAY, HOUR, MINUTE, toIso } from '../../../domain/time.js';
 import { alertsOn, allReadings, linkTestSensor, measurement } from '../../testing/sensors.js';
@@ -136,4 +137,57 @@ test('messages that race with moves each land once', async () => {
     gauges.reduce((sum, { id }) => sum + owner.records.get(id).readingCount, 0),
     40,
   );
+});
+
+test('a move says how many measurements it concerns, and can be corrected and taken back', async () => {
+  const linked = await linkTestSensor(server, owner);
+  await linked.send({ measurements: SERIES });
+  await owner.create('reply', { readingId: (await owner.fresh(linked.gauge.id)).latest.id, text: 'Odd' });
+  const trial = await reassign(linked, { removedAt: TRIP.removedAt, dryRun: true });
+  assert.deepEqual(
+    [trial.body.measurements, await kept(linked.gauge)],
+    [{ moved: 0, rejected: 4, restored: 0 }, [0, 1, 2, 3, 4, 5]],
+  );
+
+  const { gauge } = await reassign(linked, { removedAt: TRIP.removedAt });
+  const both = async () => [await charted(linked.gauge), await charted(gauge)];
+  const correct = async (times) => (await owner.patch(`${linked.path}/move`, times)).body;
+  assert.deepEqual(await both(), [[0, 1], []]);
+  assert.deepEqual((await correct({ installedAt: toIso(at(3)) })).measurements, { moved: 0, rejected: 0, restored: 3 });
+  assert.deepEqual(await both(), [
+    [0, 1],
+    [3, 4, 5],
+  ]);
+  const { measurements, sensor } = await correct({ removedAt: toIso(at(4)), installedAt: toIso(at(5)) });
+  assert.deepEqual([measurements, sensor.receivedCount], [{ moved: 1, rejected: 1, restored: 1 }, 1]);
+  assert.deepEqual([await both(), (await owner.fresh(gauge.id)).baseline.value], [[[0, 1, 2, 3], [5]], 5]);
+
+  for (let tap = 0; tap < 2; tap++) await owner.post(`${linked.path}/move/undo`, { gaugeId: gauge.id });
+  assert.deepEqual([await kept(linked.gauge), await charted(gauge)], [[0, 1, 2, 3, 4, 5], []]);
+  const [old, next] = [await owner.fresh(linked.gauge.id), await owner.fresh(gauge.id)];
+  assert.deepEqual([old.status, old.sensorId, next.sensorId], ['active', linked.id, null]);
+  assert.equal((await linked.send({ measurements: SERIES })).duplicates, 6);
+});
+
+test('a gauge made for a move comes only with the move, and has the thresholds of the old one', async () => {
+  const { path, gauge, send } = await linkTestSensor(server, owner, { offset: 78 });
+  await owner.create('threshold', {
+    gaugeId: gauge.id,
+    series: 'raw',
+    op: 'gt',
+    value: 1.5,
+    recipients: ['a@example.org'],
+  });
+  const move = { gaugeId: randomUUID(), newGauge: { siteId: (await owner.createSite()).id, label: 'Pier 4' } };
+  assert.equal((await owner.post(`${path}/reassign`, { ...move, dryRun: true })).status, 200);
+  assert.equal((await owner.post(`${path}/reassign`, { ...move, removedAt: toIso(server.now() + DAY) })).status, 400);
+  assert.equal(await owner.fresh(move.gaugeId), undefined);
+
+  for (let tap = 0; tap < 2; tap++) assert.equal((await owner.post(`${path}/reassign`, move)).status, 200);
+  await send({ measurements: [measurement(server.now(), 80)] });
+  assert.deepEqual(
+    (await alertsOn(owner, { id: move.gaugeId })).map(({ value }) => value),
+    [2],
+  );
+  assert.equal((await server.mails('a@example.org')).filter(({ subject }) => subject.includes('Pier 4')).length, 1);
 });

@@ -68,3 +68,11 @@ test('nor does a retry so late that the network has forgotten the first', async 
   assert.equal((await renew()).body.sensor.subscriptionEnd, '2091-06-30');
   assert.equal(network.purchases.length, 1);
 });
+
+test('a year that was bought from the network itself is found, and is not bought again', async () => {
+  network.devices.set(linked.serial, '2091-06-30');
+  assert.equal((await renew({ from: '2090-06-30' })).body.sensor.subscriptionEnd, '2091-06-30');
+  network.devices.set(linked.serial, '2092-06-30');
+  await owner.post(`${linked.path}/subscription`);
+  assert.deepEqual([await shownEnd(), network.purchases], ['2092-06-30', []]);
+});
