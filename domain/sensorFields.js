@@ -14,7 +14,7 @@ export const scaleToGauge = ({ unit }, gaugeUnit) => fileUnit(gaugeUnit, unit)?.
 
 const temperatureUnitOf = ({ unit }) =>
   TEMPERATURE_UNITS[
-    /^(?:°|deg(?:rees)?)? ?(c|f|k)(?:el|elsius|ahrenheit|elvin)?$/i.exec(unit?.normalize('NFKC'))?.[1].toUpperCase()
+    /^(?:°|o|deg(?:rees)?)? ?(c|f|k)(?:el|elsius|ahrenheit|elvin)?$/i.exec(unit?.normalize('NFKC'))?.[1].toUpperCase()
   ];
 
 export const toCelsius = (field) => (temperatureUnitOf(field) ?? TEMPERATURE_UNITS.C).toCelsius(field.value);
@@ -40,10 +40,13 @@ export function batteryUnitOf(field, before) {
 }
 
 const isBattery = (field) =>
-  POWER.test(wordsOf(field)) && !/\b(status|state|alarm|low|change|threshold)\b/.test(wordsOf(field));
+  POWER.test(wordsOf(field)) &&
+  !/\b(status|state|alarm|low|good|life|change|threshold|limit)\b/.test(wordsOf(field)) &&
+  // A flag, or a setting.
+  field.value > 1;
 const isTemperature = (field) =>
   !isHousekeeping(field) &&
-  !/\b(dew|change)\b/.test(wordsOf(field)) &&
+  !/\b(dew|changed?|threshold|target|setpoint|mcu|cpu)\b/.test(wordsOf(field)) &&
   (Boolean(temperatureUnitOf(field)) || /\btemp/.test(wordsOf(field)));
 
 const MEASURED = {

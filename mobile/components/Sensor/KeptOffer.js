@@ -49,8 +49,17 @@ function KeptSheet({ channels, onClose }) {
   );
   return (
     <Sheet title="Earlier measurements" onClose={onClose} footer={footer}>
-      <Text>These arrived before the gauge could take them. They will be charted and judged like any others.</Text>
+      <Text>
+        These arrived before the gauge was set up to take them. They will be charted and judged like any others.
+      </Text>
       {offer?.count > 0 && <Text variant="strong">{periodOf(offer)}</Text>}
+      {offer?.replacing > 0 && (
+        <Banner
+          tone="warning"
+          title={`This replaces ${plural(offer.replacing, 'reading')}`}
+          message="They came through the field that was chosen before. To undo it, choose that field again."
+        />
+      )}
       <DateField
         label="Only from"
         withTime

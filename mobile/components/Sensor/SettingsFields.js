@@ -52,7 +52,7 @@ export function ChannelFields({ form, gauge, fields, optional, named }) {
           <Text variant="caption">
             {needsScale(field, gauge)
               ? `This field is in ${field.unit}. As the scale, give the ${symbol} for each ${field.unit}, from the sensor’s data sheet.`
-              : `A reading is (figure − offset) × scale, in ${symbol}. These are the gauge’s zero and factor.`}
+              : `A reading is (figure − offset) × scale, in metric units. These are the gauge’s zero and factor.`}
           </Text>
         </>
       )}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { isDerived } from '../../../domain/points.js';
 import { KEPT } from '../../../domain/sensors.js';
@@ -56,6 +56,7 @@ function LinkedGauge({ sensor }) {
 
 function GaugeChoice({ device, firstSiteId }) {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const sites = useOpenSites().filter(({ mayManage }) => mayManage);
   const [siteId = firstSiteId ?? sites[0]?.id, setSiteId] = useState();
   const free = useGauges(siteId).filter((gauge) => !gauge.sensorId && gauge.status === 'active' && !isDerived(gauge));
@@ -73,7 +74,7 @@ function GaugeChoice({ device, firstSiteId }) {
       {free.length > 0 && (
         <SelectField
           // The dropdown would go on showing a choice that was not carried through.
-          key={free.length}
+          key={focused}
           label="Link it to"
           placeholder="Choose a gauge…"
           options={free.map(({ id, label, model }) => ({ value: id, label, note: model }))}

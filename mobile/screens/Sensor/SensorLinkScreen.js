@@ -9,6 +9,7 @@ import { ChannelFields, OtherFields } from '../../components/Sensor/SettingsFiel
 import { Banner, Button, Card } from '../../components/ui/index.js';
 import { useIntegrations } from '../../hooks/Sensor/useIntegrations.js';
 import { NETWORK, OWN_KEY, useSensorLinkForm } from '../../hooks/Sensor/useSensorLinkForm.js';
+import { useRecords } from '../../hooks/Sync/useRecords.js';
 import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 
 export function SensorLinkScreen({ route }) {
@@ -21,6 +22,8 @@ function LinkForm({ gauge, start }) {
   const onLinked = ({ id }) => navigation.replace('Sensor', { sensorId: id });
   const { form, gauges, integrationId, device, ...choices } = useSensorLinkForm({ gauge, start, onLinked });
   const fields = device?.fields ?? [];
+  const namesakes = useRecords('sensor', { serial: form.values.serial.trim() });
+  const isNewDevice = (device?.sensors ?? namesakes).length === 0;
   return (
     <FormScreen form={form} saveTitle="Link sensor">
       {!start.serial && <SourceChoice {...choices} />}
@@ -47,7 +50,7 @@ function LinkForm({ gauge, start }) {
             />
           ))}
           {device && <OtherFields form={form} fields={fields} />}
-          {!device?.sensors.length && (
+          {isNewDevice && (
             <Card title="Its present intervals">
               <IntervalFields form={form} />
             </Card>

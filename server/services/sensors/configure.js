@@ -65,7 +65,7 @@ export const changeSettings = (app, caller, { recompute, ...settings }) =>
     const gauge = await gauges.byId(transaction.db, sensor.gaugeId);
     const calibration = await calibrateGauge(transaction, gauge, settings, recompute ? 'mistake' : 'instrument');
     const changed = withSettings(sensor, { ...settings, ...calibration });
-    // Any kept uplink may make sense now.
-    if (differ(sensor, changed, ['valueField', 'offset', 'scale'])) changed.missedSince ??= sensor.installedAt;
+    // Every kept uplink now reads differently.
+    if (differ(sensor, changed, ['valueField', 'tempField'])) changed.missedSince = 0;
     return { sensor: await saveSensor(transaction, changed) };
   });

@@ -3,6 +3,7 @@ import { batteryUnitOf } from '../../../domain/sensorFields.js';
 import { toIso } from '../../../domain/time.js';
 import { batteryInVolts, intervalsApplied } from './configure.js';
 import { figuresAt } from './fields.js';
+import { isLongIdle } from './health.js';
 
 // What a message does to the row of each of its channels, apart from storing measurements.
 
@@ -43,6 +44,8 @@ export function noteUplinkStatus(sensor, { figures, batteryPct, signalDbm, note 
 /** A sensor that sends nothing usable is as good as silent, from its first such message. */
 function noteSilence(sensor, { taken, refused }, now) {
   const accepted = taken.length > 0;
+  // After a long silence, mere contact neither ends its alert nor raises a second.
+  if (sensor.offline && isLongIdle(sensor)) sensor.idle = true;
   if (accepted || !sensor.refusing) Object.assign(sensor, { quietSince: now, offline: false });
   if (accepted || refused.length > 0) sensor.refusing = !accepted;
 }
@@ -61,12 +64,14 @@ function exchangeConfig(sensor, ack, now) {
 
 /** Records a message on the channel of a delivery, and gives any config for the reply. */
 export function noteContact(delivery, { body, uplink }, now) {
-  const { sensor, refused, missed } = delivery;
+  const { sensor, refused } = delivery;
   sensor.lastSeenAt = now;
   if (uplink) noteUplinkStatus(sensor, uplink, now);
   else noteStatus(sensor, body, now);
   noteSilence(sensor, delivery, now);
-  if (refused.length > 0) noteRefusal(sensor, now, refused[0].error.message, refused.length);
-  if (missed) sensor.missedSince ??= now;
+  if (refused.length > 0) {
+    noteRefusal(sensor, now, refused[0].error.message, refused.length);
+    sensor.missedSince ??= now;
+  }
   return exchangeConfig(sensor, body?.ack, now);
 }

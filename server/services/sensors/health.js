@@ -54,12 +54,14 @@ function checkSilence(sensor, now) {
   return { kind: 'offline', code: sensor.refusing ? 'sensor_refused' : 'sensor_silent', params };
 }
 
-/** The panel says so sooner. Mail waits a day, since a sensor may be switched on well before it is fitted. */
+/** The panel says so sooner. An alert waits a day, since a sensor may be switched on well before it is fitted. */
+export const isLongIdle = (sensor) => isIdle(sensor) && idleMinutes(sensor) * MINUTE >= DAY;
+
 function checkIdle(sensor) {
-  const [wasIdle, minutes] = [sensor.idle, idleMinutes(sensor)];
-  sensor.idle = isIdle(sensor) && (wasIdle || (!sensor.refusing && minutes * MINUTE >= DAY));
+  const wasIdle = sensor.idle;
+  sensor.idle = isLongIdle(sensor) && (wasIdle || !sensor.refusing);
   if (wasIdle || !sensor.idle) return null;
-  return { kind: 'offline', code: 'sensor_idle', params: { serial: sensor.serial, minutes } };
+  return { kind: 'offline', code: 'sensor_idle', params: { serial: sensor.serial, minutes: idleMinutes(sensor) } };
 }
 
 const isWatched = (gauge) => gauge?.deletedAt === null && gauge.status === 'active';
@@ -67,12 +69,17 @@ const isWatched = (gauge) => gauge?.deletedAt === null && gauge.status === 'acti
 /** A device has one alert of a kind, on the first of its gauges to have the trouble. */
 function check(channels, gaugesById, checks, now) {
   const due = [];
-  for (const sensor of channels) {
-    const gauge = gaugesById.get(sensor.gaugeId);
-    for (const run of isWatched(gauge) ? checks : []) {
+  const watched = channels.filter(({ gaugeId }) => isWatched(gaugesById.get(gaugeId)));
+  for (const sensor of watched) {
+    for (const run of checks) {
       const alert = run(sensor, now);
-      if (alert && !due.some(({ kind }) => kind === alert.kind)) due.push({ gauge, ...alert });
+      if (alert && !due.some(({ kind }) => kind === alert.kind))
+        due.push({ gauge: gaugesById.get(sensor.gaugeId), ...alert });
     }
+  }
+  if (watched.length > 0 && watched.length < channels.length) {
+    const [{ batteryAlerted, subscriptionAlerted }] = watched;
+    for (const sensor of channels) Object.assign(sensor, { batteryAlerted, subscriptionAlerted });
   }
   return due;
 }

@@ -1,4 +1,5 @@
 import { distinct, indexById } from '../../../domain/collections.js';
+import { isHousekeeping } from '../../../domain/sensorFields.js';
 import { KEPT, serialKeyOf } from '../../../domain/sensors.js';
 import { CLOCK_TOLERANCE, MINUTE, toIso } from '../../../domain/time.js';
 import { devicesHeardBy, heardDevices, keptUplinks } from '../../data/heardDevices.js';
@@ -84,5 +85,7 @@ export class HeardDevices {
 
 export const describeHeard = (row) => ({
   ...heardDevices.toWire(row),
-  fields: row.fields.map(({ path, value, unit }) => ({ path, value, unit })),
+  fields: row.fields
+    .map(({ path, value, unit }) => ({ path, value, unit }))
+    .sort((a, b) => isHousekeeping(a) - isHousekeeping(b)),
 });

@@ -58,6 +58,7 @@ test('uplinks from before a link are offered to each gauge, from a chosen time, 
   assert.deepEqual([x.key, await valuesOn(x.gauge)], [null, []]);
   assert.deepEqual((await owner.get(`${x.path}/kept`)).body, {
     count: 3,
+    replacing: 0,
     from: toIso(start + HOUR),
     to: toIso(start + 3 * HOUR),
   });
@@ -93,6 +94,17 @@ test('what a wrong field or a missing offset refused is offered once that is put
 
   await server.advance(20 * DAY);
   assert.deepEqual([await devices(), await server.app.db.selectFrom('kept_uplinks').selectAll().execute()], [[], []]);
+});
+
+test('readings that came through the wrong axis are counted, and replaced unless someone has discussed them', async () => {
+  const [{ uplink, link }, eui] = [await connect(), newEui()];
+  const { path, gauge } = await link(eui, { valueField: 'y' });
+  for (const x of [1, 2, 3]) await uplink(eui, { x, y: 40 }, { at: server.now() - (4 - x) * HOUR });
+  await owner.create('reply', { readingId: (await owner.fresh(gauge.id)).latest.id, text: 'Odd' });
+  await owner.patch(path, { valueField: 'x' });
+  assert.equal((await owner.get(`${path}/kept`)).body.replacing, 2);
+  await owner.post(`${path}/kept`);
+  assert.deepEqual([await valuesOn(gauge), (await owner.fresh(gauge.id)).baseline.value], [[1, 2, 40], 1]);
 });
 
 test("a device's oldest uplinks give way to its newest, and a full integration still feeds linked devices", async () => {

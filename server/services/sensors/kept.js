@@ -1,8 +1,9 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { indexById } from '../../../domain/collections.js';
 import { KEPT } from '../../../domain/sensors.js';
 import { DAY, toIso, toMs } from '../../../domain/time.js';
 import { heardDevices, keptUplinkIds, keptUplinks } from '../../data/heardDevices.js';
-import { storedReadingIds } from '../../data/sensors.js';
+import { readings } from '../../data/readings.js';
 import { recordReadings } from '../readings/record.js';
 import { keepNew, possibleRepeats, readDelivery } from './deliveries.js';
 import { describeHeard, heardIdOf } from './heard.js';
@@ -12,6 +13,8 @@ import { loadGauges } from './places.js';
 // Kept uplinks are offered, and never added unasked: a device is often switched on at a desk before it is fitted.
 
 const UPLINKS_PER_STEP = 250;
+// What a recalibration may have left of a stored value.
+const ROUNDING = 1e-6;
 
 /** The ids of the uplinks that may hold something for a sensor, oldest first, a step's worth at a time. */
 async function* stepsFor({ db, now }, sensor) {
@@ -23,34 +26,47 @@ async function* stepsFor({ db, now }, sensor) {
   }
 }
 
-/** The readings that these uplinks add to the sensor's gauge with its present settings, as `changes`. */
-async function readKept({ db, now }, sensor, ids, { from, known }) {
+/** What a stored reading becomes if it came through another field. Null if not, or if someone has touched it since. */
+function corrected(before, { gaugeId, value, asRead, tempC, tempOrigin }) {
+  if (before.seq !== null || before.gaugeId !== gaugeId) return null;
+  const after = { ...before, value, asRead, ...(tempC !== null && { tempC, tempOrigin }) };
+  return Math.abs(value - before.value) > ROUNDING || after.tempC !== before.tempC ? after : null;
+}
+
+/** The `changes` that these uplinks make to the sensor's gauge with its present settings. Ids in `seen` are passed over. */
+async function readKept({ db, now }, sensor, ids, { from, seen }) {
   const places = await loadGauges(db, [sensor]);
   const uplinks = (await keptUplinks.byIds(db, ids)).sort((a, b) => a.takenAt - b.takenAt);
-  const deliveries = uplinks.map(({ figures }) => {
-    const uplink = { figures: figures.filter(({ takenAt }) => !from || takenAt >= toMs(from)) };
-    return readDelivery({ uplink }, sensor, { channels: [sensor], places, now });
-  });
-  for (const id of await storedReadingIds(db, possibleRepeats(deliveries))) known.add(id);
+  const isWanted = ({ gaugeId, approval, takenAt }) =>
+    gaugeId === sensor.gaugeId && approval === 'approved' && takenAt >= (toMs(from) ?? -Infinity);
+  const taken = uplinks
+    .flatMap((uplink) => readDelivery({ uplink }, sensor, { channels: [sensor], places, now }).taken)
+    .filter(({ reading }) => isWanted(reading));
+
+  const stored = indexById(await readings.byIds(db, possibleRepeats([{ sensor, taken }])));
   const changes = [];
-  for (const delivery of deliveries) {
-    const taken = delivery.taken.filter(
-      ({ reading }) => reading.gaugeId === sensor.gaugeId && reading.approval === 'approved',
-    );
-    keepNew({ sensor, taken }, known, changes);
+  for (const { reading, figure } of taken) {
+    const before = !seen.has(reading.id) && stored.get(reading.id);
+    const after = before && corrected(before, reading);
+    if (before) seen.add(before.id);
+    if (after) changes.push({ before, after });
+    if (after?.takenAt === sensor.lastTakenAt) sensor.lastFigure = figure;
   }
+  keepNew({ sensor, taken }, seen, changes);
   return { changes, gaugesById: places.gaugesById };
 }
 
-/** How many measurements the gauge could gain, with the times of the first and the last. */
+/** How many measurements the gauge could gain, how many of those would replace one, and when they were taken. */
 export async function describeKept(app, { record }, { from }) {
-  const [found, known] = [[], new Set()];
+  const [times, seen] = [[], new Set()];
+  let replacing = 0;
   for await (const ids of stepsFor(app, record)) {
-    const { changes } = await readKept({ db: app.db, now: app.now() }, { ...record }, ids, { from, known });
-    for (const { after } of changes) found.push(after.takenAt);
+    const { changes } = await readKept({ db: app.db, now: app.now() }, { ...record }, ids, { from, seen });
+    for (const { after } of changes) times.push(after.takenAt);
+    replacing += changes.filter(({ before }) => before).length;
   }
-  found.sort((a, b) => a - b);
-  return { count: found.length, from: toIso(found[0]), to: toIso(found.at(-1)) };
+  times.sort((a, b) => a - b);
+  return { count: times.length, replacing, from: toIso(times[0]), to: toIso(times.at(-1)) };
 }
 
 export const declineKept = (app, caller) =>
@@ -63,7 +79,7 @@ export async function takeKept(app, caller, { from }) {
   let stored = 0;
   for await (const ids of stepsFor(app, caller.record)) {
     stored += await withOwnSensor(app, caller, async (transaction, sensor) => {
-      const { changes, gaugesById } = await readKept(transaction, sensor, ids, { from, known: new Set() });
+      const { changes, gaugesById } = await readKept(transaction, sensor, ids, { from, seen: new Set() });
       await recordReadings(transaction, gaugesById, changes);
       const isMended = changes.length > 0 && sensor.refusing;
       const mended = isMended && { refusing: false, offline: false, quietSince: sensor.lastSeenAt };

@@ -52,11 +52,12 @@ async function claimDevice(db, userId, claim) {
   const roles = await rolesBySite(db, userId, distinct(found, 'siteId'));
   const isOurs = (other) => accountOf(other) === claim.accountId;
   const channels = found.map((other) => ({ ...other, isMine: isOurs(other) && mayManage(roles.get(other.siteId)) }));
-  const holder = channels.find(
-    (other) => isOnLiveGauge(other) && (!other.isMine || other.valueField === claim.valueField),
-  );
+  const mayShare = (other) =>
+    other.isMine && other.valueField !== claim.valueField && (usesWebhook(other) || !claim.integrationId);
+  const holder = channels.find((other) => isOnLiveGauge(other) && !mayShare(other));
   if (!holder) return channels;
-  const advice = holder.isMine ? '. To feed a second gauge, it needs another field.' : '';
+  const advice =
+    holder.isMine && holder.valueField === claim.valueField ? '. To feed a second gauge, it needs another field.' : '';
   const message = `This serial is already linked to ${isOurs(holder) ? 'one of your gauges' : 'another account'}${advice}`;
   throw new Refusal(409, 'conflict', message, { fields: { serial: message } });
 }

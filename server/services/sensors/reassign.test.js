@@ -167,6 +167,8 @@ test('a move says how many measurements it concerns, and can be corrected and ta
   const [old, next] = [await owner.fresh(linked.gauge.id), await owner.fresh(gauge.id)];
   assert.deepEqual([old.status, old.sensorId, next.sensorId], ['active', linked.id, null]);
   assert.equal((await linked.send({ measurements: SERIES })).duplicates, 6);
+  await owner.post(`${linked.path}/reassign`, { gaugeId: gauge.id, ...TRIP });
+  assert.deepEqual(await charted(gauge), [4, 5]);
 });
 
 test('a gauge made for a move comes only with the move, and has the thresholds of the old one', async () => {

@@ -81,22 +81,23 @@ async function resettleGauge(transaction, sensor, { gaugeId, siteId, from, after
   await recordReadings(transaction, gaugesById, staying);
   const arrivals = (await withoutTwins(db, sensor, copies)).map((copy) => ({ before: null, after: copy }));
   await recordReadings(transaction, gaugesById, arrivals);
-  const present = { gaugeId: sensor.gaugeId, approval: 'approved' };
-  sensor.receivedCount = await countMeasurements(db, present, { from: sensor.installedAt });
 
-  if (page.length < READINGS_PER_STEP) return;
+  if (page.length < READINGS_PER_STEP) {
+    const present = { gaugeId: sensor.gaugeId, approval: 'approved' };
+    sensor.receivedCount = await countMeasurements(db, present, { from: sensor.installedAt });
+    return;
+  }
   const { id, takenAt } = page.at(-1);
   transaction.schedule('resettleReadings', { sensorId: sensor.id, gaugeId, siteId, from, after: { id, takenAt } });
 }
 
 /** Makes stored measurements follow a change to a sensor's moves. The caller saves the sensor as it is `after`. */
 export async function resettleReadings(transaction, before, after) {
-  const siteIds = new Map([before, ...before.formerPlaces].map(({ gaugeId, siteId }) => [gaugeId, siteId]));
+  const siteIds = new Map([after, before, ...before.formerPlaces].map(({ gaugeId, siteId }) => [gaugeId, siteId]));
   const spans = spansChanged(before, after);
   // A gauge that only gains is gone over too, for measurements that it kept as rejected.
   for (const gaugeId of new Set(spans.flatMap(({ was, is }) => [was.gaugeId, is.gaugeId]))) {
-    const siteId = siteIds.get(gaugeId);
-    if (siteId) await resettleGauge(transaction, after, { gaugeId, siteId, from: spans[0].from });
+    await resettleGauge(transaction, after, { gaugeId, siteId: siteIds.get(gaugeId), from: spans[0].from });
   }
 }
 
