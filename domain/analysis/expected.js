@@ -8,6 +8,8 @@ import { EVEN_CYCLE } from './seasons.js';
 
 const STEP = 14 * DAY;
 const STEPS = 27;
+/** Nobody can say where a new movement will be in a year. */
+const STEPS_WHILE_MOVING = 7;
 
 /** Widens a 95% interval to about 99%, so that a round of ordinary readings is seldom questioned. */
 const WIDENING = 1.3;
@@ -24,9 +26,10 @@ export function expectedBand(allDays, model, { drift, episode }, resolution) {
   const terms = [LEVEL, ...waves];
   const usual = regress(days, terms, (day) => day.value - trendOn(day));
   const scatter = Math.max(model.readingError, Math.sqrt(usual.squaredError / usual.freedom));
-  const paceUnderWay = episode?.to === latest.at ? (episode.size * YEAR) / (episode.to - episode.from) : null;
+  const isMoving = episode?.to === latest.at;
+  const paceUnderWay = isMoving ? (episode.size * YEAR) / Math.max(episode.to - episode.from, 3 * STEP) : null;
 
-  return Array.from({ length: STEPS }, (_, step) => {
+  return Array.from({ length: isMoving ? STEPS_WHILE_MOVING : STEPS }, (_, step) => {
     const day = { at: latest.at + step * STEP };
     const years = (step * STEP) / YEAR;
     // The usual year is least sure in a season that has few readings.

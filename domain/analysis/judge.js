@@ -13,6 +13,9 @@ const LOST_IN_SWING = 0.42;
 const BACK_AGAIN = 0.05;
 const BEYOND_SWING = 0.4;
 
+/** A step's date is picked from many, so it fits a long record this much better than a drift by chance, in deviance. */
+const STEP_LEAD = 3;
+
 /** After one year, a very dry season may pass for a drift of this share of the swing. After these, for none. */
 const DRY_SEASON = { share: 1.2, years: 2.2 };
 
@@ -115,14 +118,16 @@ function judgeDrift({ varyingSwing, readingError }, drift, { limits, resolution 
   const scatter = varyingSwing > 0 ? readingError : fit.scatter;
   const standsClear = pace * years >= Math.max(CLEAR_OF_SCATTER * scatter, 1.5 * resolution);
   // A drift moves every season. If one end of the swing has stayed put, it may be the swing that changed.
-  const agrees = (other) =>
-    other.perYear * Math.sign(perYear) > other.margin * (years < 2 || fit.cycle.kind === null ? 0.9 : 0.5);
+  // Once the season of rest is known and has been seen twice, the others need only lean the same way.
+  const hasRestedTwice = years >= 2 && fit.cycle.kind !== null;
+  const agrees = (other) => other.perYear * Math.sign(perYear) > (hasRestedTwice ? 0 : 0.9 * other.margin);
+  const mayBeOneStep = () => drift.leadOfStep() >= (hasRestedTwice ? STEP_LEAD : 0);
   const drifts = pace > margin && pace >= limits.slowestDrift && standsClear;
   const outrunsSeasons =
     pace >= (DRY_SEASON.share * varyingSwing * (DRY_SEASON.years - years)) / (DRY_SEASON.years - 1);
   const found = (verdict) => ({ verdict, drift });
 
-  if (drifts && outrunsSeasons && drift.others().every(agrees) && !drift.mayBeOneStep()) return found('progressive');
+  if (drifts && outrunsSeasons && drift.others().every(agrees) && !mayBeOneStep()) return found('progressive');
   if (pace >= Math.max(limits.sureMovement, BEYOND_SWING * varyingSwing) && standsClear) return found('moving');
   const isBounded = pace + margin < Math.max(limits.doubtfulDrift, LOST_IN_SWING * varyingSwing);
   if (drifts || !(isBounded || pace < BACK_AGAIN * varyingSwing)) return found('inconclusive');

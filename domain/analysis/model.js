@@ -6,13 +6,13 @@ import { createFitter } from './noise.js';
 import { createRamps } from './ramps.js';
 import { LEVEL, median, rangeOf, regress } from './regression.js';
 import { seasonAccounts } from './seasons.js';
-import { chooseRamps, chooseSeasons, isSteady, stepFitsAsWell, withBendAt, withDriftSince } from './trend.js';
+import { chooseRamps, chooseSeasons, isSteady, leadOfStep, withBendAt, withDriftSince } from './trend.js';
 
 /** A dry winter leaves a crack ajar, so even at rest it differs between years, by this share of its swing as a rule. */
 const REST_VARIATION = 0.08;
 
 /** Given this long, a dry or an early season may move a crack by this share of a swing that varies; a storm, by less. */
-const ODD_SEASON = { time: 120 * DAY, share: 0.7 };
+const ODD_SEASON = { time: 120 * DAY, share: 0.95 };
 const WOBBLE_IN_SWINGS = [0.2, 1.5];
 
 /** The least scatter of a gauge, as a share of its resolution. */
@@ -73,7 +73,7 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
         years,
         fit: describe(fitted),
         others: () => otherFitters.map(driftBy),
-        mayBeOneStep: () => stepFitsAsWell(fitter, fitted),
+        leadOfStep: () => leadOfStep(fitter, fitted),
       };
     },
   };
@@ -82,7 +82,7 @@ export function modelDays(gauge, allDays, { usesTemperature, limits, resolution 
 /** Tests whether each dated ramp of a model is more than a season may do, and is not merely undone by a steady drift. */
 function movementTest(days, smallest, varyingSwing) {
   const bySeason = ({ from, to }) =>
-    varyingSwing * ODD_SEASON.share * Math.min(1, 0.4 + (0.6 * (to - from)) / ODD_SEASON.time);
+    varyingSwing * ODD_SEASON.share * Math.min(1, 0.33 + (0.67 * (to - from)) / ODD_SEASON.time);
   return ({ ramps, trendOn }) => {
     const dated = ramps.filter((ramp) => !isSteady(ramp));
     if (dated.some((ramp) => Math.abs(ramp.size) < Math.max(smallest, bySeason(ramp)))) return false;

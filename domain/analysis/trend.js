@@ -89,10 +89,10 @@ export function chooseRamps(fitter, { seasons, ramps: start }, counts) {
   return best;
 }
 
-/** Whether one sudden step would fit as well as all the model's ramps do. */
-export function stepFitsAsWell(fitter, { seasons, ramps }) {
+/** By how much one sudden step would fit better than all the model's ramps do. */
+export function leadOfStep(fitter, { seasons, ramps }) {
   const devianceOf = (some) => fitter.fit(termsOf(seasons, some)).deviance;
-  return devianceOf([fitter.shapes.bestStep(fitter.plainest, termsOf(seasons, []))]) <= devianceOf(ramps);
+  return devianceOf(ramps) - devianceOf([fitter.shapes.bestStep(fitter.plainest, termsOf(seasons, []))]);
 }
 
 /** Movement that does not `count` is left to the noise. */
