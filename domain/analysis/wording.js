@@ -81,7 +81,8 @@ function movementSeen({ verdict, observed, rest, cycle, resolution, jump, points
   const isOneDivision = resolution >= limits.slowestDrift && Math.abs(Math.abs(observed.size) / resolution - 1) < 0.1;
   const moved = `${did[Number(observed.size < 0)]} ${size(observed.size)}${isOneDivision ? ', one division of the gauge,' : ''}`;
   const apart = cycle ? ', apart from the seasons' : '';
-  if (!rest || !observed.isEpisode) return jump ? null : `${moved} since ${write(from)}${verdict === 'progressive' ? apart : ''}.`;
+  if (!rest || !observed.isEpisode)
+    return jump ? null : `${moved} since ${write(from)}${verdict === 'progressive' ? apart : ''}.`;
   const when = `${moved} between ${write(from)} and ${write(to)}`;
   if (jump) return `${when}.`;
   return `${when}, and has been still for ${duration(toMs(points.at(-1).at) - to)}${apart}.`;

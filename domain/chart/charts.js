@@ -90,6 +90,8 @@ export function comparisonChart(given, { unit, withTemperature = false, diary = 
     lines.push({
       ...MEASURED_LINES.tempC(best.gauge, best.buckets, unit),
       label: `Temperature at ${best.gauge.label}`,
+      // Its usual colour would be taken for an amber limit.
+      color: 'placeholder',
     });
   }
   return {

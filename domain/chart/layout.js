@@ -111,7 +111,10 @@ function valueAxis(lines, span, { limits = [], yRange }) {
   const values = lines
     .flatMap(({ points }) => points.filter(({ x, y }) => y != null && within(span, x)))
     .flatMap(({ y, low = y, high = y }) => [show(low), show(high)]);
-  const heights = limits.filter(({ optional }) => !optional).map(({ y }) => show(y));
+  // A little of the shading beyond each limit shows.
+  const heights = limits
+    .filter(({ optional }) => !optional)
+    .map(({ y, side }) => show(y) + 0.04 * side * Math.abs(show(y) - (values[0] ?? 0)));
   const { domain, ticks } = yRange
     ? numberAxis(yRange.map(show), { fixed: true })
     : numberAxis(extent([...values, ...heights], unit.showChange(0.02)));

@@ -27,7 +27,8 @@ export function VerdictSummary({ gauge, analysis, error, detailed, children }) {
   return (
     <Card title={TITLE} action={<VerdictLabel verdict={analysis.verdict} />}>
       {observed ? <Text variant="strong">{observed}</Text> : null}
-      <Text>{`${follows} ${next}`.trim()}</Text>
+      <Text>{follows}</Text>
+      {next ? <Text>{next}</Text> : null}
       {details.map(({ label, value }) => (
         <Row key={label} label={label} value={value} />
       ))}

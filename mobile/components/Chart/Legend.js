@@ -34,9 +34,7 @@ export function Legend({ chart, reading, footnotes }) {
         ))}
       </View>
       {reading && <Text variant="label">{formatDateTime(reading.time)}</Text>}
-      {!reading && !chart.against && (
-        <Text variant="caption">Touch the chart to read a value. Drag across to zoom.</Text>
-      )}
+      {!reading && !chart.against && <Text variant="caption">Touch to read a value. Drag across to zoom.</Text>}
       {footnotes.slice(-MOST_FOOTNOTES).map((footnote, index) => (
         <Text key={index} variant="caption" numberOfLines={2}>
           {footnote}
