@@ -119,8 +119,8 @@ dd {
 .overview .word-column {
   width: 10.5em;
 }
-.overview .date {
-  font-size: 0.75rem;
+.overview .date-column {
+  width: 8em;
 }
 .mark-of-level {
   flex: none;
@@ -189,6 +189,15 @@ figure .wide {
   display: none;
 }
 
+@media (max-width: 359px) {
+  .table {
+    font-size: 0.75rem;
+  }
+  .table .small {
+    font-size: inherit;
+  }
+}
+
 @media (min-width: 768px) {
   .chart > div > svg {
     height: 250px;
@@ -203,7 +212,7 @@ figure .wide {
 
 @media (min-width: 992px) {
   .overview .figure-column {
-    width: 6.8em;
+    width: 6.4em;
   }
 }
 

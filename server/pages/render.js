@@ -6,7 +6,6 @@ import { MAX_COMMENT_LENGTH } from '../../domain/limits.js';
 import { MAX_GUEST_NAME_LENGTH, MAX_SEARCH_LENGTH } from '../../domain/schemas/sharing.js';
 import { siteUnits } from '../../domain/sites.js';
 import { gaugeFigures } from '../../domain/figures.js';
-import { NO_LONGER_VALID } from '../services/links/access.js';
 import { linkPath } from '../services/linkAddress.js';
 import { levelMark } from '../summary/levelMark.js';
 import { countOf, localTo } from '../summary/words.js';
@@ -90,8 +89,8 @@ export const guestReceipt = ({ link, letterhead, site, gauge }, reading) =>
     value: gaugeFigures(gauge, siteUnits(site)).formatRead(reading),
   });
 
-export function refusalPage({ message }) {
-  const linkIsDead = message === NO_LONGER_VALID;
+export function refusalPage({ message, details }) {
+  const linkIsDead = details?.link?.code === 'dead';
   return render('refusal', {
     title: linkIsDead ? message : 'This page cannot be shown',
     narrow: true,

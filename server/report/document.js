@@ -10,12 +10,13 @@ import { breachesTable, diaryTable, limitsTable, readingsTables, skipsTable } fr
 
 const PAPER_SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 const MARGINS = { side: 42, top: 40, bottom: 52 };
+const SHORT_PARAGRAPH = 600;
 
 const paragraphs = ({ commentary }) =>
   (commentary ?? '')
     .split(/\n\s*\n/)
     .filter(Boolean)
-    .map((text) => ({ text, marginBottom: 5, preserveLeadingSpaces: true }));
+    .map((text) => ({ text, marginBottom: 5, preserveLeadingSpaces: true, unbreakable: text.length < SHORT_PARAGRAPH }));
 
 /** In order. Each takes the contents and the page, and gives its nodes. One with none is left out. */
 const SECTIONS = {

@@ -9,7 +9,9 @@ const FONT_SIZE = 11;
 const TAG_HEIGHT = 15;
 const LONGEST_TAG = 22;
 
-const widthOf = (text) => 8 + [...text].reduce((sum, letter) => sum + (/\p{Lu}|[mw…]/u.test(letter) ? 7.8 : 6.2), 0);
+const WIDE_LETTER = /[MWmw…\u2e80-\u{10ffff}]/u;
+const letterWidth = (letter) => (WIDE_LETTER.test(letter) ? FONT_SIZE : /\p{Lu}/u.test(letter) ? 7.8 : 6.2);
+const widthOf = (text) => [...text].reduce((sum, letter) => sum + letterWidth(letter), 8);
 const overlap = (a, b) =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
 
@@ -43,11 +45,11 @@ function withTags(pins, box, textOf) {
   });
 }
 
-const firstWord = ({ label }) => label.split(/\s/)[0];
+const codeOf = ({ label }) => /^\S*\d\S*/.exec(label)?.[0] ?? label;
 
 /**
  * A plan's pins in a box, worst first, each with the `svg` that draws it. No tag covers a pin or another tag. On a crowded
- * plan "C10 parapet" becomes "C10", if such first words tell the pins apart. A pin with no room even so gets a `number`,
+ * plan "C10 parapet" becomes "C10", if such codes tell the pins apart. A pin with no room even so gets a `number`,
  * or nothing, and is named by `pinKey`.
  */
 export function placePins(pins, box) {
@@ -55,8 +57,8 @@ export function placePins(pins, box) {
     .map((pin) => ({ ...pin, x: Math.round(pin.x * box.width), y: Math.round(pin.y * box.height) }))
     .sort((a, b) => levelRank(a.level) - levelRank(b.level) || a.x - b.x);
   const inFull = withTags(placed, box, ({ label }) => label);
-  const isShortened = inFull.some(({ named }) => !named) && new Set(placed.map(firstWord)).size === placed.length;
-  return (isShortened ? withTags(placed, box, firstWord) : inFull).map((pin) => ({
+  const isShortened = inFull.some(({ named }) => !named) && new Set(placed.map(codeOf)).size === placed.length;
+  return (isShortened ? withTags(placed, box, codeOf) : inFull).map((pin) => ({
     ...pin,
     svg: `<g transform="translate(${pin.x} ${pin.y})">${markPaths(pin.level)}</g>${pin.tag ? tagSvg(pin.tag) : ''}`,
   }));

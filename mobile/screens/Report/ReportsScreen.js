@@ -27,7 +27,7 @@ function Reports({ site, openedId, navigation }) {
         renderItem={(report) => (
           <SummaryCard
             title={`Report no. ${report.number}`}
-            caption={reportPeriod(dates, report)}
+            caption={`${reportPeriod(dates, report)} · issued ${dates.formatDate(report.createdAt)}`}
             onPress={() => open(report.id)}
           >
             <ReportChips report={report} />

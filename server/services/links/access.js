@@ -9,24 +9,24 @@ import { plans } from '../../data/plans.js';
 import { readings } from '../../data/readings.js';
 import { reports } from '../../data/reports.js';
 import { sites } from '../../data/sites.js';
-import { gone, Refusal } from '../../errors.js';
+import { Refusal } from '../../errors.js';
 import { letterheadOf } from '../letterhead.js';
 
 // What the holder of a link may reach. For signed-in users, see ../access.js.
 
-export const NO_LONGER_VALID = 'Link no longer valid';
+const deadLink = (status, code) => new Refusal(status, code, 'Link no longer valid', { details: { link: { code: 'dead' } } });
 
 const notShared = () => new Refusal(404, 'not_found', 'This is not, or is no longer, part of what the link shows');
 
 /** Returns `{link, site, gauge, letterhead}` for a live link of this kind. Only a contribution link has a gauge. */
 export async function requireLink(db, kind, token, now) {
   const link = /^[\w-]+$/.test(token) ? await linkByToken(db, token) : null;
-  if (link?.kind !== kind) throw new Refusal(404, 'not_found', NO_LONGER_VALID);
+  if (link?.kind !== kind) throw deadLink(404, 'not_found');
   const site = await sites.byId(db, link.siteId);
   const gauge = link.gaugeId && (await gauges.byId(db, link.gaugeId));
   const needed = link.gaugeId ? [link, site, gauge] : [link, site];
-  if (linkState(link, now) !== 'live' || needed.some((row) => row?.deletedAt !== null)) throw gone(NO_LONGER_VALID);
-  if (gauge?.status === 'archived') throw gone(NO_LONGER_VALID);
+  if (linkState(link, now) !== 'live' || needed.some((row) => row?.deletedAt !== null)) throw deadLink(410, 'gone');
+  if (gauge?.status === 'archived') throw deadLink(410, 'gone');
   return { link, site, gauge, letterhead: await letterheadOf(db, site) };
 }
 
