@@ -16,7 +16,11 @@ after(() => app.close());
 
 async function visitWith(owner, gauge, value, daysAgo) {
   const start = Date.now() - daysAgo * DAY;
-  const visit = await owner.create('visit', { siteId: gauge.siteId, startedAt: toIso(start), endedAt: toIso(start + HOUR) });
+  const visit = await owner.create('visit', {
+    siteId: gauge.siteId,
+    startedAt: toIso(start),
+    endedAt: toIso(start + HOUR),
+  });
   await owner.createReading(gauge, { value, visitId: visit.id, takenAt: toIso(start + 1000) });
   return visit;
 }
@@ -76,13 +80,23 @@ test('at 320 points, a long label leaves the figures of a link’s summary in vi
   const owner = await app.server.signUp();
   const { id: siteId } = await owner.createSite();
   const plan = await succeeds(owner.post(`/sites/${siteId}/plans`, formOf({ name: 'Front', file: await plainJpeg() })));
-  await owner.create('trigger', { siteId, level: 'red', type: 'crack', series: 'raw', op: 'lt', value: 0, recipients: [] });
+  await owner.create('trigger', {
+    siteId,
+    level: 'red',
+    type: 'crack',
+    series: 'raw',
+    op: 'lt',
+    value: 0,
+    recipients: [],
+  });
   for (const label of ['W'.repeat(120), 'Crack over the second window from the left, first floor']) {
     const gauge = await owner.createGauge({ siteId, label, pin: { planId: plan.id, x: 1, y: label.length / 120 } });
     await owner.createReading(gauge, { value: 12.345, takenAt: toIso(Date.now() - DAY) });
     await owner.createReading(gauge, { value: -32.109 });
   }
-  const page = await (await app.browser.newContext({ viewport: { width: 320, height: 640 }, bypassCSP: true })).newPage();
+  const page = await (
+    await app.browser.newContext({ viewport: { width: 320, height: 640 }, bypassCSP: true })
+  ).newPage();
   await page.goto((await viewLink(owner, siteId)).url);
   const figures = await page.locator('.overview').getByText('−44.454 mm').all();
   assert.equal(figures.length, 2);

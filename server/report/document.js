@@ -16,7 +16,12 @@ const paragraphs = ({ commentary }) =>
   (commentary ?? '')
     .split(/\n\s*\n/)
     .filter(Boolean)
-    .map((text) => ({ text, marginBottom: 5, preserveLeadingSpaces: true, unbreakable: text.length < SHORT_PARAGRAPH }));
+    .map((text) => ({
+      text,
+      marginBottom: 5,
+      preserveLeadingSpaces: true,
+      unbreakable: text.length < SHORT_PARAGRAPH,
+    }));
 
 /** In order. Each takes the contents and the page, and gives its nodes. One with none is left out. */
 const SECTIONS = {

@@ -7,7 +7,8 @@ export const LINK_KINDS = {
   view: {
     name: 'View link',
     icon: 'eye-outline',
-    grants: "Anyone who has it sees this site's approved readings, comments and photos, without names or replies.",
+    grants:
+      "Anyone who has it sees this site's approved readings, comments, photos, plans, limits and shared diary, without names or replies.",
   },
   contribute: {
     name: 'Guest link',

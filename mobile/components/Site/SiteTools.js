@@ -13,6 +13,13 @@ const managesSeveral = (site) => manages(site) && hasSeveral(site);
 const TOOLS = {
   Results: [
     {
+      icon: 'document-text-outline',
+      title: 'Reports',
+      subtitle: 'Numbered PDFs for the client',
+      route: 'Reports',
+      whenClosed: true,
+    },
+    {
       icon: 'git-compare-outline',
       title: 'Compare gauges',
       subtitle: 'Their movement on one chart',

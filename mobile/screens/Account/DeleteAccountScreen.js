@@ -38,7 +38,7 @@ export function DeleteAccountScreen({ navigation }) {
       <Card title="Your account">
         <Text>
           You are signed out everywhere and your links stop working, at once. Nothing that identifies you is kept, in
-          the edit history either.
+          the edit history either. Only a report that you issued on a site that stays keeps your name.
         </Text>
       </Card>
       {organisations.length > 0 && (

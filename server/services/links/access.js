@@ -14,7 +14,8 @@ import { letterheadOf } from '../letterhead.js';
 
 // What the holder of a link may reach. For signed-in users, see ../access.js.
 
-const deadLink = (status, code) => new Refusal(status, code, 'Link no longer valid', { details: { link: { code: 'dead' } } });
+const deadLink = (status, code) =>
+  new Refusal(status, code, 'Link no longer valid', { details: { link: { code: 'dead' } } });
 
 const notShared = () => new Refusal(404, 'not_found', 'This is not, or is no longer, part of what the link shows');
 
