@@ -35,7 +35,7 @@ for (const kind of BROWSERS) {
       await browser.type('E-mail', owner.user.email);
       await browser.type('Password', PASSWORD);
       await browser.press('Sign in');
-      await browser.see('1 gauge');
+      await browser.see('Mill house');
       await eventually(() => browser.evaluate(() => Boolean(navigator.serviceWorker.controller)));
 
       async function inTheCellar() {

@@ -2,7 +2,7 @@ import { AppError } from '../api/errors.js';
 import { guarded, openTable } from './table.js';
 
 /** Raise this, and convert older stores in `checkFormat`, whenever the layout or meaning of what is stored changes. */
-export const STORE_FORMAT = 1;
+export const STORE_FORMAT = 2;
 
 /** What belongs to the device and not to an account: the format, the chosen server and who is signed in. */
 export function openDevice({ storage, secret }) {
@@ -10,7 +10,8 @@ export function openDevice({ storage, secret }) {
   return {
     async checkFormat() {
       const format = await table.read('format');
-      if (format === null) await table.write('format', STORE_FORMAT);
+      // Format 1 is read as it is. The new number keeps its app from misreading what is written from now on.
+      if (format === null || format < STORE_FORMAT) await table.write('format', STORE_FORMAT);
       if (format > STORE_FORMAT) {
         throw new AppError('storage', 'The data on this device is from a newer Hairline. Update the app to open it.');
       }

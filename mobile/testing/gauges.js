@@ -47,4 +47,4 @@ export async function pickOption(label, name) {
   await act(async () => props.onChange(props.options.find((option) => option.label === name).value));
 }
 
-export const switchOn = async (name) => fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
+export const switchOn = async (name) => fireEvent(await screen.findByLabelText(name), 'valueChange', true);

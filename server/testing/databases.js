@@ -4,7 +4,7 @@ import pg from 'pg';
 /** With this set, every test server gets a new database on that PostgreSQL. Without it, they use SQLite. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(serverUrl, statement) {
+export async function administer(serverUrl, statement) {
   const client = new pg.Client({ connectionString: serverUrl });
   await client.connect();
   await client.query(statement).finally(() => client.end());
