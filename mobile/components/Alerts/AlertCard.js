@@ -30,6 +30,9 @@ export function AlertCard({ alert, onOpen, onAcknowledge, onNote }) {
         <Inline>
           <LevelChip level={level} />
           {alert.withdrawnAt && <Chip icon="arrow-undo" label="Withdrawn: reading corrected or deleted" />}
+          {alert.endedAt && (
+            <Chip tone="success" icon="checkmark-circle" label={`Over since ${formatDateTime(alert.endedAt)}`} />
+          )}
           {acknowledgedBy && (
             <Chip icon="checkmark" label={acknowledger ? `Acknowledged by ${acknowledger}` : 'Acknowledged'} />
           )}

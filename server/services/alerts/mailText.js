@@ -23,7 +23,8 @@ function whenOf(item) {
 /** `items` are worst first. */
 function subjectOf(items) {
   const [worst] = items;
-  const start = levelTag(worst) + (items.every(({ reminder }) => reminder) ? 'Not acknowledged: ' : '');
+  const over = items.every(({ alert }) => alert.endedAt) ? 'Over: ' : '';
+  const start = over + levelTag(worst) + (items.every(({ reminder }) => reminder) ? 'Not acknowledged: ' : '');
   if (items.length === 1)
     return `${start}${worst.reminder ? '' : `${ALERT_TITLES[worst.alert.kind]}: `}${whereOf(worst)}`;
   const siteCount = new Set(items.map(({ site }) => site.id)).size;
