@@ -16,7 +16,7 @@ import { Table } from './Table.js';
 const LEAST_SPAN = { mm: 2, deg: 0.2, pctRH: 20 };
 
 function TrendCell({ row: gauge }) {
-  const { buckets, loading } = useSeries(gauge.id);
+  const { buckets, loading } = useSeries(gauge.id, { points: 40 });
   const { replacements } = gauge;
   const points = useMemo(
     () =>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useWithLevels } from '../../hooks/Alerts/useRules.js';
 import { useDevicePosition } from '../../hooks/Map/useDevicePosition.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
-import { useSites } from '../../hooks/Site/useSites.js';
+import { useOpenSites } from '../../hooks/Site/useSites.js';
 import { COLUMN, RADIUS, SHADOW, SPACE, themed } from '../../styles/theme.js';
 import { pinsOf } from '../../utils/mapPins.js';
 import { groupPins, STREET_ZOOM, viewAround, WALL_ZOOM } from '../../utils/mapView.js';
@@ -31,7 +31,7 @@ function PinMap({ mapbox }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const locate = useDevicePosition();
-  const [sites, gauges] = [useWithLevels(useSites()), useWithLevels(useGauges())];
+  const [sites, gauges] = [useWithLevels(useOpenSites()), useWithLevels(useGauges())];
   const pins = useMemo(() => pinsOf(sites, gauges), [sites, gauges]);
   const map = useRef(null);
   const [choices, setChoices] = useState(null);

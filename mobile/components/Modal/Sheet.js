@@ -21,7 +21,10 @@ export function Sheet({ title, onClose, footer, children }) {
       onRequestClose={onClose}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, isDesk && styles.centred, { paddingTop: insets.top + SPACE.xl }]}
+      >
         <View style={[styles.sheet, isDesk && styles.rounded, { paddingBottom: insets.bottom }]}>
           <View style={styles.head}>
             <Text variant="heading" role="heading" aria-level={2} style={styles.title}>

@@ -1,6 +1,6 @@
 import { useForm } from '../../hooks/Form/useForm.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
-import { useSites } from '../../hooks/Site/useSites.js';
+import { useOpenSites } from '../../hooks/Site/useSites.js';
 import { FormFooter, SelectField } from '../Form/index.js';
 import { Sheet } from '../Modal/index.js';
 
@@ -20,7 +20,7 @@ function MoveSheet({ title, label, options, hint, whenNone, saveTitle, onMove, o
 }
 
 export function OtherGaugeSheet({ item, ...props }) {
-  const siteNames = new Map(useSites().map(({ id, name }) => [id, name]));
+  const siteNames = new Map(useOpenSites().map(({ id, name }) => [id, name]));
   const options = useGauges()
     .filter(({ id, status, unit }) => id !== item.gaugeId && status === 'active' && unit === (item.unit ?? unit))
     .map(({ id, label, siteId }) => ({ value: id, label: `${label}, ${siteNames.get(siteId)}` }));
@@ -37,7 +37,7 @@ export function OtherGaugeSheet({ item, ...props }) {
 }
 
 export function OtherSiteSheet({ item, ...props }) {
-  const options = useSites()
+  const options = useOpenSites()
     .filter(({ id, mayManage }) => mayManage && id !== item.siteId)
     .map(({ id, name }) => ({ value: id, label: name }));
   return (

@@ -69,7 +69,7 @@ function ExportForm({ site, gauge }) {
     },
   });
 
-  if (gauges.length === 0) {
+  if (gauges.length === 0 && !site.closed) {
     return (
       <Screen>
         <EmptyState icon="share-outline" title="Nothing to export" message="Add a gauge to this site first." />
