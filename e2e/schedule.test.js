@@ -3,6 +3,8 @@ import { after, test } from 'node:test';
 import { DAY, toIso } from '../domain/time.js';
 import { selectSchedule, selectSiteIdsToVisit } from '../mobile/context/store/selectors/schedule.js';
 import { selectSite } from '../mobile/context/store/selectors/sites.js';
+import { photoUri } from '../mobile/engine/cache.js';
+import { refreshKeptSites, selectKeptAt } from '../mobile/engine/offline.js';
 import { plainJpeg } from '../server/testing/images.js';
 import { startTestServer } from '../server/testing/server.js';
 import { openPhone } from './engine/support/phone.js';
@@ -77,4 +79,22 @@ test('a reading with no signal takes a site off the week’s visits', async (t) 
   assert.deepEqual(seen(server.now()), [-210, [siteId]]);
   await phone.save('reading', { gaugeId, value: 1 });
   assert.deepEqual(seen(server.now()), [30, []]);
+});
+
+test('a site that is due is kept offline on its assignee’s device, and on no other', async (t) => {
+  const { owner, phone, gaugeId, siteId } = await openScene(server, t);
+  const { user } = await server.addMember(siteId);
+  const { body: photo } = await owner.uploadPhoto(await owner.createReading({ id: gaugeId }), await plainJpeg());
+  await owner.edit('site', siteId, { visitEveryDays: 3, assigneeId: user.id });
+  const theirs = await openPhone(server, user);
+  t.after(() => theirs.kill());
+  for (const device of [phone, theirs]) {
+    await device.sync();
+    await refreshKeptSites(device.account);
+    device.online = false;
+  }
+  const thumbnailOn = ({ account }) => photoUri(account, photo.id, { thumb: true, siteId });
+  assert.ok(await thumbnailOn(theirs));
+  await assert.rejects(thumbnailOn(phone), { code: 'offline' });
+  assert.equal(selectKeptAt(theirs.state, siteId), null);
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { levelRank } from '../../../domain/levels.js';
@@ -6,7 +7,7 @@ import { SPACE } from '../../styles/theme.js';
 import { SitePlans } from '../Plan/SitePlans.js';
 import { NoGauges } from '../Site/NoGauges.js';
 import { SiteActions } from '../Site/SiteActions.js';
-import { Card, Screen } from '../ui/index.js';
+import { Button, Card, Screen } from '../ui/index.js';
 import { GaugePanel } from './GaugePanel.js';
 import { GaugeTable } from './GaugeTable.js';
 
@@ -14,7 +15,8 @@ const worstOf = (gauges) => [...gauges].sort((a, b) => levelRank(a.level) - leve
 
 /** A site in a wide window: its plan and gauges, or else the `cards` of another part, beside the chosen gauge. */
 export function SiteDesk({ site, header, cards, hasPlan }) {
-  const { gauges } = useGaugeTable(site.id);
+  const navigation = useNavigation();
+  const { gauges, hasStops } = useGaugeTable(site.id);
   // The worst at the time of opening, so that the chart does not change under the reader's eyes.
   const [chosenId, setChosenId] = useState(() => worstOf(gauges)?.id);
   const chosen = gauges.find(({ id, pointId }) => chosenId && [id, pointId].includes(chosenId)) ?? gauges[0];
@@ -38,7 +40,17 @@ export function SiteDesk({ site, header, cards, hasPlan }) {
               </Card>
             )}
             <GaugeTable gauges={gauges} chosenId={chosen?.id} onChoose={choose} empty={<NoGauges site={site} />} />
-            <SiteActions site={site} />
+            <SiteActions site={site}>
+              {hasStops && (
+                <Button
+                  grow
+                  variant="secondary"
+                  icon="grid-outline"
+                  title="Type up a sheet"
+                  onPress={() => navigation.navigate('PaperSheet', { siteId: site.id })}
+                />
+              )}
+            </SiteActions>
           </View>
         )}
         <ScrollView style={styles.detail} contentContainerStyle={[styles.pane, styles.besideList]}>

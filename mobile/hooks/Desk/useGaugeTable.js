@@ -10,7 +10,7 @@ function gaugesOf(row) {
   return results.length > 0 ? results : row.read;
 }
 
-/** A site's `gauges` in walking order, each with its `level` and `zoneName`, and whether any is read by hand. */
+/** A site's `gauges` zone by zone, each with its `level` and `zoneName`, and whether any is read by hand. */
 export function useGaugeTable(siteId) {
   const { rows, stops, zoneOf } = useRound(siteId);
   const gauges = useMemo(

@@ -16,7 +16,7 @@ import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
 import { useGaugeFinder } from '../../hooks/Site/useGaugeFinder.js';
 import { useSiteFilter } from '../../hooks/Site/useSiteFilter.js';
 import { useSyncSummary } from '../../hooks/Sync/useSyncStatus.js';
-import { SPACE } from '../../styles/theme.js';
+import { HAS_MOUSE, SPACE } from '../../styles/theme.js';
 import { siteText } from '../../utils/siteWords.js';
 
 const TOGGLES = { list: { title: 'Map', icon: 'map-outline' }, map: { title: 'List', icon: 'list' } };
@@ -44,13 +44,13 @@ export function SitesScreen({ navigation }) {
     navigation.setOptions({
       headerRight: () => (
         <Inline gap="xs">
-          <ScanButton />
+          {!(isDesk && HAS_MOUSE) && <ScanButton />}
           <Button variant="text" {...TOGGLES[view]} onPress={toggle} />
         </Inline>
       ),
       headerRightContainerStyle: { paddingRight: SPACE.sm },
     });
-  }, [navigation, view]);
+  }, [navigation, view, isDesk]);
 
   const newSite = { title: 'New site', icon: 'add', onPress: () => navigation.navigate('SiteForm') };
   const filter = choice && <ChoiceField bare {...choice} />;
