@@ -5,7 +5,7 @@ import { readConfig } from '../server/config.js';
 import { OperatorError } from '../server/errors.js';
 import { serve } from '../server/serve.js';
 import { temporaryFolder } from '../server/testing/server.js';
-import { createSampleAccount, SAMPLE_ACCOUNT, SPARE_SERIAL } from './sampleAccount.js';
+import { createSampleFirm, SAMPLE_ACCOUNT, SPARE_SERIAL } from './demo/firm.js';
 import { startSensorNetworkStandIn } from './sensorNetwork.js';
 import { startWeatherStandIn } from './weather.js';
 
@@ -19,7 +19,7 @@ const HEAD_START = 3 * HOUR;
 const TICK = 10_000;
 
 const greeting = (url, dataDir) => `
-Hairline demo. Every sensor, reading and temperature in it is SIMULATED.
+Hairline demo. Its firm, people, sites, readings and weather are all SIMULATED.
 
   Open      ${url}/app/
   E-mail    ${SAMPLE_ACCOUNT.email}
@@ -34,7 +34,7 @@ async function runDemo(settings, network, isStopped) {
   const now = () => Date.now() - behind;
   const server = await serve(readConfig(settings), { now });
   try {
-    const sensors = await createSampleAccount(server.url, network, now);
+    const sensors = await createSampleFirm(server.url, network, now);
     while (behind > 0) {
       behind -= 10 * MINUTE;
       await Promise.all(sensors.map((sensor) => sensor.runUntil(now())));
