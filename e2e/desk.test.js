@@ -39,7 +39,9 @@ const planForm = formOf({ id: crypto.randomUUID(), name: 'Vault', file: await pl
 const plan = await succeeds(admin.post(`/sites/${crypt}/plans`, planForm));
 const piers = [];
 for (const [index, value] of [10.1, 11.5, 10.3].entries()) {
-  piers.push(await addGauge(crypt, `Pier ${index + 1}`, value, 25, { pin: { planId: plan.id, x: 0.1 + 0.4 * index, y: 0.5 } }));
+  piers.push(
+    await addGauge(crypt, `Pier ${index + 1}`, value, 25, { pin: { planId: plan.id, x: 0.1 + 0.4 * index, y: 0.5 } }),
+  );
 }
 await addGauge(dock, 'Quay façade', 7, 240);
 const wheel = await addGauge(mill, 'Wheel pit', 10.2, 2);
@@ -53,7 +55,9 @@ const firstSite = (page, name) => rowsOf(page, 'Sites').nth(1).getByText(name, {
 const isInView = (locator) =>
   locator.evaluate(
     (node) =>
-      new Promise((resolve) => new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio > 0.99)).observe(node)),
+      new Promise((resolve) =>
+        new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio > 0.99)).observe(node),
+      ),
   );
 
 test('at a desk, sites are sorted, filtered and opened by keyboard, and one search finds any gauge', async () => {
@@ -64,7 +68,14 @@ test('at a desk, sites are sorted, filtered and opened by keyboard, and one sear
   assert.ok(await isInView(rows.nth(20)));
   assert.deepEqual(await axeViolations(page), []);
 
-  const firstBy = [['Reference', 'Dock'], ['Reference', 'Crypt'], ['Next due', 'Dock'], ['Next due', 'Mill'], ['Worst movement', 'Dock'], ['Site', 'Crypt']];
+  const firstBy = [
+    ['Reference', 'Dock'],
+    ['Reference', 'Crypt'],
+    ['Next due', 'Dock'],
+    ['Next due', 'Mill'],
+    ['Worst movement', 'Dock'],
+    ['Site', 'Crypt'],
+  ];
   for (const [column, name] of firstBy) {
     await on.button(page, column).press('Enter');
     await firstSite(page, name);
@@ -75,7 +86,11 @@ test('at a desk, sites are sorted, filtered and opened by keyboard, and one sear
   await page.keyboard.press('Enter');
 
   const chartOf = (label) => page.getByRole('img', { name: `Chart of ${label}` });
-  const parts = [on.button(page, /^Pier 2, red/), page.getByRole('img', { name: 'Trend of Pier 3' }), chartOf('Pier 2')];
+  const parts = [
+    on.button(page, /^Pier 2, red/),
+    page.getByRole('img', { name: 'Trend of Pier 3' }),
+    chartOf('Pier 2'),
+  ];
   for (const part of [...parts, on.text(page, 'Is it moving?')]) assert.ok(await isInView(part), String(part));
   await rowsOf(page, 'Gauges').getByRole('button', { name: 'Pier 2' }).press('ArrowDown');
   await chartOf('Pier 3').waitFor();
@@ -127,7 +142,10 @@ test('a paper sheet is typed by keyboard with the form’s checks, and survives 
   const typed = admin.all('reading').filter(({ visitId }) => visitId === visit.id);
   assert.deepEqual(
     typed.map(({ value, tempC, comment, takenAt }) => [value, tempC, comment, takenAt.slice(0, 16)]).sort(),
-    [[10.2, 9, null, readOn], [13, 4, 'Damp', readOn]],
+    [
+      [10.2, 9, null, readOn],
+      [13, 4, 'Damp', readOn],
+    ],
   );
 
   await on.press(page, 'Type up a sheet');
@@ -139,7 +157,10 @@ test('a paper sheet is typed by keyboard with the form’s checks, and survives 
 test('several gauges change at once, and that can be undone', async () => {
   const page = await app.open(engineer, { ...AT_A_DESK, path: `sites/${crypt}/gauges` });
   const settingIs = (name, ...expected) =>
-    eventually(async () => (await admin.sync()) && piers.every(({ id }, index) => admin.records.get(id)[name] === expected[index]));
+    eventually(
+      async () =>
+        (await admin.sync()) && piers.every(({ id }, index) => admin.records.get(id)[name] === expected[index]),
+    );
   await page.getByRole('checkbox', { name: 'Pier 1' }).focus();
   for (const key of ['Space', 'ArrowDown', 'Space']) await page.keyboard.press(key);
   await on.press(page, 'Change 2 gauges');

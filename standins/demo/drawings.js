@@ -6,7 +6,8 @@ import { seededRandom } from '../random.js';
 export const SHEET = { width: 1400, height: 620 };
 
 const INK = '#46525f';
-const rect = (x, y, width, height, fill = 'none') => `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}"/>`;
+const rect = (x, y, width, height, fill = 'none') =>
+  `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}"/>`;
 const path = (d, more = 'fill="none"') => `<path d="${d}" ${more}/>`;
 const each = (items, draw) => items.map(draw).join('');
 
@@ -37,7 +38,8 @@ const floorPlan =
   each([170, 490, 780], (x) => rect(x, 62, 120, 16, '#e4eef7'));
 
 const lancet = (x, y, height, fill = '#e4eef7') =>
-  path(`M${x} ${y}v${-height}q0-34 30-52q30 18 30 52v${height}z`, `fill="${fill}"`) + path(`M${x + 30} ${y}v${-height - 52}`);
+  path(`M${x} ${y}v${-height}q0-34 30-52q30 18 30 52v${height}z`, `fill="${fill}"`) +
+  path(`M${x + 30} ${y}v${-height - 52}`);
 
 const church =
   path('M460 350V250h760l50 100z', 'fill="#c9d0d8"') +
@@ -64,7 +66,8 @@ const PATTERNS =
 function crackThrough([x, y]) {
   const random = seededRandom(`${x} ${y}`);
   const lean = random.pick([-1, 1]);
-  const steps = (way) => each([1, 2, 3, 4], () => `l${way * lean * random.between(2, 13)} ${way * 3}v${way * random.between(6, 14)}`);
+  const steps = (way) =>
+    each([1, 2, 3, 4], () => `l${way * lean * random.between(2, 13)} ${way * 3}v${way * random.between(6, 14)}`);
   return path(`M${x} ${y}${steps(1)}M${x} ${y}${steps(-1)}`, 'fill="none" stroke="#7a3b2e" stroke-width="2.5"');
 }
 
@@ -82,4 +85,7 @@ export const drawPlan = (drawing, spots) =>
   );
 
 export const drawLogo = () =>
-  png({ width: 200, height: 200 }, path('M10 20h180v36H10zM38 66h30v80H38zM132 66h30v80h-30zM22 156h156v24H22z', 'fill="#1f4e79"'));
+  png(
+    { width: 200, height: 200 },
+    path('M10 20h180v36H10zM38 66h30v80H38zM132 66h30v80h-30zM22 156h156v24H22z', 'fill="#1f4e79"'),
+  );

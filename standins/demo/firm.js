@@ -9,7 +9,11 @@ import { drawLogo, drawPlan, SHEET } from './drawings.js';
 import { simulateVisits } from './history.js';
 import { JOBS, STAFF } from './jobs.js';
 
-export const SAMPLE_ACCOUNT = { email: 'demo@example.org', password: 'simulated data', displayName: 'Demo (simulated)' };
+export const SAMPLE_ACCOUNT = {
+  email: 'demo@example.org',
+  password: 'simulated data',
+  displayName: 'Demo (simulated)',
+};
 
 // A serial that the network knows and no gauge has, for trying out linking.
 export const SPARE_SERIAL = 'SIM-SPARE';
@@ -40,7 +44,13 @@ async function addGauges(admin, siteId, { gauges, plans = {} }) {
   const [zoneIds, planIds] = [{}, {}];
   for (const name of distinct(gauges, 'zone')) {
     zoneIds[name] = (await admin.create('zone', { siteId, name })).id;
-    const file = await drawPlan(plans[name], distinct(gauges.filter(({ zone }) => zone === name), 'at'));
+    const file = await drawPlan(
+      plans[name],
+      distinct(
+        gauges.filter(({ zone }) => zone === name),
+        'at',
+      ),
+    );
     planIds[name] = (await succeeds(admin.post(`/sites/${siteId}/plans`, formOf({ id: randomUUID(), name, file })))).id;
   }
   const made = [];

@@ -48,9 +48,27 @@ const CHURCH = {
   plans: { [SOUTH]: DRAWINGS.church },
   gauges: [
     { label: 'Buttress', zone: SOUTH, at: [215, 470], crack: { width: 13.4, driftPerYear: 0.6 } },
-    { label: 'Belfry', zone: SOUTH, at: [410, 130], crack: { width: 2.1, driftPerYear: 0.9 }, sensor: { batteryPct: 86 } },
-    { label: 'Tower stair', zone: SOUTH, at: [400, 300], crack: { width: 0.8, perDegree: -0.03 }, sensor: { batteryPct: 22, drainPerMessage: 0.04 } },
-    { label: 'Nave', zone: SOUTH, at: [860, 430], crack: { width: 1.4 }, sensor: { batteryPct: 64, repeats: true, daysPaid: 20 } },
+    {
+      label: 'Belfry',
+      zone: SOUTH,
+      at: [410, 130],
+      crack: { width: 2.1, driftPerYear: 0.9 },
+      sensor: { batteryPct: 86 },
+    },
+    {
+      label: 'Tower stair',
+      zone: SOUTH,
+      at: [400, 300],
+      crack: { width: 0.8, perDegree: -0.03 },
+      sensor: { batteryPct: 22, drainPerMessage: 0.04 },
+    },
+    {
+      label: 'Nave',
+      zone: SOUTH,
+      at: [860, 430],
+      crack: { width: 1.4 },
+      sensor: { batteryPct: 64, repeats: true, daysPaid: 20 },
+    },
   ],
 };
 
@@ -93,7 +111,11 @@ const SPOTS = ['Front bay', 'Rear wall', 'Side return', 'Stair wall', 'Gable'];
 
 function routineJob([name, client, visitEveryDays, lastVisit, drift, status], index) {
   const random = seededRandom(name);
-  const crack = (share) => ({ width: random.between(8, 13), perDegree: -random.between(0, 0.04), driftPerYear: drift * share });
+  const crack = (share) => ({
+    width: random.between(8, 13),
+    perDegree: -random.between(0, 0.04),
+    driftPerYear: drift * share,
+  });
   return {
     site: { name, client, visitEveryDays, status, reference: `J-${1050 + 3 * index}` },
     ...{ assignee: index % (STAFF.length + 1), age: lastVisit + random.between(620, 900), lastVisit, levels: [2, 5] },

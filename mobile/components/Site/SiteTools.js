@@ -12,7 +12,13 @@ const managesSeveral = (site) => manages(site) && hasSeveral(site);
  */
 const TOOLS = {
   Results: [
-    { icon: 'document-text-outline', title: 'Reports', subtitle: 'Numbered PDFs for the client', route: 'Reports', whenClosed: true },
+    {
+      icon: 'document-text-outline',
+      title: 'Reports',
+      subtitle: 'Numbered PDFs for the client',
+      route: 'Reports',
+      whenClosed: true,
+    },
     {
       icon: 'git-compare-outline',
       title: 'Compare gauges',
@@ -31,7 +37,13 @@ const TOOLS = {
   Record: [
     { icon: 'walk', title: 'Visits', subtitle: 'Who came, and what they found', route: 'Visits', when: hasSeveral },
     { icon: 'calendar-outline', title: 'Diary', subtitle: 'Works and events, drawn on the charts', route: 'Diary' },
-    { icon: 'grid-outline', title: 'Type up a sheet', subtitle: 'A visit’s readings, from paper', route: 'PaperSheet', when: hasSeveral },
+    {
+      icon: 'grid-outline',
+      title: 'Type up a sheet',
+      subtitle: 'A visit’s readings, from paper',
+      route: 'PaperSheet',
+      when: hasSeveral,
+    },
     {
       icon: 'push-outline',
       title: 'Import history',

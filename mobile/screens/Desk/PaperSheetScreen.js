@@ -11,7 +11,9 @@ import { plural } from '../../utils/format.js';
 const TEMPERATURES = { outdoorC: 'Temperature outdoors', indoorC: 'Temperature indoors' };
 
 export function PaperSheetScreen({ navigation, route }) {
-  return <SiteGate siteId={route.params.siteId}>{(site) => <PaperSheet site={site} navigation={navigation} />}</SiteGate>;
+  return (
+    <SiteGate siteId={route.params.siteId}>{(site) => <PaperSheet site={site} navigation={navigation} />}</SiteGate>
+  );
 }
 
 function PaperSheet({ site, navigation }) {
@@ -40,7 +42,8 @@ function PaperSheet({ site, navigation }) {
         ))}
       </FieldPair>
       <Text variant="caption">
-        Enter goes to the next gauge. Leave a line blank to pass over it. Comments are shown on share links and in reports.
+        Enter goes to the next gauge. Leave a line blank to pass over it. Comments are shown on share links and in
+        reports.
       </Text>
       <SheetGrid {...{ form, gauges, zoneOf }} />
     </FormScreen>
