@@ -1,3 +1,4 @@
+import { isStud } from './points.js';
 import { isLate, nextVisitOf } from './schedule.js';
 import { judge } from './thresholds.js';
 import { DAY, toMs } from './time.js';
@@ -22,12 +23,19 @@ export const levelRank = (level) => (level ? WORST_FIRST.indexOf(level) : WORST_
 /** Null if there is none. A site shows the worst of its gauges' `shownLevel`. */
 export const worstLevel = (levels) => WORST_FIRST.find((level) => levels.includes(level)) ?? null;
 
+/** What a mail's subject or a notification's title starts with, for these alerts. */
+export function levelTag(alerts) {
+  const worst = worstLevel(alerts.map(({ level }) => level));
+  return worst ? `[${LEVELS[worst].name}] ` : '';
+}
+
 /** A threshold that a phone stored before there were levels has none. */
 export const levelOfRule = (rule) => rule.level ?? 'red';
 
-/** Whether a rule is about this gauge, switched on or not. */
+/** Whether a rule is about this gauge, switched on or not. Three studs are judged by their opening and shear. */
 export function coversGauge(rule, gauge) {
   if (rule.gaugeId) return rule.gaugeId === gauge.id;
+  if (isStud(gauge)) return false;
   const inZone = !rule.zoneId || rule.zoneId === gauge.zoneId;
   return rule.siteId === gauge.siteId && rule.type === gauge.type && inZone && gauge.status !== 'archived';
 }

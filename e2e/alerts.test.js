@@ -51,7 +51,7 @@ test('crossing a threshold gives one alert and a notification, and the next read
   await addReading(page, '1.2');
   await on.see(page, 'Raw value is 1.20 mm, beyond ±1.00 mm.');
   const notification = {
-    title: 'Threshold crossed: North crack',
+    title: '[Red] Threshold crossed: North crack',
     body: 'Raw value is 1.20 mm, beyond ±1.00 mm.\nMill house',
   };
   assert.deepEqual(await trayOnceFilled(page), [notification]);

@@ -1,4 +1,5 @@
 import { ALERT_TITLES, describeAlert } from '../../domain/alerts.js';
+import { levelTag } from '../../domain/levels.js';
 import { plural } from './format.js';
 import { NOTIFICATIONS_KEY, wantsNotification } from './notificationChoices.js';
 
@@ -11,11 +12,11 @@ export function pushMessages(alerts, preferences) {
   if (wanted.length > MOST_SEPARATE) {
     const labels = new Set(wanted.map(({ gauge }) => gauge.label));
     const body = labels.size > MOST_SEPARATE ? `On ${plural(labels.size, 'gauge')}` : [...labels].join(', ');
-    return [{ id: wanted[0].id, title: plural(wanted.length, 'new alert'), body }];
+    return [{ id: wanted[0].id, title: levelTag(wanted) + plural(wanted.length, 'new alert'), body }];
   }
   return wanted.map(({ gauge, site, ...alert }) => ({
     id: alert.id,
-    title: `${ALERT_TITLES[alert.kind]}: ${gauge.label}`,
+    title: `${levelTag([alert])}${ALERT_TITLES[alert.kind]}: ${gauge.label}`,
     body: [describeAlert(alert, gauge, preferences.units ?? undefined), site?.name].filter(Boolean).join('\n'),
   }));
 }

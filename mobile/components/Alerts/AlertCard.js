@@ -1,4 +1,5 @@
 import { useSession } from '../../hooks/Account/useSession.js';
+import { useNames } from '../../hooks/Sharing/useNames.js';
 import { formatDateTime } from '../../utils/format.js';
 import { SyncChip } from '../Sync/SyncChip.js';
 import { Button, Card, Chip, Inline, ListItem, Text } from '../ui/index.js';
@@ -10,6 +11,11 @@ const ICONS = {
   subscription: 'calendar',
   offline: 'cloud-offline',
 };
+
+const Acknowledged = ({ by }) => <Chip icon="checkmark" label={`Acknowledged by ${by}`} />;
+
+/** Only the server knows the name of someone who has left the site. */
+const ByFormerMember = ({ alert }) => <Acknowledged by={useNames(alert.siteId).nameOf(alert.acknowledgedBy)} />;
 
 /** An alert of `useInbox`. */
 export function AlertCard({ alert, onOpen, onAcknowledge, onNote }) {
@@ -33,9 +39,7 @@ export function AlertCard({ alert, onOpen, onAcknowledge, onNote }) {
           {alert.endedAt && (
             <Chip tone="success" icon="checkmark-circle" label={`Over since ${formatDateTime(alert.endedAt)}`} />
           )}
-          {acknowledgedBy && (
-            <Chip icon="checkmark" label={acknowledger ? `Acknowledged by ${acknowledger}` : 'Acknowledged'} />
-          )}
+          {acknowledgedBy && (acknowledger ? <Acknowledged by={acknowledger} /> : <ByFormerMember alert={alert} />)}
           {acknowledgedAt && <Text variant="caption">{formatDateTime(acknowledgedAt)}</Text>}
           <SyncChip record={alert} />
         </Inline>

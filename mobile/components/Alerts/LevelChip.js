@@ -9,7 +9,7 @@ export function LevelChip({ level }) {
   return <Chip label={name} tone={tone} icon={icon} />;
 }
 
-/** The level that a gauge or a site is at now. */
+/** The level that a gauge, a point or a site is at now. */
 export function CurrentLevel({ of }) {
   const [{ level }] = useWithLevels([of]);
   return <LevelChip level={level} />;

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSites } from '../../hooks/Site/useSites.js';
+import { useOpenSites } from '../../hooks/Site/useSites.js';
 import { RADIUS } from '../../styles/theme.js';
 import { STREET_ZOOM, tappedPosition } from '../../utils/mapView.js';
 import { Stack, Text } from '../ui/index.js';
@@ -18,7 +18,7 @@ export function MapPicker(props) {
 }
 
 function Picker({ mapbox, value, near, onChange }) {
-  const sites = useSites();
+  const sites = useOpenSites();
   const map = useRef(null);
   const tapped = useRef(null);
   const focus = value ?? near;

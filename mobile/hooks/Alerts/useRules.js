@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectGaugeLevel, selectRules, selectSiteLevel } from '../../context/store/selectors/levels.js';
+import { selectGaugeLevel, selectPointLevel, selectRules, selectSiteLevel } from '../../context/store/selectors/levels.js';
 import { useRecords } from '../Sync/useRecords.js';
 import { useNow } from '../ui/useNow.js';
 
@@ -12,10 +12,12 @@ export const useRules = (gauge) => useSelector((state) => oldestFirst(selectRule
 
 export const useTriggers = (siteId) => oldestFirst(useRecords('trigger', { siteId }));
 
-/** These gauges or sites, each with the `level` to show now: a key of `LEVELS`, or null. */
+const LEVEL_SELECTORS = { site: selectSiteLevel, point: selectPointLevel, gauge: selectGaugeLevel };
+
+/** These gauges, points or sites, each with the `level` to show now: a key of `LEVELS`, or null. */
 export function useWithLevels(records) {
   const now = useNow();
-  const levelIn = (state, { entity, id }) => (entity === 'site' ? selectSiteLevel : selectGaugeLevel)(state, id, now);
+  const levelIn = (state, { entity, id }) => LEVEL_SELECTORS[entity](state, id, now);
   const levels = useSelector((state) => records.map((one) => levelIn(state, one)), shallowEqual);
   return useMemo(() => records.map((one, index) => ({ ...one, level: levels[index] })), [records, levels]);
 }

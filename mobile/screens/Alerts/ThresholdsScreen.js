@@ -26,7 +26,7 @@ function Thresholds({ gauge, navigation }) {
   return (
     <Screen footer={mayManage && <Button icon="add" title="Add threshold" onPress={() => openForm()} />}>
       <Text variant="caption">
-        {mayManage ? gauge.label : `${gauge.label} · Only the site’s owner sets thresholds.`}
+        {mayManage ? gauge.label : `${gauge.label} · Only the owner or an engineer sets thresholds.`}
       </Text>
       <AlertMailNotice />
       {rules.length === 0 ? (

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { saveMany } from '../../engine/queue/save.js';
 import { aGaugeRead, choose, fill, openApp, press, see, SITE } from '../../testing/app.js';
 
 const createdAt = '2024-03-01T10:00:00.000Z';
@@ -49,6 +50,22 @@ test('the list of gauges shows a breach with no open alert, and an overdue gauge
   await openApp({ records, routes: [{ name: 'Site', params: { siteId: SITE.id } }] });
   await see('Red');
   await see('Overdue');
+  expect(screen.queryByText('Green')).toBeNull();
+});
+
+test('a point shows the worst of its gauges, and three studs that are read offline do not stay green', async () => {
+  const point = { entity: 'point', id: crypto.randomUUID(), siteId: SITE.id, label: 'Gable', layout: 'three-stud' };
+  const zeros = Object.entries({ ab: 60, ac: 80, bc: 100, opening: 0, shear: 0 });
+  const gauges = zeros.map(([axis, zero]) => {
+    const [gauge, reading] = aGaugeRead(0, { pointId: point.id, axis, zero });
+    return [gauge, Object.assign(reading, { asRead: zero })];
+  });
+  const records = [SITE, point, ...gauges.flat(), aTrigger({ series: 'movement' })];
+  const engine = await openApp({ records, routes: [{ name: 'Site', params: { siteId: SITE.id } }] });
+  await see('Green');
+  const read = (asRead, index) => ({ entity: 'reading', fields: { gaugeId: gauges[index][0].id, asRead } });
+  await act(() => saveMany(engine.account, [60, 82, 101.607].map(read)));
+  await see('Red');
   expect(screen.queryByText('Green')).toBeNull();
 });
 

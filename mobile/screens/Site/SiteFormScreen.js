@@ -3,6 +3,7 @@ import { ChoiceField, FormScreen, SelectField, TextField } from '../../component
 import { Fold } from '../../components/Gauge/Fold.js';
 import { BelongsToField } from '../../components/Organisation/BelongsToField.js';
 import { PositionFields } from '../../components/Site/PositionFields.js';
+import { ScheduleFields } from '../../components/Site/ScheduleFields.js';
 import { SiteGate } from '../../components/Site/SiteGate.js';
 import { ZonesCard } from '../../components/Site/ZonesCard.js';
 import { Button, Card } from '../../components/ui/index.js';
@@ -88,7 +89,7 @@ function SiteForm({ site, navigation }) {
   );
 }
 
-function JobFields({ form }) {
+function JobFields({ form, site }) {
   const nearby = zonesAround(form.values);
   const proposed = { value: null, label: nearby[0] ? `${nearby[0]} (by its position)` : 'By its position' };
   return (
@@ -108,6 +109,7 @@ function JobFields({ form }) {
           hint="Only the team sees these. No link, export or report carries them."
           {...form.field('accessNotes')}
         />
+        <ScheduleFields form={form} site={site} />
       </Card>
       <Card title="In mail, links, exports and reports">
         <SelectField

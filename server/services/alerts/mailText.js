@@ -1,7 +1,7 @@
 import { ALERT_TITLES, describeAlert } from '../../../domain/alerts.js';
 import { groupBy } from '../../../domain/collections.js';
 import { datesIn } from '../../../domain/dates.js';
-import { levelRank, LEVELS } from '../../../domain/levels.js';
+import { levelRank, levelTag } from '../../../domain/levels.js';
 import { siteUnits, siteZone } from '../../../domain/sites.js';
 import { oneLine } from '../oneLine.js';
 import { sourceOf } from './outbox.js';
@@ -13,7 +13,6 @@ const MOST_EARLIER_LISTED = 5;
 const timeOf = ({ alert }) => alert.takenAt ?? alert.createdAt;
 const whereOf = ({ gauge, site }) => oneLine(`${gauge.label}, ${site.name}`);
 const sentenceOf = ({ alert, gauge, site }) => oneLine(describeAlert(alert, gauge, siteUnits(site)));
-const levelTag = ({ alert }) => (alert.level ? `[${LEVELS[alert.level].name}] ` : '');
 
 function whenOf(item) {
   const zone = siteZone(item.site);
@@ -24,7 +23,7 @@ function whenOf(item) {
 function subjectOf(items) {
   const [worst] = items;
   const over = items.every(({ alert }) => alert.endedAt) ? 'Over: ' : '';
-  const start = over + levelTag(worst) + (items.every(({ reminder }) => reminder) ? 'Not acknowledged: ' : '');
+  const start = over + levelTag([worst.alert]) + (items.every(({ reminder }) => reminder) ? 'Not acknowledged: ' : '');
   if (items.length === 1)
     return `${start}${worst.reminder ? '' : `${ALERT_TITLES[worst.alert.kind]}: `}${whereOf(worst)}`;
   const siteCount = new Set(items.map(({ site }) => site.id)).size;
@@ -37,7 +36,7 @@ function paragraphOf([newest, ...earlier]) {
   const listed = earlier.slice(0, MOST_EARLIER_LISTED);
   const unlisted = earlier.length - listed.length;
   const lines = [
-    levelTag(newest) + whereOf(newest),
+    levelTag([newest.alert]) + whereOf(newest),
     sentenceOf(newest),
     `${takenAt ? 'Measured' : 'Noticed'} ${whenOf(newest)}`,
     withdrawnAt && 'Since withdrawn: the reading was corrected or deleted.',

@@ -63,6 +63,19 @@ test("a gauge's own threshold is red unless it says otherwise, and counts beside
   assert.equal(levelOf(g), 'amber');
 });
 
+test("three studs are judged by their opening and shear, and not by the distances between them", async () => {
+  await addTrigger({ series: 'movement' });
+  const { id: pointId } = await owner.create('point', { siteId, label: 'Gable', layout: 'three-stud' });
+  // C moves 2 mm straight away from AB, which lengthens both AC and BC by more than the limit.
+  for (const [axis, zero, value] of [['ab', 60, 0], ['ac', 80, 2], ['bc', 100, 1.607]]) {
+    await (await gaugeAt(0, { pointId, axis, zero })).add([2, value]);
+  }
+  const own = (entity) => owner.all(entity).filter((record) => record.siteId === siteId);
+  const levels = Object.fromEntries(own('gauge').map(({ axis, level }) => [axis, level]));
+  assert.deepEqual(levels, { ab: null, ac: null, bc: null, opening: 'amber', shear: 'green' });
+  assert.equal(own('alert').length, 1);
+});
+
 test('a gauge that no rule can judge has no level', async () => {
   const trigger = await addTrigger({ series: 'compensated' });
   const [crack, tilt] = [await gaugeAt(0), await gaugeAt(3, { type: 'tilt', unit: 'deg' })];

@@ -1,4 +1,5 @@
 import { coversGauge, shownLevel, worstLevel } from '../../../../domain/levels.js';
+import { gaugesOfPoint, hasAllAxes, isDerived, LAYOUTS, readingSets, studMovement } from '../../../../domain/points.js';
 import { selectGauge, selectGauges } from './gauges.js';
 import { createMemo } from './memo.js';
 import { selectGroup, selectRecord } from './records.js';
@@ -11,13 +12,35 @@ export const selectRules = (state, gauge) => [
   ...selectGroup(state, 'threshold', 'gaugeId', gauge.id),
 ];
 
+/**
+ * An opening or a shear, with the reading that the server will work out from its studs' unsent ones. Where those do not
+ * make one, it has none, and so cannot look green. Nor is its rate known until then.
+ */
+function withUnsentStuds(state, gauge) {
+  const point = selectRecord(state, 'point', gauge.pointId);
+  if (!point) return gauge;
+  const members = selectGroup(state, 'gauge', 'pointId', point.id).map(({ id }) => selectGauge(state, id));
+  const gauges = gaugesOfPoint(point, members);
+  const { axes } = LAYOUTS[point.layout];
+  if (!hasAllAxes(point, gauges) || !axes.some((axis) => gauges[axis].latest?.syncState === 'local')) return gauge;
+
+  const [set] = readingSets(axes, Object.fromEntries(axes.map((axis) => [axis, [gauges[axis].latest ?? []].flat()])));
+  const value = set && studMovement(gauges, set)[gauge.axis];
+  const latest = value == null ? null : { value, takenAt: set.ab.takenAt, tempC: set.ab.tempC };
+  return { ...gauge, latest, rate: null, baseline: { value: 0, takenAt: gauges.ab.baseline?.takenAt } };
+}
+
 /** Worked out here and not taken from the record, so that it follows readings and rules that are not synced yet. */
 export function selectGaugeLevel(state, gaugeId, now) {
   const gauge = selectGauge(state, gaugeId);
   if (!gauge) return null;
   const [site, sensor] = [selectRecord(state, 'site', gauge.siteId), selectRecord(state, 'sensor', gauge.sensorId)];
-  return shownLevel(gauge, { rules: selectRules(state, gauge), site, sensor, now });
+  const judged = isDerived(gauge) ? withUnsentStuds(state, gauge) : gauge;
+  return shownLevel(judged, { rules: selectRules(state, gauge), site, sensor, now });
 }
+
+export const selectPointLevel = (state, pointId, now) =>
+  worstLevel(selectGroup(state, 'gauge', 'pointId', pointId).map(({ id }) => selectGaugeLevel(state, id, now)));
 
 export function selectSiteLevel(state, siteId, now) {
   const hasRules = ['trigger', 'threshold'].some((entity) => selectGroup(state, entity, 'siteId', siteId).length > 0);
