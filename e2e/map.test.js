@@ -84,9 +84,9 @@ test('pins that would hide each other are grouped, and each can still be reached
   await press(page, 'Map');
   await button(page, 'Quay wall').waitFor();
   await screenshot(page, 'map-desktop');
-  await press(page, 'Mill house and 1 more');
+  await press(page, '2: Mill house and 1 more');
   await button(page, 'Next door').waitFor();
-  await press(page, 'Mill house and 1 more');
+  await press(page, '2: Mill house and 1 more');
   await see(page, 'At this spot');
   await press(page, /North crack/);
   await page.waitForURL(app.urlOf(`gauges/${gauge.id}`));

@@ -77,7 +77,7 @@ test('a page of a PDF becomes a plan, on which gauges are pinned, moved and made
   await on.see(page, 'A new gauge');
   await touch(page, 0.65, 0.85);
   await on.fill(page, { Label: 'C3' });
-  await on.select(page, 'Instrument', /^G1$|G1 /);
+  await on.select(page, 'Instrument', /^G1$/);
   await on.press(page, 'Save');
   await on.button(page, /^C3/).waitFor();
 
@@ -137,7 +137,7 @@ test('a colleague who has never opened the site finds a gauge and sees its level
   await on.button(page, 'Bay, cannot be judged').waitFor();
   await on.screenshot(page, 'plan');
   assert.deepEqual([await axeViolations(page), await on.button(page, 'Place pins').count()], [[], 0]);
-  await on.press(page, 'Sill and 1 more, amber');
+  await on.press(page, '2: Sill and 1 more, amber');
   await on.button(page, 'Step, green').waitFor();
   await on.screenshot(page, 'plan-zoomed');
   await on.press(page, 'List the pins');

@@ -40,14 +40,13 @@ export const roundedSpot = ({ x, y }) => ({
   y: Number(clamp(y, 0, 1).toFixed(4)),
 });
 
-const PIN_HEIGHT = 54;
-const pinWidth = ({ label }) => clamp(8 + 7 * label.length, 48, 96);
+/** In points: what a thumb needs to tell two pins apart. */
+const PIN_ROOM = 44;
 
 /** The pins as groups, each drawn at its first pin, so that none hides another. */
 export function groupPlanPins(pins, sheet, zoom) {
   const overlap = (a, b) =>
-    Math.abs(a.y - b.y) * sheet.height * zoom < PIN_HEIGHT &&
-    Math.abs(a.x - b.x) * sheet.width * zoom < (pinWidth(a) + pinWidth(b)) / 2;
+    Math.abs(a.x - b.x) * sheet.width * zoom < PIN_ROOM && Math.abs(a.y - b.y) * sheet.height * zoom < PIN_ROOM;
   const groups = [];
   for (const pin of pins) {
     const group = groups.find(([first]) => overlap(first, pin));
@@ -55,6 +54,26 @@ export function groupPlanPins(pins, sheet, zoom) {
     else groups.push([pin]);
   }
   return groups;
+}
+
+// Half sizes in points, and how far below a pin's position the middle of its label is.
+const HEAD = { across: 17, down: 17 };
+const LABEL = { below: 27, down: 8, across: ({ label }) => Math.min(48, 4 + 3.5 * label.length) };
+
+/** Those of these pins whose label covers no other pin or label. The first ones have first choice. */
+export function labelledPins(pins, sheet, zoom) {
+  const heads = pins.map(({ x, y }) => ({ x: x * sheet.width * zoom, y: y * sheet.height * zoom, ...HEAD }));
+  const taken = [...heads];
+  const meet = (a, b) => Math.abs(a.x - b.x) < a.across + b.across && Math.abs(a.y - b.y) < a.down + b.down;
+  const labelled = new Set();
+  for (const [index, pin] of pins.entries()) {
+    const { x, y } = heads[index];
+    const label = { x, y: y + LABEL.below, across: LABEL.across(pin), down: LABEL.down };
+    if (taken.some((box) => meet(box, label))) continue;
+    taken.push(label);
+    labelled.add(pin);
+  }
+  return labelled;
 }
 
 /** A closer view in which a group comes apart, or null if no zoom would part it. */

@@ -21,12 +21,15 @@ export function PinHead({ fill = LIGHT.accent, ink = LIGHT.onFill, icon, count, 
   );
 }
 
-/** One pin for a `group` of `{label, icon, state}` that would cover each other. A `mark`, `{icon, name}`, is its badge. */
-export function Pin({ group, mark, selected, ...touchable }) {
+/**
+ * One pin for a `group` of `{label, icon, state}` that would cover each other. A `mark`, `{icon, name}`, is its badge.
+ * One that is `bare` has no room for its label.
+ */
+export function Pin({ group, mark, selected, bare, ...touchable }) {
   const [first, ...others] = group;
   const state = mostUrgent(group.map((pin) => pin.state));
   const count = others.length > 0 && group.length;
-  const name = count ? `${first.label} and ${others.length} more` : first.label;
+  const name = count ? `${count}: ${first.label} and ${others.length} more` : first.label;
   const label = [name, state.name, mark?.name, selected && 'selected'].filter(Boolean).join(', ');
   return (
     <Touchable aria-label={label} style={styles.pin} {...touchable}>
@@ -34,9 +37,9 @@ export function Pin({ group, mark, selected, ...touchable }) {
         <PinHead {...state} icon={state.icon ?? (!count && first.icon)} count={count} selected={selected} />
         {mark && <Ionicons name={mark.icon} color={LIGHT.onFill} size={14} aria-hidden style={styles.mark} />}
       </View>
-      <Text variant="small" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.tag}>
+      {!bare && (<Text variant="small" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.tag}>
         {first.label}
-      </Text>
+      </Text>)}
     </Touchable>
   );
 }
@@ -63,6 +66,7 @@ export function PinChoices({ pins, onChoose, onClose }) {
 }
 
 const HEAD = 34;
+const RIM = (TOUCH - HEAD) / 2;
 const TAG = TYPE.small.lineHeight + 2;
 
 /** The most that a pin takes. Its position is at the centre. */
@@ -70,7 +74,7 @@ export const PIN_SIZE = { width: 2 * TOUCH, height: HEAD + 2 * TAG };
 
 const styles = StyleSheet.create({
   // As much room above the head as the tag takes below it, so that the head is centred on the position.
-  pin: { minWidth: TOUCH, alignItems: 'center', paddingTop: TAG, gap: 2 },
+  pin: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', marginTop: TAG - RIM, paddingTop: RIM, gap: 2 },
   head: {
     minWidth: HEAD,
     height: HEAD,

@@ -37,12 +37,12 @@ export function PlanBar({ plans, plan, pins, mayManage, onChoose, children }) {
         {children}
       </View>
       {plan.refusal && (
-        <Banner
+        <View style={styles.notice}><Banner
           tone="danger"
           title="The server refused this plan"
           message={plan.refusal.message}
           action={mayManage && { title: 'Edit plan', onPress: edit(plan.id) }}
-        />
+        /></View>
       )}
       {choosing && (
         <Sheet title="Plans" onClose={() => setChoosing(false)}>
@@ -86,5 +86,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   name: { flex: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  notice: { padding: SPACE.sm },
   text: { flexShrink: 1 },
 }));

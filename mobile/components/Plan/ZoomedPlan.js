@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { LIGHT } from '../../../domain/palette.js';
 import { usePlanZoom } from '../../hooks/Plan/usePlanZoom.js';
 import { RADIUS, SHADOW, SPACE, themed } from '../../styles/theme.js';
-import { groupPlanPins, MAX_ZOOM, roundedSpot, sheetIn, viewParting } from '../../utils/planView.js';
+import { groupPlanPins, labelledPins, MAX_ZOOM, roundedSpot, sheetIn, viewParting } from '../../utils/planView.js';
 import { Pin, PIN_SIZE, PinChoices } from '../Map/Pin.js';
 import { IconButton } from '../ui/index.js';
 
@@ -22,6 +22,7 @@ export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, 
   const selected = pins.find(({ id }) => id === selectedId);
   const others = pins.filter((pin) => pin !== selected);
   const groups = [...groupPlanPins(others, sheet, step), ...(selected ? [[selected]] : [])];
+  const labelled = labelledPins(groups.map(([first]) => first).reverse(), sheet, step).add(selected);
 
   const showSelected = useEffectEvent(() => selected && !onTouch && show({ x: selected.x, y: selected.y }));
   useEffect(() => void showSelected(), [selectedId]);
@@ -58,6 +59,7 @@ export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, 
               <Pin
                 group={group}
                 selected={group[0] === selected}
+                bare={!labelled.has(group[0])}
                 mark={sharedMark(group, marks)}
                 onPress={() => press(group)}
                 // A keyboard has the list, and would only lose its way among pins that are out of the frame.
