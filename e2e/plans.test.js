@@ -18,7 +18,12 @@ async function placeOf(page, x, y) {
   const box = await page.getByRole('img', { name: /^Plan of/ }).last().boundingBox();
   return [box.x + x * box.width, box.y + y * box.height];
 }
-const touch = async (page, x, y) => page.touchscreen.tap(...(await placeOf(page, x, y)));
+
+async function touch(page, x, y) {
+  const plan = await on.button(page, 'Put the pin here').elementHandle();
+  await plan.waitForElementState('stable');
+  await page.touchscreen.tap(...(await placeOf(page, x, y)));
+}
 
 async function pinsOnServer(page, owner) {
   await page.goto(app.urlOf());
@@ -51,7 +56,6 @@ test('a page of a PDF becomes a plan, on which gauges are pinned, moved and made
   await on.fill(page, { 'Page of the PDF': '2' });
   await on.press(page, 'Save');
 
-  await on.button(page, 'Put the pin here').waitFor();
   await touch(page, 0.2, 0.1);
   await on.see(page, '2 of 3 still to place');
   await on.press(page, 'Zoom in');
@@ -60,7 +64,6 @@ test('a page of a PDF becomes a plan, on which gauges are pinned, moved and made
   await page.mouse.down();
   await page.mouse.move(20, 400, { steps: 12 });
   await page.mouse.up();
-  await on.button(page, 'Put the pin here').click({ trial: true });
   await touch(page, 0.92, 0.3);
   await on.see(page, '1 of 3 still to place');
   await on.press(page, 'Zoom out');
