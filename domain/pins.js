@@ -41,6 +41,8 @@ export const pinState = (record) => PIN_STATES.find(({ applies }) => applies(rec
 /** The state of several pins that are drawn as one. */
 export const mostUrgent = (states) => PIN_STATES.find((state) => states.includes(state));
 
+export const mostUrgentFirst = (a, b) => PIN_STATES.indexOf(a.state) - PIN_STATES.indexOf(b.state);
+
 /**
  * The pins of a site, as `{id, entity, label, planId, x, y, level, state, gauges}`, in the order of its `gauges`. These
  * come with the `level` to show. A point is one pin, where the first of its gauges is pinned, and shows their worst.

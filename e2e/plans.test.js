@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { unzip } from '../server/testing/archives.js';
-import { formOf, PASSWORD } from '../server/testing/client.js';
+import { formOf } from '../server/testing/client.js';
 import { FLOOR_PLAN, pdfOf } from '../server/testing/drawings.js';
 import { axeViolations } from './support/accessibility.js';
 import { startApp } from './support/app.js';
+import { moveFingers } from './support/fingers.js';
 import * as on from './support/page.js';
 
 const app = await startApp();
@@ -24,6 +25,16 @@ async function touch(page, x, y) {
   await plan.waitForElementState('stable');
   await page.touchscreen.tap(...(await placeOf(page, x, y)));
 }
+
+/** Resolves once the browser holds so many pictures. */
+const untilStored = (page, count) =>
+  page.waitForFunction((wanted) => {
+    indexedDB.open('hairline-files').onsuccess = ({ target: { result: db } }) => {
+      const request = db.transaction('files').objectStore('files').getAllKeys();
+      request.onsuccess = () => (window.pictures = request.result.filter((key) => key.endsWith('.jpg')).length);
+    };
+    return window.pictures === wanted;
+  }, count, { polling: 100 });
 
 async function pinsOnServer(page, owner) {
   await page.goto(app.urlOf());
@@ -129,12 +140,8 @@ test('a colleague who has never opened the site finds a gauge and sees its level
   await on.button(engineer, 'Open the location photo').waitFor();
   await pinsOnServer(engineer, owner);
 
-  const page = await app.open(null);
-  const { user } = await app.server.addMember(siteId);
-  const lastPicture = page.waitForEvent('requestfinished', (request) => request.url().includes('/location-photos/'));
-  await on.signIn(page, user.email, PASSWORD);
-  await lastPicture;
-  await on.waitUntilSynced(page);
+  const page = await app.open(await app.server.addMember(siteId), { hasTouch: true });
+  await untilStored(page, 2);
   await on.goOffline(page);
   await page.goto(app.urlOf(`sites/${siteId}/plans`));
   await on.button(page, 'Bay, cannot be judged').waitFor();
@@ -143,6 +150,14 @@ test('a colleague who has never opened the site finds a gauge and sees its level
   await on.press(page, '2: Sill and 1 more, amber');
   await on.button(page, 'Step, green').waitFor();
   await on.screenshot(page, 'plan-zoomed');
+  // Each gesture starts on a pin, which must not open.
+  const widthNow = async () => (await placeOf(page, 1, 0))[0] - (await placeOf(page, 0, 0))[0];
+  const [from, width] = [await placeOf(page, 0.9, 0.3), await widthNow()];
+  await moveFingers(page, [{ from, to: [from[0] + 120, from[1]] }]);
+  const [x, y] = await placeOf(page, 0.9, 0.3);
+  assert.ok(x > from[0] + 60);
+  await moveFingers(page, [{ from: [x, y], to: [200, y] }, { from: [20, y], to: [130, y] }]);
+  assert.ok((await widthNow()) < width / 2);
   await on.press(page, 'List the pins');
   await on.see(page, 'Top left of the plan. Over the back door');
   await on.screenshot(page, 'plan-list');

@@ -4,6 +4,7 @@ import { photoUri } from './cache.js';
 import { fetchSeries, keepNewestLogged } from './loggedReadings.js';
 import { setPreference } from './preferences.js';
 import { pictureDownloads } from './sitePictures.js';
+import { keepAnalysis } from './verdicts.js';
 import { selectGroup, selectRecords } from '../context/store/selectors/records.js';
 import { selectSiteIdsToVisit } from '../context/store/selectors/schedule.js';
 
@@ -33,6 +34,7 @@ async function download(account, siteId, preference, onProgress) {
         () =>
           keepNewestLogged(account, id),
     ),
+    ...logged.map((gauge) => () => keepAnalysis(account, gauge)),
     ...photos.map(
       ({ id }) =>
         () =>

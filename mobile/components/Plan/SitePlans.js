@@ -50,7 +50,7 @@ export function SitePlans({ site, selectedId, onSelect, marks, readOnly, compact
         {mayManage && (
           <Button
             variant="text"
-            icon="pin-outline"
+            icon="location-outline"
             title="Place pins"
             onPress={open('PlanPins', { planId: plan.id })}
           />

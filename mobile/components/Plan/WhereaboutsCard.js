@@ -31,7 +31,7 @@ export function WhereaboutsCard({ of }) {
       {mayEdit && (
         <>
           <ListItem icon="camera-outline" title="Location photo and directions" onPress={() => setEditing(true)} />
-          <ListItem icon="pin-outline" title={plan ? 'Move its pin' : 'Pin it on a plan'} onPress={place} />
+          <ListItem icon="location-outline" title={plan ? 'Move its pin' : 'Pin it on a plan'} onPress={place} />
         </>
       )}
       {editing && <WhereaboutsSheet whereabouts={whereabouts} onClose={() => setEditing(false)} />}

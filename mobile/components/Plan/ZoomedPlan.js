@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { LIGHT } from '../../../domain/palette.js';
+import { mostUrgentFirst } from '../../../domain/pins.js';
 import { usePlanZoom } from '../../hooks/Plan/usePlanZoom.js';
 import { RADIUS, SHADOW, SPACE, themed } from '../../styles/theme.js';
 import { groupPlanPins, labelledPins, MAX_ZOOM, roundedSpot, sheetIn, viewParting } from '../../utils/planView.js';
@@ -20,9 +21,10 @@ export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, 
   const [choices, setChoices] = useState(null);
 
   const selected = pins.find(({ id }) => id === selectedId);
-  const others = pins.filter((pin) => pin !== selected);
+  // So a group has the place and the label of the pin whose colour it shows.
+  const others = pins.filter((pin) => pin !== selected).sort(mostUrgentFirst);
   const groups = [...groupPlanPins(others, sheet, step), ...(selected ? [[selected]] : [])];
-  const labelled = labelledPins(groups.map(([first]) => first).reverse(), sheet, step).add(selected);
+  const labelled = labelledPins(groups.map(([first]) => first), sheet, step).add(selected);
 
   const showSelected = useEffectEvent(() => selected && !onTouch && show({ x: selected.x, y: selected.y }));
   useEffect(() => void showSelected(), [selectedId]);
@@ -86,7 +88,8 @@ function sharedMark(group, marks) {
 
 const useStyles = themed((colors) => ({
   surface: { flex: 1, touchAction: 'none', userSelect: 'none' },
-  sheet: { backgroundColor: LIGHT.card },
+  // A browser then slides it as one picture, and does not paint every pin for each frame.
+  sheet: { backgroundColor: LIGHT.card, willChange: 'transform' },
   picture: { flex: 1, pointerEvents: 'none' },
   place: {
     position: 'absolute',

@@ -1,5 +1,6 @@
 import { coversGauge, shownLevel, worstLevel } from '../../../../domain/levels.js';
-import { gaugesOfPoint, hasAllAxes, isDerived, LAYOUTS, readingSets, studMovement } from '../../../../domain/points.js';
+import { gaugesOfPoint, hasAllAxes, isDerived, LAYOUTS, readingSets } from '../../../../domain/points.js';
+import { withResults } from '../../../../domain/stops.js';
 import { selectGauge, selectGauges } from './gauges.js';
 import { createMemo } from './memo.js';
 import { selectGroup, selectRecord } from './records.js';
@@ -25,9 +26,9 @@ function withUnsentStuds(state, gauge) {
   if (!hasAllAxes(point, gauges) || !axes.some((axis) => gauges[axis].latest?.syncState === 'local')) return gauge;
 
   const [set] = readingSets(axes, Object.fromEntries(axes.map((axis) => [axis, [gauges[axis].latest ?? []].flat()])));
-  const value = set && studMovement(gauges, set)[gauge.axis];
-  const latest = value == null ? null : { value, takenAt: set.ab.takenAt, tempC: set.ab.tempC };
-  return { ...gauge, latest, rate: null, baseline: { value: 0, takenAt: gauges.ab.baseline?.takenAt } };
+  const studs = set ? axes.map((axis) => ({ gauge: gauges[axis], reading: set[axis] })) : [];
+  const result = withResults({ ...point, gauges }, studs).find((entry) => entry.gauge.id === gauge.id);
+  return { ...(result?.gauge ?? gauge), latest: result?.reading ?? null, rate: null };
 }
 
 /** Worked out here and not taken from the record, so that it follows readings and rules that are not synced yet. */
