@@ -1,14 +1,15 @@
 import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import { Image } from 'expo-image';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { LIGHT } from '../../../domain/palette.js';
 import { mostUrgentFirst } from '../../../domain/pins.js';
 import { usePlanZoom } from '../../hooks/Plan/usePlanZoom.js';
 import { RADIUS, SHADOW, SPACE, themed } from '../../styles/theme.js';
 import { groupPlanPins, labelledPins, MAX_ZOOM, roundedSpot, sheetIn, viewParting } from '../../utils/planView.js';
-import { Pin, PIN_SIZE, PinChoices } from '../Map/Pin.js';
+import { PinChoices } from '../Map/Pin.js';
 import { IconButton } from '../ui/index.js';
+import { PlacedPin } from './PlacedPin.js';
 
 /**
  * A plan's `picture` with its `pins`, to pan and zoom. `marks` maps a pin's id to its badge. `onSelect(pin)` hears of a
@@ -29,12 +30,16 @@ export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, 
   const showSelected = useEffectEvent(() => selected && !onTouch && show({ x: selected.x, y: selected.y }));
   useEffect(() => void showSelected(), [selectedId]);
 
-  function press(group) {
+  function press(id) {
     if (wasDragged()) return;
+    const group = groups.find(([first]) => first.id === id);
     if (group.length === 1) return onSelect(group[0]);
     const closer = viewParting(group, sheet, step);
     return closer ? show(closer) : setChoices(group);
   }
+  const latestPress = useRef(null);
+  useEffect(() => void (latestPress.current = press));
+  const steadyPress = useCallback((id) => latestPress.current(id), []);
 
   // The plan is laid out at its zoomed size and scaled back, so that it stays sharp and its pins keep their size.
   const size = { width: sheet.width * step, height: sheet.height * step };
@@ -54,20 +59,7 @@ export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, 
             <Pressable role="button" aria-label="Put the pin here" onPress={touch} style={StyleSheet.absoluteFill} />
           )}
           {groups.map((group) => (
-            <View
-              key={group[0].id}
-              style={[styles.place, { left: `${100 * group[0].x}%`, top: `${100 * group[0].y}%` }]}
-            >
-              <Pin
-                group={group}
-                selected={group[0] === selected}
-                bare={!labelled.has(group[0])}
-                mark={sharedMark(group, marks)}
-                onPress={() => press(group)}
-                // A keyboard has the list, and would only lose its way among pins that are out of the frame.
-                tabIndex={-1}
-              />
-            </View>
+            <PlacedPin key={group[0].id} group={group} selected={group[0] === selected} bare={!labelled.has(group[0])} mark={sharedMark(group, marks)} onPress={steadyPress} />
           ))}
         </View>
       </ReactNativeZoomableView>
@@ -91,14 +83,6 @@ const useStyles = themed((colors) => ({
   // A browser then slides it as one picture, and does not paint every pin for each frame.
   sheet: { backgroundColor: LIGHT.card, willChange: 'transform' },
   picture: { flex: 1, pointerEvents: 'none' },
-  place: {
-    position: 'absolute',
-    ...PIN_SIZE,
-    marginLeft: -PIN_SIZE.width / 2,
-    marginTop: -PIN_SIZE.height / 2,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   buttons: {
     position: 'absolute',
     right: SPACE.sm,
