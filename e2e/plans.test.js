@@ -16,7 +16,10 @@ const DRAWINGS = { name: 'Ground_floor.pdf', mimeType: 'application/pdf', buffer
 
 /** Where a spot of the plan is on the screen now. */
 async function placeOf(page, x, y) {
-  const box = await page.getByRole('img', { name: /^Plan of/ }).last().boundingBox();
+  const box = await page
+    .getByRole('img', { name: /^Plan of/ })
+    .last()
+    .boundingBox();
   return [box.x + x * box.width, box.y + y * box.height];
 }
 
@@ -28,13 +31,17 @@ async function touch(page, x, y) {
 
 /** Resolves once the browser holds so many pictures. */
 const untilStored = (page, count) =>
-  page.waitForFunction((wanted) => {
-    indexedDB.open('hairline-files').onsuccess = ({ target: { result: db } }) => {
-      const request = db.transaction('files').objectStore('files').getAllKeys();
-      request.onsuccess = () => (window.pictures = request.result.filter((key) => key.endsWith('.jpg')).length);
-    };
-    return window.pictures === wanted;
-  }, count, { polling: 100 });
+  page.waitForFunction(
+    (wanted) => {
+      indexedDB.open('hairline-files').onsuccess = ({ target: { result: db } }) => {
+        const request = db.transaction('files').objectStore('files').getAllKeys();
+        request.onsuccess = () => (window.pictures = request.result.filter((key) => key.startsWith('bytes:')).length);
+      };
+      return window.pictures === wanted;
+    },
+    count,
+    { polling: 100 },
+  );
 
 async function pinsOnServer(page, owner) {
   await page.goto(app.urlOf());
@@ -53,7 +60,11 @@ test('a page of a PDF becomes a plan, on which gauges are pinned, moved and made
 
   const page = await app.open(owner, { path: `sites/${siteId}/plans`, hasTouch: true });
   await on.press(page, 'Add a plan');
-  await on.attach(page, 'Choose a PDF or drawing', { name: 'a.png', mimeType: 'image/png', buffer: Buffer.from('text') });
+  await on.attach(page, 'Choose a PDF or drawing', {
+    name: 'a.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('text'),
+  });
   await on.see(page, 'no picture or PDF');
   await on.press(page, 'OK');
   await on.attach(page, 'Choose a PDF or drawing', DRAWINGS);
@@ -156,7 +167,10 @@ test('a colleague who has never opened the site finds a gauge and sees its level
   await moveFingers(page, [{ from, to: [from[0] + 120, from[1]] }]);
   const [x, y] = await placeOf(page, 0.9, 0.3);
   assert.ok(x > from[0] + 60);
-  await moveFingers(page, [{ from: [x, y], to: [200, y] }, { from: [20, y], to: [130, y] }]);
+  await moveFingers(page, [
+    { from: [x, y], to: [200, y] },
+    { from: [20, y], to: [130, y] },
+  ]);
   assert.ok((await widthNow()) < width / 2);
   await on.press(page, 'List the pins');
   await on.see(page, 'Top left of the plan. Over the back door');
@@ -192,7 +206,9 @@ test("a site's job details are saved, its zone is proposed, and its access notes
     outside.push((await app.server.anonymous.get((await owner.post(`/sites/${siteId}/links`, link)).body.url)).body);
   }
   for (const format of ['xlsx', 'zip']) {
-    outside.push([...(await unzip((await owner.get(`/sites/${siteId}/export?format=${format}`)).body)).values()].join());
+    outside.push(
+      [...(await unzip((await owner.get(`/sites/${siteId}/export?format=${format}`)).body)).values()].join(),
+    );
   }
   for (const text of outside) assert.deepEqual([text.includes(gauge.label), text.includes('Key safe')], [true, false]);
 });

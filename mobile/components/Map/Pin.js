@@ -37,9 +37,11 @@ export function Pin({ group, mark, selected, bare, ...touchable }) {
         <PinHead {...state} icon={state.icon ?? (!count && first.icon)} count={count} selected={selected} />
         {mark && <Ionicons name={mark.icon} color={LIGHT.onFill} size={14} aria-hidden style={styles.mark} />}
       </View>
-      {!bare && (<Text variant="small" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.tag}>
-        {first.label}
-      </Text>)}
+      {!bare && (
+        <Text variant="small" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.tag}>
+          {first.label}
+        </Text>
+      )}
     </Touchable>
   );
 }

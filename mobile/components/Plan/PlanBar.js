@@ -37,12 +37,14 @@ export function PlanBar({ plans, plan, pins, mayManage, onChoose, children }) {
         {children}
       </View>
       {plan.refusal && (
-        <View style={styles.notice}><Banner
-          tone="danger"
-          title="The server refused this plan"
-          message={plan.refusal.message}
-          action={mayManage && { title: 'Edit plan', onPress: edit(plan.id) }}
-        /></View>
+        <View style={styles.notice}>
+          <Banner
+            tone="danger"
+            title="The server refused this plan"
+            message={plan.refusal.message}
+            action={mayManage && { title: 'Edit plan', onPress: edit(plan.id) }}
+          />
+        </View>
       )}
       {choosing && (
         <Sheet title="Plans" onClose={() => setChoosing(false)}>

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { usePlanPicture } from '../../hooks/Plan/usePlanPicture.js';
 import { themed } from '../../styles/theme.js';
-import { EmptyState, Loading } from '../ui/index.js';
+import { Banner, EmptyState, Loading } from '../ui/index.js';
 import { ZoomedPlan } from './ZoomedPlan.js';
 
-const UNDRAWN = { title: 'Waiting to be sent', message: 'The server draws this page of the PDF once it is synced.' };
+const UNDRAWN = { title: 'Waiting to be sent', message: 'The server draws the page of the PDF once it is synced.' };
 const NOT_HERE = {
   title: 'This plan is not on this device yet',
   message: 'It loads when there is a connection. The list shows its gauges meanwhile.',
@@ -19,15 +19,18 @@ export function PlanView({ plan, ...props }) {
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout);
 
   function content() {
-    if (picture.undrawn) return !plan.refusal && <EmptyState {...UNDRAWN} />;
+    if (picture.undrawn && plan.isNew) return !plan.refusal && <EmptyState {...UNDRAWN} />;
     if (!picture.image) return picture.error ? <EmptyState {...NOT_HERE} /> : <Loading message="Loading the plan" />;
     return frame && <ZoomedPlan key={plan.id} picture={picture} frame={frame} {...props} />;
   }
 
   return (
-    <View testID="plan" style={useStyles().frame} onLayout={measure}>
-      {content()}
-    </View>
+    <>
+      {picture.undrawn && !plan.isNew && !plan.refusal && <Banner icon="cloud-upload" {...UNDRAWN} />}
+      <View testID="plan" style={useStyles().frame} onLayout={measure}>
+        {content()}
+      </View>
+    </>
   );
 }
 

@@ -25,7 +25,11 @@ export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, 
   // So a group has the place and the label of the pin whose colour it shows.
   const others = pins.filter((pin) => pin !== selected).sort(mostUrgentFirst);
   const groups = [...groupPlanPins(others, sheet, step), ...(selected ? [[selected]] : [])];
-  const labelled = labelledPins(groups.map(([first]) => first), sheet, step).add(selected);
+  const labelled = labelledPins(
+    groups.map(([first]) => first),
+    sheet,
+    step,
+  ).add(selected);
 
   const showSelected = useEffectEvent(() => selected && !onTouch && show({ x: selected.x, y: selected.y }));
   useEffect(() => void showSelected(), [selectedId]);
@@ -51,24 +55,33 @@ export function ZoomedPlan({ picture, frame, pins, selectedId, marks, onSelect, 
   }
 
   return (
-    <View style={styles.surface} {...deskControls}>
-      <ReactNativeZoomableView {...zoomable}>
-        <View style={[styles.sheet, size, { transform: [{ scale: 1 / step }] }]}>
-          <Image {...picture.image} allowDownscaling={false} style={styles.picture} />
-          {onTouch && (
-            <Pressable role="button" aria-label="Put the pin here" onPress={touch} style={StyleSheet.absoluteFill} />
-          )}
-          {groups.map((group) => (
-            <PlacedPin key={group[0].id} group={group} selected={group[0] === selected} bare={!labelled.has(group[0])} mark={sharedMark(group, marks)} onPress={steadyPress} />
-          ))}
+    <>
+      <View style={styles.surface} {...deskControls}>
+        <ReactNativeZoomableView {...zoomable}>
+          <View style={[styles.sheet, size, { transform: [{ scale: 1 / step }] }]}>
+            <Image {...picture.image} allowDownscaling={false} style={styles.picture} />
+            {onTouch && (
+              <Pressable role="button" aria-label="Put the pin here" onPress={touch} style={StyleSheet.absoluteFill} />
+            )}
+            {groups.map((group) => (
+              <PlacedPin
+                key={group[0].id}
+                group={group}
+                selected={group[0] === selected}
+                bare={!labelled.has(group[0])}
+                mark={sharedMark(group, marks)}
+                onPress={steadyPress}
+              />
+            ))}
+          </View>
+        </ReactNativeZoomableView>
+        <View style={styles.buttons}>
+          <IconButton repeatable icon="add" label="Zoom in" disabled={step === MAX_ZOOM} onPress={() => zoomBy(2)} />
+          <IconButton repeatable icon="remove" label="Zoom out" disabled={step === 1} onPress={() => zoomBy(0.5)} />
         </View>
-      </ReactNativeZoomableView>
-      <View style={styles.buttons}>
-        <IconButton repeatable icon="add" label="Zoom in" disabled={step === MAX_ZOOM} onPress={() => zoomBy(2)} />
-        <IconButton repeatable icon="remove" label="Zoom out" disabled={step === 1} onPress={() => zoomBy(0.5)} />
       </View>
       {choices && <PinChoices pins={choices} onChoose={onSelect} onClose={() => setChoices(null)} />}
-    </View>
+    </>
   );
 }
 

@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectGaugeLevel, selectPointLevel, selectRules, selectSiteLevel } from '../../context/store/selectors/levels.js';
+import {
+  selectGaugeLevel,
+  selectPointLevel,
+  selectRules,
+  selectSiteLevel,
+} from '../../context/store/selectors/levels.js';
 import { useRecords } from '../Sync/useRecords.js';
 import { useNow } from '../ui/useNow.js';
 

@@ -5,20 +5,21 @@ import { usePhotoSource } from '../Photo/usePhotoSource.js';
 
 /**
  * A plan's picture: its `image`, as the props of an Image, and its `aspect`. A page of a PDF is `undrawn` until the
- * server has it.
+ * server has it, and any picture that it replaces serves until then.
  */
 export function usePlanPicture(plan) {
-  const fileId = fileIdOf(plan);
-  const isOnServer = useSelector(({ records }) => fileIdOf(records.entities.plan?.[plan.id] ?? {}) === fileId);
-  const undrawn = Boolean(plan.page) && !isOnServer;
-  const { source, error } = usePhotoSource(undrawn ? null : fileId);
+  const stored = useSelector(({ records }) => records.entities.plan?.[plan.id]);
+  const isUnsent = !stored || fileIdOf(stored) !== fileIdOf(plan);
+  const undrawn = isUnsent && Boolean(plan.page);
+  const isOwnFile = isUnsent && !undrawn;
+  const { source, error } = usePhotoSource(isOwnFile ? fileIdOf(plan) : stored && fileIdOf(stored));
 
   // Only the server's record has a size.
   const [loadedAspect, setLoadedAspect] = useState(1);
-  const onLoad = isOnServer ? undefined : ({ source: { width, height } }) => setLoadedAspect(width / height);
+  const onLoad = isOwnFile ? ({ source: { width, height } }) => setLoadedAspect(width / height) : undefined;
   return {
     image: source && { source, onLoad, contentFit: 'fill', accessibilityLabel: `Plan of ${plan.name}` },
-    aspect: isOnServer ? plan.width / plan.height : loadedAspect,
+    aspect: isOwnFile ? loadedAspect : stored?.width / stored?.height,
     undrawn,
     error,
   };

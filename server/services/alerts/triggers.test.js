@@ -63,11 +63,15 @@ test("a gauge's own threshold is red unless it says otherwise, and counts beside
   assert.equal(levelOf(g), 'amber');
 });
 
-test("three studs are judged by their opening and shear, and not by the distances between them", async () => {
+test('three studs are judged by their opening and shear, and not by the distances between them', async () => {
   await addTrigger({ series: 'movement' });
   const { id: pointId } = await owner.create('point', { siteId, label: 'Gable', layout: 'three-stud' });
   // C moves 2 mm straight away from AB, which lengthens both AC and BC by more than the limit.
-  for (const [axis, zero, value] of [['ab', 60, 0], ['ac', 80, 2], ['bc', 100, 1.607]]) {
+  for (const [axis, zero, value] of [
+    ['ab', 60, 0],
+    ['ac', 80, 2],
+    ['bc', 100, 1.607],
+  ]) {
     await (await gaugeAt(0, { pointId, axis, zero })).add([2, value]);
   }
   const own = (entity) => owner.all(entity).filter((record) => record.siteId === siteId);
