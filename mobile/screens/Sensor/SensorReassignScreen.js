@@ -9,8 +9,6 @@ import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { NEW_GAUGE, STAYS, useReassignForm } from '../../hooks/Sensor/useSensorMove.js';
 import { useOpenSites } from '../../hooks/Site/useSites.js';
-import { useRecords } from '../../hooks/Sync/useRecords.js';
-import { plural } from '../../utils/format.js';
 import { keyFor } from '../../utils/sensorEntry.js';
 
 const asOption = ({ id, label, model, status }) => ({
@@ -62,7 +60,6 @@ function ReassignForm(found) {
 
 function Target({ form, sensor, gauge: present, named, mayStay }) {
   const target = form.field(keyFor('gaugeId', sensor));
-  const thresholds = plural(useRecords('threshold', { gaugeId: sensor.gaugeId }).length, 'threshold');
   const free = useGauges(form.values.siteId).filter(
     ({ sensorId, unit }) => !sensorId && (!present || unit === present.unit),
   );
@@ -72,7 +69,9 @@ function Target({ form, sensor, gauge: present, named, mayStay }) {
     ...(mayStay ? [{ value: STAYS, label: 'It stays where it is' }] : []),
   ];
   const suffix = named ? ` for ${present?.label ?? sensor.valueField}` : '';
-  const chosen = free.find(({ id }) => id === target.value);
+  // A new gauge has the present one's thresholds, and the trigger levels of its own site.
+  const successor = target.value === NEW_GAUGE && { ...present, siteId: form.values.siteId, zoneId: null };
+  const chosen = successor || free.find(({ id }) => id === target.value);
   return (
     <>
       <SelectField
@@ -85,7 +84,7 @@ function Target({ form, sensor, gauge: present, named, mayStay }) {
       {target.value === NEW_GAUGE && (
         <TextField
           label={`Label${suffix}`}
-          hint={`It gets the present gauge’s model, calibration, compensation and ${thresholds}.`}
+          hint="It gets the present gauge’s model, calibration, compensation and thresholds."
           {...form.field(keyFor('label', sensor))}
         />
       )}
@@ -99,7 +98,7 @@ function Unwatched({ gauge }) {
   return (
     <Banner
       tone="warning"
-      message={`${gauge.label} has no threshold or trigger level, so its movement will raise no alert.`}
+      message="No threshold or trigger level covers that gauge, so its movement will raise no alert."
     />
   );
 }

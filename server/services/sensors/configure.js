@@ -63,7 +63,9 @@ export async function calibrateGauge(transaction, gauge, { offset = gauge.zero, 
 export const changeSettings = (app, caller, { recompute, ...settings }) =>
   withOwnSensor(app, caller, async (transaction, sensor) => {
     const gauge = await gauges.byId(transaction.db, sensor.gaugeId);
-    const calibration = await calibrateGauge(transaction, gauge, settings, recompute ? 'mistake' : 'instrument');
+    // Figures from a wrong field are not worth recomputing. Kept uplinks replace them.
+    const mistake = (settings.valueField ?? sensor.valueField) === sensor.valueField ? 'mistake' : 'converted';
+    const calibration = await calibrateGauge(transaction, gauge, settings, recompute ? mistake : 'instrument');
     const changed = withSettings(sensor, { ...settings, ...calibration });
     // Every kept uplink now reads differently.
     if (differ(sensor, changed, ['valueField', 'tempField'])) changed.missedSince = 0;

@@ -99,9 +99,9 @@ test('what a wrong field or a missing offset refused is offered once that is put
 test('readings that came through the wrong axis are counted, and replaced unless someone has discussed them', async () => {
   const [{ uplink, link }, eui] = [await connect(), newEui()];
   const { path, gauge } = await link(eui, { valueField: 'y' });
-  for (const x of [1, 2, 3]) await uplink(eui, { x, y: 40 }, { at: server.now() - (4 - x) * HOUR });
+  for (const x of [1, 2, 3]) await uplink(eui, { x: 100 + x, y: 40 }, { at: server.now() - (4 - x) * HOUR });
   await owner.create('reply', { readingId: (await owner.fresh(gauge.id)).latest.id, text: 'Odd' });
-  await owner.patch(path, { valueField: 'x' });
+  await owner.patch(path, { valueField: 'x', offset: 100, recompute: true });
   assert.equal((await owner.get(`${path}/kept`)).body.replacing, 2);
   await owner.post(`${path}/kept`);
   assert.deepEqual([await valuesOn(gauge), (await owner.fresh(gauge.id)).baseline.value], [[1, 2, 40], 1]);
