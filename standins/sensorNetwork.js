@@ -11,7 +11,7 @@ function yearsAfter(day, years) {
 /**
  * A local sensor network. `devices` maps each serial to the end of its subscription, and `env` holds the settings that
  * point a server at it. It lists its `purchases`. While `failWith` is a status it answers with that and does nothing,
- * and while `loseReplies` is set it does the work and then drops the connection.
+ * and while `loseReplies` is set it carries out a renewal and then drops the connection.
  */
 export async function startSensorNetworkStandIn({ key = 'simulated-network-key' } = {}) {
   const standIn = { key, devices: new Map(), purchases: [], answered: new Map(), failWith: null, loseReplies: false };
@@ -37,7 +37,7 @@ export async function startSensorNetworkStandIn({ key = 'simulated-network-key' 
 
   const server = http.createServer(async (request, response) => {
     const [status, body] = await answer(request).catch((error) => [400, { error: error.message }]);
-    if (standIn.loseReplies) response.destroy();
+    if (standIn.loseReplies && request.method === 'POST') response.destroy();
     else response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

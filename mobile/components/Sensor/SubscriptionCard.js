@@ -9,6 +9,8 @@ import { Banner, Button, Card, Row, Text } from '../ui/index.js';
 const TONES = [undefined, 'warning', 'danger'];
 // For this long after a renewal, another is more likely a repeat than meant.
 const LATELY = 30 * DAY;
+const NO_REPLY =
+  'No reply came. The date will show it once the connection is back. Sending it again cannot buy a second year.';
 
 export function SubscriptionCard({ sensor, mayManage, now }) {
   if (sensor.subscriptionEnd) return <Subscription sensor={sensor} mayManage={mayManage} now={now} />;
@@ -54,7 +56,7 @@ function Subscription({ sensor, mayManage, now }) {
         <Banner
           tone="warning"
           title="It may have been renewed"
-          message="No reply came. The date will show it once the connection is back. Sending it again cannot buy a second year."
+          message={message ?? NO_REPLY}
           action={{ title: 'Send again', onPress: () => tryAgain().then(announce) }}
         />
       ) : (

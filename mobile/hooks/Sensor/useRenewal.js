@@ -2,8 +2,11 @@ import { useCallback, useState } from 'react';
 import { useServer } from '../Sync/useServer.js';
 import { useTask } from '../ui/useTask.js';
 
+/** No reply, a proxy's error, or a network that left the server in doubt, says nothing of whether the year was bought. */
+const isDecided = ({ code, status, details }) => (code === 'sensor_network' ? !details?.undecided : status < 500);
+
 /**
- * `outcome` is null until a try goes wrong. Then it is `failed` with the server's `message`, `unknown` if no reply came,
+ * `outcome` is null until a try goes wrong. Then it is `failed` with the server's `message`, `unknown`,
  * or `renewed` once the date has moved after all. With `isDue`, the network is asked whether it was renewed there.
  */
 export function useRenewal(sensor, isDue) {
@@ -18,13 +21,15 @@ export function useRenewal(sensor, isDue) {
   async function renewFrom(from) {
     const send = () => call('POST', `${path}/renew`, { from });
     try {
-      const reply = await send().catch((error) => (error.status ? Promise.reject(error) : send()));
+      const reply = await send().catch((error) => (isDecided(error) ? Promise.reject(error) : send()));
       setTrouble(null);
       return reply.sensor.subscriptionEnd;
     } catch (error) {
-      // A proxy's error, like no reply at all, says nothing of what the server did.
-      const isAnswer = error.code === 'sensor_network' || error.status < 500;
-      setTrouble({ from, outcome: isAnswer ? 'failed' : 'unknown', message: error.message });
+      setTrouble({
+        from,
+        outcome: isDecided(error) ? 'failed' : 'unknown',
+        message: error.status ? error.message : null,
+      });
       return null;
     }
   }

@@ -69,7 +69,7 @@ export async function renewSubscription(app, caller, { from }) {
     // A network answers a key in the same way for ever, so a refused one is dropped, unless an earlier try may have passed.
     if (error.refused && !sensor.renewal) await conclude({});
     const outcome = error.refused ? 'The subscription was not renewed.' : 'Try again: that cannot buy a second year.';
-    throw networkRefusal(app, error, outcome);
+    throw networkRefusal(app, error, outcome, { undecided: !error.refused });
   }
 }
 

@@ -49,7 +49,7 @@ for (const status of [402, 500]) {
 
 test('a retry after a lost reply buys no second year, across a restart and a refusal', async () => {
   network.loseReplies = true;
-  assert.equal((await renew()).status, 502);
+  assert.deepEqual([(await renew()).body.error.details, network.purchases.length], [{ undecided: true }, 1]);
   assert.equal(await shownEnd(), '2090-06-30');
   Object.assign(network, { loseReplies: false, failWith: 403 });
   await server.restart();
