@@ -4,8 +4,8 @@ import { figuresAt, measurementsIn, missingField, suggestsWrongField } from './f
 import { readMeasurement, timeOf } from './measurements.js';
 import { figuresIn } from './payload.js';
 
-// A delivery is what one message holds for one channel of its device: `taken`, each `{reading, figure}`; `refused`,
-// each `{index, error}`; and whether it `missed` anything that other settings might have taken.
+// A delivery is what one message holds for one channel of its device: `taken`, each `{reading, figure}`, and
+// `refused`, each `{index, error}`.
 
 const refuse = (delivery, index, message) => delivery.refused.push({ index, error: { code: 'invalid', message } });
 
@@ -18,10 +18,12 @@ function take(delivery, measurement, index, { gaugeFor, now }) {
 function readUplink(delivery, { figures, problem }, context) {
   const { sensor } = delivery;
   const measurements = measurementsIn(figures, sensor, context.unit);
-  measurements.forEach((measurement, index) => take(delivery, measurement, index, context));
+  measurements.forEach((measurement, index) => {
+    if (measurement.takenAt) take(delivery, measurement, index, context);
+    else refuse(delivery, index, "A sample has a time that cannot be true. Check the device's clock.");
+  });
   if (problem) refuse(delivery, 0, problem);
-  if (measurements.length > 0 || figures.length === 0) return;
-  delivery.missed = true;
+  if (measurements.length > 0) return;
   if (suggestsWrongField(figures, sensor, context.channels)) refuse(delivery, 0, missingField(figures, sensor));
 }
 
@@ -57,10 +59,9 @@ function readMeasurements(delivery, measurements, context) {
 export function readDelivery({ uplink, body }, sensor, { channels, places, now }) {
   const unit = places.gaugesById.get(sensor.gaugeId)?.unit ?? 'mm';
   const context = { channels, now, unit, gaugeFor: (id) => places.gaugeFor(sensor, id) };
-  const delivery = { sensor, taken: [], refused: [], missed: false };
+  const delivery = { sensor, taken: [], refused: [] };
   if (uplink) readUplink(delivery, uplink, context);
   else readMeasurements(delivery, body.measurements ?? [], context);
-  delivery.missed ||= delivery.refused.length > 0;
   // A gauge's first reading sets its baseline, which must be the message's oldest.
   delivery.taken.sort((a, b) => a.reading.takenAt - b.reading.takenAt);
   return delivery;

@@ -34,7 +34,7 @@ export function measurementsIn(figures, sensor, unit) {
     const temperature = nearest(temperatures, figure.takenAt);
     const scale = scaleToGauge(figure, unit);
     return {
-      takenAt: new Date(figure.takenAt).toJSON() ?? 'impossible',
+      takenAt: new Date(figure.takenAt).toJSON(),
       value: scale ? tidy(figure.value * scale) : figure.value,
       tempC: temperature && toCelsius(temperature),
       humidityPct: nearest(humidities, figure.takenAt)?.value,
