@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { usualChoices } from '../../../domain/reports.js';
 import { HOUR } from '../../../domain/time.js';
 import { locate } from '../../data/feed.js';
-import { FEED_TABLES } from '../../data/feedTables.js';
 import { lastReport, reports } from '../../data/reports.js';
 import { conflict } from '../../errors.js';
 import { writeAs } from '../access.js';
@@ -35,7 +34,7 @@ export async function issueReport(app, userId, site, fields) {
   return writeAs(app, { userId, siteId: site.id, needed: 'engineer' }, async (transaction) => {
     const { db } = transaction;
     const report = nextAfter(await lastReport(db, site.id));
-    const [taken] = await locate(db, Object.values(FEED_TABLES), [report.id]);
+    const [taken] = await locate(db, [report.id]);
     if (taken?.entity === 'report' && taken.siteId === site.id)
       return reports.toWire(await reports.byId(db, report.id));
     if (taken) throw conflict('This id belongs to another record');
