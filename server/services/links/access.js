@@ -1,6 +1,7 @@
 import { linkState } from '../../../domain/links.js';
 import { isCounted } from '../../../domain/readings.js';
 import { isOnLink } from '../../../domain/reports.js';
+import { isClosed } from '../../../domain/sites.js';
 import { rowsWithValue } from '../../data/feed.js';
 import { gauges } from '../../data/gauges.js';
 import { linkByToken } from '../../data/links.js';
@@ -27,7 +28,7 @@ export async function requireLink(db, kind, token, now) {
   const gauge = link.gaugeId && (await gauges.byId(db, link.gaugeId));
   const needed = link.gaugeId ? [link, site, gauge] : [link, site];
   if (linkState(link, now) !== 'live' || needed.some((row) => row?.deletedAt !== null)) throw deadLink(410, 'gone');
-  if (gauge?.status === 'archived') throw deadLink(410, 'gone');
+  if (gauge && (gauge.status === 'archived' || isClosed(site))) throw deadLink(410, 'gone');
   return { link, site, gauge, letterhead: await letterheadOf(db, site) };
 }
 
