@@ -121,7 +121,10 @@ test('on a phone with no signal, Sites says what is due, and finds a gauge', asy
 test('a paper sheet is typed by keyboard with the form’s checks, and survives a restart', async () => {
   const page = await app.open(engineer, { ...AT_A_DESK, path: `sites/${crypt}/sheet` });
   await on.field(page, 'Pier 1').focus();
-  await page.keyboard.type('10,2\n\n103\t4\tDamp');
+  for (const typed of ['10,2\n\n103', '4', 'Damp']) {
+    await page.keyboard.type(typed);
+    await page.keyboard.press('Tab');
+  }
   await on.press(page, 'Save');
   await on.see(page, 'Must be between');
   await on.see(page, 'Required');

@@ -1,8 +1,7 @@
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../hooks/Account/useSession.js';
-// Without an extension, so that Metro picks the web twin.
-import { useSearchKey } from '../../hooks/Desk/useSearchKey';
+import { useSearchKey } from '../../hooks/Desk/useSearchKey.js';
 import { useTabBadges } from '../../hooks/Desk/useTabBadges.js';
 import { DESK, RADIUS, SPACE, themed, TOUCH, useColors } from '../../styles/theme.js';
 import { Logo } from '../Account/Logo.js';

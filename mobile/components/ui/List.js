@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE, WIDE_COLUMN } from '../../styles/theme.js';
@@ -7,10 +6,10 @@ import { EmptyState } from './EmptyState.js';
 import { FAB_CLEARANCE } from './Screen.js';
 import { SearchBox } from './SearchBox.js';
 import { Text } from './Text.js';
+import { VirtualList } from './VirtualList.js';
 
 /** A list this short is taken in at a glance. */
 const SEARCH_FROM = 6;
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 function withHeadings(items, sectionOf) {
   return items.flatMap((item, index) => {
@@ -40,7 +39,7 @@ export function List({ items, renderItem, search, sectionOf, header, footer, emp
   const cell = [styles.cell, wide ? WIDE_COLUMN : COLUMN];
   const searchable = search && (items.length >= SEARCH_FROM || typed !== '');
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row.id}
       getItemType={(row) => (row.sectionHeading ? 'heading' : 'item')}
@@ -67,7 +66,6 @@ export function List({ items, renderItem, search, sectionOf, header, footer, emp
         </View>
       }
       ListFooterComponent={<View style={[cell, styles.footer]}>{footer}</View>}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
     />

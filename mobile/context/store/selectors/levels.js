@@ -3,7 +3,7 @@ import { gaugesOfPoint, hasAllAxes, isDerived, LAYOUTS, readingSets } from '../.
 import { withResults } from '../../../../domain/stops.js';
 import { selectGauge, selectGauges } from './gauges.js';
 import { createMemo } from './memo.js';
-import { selectGroup, selectRecord } from './records.js';
+import { selectGroup, selectRecord, selectSiteEntries } from './records.js';
 
 const rememberSiteLevel = createMemo();
 
@@ -44,9 +44,13 @@ export const selectPointLevel = (state, pointId, now) =>
   worstLevel(selectGroup(state, 'gauge', 'pointId', pointId).map(({ id }) => selectGaugeLevel(state, id, now)));
 
 export function selectSiteLevel(state, siteId, now) {
-  const hasRules = ['trigger', 'threshold'].some((entity) => selectGroup(state, entity, 'siteId', siteId).length > 0);
-  if (!hasRules) return null;
-  return rememberSiteLevel(selectRecord(state, 'site', siteId), [state.records, state.queue, now], () =>
+  const own = (entity) => selectGroup(state, entity, 'siteId', siteId);
+  const rules = [...own('trigger'), ...own('threshold')];
+  if (rules.length === 0) return null;
+  const entries = selectSiteEntries(state, siteId);
+  // A gauge's stored readings matter only once something is queued on top of them.
+  const inputs = [now, ...rules, ...own('gauge'), ...own('sensor'), ...entries, entries.length > 0 && state.records];
+  return rememberSiteLevel(selectRecord(state, 'site', siteId), inputs, () =>
     worstLevel(selectGauges(state, siteId).map(({ id }) => selectGaugeLevel(state, id, now))),
   );
 }

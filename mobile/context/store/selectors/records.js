@@ -6,7 +6,9 @@ import { createMemo, createSteadyLists, NONE } from './memo.js';
 import { overlaid } from './overlay.js';
 
 const rememberEntries = createMemo();
+const rememberSiteEntries = createMemo();
 const rememberRecords = createMemo();
+const rememberIds = createMemo();
 const rememberGroups = createMemo();
 const steady = createSteadyLists();
 const NO_RECORDS = {};
@@ -20,8 +22,10 @@ function selectEntries({ queue }, entity) {
 // Keys under which an entity with nothing stored is remembered.
 const emptyKeys = {};
 
-/** Id → record for a site-level entity. Whatever lies on a site or gauge that is gone is left out. */
-export function selectRecords(state, entity) {
+/** Stays identical until a record comes or goes, so that a new reading does not recompute all that lies on gauges. */
+const idsOf = (entity, records) => records && rememberIds(records, NONE, () => steady(`${entity} ids`, [...records.keys()]));
+
+function recordsIn(state, entity) {
   const stored = state.records.entities[entity] ?? NO_RECORDS;
   const entries = selectEntries(state, entity);
   const userId = state.session.user?.id;
@@ -31,13 +35,21 @@ export function selectRecords(state, entity) {
   const gauges = needsGauge ? selectRecords(state, 'gauge') : null;
 
   const key = stored === NO_RECORDS ? (emptyKeys[entity] ??= {}) : stored;
-  return rememberRecords(key, [entries, userId, sites, gauges], () => {
+  return rememberRecords(key, [entries, userId, idsOf('site', sites), idsOf('gauge', gauges)], () => {
     const records = overlaid(Object.values(stored), entries, userId);
     for (const { id, siteId, gaugeId } of records.values()) {
       if ((sites && !sites.has(siteId)) || (gauges && gaugeId && !gauges.has(gaugeId))) records.delete(id);
     }
     return records;
   });
+}
+
+const recordsByState = new WeakMap();
+
+/** Id → record for a site-level entity. Whatever lies on a site or gauge that is gone is left out. */
+export function selectRecords(state, entity) {
+  if (!recordsByState.has(state)) recordsByState.set(state, {});
+  return (recordsByState.get(state)[entity] ??= recordsIn(state, entity));
 }
 
 export const selectRecord = (state, entity, id) => selectRecords(state, entity).get(id);
@@ -49,6 +61,10 @@ export function selectGroup(state, entity, field, value) {
   byField[field] ??= groupBy(records.values(), (record) => record[field]);
   return byField[field].get(value) ?? NONE;
 }
+
+/** The queue's entries on one site. */
+export const selectSiteEntries = ({ queue }, siteId) =>
+  rememberSiteEntries(queue, NONE, () => groupBy(queue, (entry) => entry.siteId)).get(siteId) ?? NONE;
 
 export function selectActor(state, siteId) {
   const userId = state.session.user?.id;

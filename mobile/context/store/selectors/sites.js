@@ -1,20 +1,15 @@
-import { groupBy } from '../../../../domain/collections.js';
 import { isClosed } from '../../../../domain/sites.js';
 import { isUnsent } from '../../../engine/queue/entries.js';
-import { createMemo, NONE } from './memo.js';
-import { selectActor, selectGroup, selectOpenAlertCount, selectRecord, selectRecords } from './records.js';
+import { createMemo } from './memo.js';
+import { selectActor, selectGroup, selectOpenAlertCount, selectRecord, selectRecords, selectSiteEntries } from './records.js';
 
 const rememberSite = createMemo();
-const rememberUnsent = createMemo();
 const rememberList = createMemo();
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 /** "Crack 2" before "Crack 10". */
 export const byText = (field) => (a, b) => collator.compare(a[field], b[field]);
-
-const selectUnsentBySite = ({ queue }) =>
-  rememberUnsent(queue, NONE, () => groupBy(queue.filter(isUnsent), ({ siteId }) => siteId));
 
 export function selectSite(state, siteId) {
   const site = selectRecord(state, 'site', siteId);
@@ -23,7 +18,7 @@ export function selectSite(state, siteId) {
   const gauges = selectGroup(state, 'gauge', 'siteId', siteId);
   const openAlerts = selectOpenAlertCount(state, 'siteId', siteId);
   const pendingCount = gauges.reduce((sum, gauge) => sum + gauge.pendingCount, 0);
-  const unsentCount = selectUnsentBySite(state).get(siteId)?.length ?? 0;
+  const unsentCount = selectSiteEntries(state, siteId).filter(isUnsent).length;
   const inBreach = gauges.some(({ status, level }) => status !== 'archived' && (level === 'red' || level === 'amber'));
   // One that was reopened with no signal stays closed until its gauges can come back.
   const closed = isClosed(site) || isClosed(state.records.entities.site?.[siteId]);
