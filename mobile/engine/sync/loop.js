@@ -69,12 +69,15 @@ export function startSyncLoop(account, { onReconnect }) {
   let reconnected = false;
   let lastRunAt = -Infinity;
   let tidiedAt = -Infinity;
+  let tidiedSites = null;
   let stopListening = null;
 
+  const storedSites = () => account.getState().records.entities.site;
+
   async function tidy() {
-    tidiedAt = performance.now();
+    [tidiedAt, tidiedSites] = [performance.now(), storedSites()];
     await forgetOldChanges(account);
-    await refreshKeptSites(account);
+    await account.inTurn('kept sites', () => refreshKeptSites(account));
   }
 
   function afterFailure(error, failures) {
@@ -97,7 +100,8 @@ export function startSyncLoop(account, { onReconnect }) {
       more = await sendChanges(account);
       if (files.isIdle() && nextUpload(account.getState().queue)) files.runIn(0);
     }
-    if (performance.now() - tidiedAt > HOUR) tidy().catch(account.report);
+    // A site that has just been assigned may be visited within the hour.
+    if (performance.now() - tidiedAt > HOUR || storedSites() !== tidiedSites) tidy().catch(account.report);
     fetchPicturesAhead(account).catch((error) => error instanceof AppError || account.report(error));
     changes.runIn(POLL_INTERVAL);
   }

@@ -23,7 +23,8 @@ function selectEntries({ queue }, entity) {
 const emptyKeys = {};
 
 /** Stays identical until a record comes or goes, so that a new reading does not recompute all that lies on gauges. */
-const idsOf = (entity, records) => records && rememberIds(records, NONE, () => steady(`${entity} ids`, [...records.keys()]));
+const idsOf = (entity, records) =>
+  records && rememberIds(records, NONE, () => steady(`${entity} ids`, [...records.keys()]));
 
 function recordsIn(state, entity) {
   const stored = state.records.entities[entity] ?? NO_RECORDS;

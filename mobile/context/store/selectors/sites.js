@@ -1,7 +1,14 @@
 import { isClosed } from '../../../../domain/sites.js';
 import { isUnsent } from '../../../engine/queue/entries.js';
 import { createMemo } from './memo.js';
-import { selectActor, selectGroup, selectOpenAlertCount, selectRecord, selectRecords, selectSiteEntries } from './records.js';
+import {
+  selectActor,
+  selectGroup,
+  selectOpenAlertCount,
+  selectRecord,
+  selectRecords,
+  selectSiteEntries,
+} from './records.js';
 
 const rememberSite = createMemo();
 const rememberList = createMemo();
