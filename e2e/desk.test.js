@@ -211,7 +211,7 @@ test('closing a site asks about its sensors and links, and reopening brings it b
 
   await on.waitUntilSynced(page);
   await on.openTab(page, 'Sites');
-  await on.choose(page, 'Closed (1)');
+  await on.choose(page, 'Closed');
   await on.press(page, /^Mill/);
   await on.press(page, /^Export/);
   await on.choose(page, 'CSV');

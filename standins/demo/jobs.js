@@ -24,8 +24,8 @@ const BASEMENT = {
   gauges: [
     { label: 'F1 Sill', zone: FRONT, at: [290, 345], crack: { width: 10.4, perDegree: -0.035 } },
     { label: 'F2 Arch', zone: FRONT, at: [500, 350], crack: { width: 9.8, works: 0.3 } },
-    { label: 'F3 Parapet', zone: FRONT, at: [900, 215], crack: { width: 11.1, perDegree: -0.025, works: 1.2 } },
-    { label: 'F4 Lintel', zone: FRONT, at: [1095, 365], crack: { width: 10.2, perDegree: -0.02, works: 2.5 } },
+    { label: 'F3 Parapet', zone: FRONT, at: [735, 200], crack: { width: 11.1, perDegree: -0.025, works: 1.2 } },
+    { label: 'F4 Lintel', zone: FRONT, at: [1005, 350], crack: { width: 10.2, perDegree: -0.02, works: 2.5 } },
     { label: 'F5 Corner', zone: FRONT, at: [1275, 490], crack: { width: 9.6, perDegree: -0.02, works: 4.3 } },
     { label: 'H1 Hall', zone: GROUND, at: [200, 370], fields: CALIPER, crack: { width: 42.15 } },
     { label: 'H2 Chimney', zone: GROUND, at: [700, 210], fields: CALIPER, crack: { width: 39.6, works: 0.9 } },

@@ -14,7 +14,7 @@ import { GaugeTable } from './GaugeTable.js';
 const worstOf = (gauges) => [...gauges].sort((a, b) => levelRank(a.level) - levelRank(b.level))[0];
 
 /** A site in a wide window: its plan and gauges, or else the `cards` of another part, beside the chosen gauge. */
-export function SiteDesk({ site, header, cards, hasPlan }) {
+export function SiteDesk({ site, header, cards, withPlan, withTable }) {
   const navigation = useNavigation();
   const { gauges, hasStops } = useGaugeTable(site.id);
   // The worst at the time of opening, so that the chart does not change under the reader's eyes.
@@ -34,18 +34,17 @@ export function SiteDesk({ site, header, cards, hasPlan }) {
         ) : (
           <View style={[styles.list, styles.pane]}>
             {header}
-            {hasPlan && (
+            {withPlan && (
               <Card style={styles.plan}>
                 <SitePlans compact site={site} selectedId={chosen?.id} onSelect={choose} />
               </Card>
             )}
-            <GaugeTable gauges={gauges} chosenId={chosen?.id} onChoose={choose} empty={<NoGauges site={site} />} />
+            {withTable && <GaugeTable gauges={gauges} chosenId={chosen?.id} onChoose={choose} empty={<NoGauges site={site} />} />}
             <SiteActions site={site}>
               {hasStops && (
                 <Button
                   grow
                   variant="secondary"
-                  icon="grid-outline"
                   title="Type up a sheet"
                   onPress={() => navigation.navigate('PaperSheet', { siteId: site.id })}
                 />

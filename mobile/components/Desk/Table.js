@@ -28,10 +28,10 @@ export function Table({ label, columns, rows, sort, onSort, chosenId, onPress, o
   const styles = useStyles();
   const window = useWindowDimensions();
   const height = Math.ceil(DESK.row * window.fontScale);
-  const [width, setWidth] = useState(Infinity);
+  const [{ width, height: frameHeight }, setFrame] = useState({ width: Infinity, height: Infinity });
   const shown = useMemo(() => fitting(columns, width), [columns, width]);
   const list = useRef(null);
-  const view = useRef({ top: 0, height: Infinity });
+  const scrolled = useRef(0);
   const [buttons] = useState(() => new Map());
 
   function takeKey(event) {
@@ -49,15 +49,15 @@ export function Table({ label, columns, rows, sort, onSort, chosenId, onPress, o
 
   const reveal = useEffectEvent((id) => {
     const index = rows.findIndex((row) => row.id === id);
-    const below = index * height - view.current.top;
-    if (index >= 0 && (below < 0 || below + height > view.current.height))
+    const below = index * height - scrolled.current;
+    if (index >= 0 && (below < 0 || below + 2 * height > frameHeight))
       list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   });
-  useEffect(() => reveal(chosenId), [chosenId]);
+  useEffect(() => reveal(chosenId), [chosenId, frameHeight]);
 
   return (
     // A screen that is covered by another reports no width in a browser.
-    <View style={styles.frame} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+    <View style={styles.frame} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}>
       <View role="table" aria-label={label} aria-rowcount={rows.length + 1} onKeyDown={takeKey} style={styles.table}>
         <FlatList
           ref={list}
@@ -72,8 +72,7 @@ export function Table({ label, columns, rows, sort, onSort, chosenId, onPress, o
           getItemLayout={(data, index) => ({ length: height, offset: (index + 1) * height, index })}
           initialNumToRender={Math.ceil(window.height / height)}
           windowSize={2}
-          onLayout={({ nativeEvent }) => (view.current.height = nativeEvent.layout.height - height)}
-          onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
           keyboardShouldPersistTaps="handled"
         />
       </View>

@@ -1,7 +1,8 @@
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useAssignees } from '../../hooks/Site/useAssignees.js';
 import { useSchedule } from '../../hooks/Site/useSchedule.js';
 import { siteCaption } from '../../utils/siteWords.js';
-import { Banner, Chip, Inline, Text } from '../ui/index.js';
+import { Banner, Chip, Inline, Text, Touchable } from '../ui/index.js';
 import { DueChip } from './DueChip.js';
 
 /** Whatever has been filled in about the job: whose it is, when it is due, and how to get in. */
@@ -18,7 +19,21 @@ export function SiteFacts({ site }) {
           {assignee && <Chip icon="person-outline" label={assignee.displayName} />}
         </Inline>
       )}
-      {site.accessNotes ? <Banner tone="neutral" icon="key-outline" message={site.accessNotes} /> : null}
+      {site.accessNotes ? <AccessNotes notes={site.accessNotes} /> : null}
     </>
+  );
+}
+
+/** Long notes must not push the gauges off the screen, so they open in full when pressed. */
+function AccessNotes({ notes }) {
+  const { notify } = useDialog();
+  return (
+    <Touchable onPress={() => notify({ title: 'Access notes', message: notes })}>
+      <Banner tone="neutral" icon="key-outline">
+        <Text variant="caption" tone="ink" numberOfLines={2}>
+          {notes}
+        </Text>
+      </Banner>
+    </Touchable>
   );
 }

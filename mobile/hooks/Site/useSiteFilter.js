@@ -7,10 +7,17 @@ import { useSites } from './useSites.js';
 
 const FILTERS = [
   { value: 'all', name: 'All', keeps: (site) => !site.closed },
-  { value: 'mine', name: 'Mine this week', keeps: (site, due) => due?.isMine && isThisWeek(due.nextVisit) },
-  { value: 'overdue', name: 'Overdue', keeps: (site, due) => isLate(due?.nextVisit) },
+  { value: 'mine', name: 'Mine this week', byDue: true, keeps: (site, due) => due?.isMine && isThisWeek(due.nextVisit) },
+  { value: 'overdue', name: 'Overdue', byDue: true, keeps: (site, due) => isLate(due?.nextVisit) },
   { value: 'closed', name: 'Closed', keeps: (site) => site.closed },
 ];
+
+function optionOf({ value, name, byDue, keeps }, all, scheduleOf) {
+  const sites = all.filter((site) => keeps(site, scheduleOf.get(site)));
+  const daysLeft = (site) => scheduleOf.get(site).nextVisit.inDays;
+  if (byDue) sites.sort((a, b) => daysLeft(a) - daysLeft(b));
+  return { value, label: byDue && sites.length > 0 ? `${name} (${sites.length})` : name, sites };
+}
 
 /**
  * The `sites` that the chosen filter keeps, and the props of its `choice`. That is null for someone who has no visit
@@ -26,10 +33,9 @@ export function useSiteFilter() {
   );
   return useMemo(() => {
     const isUseful = { all: true, closed: all.some(({ closed }) => closed) };
-    const options = FILTERS.filter(({ value }) => isUseful[value] ?? schedules.some(Boolean)).map((filter) => {
-      const sites = all.filter((site, index) => filter.keeps(site, schedules[index]));
-      return { value: filter.value, label: filter.value === 'all' ? 'All' : `${filter.name} (${sites.length})`, sites };
-    });
+    const scheduleOf = new Map(all.map((site, index) => [site, schedules[index]]));
+    const offered = FILTERS.filter(({ value }) => isUseful[value] ?? schedules.some(Boolean));
+    const options = offered.map((filter) => optionOf(filter, all, scheduleOf));
     const { value, sites } = options.find((option) => option.value === wanted) ?? options[0];
     return { sites, choice: options.length > 1 ? { label: 'Show', options, value, onChange } : null };
   }, [all, schedules, wanted]);

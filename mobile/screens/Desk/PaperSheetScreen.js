@@ -1,7 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { SheetGrid } from '../../components/Desk/SheetGrid.js';
-import { DateField, DecimalField, FieldPair, FormScreen } from '../../components/Form/index.js';
+import { DateField, DecimalField, FormScreen } from '../../components/Form/index.js';
 import { SiteGate } from '../../components/Site/SiteGate.js';
-import { EmptyState, Screen, Text } from '../../components/ui/index.js';
+import { EmptyState, Inline, Screen, Text } from '../../components/ui/index.js';
 import { sharedTempName, usePaperSheet } from '../../hooks/Desk/usePaperSheet.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
@@ -35,12 +36,12 @@ function PaperSheet({ site, navigation }) {
   const temperatures = Object.entries(TEMPERATURES).filter(([name]) => gauges.map(sharedTempName).includes(name));
   return (
     <FormScreen wide form={form}>
-      <FieldPair>
-        <DateField withTime label="Read on" {...form.field('takenAt')} />
+      <Inline gap="md" style={styles.fields}>
+        <DateField withTime label="Read on" style={styles.date} {...form.field('takenAt')} />
         {temperatures.map(([name, label]) => (
-          <DecimalField key={name} signed label={label} unit={unit('C')} placeholder="Optional" {...form.field(name)} />
+          <DecimalField key={name} signed label={label} unit={unit('C')} placeholder="Optional" style={styles.temperature} {...form.field(name)} />
         ))}
-      </FieldPair>
+      </Inline>
       <Text variant="caption">
         Enter goes to the next gauge. Leave a line blank to pass over it. Comments are shown on share links and in
         reports.
@@ -49,3 +50,9 @@ function PaperSheet({ site, navigation }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-end' },
+  date: { flexGrow: 1, flexBasis: 240 },
+  temperature: { flexGrow: 1, flexBasis: 170 },
+});

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SiteDesk } from '../../components/Desk/SiteDesk.js';
 import { ChoiceField } from '../../components/Form/index.js';
 import { GaugeRow } from '../../components/Gauge/GaugeRow.js';
@@ -28,17 +28,21 @@ const PARTS = [
   { value: 'tools', label: 'Tools' },
 ];
 
+/** In a lower window the plan is a part of its own, as on a phone. */
+const PLAN_OVER_TABLE_FROM = 780;
+
 export function SiteScreen({ navigation, route: { params } }) {
   return <SiteGate siteId={params.siteId}>{(site) => <Site {...{ site, params, navigation }} />}</SiteGate>;
 }
 
 function Site({ site, params, navigation }) {
   const isDesk = useIsDesk();
+  const isTall = useWindowDimensions().height >= PLAN_OVER_TABLE_FROM;
   const hasPlan = usePlans(site.id).length > 0;
   const ids = useMemo(() => ({ siteId: site.id }), [site.id]);
   useHeader(site.name, 'Edit site', site.mayManage && !site.closed && 'SiteForm', ids);
 
-  const isOffered = { gauges: !site.closed, plan: !site.closed && hasPlan && !isDesk };
+  const isOffered = { gauges: !site.closed, plan: !site.closed && hasPlan && !(isDesk && isTall) };
   const parts = PARTS.filter(({ value }) => isOffered[value] ?? true);
   const part = parts.some(({ value }) => value === params.part) ? params.part : site.closed ? 'tools' : 'gauges';
   const header = (
@@ -58,7 +62,8 @@ function Site({ site, params, navigation }) {
   const cards = { people: <People site={site} />, tools: <Tools site={site} /> }[part];
 
   if (isDesk && !site.closed && (site.gaugeCount > 0 || hasPlan)) {
-    return <SiteDesk {...{ site, header, cards, hasPlan }} />;
+    const withPlan = part === 'plan' || (hasPlan && isTall);
+    return <SiteDesk {...{ site, header, cards, withPlan }} withTable={part === 'gauges'} />;
   }
   if (part === 'gauges') return <GaugeList site={site} header={header} />;
   if (part === 'plan') {

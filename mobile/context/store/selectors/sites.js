@@ -1,3 +1,4 @@
+import { levelRank } from '../../../../domain/levels.js';
 import { isClosed } from '../../../../domain/sites.js';
 import { isUnsent } from '../../../engine/queue/entries.js';
 import { createMemo } from './memo.js';
@@ -26,10 +27,10 @@ export function selectSite(state, siteId) {
   const openAlerts = selectOpenAlertCount(state, 'siteId', siteId);
   const pendingCount = gauges.reduce((sum, gauge) => sum + gauge.pendingCount, 0);
   const unsentCount = selectSiteEntries(state, siteId).filter(isUnsent).length;
-  const inBreach = gauges.some(({ status, level }) => status !== 'archived' && (level === 'red' || level === 'amber'));
+  const breach = ['red', 'amber'].find((one) => gauges.some(({ status, level }) => status !== 'archived' && level === one));
   // One that was reopened with no signal stays closed until its gauges can come back.
   const closed = isClosed(site) || isClosed(state.records.entities.site?.[siteId]);
-  return rememberSite(site, [closed, inBreach, role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
+  return rememberSite(site, [closed, breach, role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
     ...site,
     closed,
     role,
@@ -39,7 +40,8 @@ export function selectSite(state, siteId) {
     openAlerts,
     pendingCount,
     unsentCount,
-    attention: inBreach || openAlerts > 0 || (mayManage && pendingCount > 0) || site.syncState === 'refused',
+    breach,
+    attention: Boolean(breach) || openAlerts > 0 || (mayManage && pendingCount > 0) || site.syncState === 'refused',
   }));
 }
 
@@ -49,6 +51,6 @@ export function selectSites(state) {
   return rememberList(sites, [...related, state.queue], () =>
     [...sites.keys()]
       .map((id) => selectSite(state, id))
-      .sort((a, b) => b.attention - a.attention || byText('name')(a, b)),
+      .sort((a, b) => b.attention - a.attention || levelRank(a.breach) - levelRank(b.breach) || byText('name')(a, b)),
   );
 }
