@@ -6,7 +6,7 @@ import { isClosed } from '../../../domain/sites.js';
 
 const MARK = 'closed';
 
-export const KEPT_WHEN_CLOSED = new Set(['site', 'member', 'sensor', 'link', 'report']);
+export const KEPT_WHEN_CLOSED = new Set(['site', 'member', 'link', 'report']);
 
 /** The role that a cursor holds for a site of `viewsOf`. */
 export const cursorRole = ({ role, closed }) => (closed ? MARK + role : role);
