@@ -4,7 +4,7 @@ import { after, afterEach, test } from 'node:test';
 import { DAY, toIso } from '../domain/time.js';
 import { buildScene, signUpCast } from '../server/testing/accessScene.js';
 import { measurement } from '../server/testing/sensors.js';
-import { contributionLink, sendAsGuest } from '../server/testing/sharing.js';
+import { contributionLink, sendAsGuest, succeeds } from '../server/testing/sharing.js';
 import { axeViolations, largeTextFaults, untilDrawn } from './support/accessibility.js';
 import { DESKTOP, startApp } from './support/app.js';
 import { field } from './support/page.js';
@@ -36,14 +36,15 @@ for (let month = 1; month <= 14; month++) {
 await sensor.send({ batteryPct: 19, measurements: [measurement(Date.now(), 0.4, { tempC: 9 })] });
 const guestLink = await contributionLink(owner, gauge);
 await sendAsGuest(app.server.anonymous, guestLink);
+const integration = await succeeds(owner.post('/integrations', { protocol: 'chirpstack', name: 'Town network' }));
+const records = { ...scene, integration, entry: scene.diaryEntry };
 
 /** The address of every screen that the navigation declares, so that a new screen is checked without being listed. */
 function screenUrls() {
   const folder = new URL('../mobile/navigation/', import.meta.url);
   const files = ['tabs.js', ...fs.readdirSync(new URL('groups/', folder)).map((file) => `groups/${file}`)];
   const source = files.map((file) => fs.readFileSync(new URL(file, folder), 'utf8')).join('');
-  const withIds = (path) =>
-    path.replace(/:(\w+)Id\??/g, (_, entity) => ({ ...scene, entry: scene.diaryEntry })[entity].id);
+  const withIds = (path) => path.replace(/:(\w+)Id\??/g, (_, entity) => records[entity].id);
   return [...source.matchAll(/path: '([^']*)'/g)].map(([, path]) => app.urlOf(withIds(path)));
 }
 

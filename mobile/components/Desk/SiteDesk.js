@@ -39,7 +39,9 @@ export function SiteDesk({ site, header, cards, withPlan, withTable }) {
                 <SitePlans compact site={site} selectedId={chosen?.id} onSelect={choose} />
               </Card>
             )}
-            {withTable && <GaugeTable gauges={gauges} chosenId={chosen?.id} onChoose={choose} empty={<NoGauges site={site} />} />}
+            {withTable && (
+              <GaugeTable gauges={gauges} chosenId={chosen?.id} onChoose={choose} empty={<NoGauges site={site} />} />
+            )}
             <SiteActions site={site}>
               {hasStops && (
                 <Button

@@ -21,7 +21,9 @@ export function Missing({ noun }) {
       <EmptyState
         icon="help-circle-outline"
         title={`This ${noun} is not here`}
-        message={synced ? 'It was deleted, or its site is closed or no longer shared with you.' : 'Connect to download it.'}
+        message={
+          synced ? 'It was deleted, or its site is closed or no longer shared with you.' : 'Connect to download it.'
+        }
         action={{ title: 'Go to my sites', onPress: () => goHome(navigation) }}
       />
     </Screen>

@@ -7,7 +7,12 @@ import { useSites } from './useSites.js';
 
 const FILTERS = [
   { value: 'all', name: 'All', keeps: (site) => !site.closed },
-  { value: 'mine', name: 'Mine this week', byDue: true, keeps: (site, due) => due?.isMine && isThisWeek(due.nextVisit) },
+  {
+    value: 'mine',
+    name: 'Mine this week',
+    byDue: true,
+    keeps: (site, due) => due?.isMine && isThisWeek(due.nextVisit),
+  },
   { value: 'overdue', name: 'Overdue', byDue: true, keeps: (site, due) => isLate(due?.nextVisit) },
   { value: 'closed', name: 'Closed', keeps: (site) => site.closed },
 ];

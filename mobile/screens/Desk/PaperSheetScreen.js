@@ -39,7 +39,15 @@ function PaperSheet({ site, navigation }) {
       <Inline gap="md" style={styles.fields}>
         <DateField withTime label="Read on" style={styles.date} {...form.field('takenAt')} />
         {temperatures.map(([name, label]) => (
-          <DecimalField key={name} signed label={label} unit={unit('C')} placeholder="Optional" style={styles.temperature} {...form.field(name)} />
+          <DecimalField
+            key={name}
+            signed
+            label={label}
+            unit={unit('C')}
+            placeholder="Optional"
+            style={styles.temperature}
+            {...form.field(name)}
+          />
         ))}
       </Inline>
       <Text variant="caption">

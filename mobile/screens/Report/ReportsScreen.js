@@ -21,7 +21,10 @@ function Reports({ site, openedId, navigation }) {
   const open = (reportId) => navigation.setParams({ reportId });
   const startOne = () => navigation.navigate('ReportForm', { siteId: site.id });
   return (
-    <Screen scroll={false} footer={site.mayManage && <Button icon="add" title="New report" onPress={startOne} />}>
+    <Screen
+      scroll={false}
+      footer={site.mayManage && !site.closed && <Button icon="add" title="New report" onPress={startOne} />}
+    >
       <List
         items={reports}
         renderItem={(report) => (

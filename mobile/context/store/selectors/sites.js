@@ -27,7 +27,9 @@ export function selectSite(state, siteId) {
   const openAlerts = selectOpenAlertCount(state, 'siteId', siteId);
   const pendingCount = gauges.reduce((sum, gauge) => sum + gauge.pendingCount, 0);
   const unsentCount = selectSiteEntries(state, siteId).filter(isUnsent).length;
-  const breach = ['red', 'amber'].find((one) => gauges.some(({ status, level }) => status !== 'archived' && level === one));
+  const breach = ['red', 'amber'].find((one) =>
+    gauges.some(({ status, level }) => status !== 'archived' && level === one),
+  );
   // One that was reopened with no signal stays closed until its gauges can come back.
   const closed = isClosed(site) || isClosed(state.records.entities.site?.[siteId]);
   return rememberSite(site, [closed, breach, role, gauges.length, openAlerts, pendingCount, unsentCount], () => ({
