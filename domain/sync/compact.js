@@ -18,9 +18,9 @@ function toTable(records, changes, indexOf) {
     names = names.filter((name) => name !== 'id' && !table.asSent.includes(name));
   }
   for (const name of names) {
-    const values = records.map((record) => record[name]);
-    if (values.every((value) => value === values[0])) table.same[name] = values[0];
-    else table.columns[name] = values;
+    const first = records[0][name];
+    if (records.every((record) => record[name] === first)) table.same[name] = first;
+    else table.columns[name] = records.map((record) => record[name]);
   }
   return table;
 }

@@ -1,6 +1,6 @@
 import { CompiledQuery, sql, SqliteAdapter } from 'kysely';
 import { converted } from './builtOnce.js';
-import { generate, objectText } from './rowFunctions.js';
+import { generate, objectMaker, objectText } from './rowFunctions.js';
 import { RowBatch } from './sqlite.js';
 
 // The few things that SQLite and PostgreSQL spell differently. Each keeps its SQL text the same for any number of
@@ -36,6 +36,30 @@ const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
 const setFrom = (source, names) => names.map((name) => `"${name}" = ${source}."${name}"`).join(', ');
 const recordsOf = (table) => `json_populate_recordset(null::"${table}", $1)`;
 
+const ROWS_PER_STATEMENT = 25;
+
+/**
+ * Handing SQLite the values costs as much as storing them. So this inserts 25 rows a statement, and gives a value that
+ * all rows share only once. Returns the few rows that are left over.
+ */
+async function insertInGroups(db, table, columns, rows) {
+  const [first] = rows;
+  const isShared = columns.map((name, index) => rows.every((row) => row[index] === first[index]));
+  const shared = Object.fromEntries(columns.map((name, index) => [name, first[index]]));
+  const varying = [...columns.keys()].filter((index) => !isShared[index]);
+  const groups = [];
+  for (let end = ROWS_PER_STATEMENT; end <= rows.length; end += ROWS_PER_STATEMENT) {
+    const values = [shared];
+    for (const row of rows.slice(end - ROWS_PER_STATEMENT, end)) for (const index of varying) values.push(row[index]);
+    groups.push(values);
+  }
+  const oneRow = `(${columns.map((name, index) => (isShared[index] ? `@${name}` : '?'))})`;
+  // With "or fail", SQLite keeps nothing to undo this one statement. The whole transaction is undone anyway.
+  const text = `insert or fail into "${table}" (${quoted(columns)}) values ${Array(ROWS_PER_STATEMENT).fill(oneRow)}`;
+  await db.executeQuery(CompiledQuery.raw(text, [new RowBatch(groups)]));
+  return rows.slice(groups.length * ROWS_PER_STATEMENT);
+}
+
 /** SQLite runs its statement once per row. PostgreSQL gets all the rows as one JSON parameter. */
 async function runOnRows(db, columns, rows, { sqlite, postgres }) {
   if (isSqlite(db)) {
@@ -61,7 +85,8 @@ export async function writeRows(db, table, columns, rows, { key, onConflict } = 
   const others = columns.filter((name) => !key?.includes(name));
   const action = onConflict ?? `do update set ${setFrom('excluded', others)}`;
   const conflict = key ? `on conflict (${quoted(key)}) ${action}` : '';
-  return runOnRows(db, columns, rows, {
+  const inGroups = isSqlite(db) && !key && rows.length >= 4 * ROWS_PER_STATEMENT;
+  return runOnRows(db, columns, inGroups ? await insertInGroups(db, table, columns, rows) : rows, {
     sqlite: `${insert} values (${columns.map(() => '?').join(', ')}) ${conflict}`,
     postgres: `${insert} select ${quoted(columns)} from ${recordsOf(table)} ${conflict}`,
   });
@@ -74,6 +99,14 @@ export async function updateRows(db, table, columns, rows) {
     sqlite: `update "${table}" set ${columns.map((name) => `"${name}" = ?`).join(', ')} where id = ?`,
     postgres: `update "${table}" set ${setFrom('given', columns)} from ${recordsOf(table)} given where "${table}".id = given.id`,
   });
+}
+
+/** The rows of a query that selects these columns. Thousands leave SQLite faster as one JSON text than value by value. */
+export async function manyRows(db, query, columns) {
+  if (!isSqlite(db)) return query.execute();
+  const asJson = sql`select json_group_array(json_array(${sql.raw(quoted(columns))})) as json from ${query}`;
+  const [{ json }] = (await asJson.execute(db)).rows;
+  return JSON.parse(json).map(objectMaker(columns));
 }
 
 /** Whether the transaction lost a race with another, and would pass or be refused properly if run again. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { builtOnce } from './builtOnce.js';
-import { isAnyOf, locking, tableOf, updateRows, writeRows } from './dialect.js';
+import { isAnyOf, locking, manyRows, tableOf, updateRows, writeRows } from './dialect.js';
 import { FEED_TABLES } from './feedTables.js';
 
 /** Locks the sites in id order, so that two writers never wait on each other, and returns each one's last place. */
@@ -30,12 +30,23 @@ export function rowsInSpans(db, { table, column }, spans) {
   return (spanQueries[`${table.name}.${column}`] ??= builtOnce(build, table.decode))(db, spans);
 }
 
-/** The first rows of one span, in feed order, optionally of one gauge. */
-export function firstRowsInSpan(db, { table, column }, { siteId, after, upTo, gaugeId }, limit) {
-  const query = table.select(db).where('siteId', '=', siteId).where(column, '>', after).where(column, '<=', upTo);
+const startOfSpan = (db, { table, column }, { siteId, after, upTo }, limit) =>
+  db.selectFrom(table.name).where('siteId', '=', siteId).where(column, '>', after).where(column, '<=', upTo).orderBy(column).limit(limit);
+
+// What only a write needs of a row.
+const NEVER_SENT = ['clocks', 'changeId', 'deletedBy'];
+
+/** The first rows of one span, with only the columns that their records need. */
+export async function firstRowsInSpan(db, source, span, limit) {
+  const columns = Object.keys({ ...source.table.columns, [source.column]: true }).filter((name) => !NEVER_SENT.includes(name));
+  return (await manyRows(db, startOfSpan(db, source, span, limit).select(columns), columns)).map(source.table.decode);
+}
+
+/** The first whole rows of one gauge in a span, in feed order. */
+export function firstRowsOfGauge(db, table, { gaugeId, ...span }, limit) {
+  const query = startOfSpan(db, { table, column: 'seq' }, span, limit).selectAll();
   // Compared as text, so that the feed's index is used and not the gauge's, which holds all its measurements.
-  const narrowed = gaugeId ? query.where(sql`cast("gaugeId" as text)`, '=', gaugeId) : query;
-  return table.all(narrowed.orderBy(column).limit(limit));
+  return table.all(query.where(sql`cast("gaugeId" as text)`, '=', gaugeId));
 }
 
 /** Each is `[seq, readingId]`: the count at which that reading's derived values last changed. */

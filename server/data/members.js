@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { builtOnce } from './builtOnce.js';
 import { isAnyOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
@@ -31,6 +32,16 @@ const someRoles = builtOnce((db, userId, ids) => rolesQuery(db, userId).where(is
 
 /** The user's role on each of these sites, or on all of theirs, with the site's deletion and status, and its feed's head. */
 export const rolesOf = (db, userId, siteIds) => (siteIds ? someRoles(db, userId, siteIds) : allRoles(db, userId));
+
+const headsAsText = builtOnce((db, userId) =>
+  activeMembers(db)
+    .innerJoin('feed_heads', 'feed_heads.id', 'members.siteId')
+    .select(sql`string_agg(cast(feed_heads.id as text) || head, '')`.as('text'))
+    .where('members.userId', '=', userId),
+);
+
+/** One text that changes whenever anything on one of the user's sites does, or they join or leave one. */
+export const feedHeadsOf = async (db, userId) => (await headsAsText(db, userId))[0].text;
 
 export function usersOnSites(db, userIds, siteIds) {
   return activeMembers(db)

@@ -8,3 +8,9 @@ export const generate = (parameter, result, helpers = {}) =>
 /** The source text of an object with these keys. `valueOf(key, index)` gives that of each value. */
 export const objectText = (keys, valueOf) =>
   `{ ${keys.map((key, index) => `${JSON.stringify(key)}: ${valueOf(key, index)}`).join(', ')} }`;
+
+const objectMakers = {};
+
+/** Gives the function that turns a list of values into an object with these keys. */
+export const objectMaker = (keys) =>
+  (objectMakers[JSON.stringify(keys)] ??= generate('values', objectText(keys, (key, index) => `values[${index}]`)));

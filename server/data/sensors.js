@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { serialKeyOf } from '../../domain/sensors.js';
+import { builtOnce } from './builtOnce.js';
 import { writeFact } from './facts.js';
 import { isAnyOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
@@ -95,17 +96,20 @@ export function channelsOf(db, deviceIds) {
   return sensors.all(query.where('deletedAt', 'is', null).orderBy('createdAt'));
 }
 
-const calledBy = (db, query, { keyHashes, serialKeys }) =>
+const calledBy = (db, query, keyHashes, serialKeys) =>
   query
     .where((is) => is.or([isAnyOf(db, 'keyHash', keyHashes), isAnyOf(db, 'serialKey', serialKeys)]))
     .where('deletedAt', 'is', null);
 
+const wholeRowsCalled = builtOnce((db, keys, serials) => calledBy(db, sensors.select(db), keys, serials), sensors.decode);
+const placesCalled = builtOnce((db, keys, serials) => calledBy(db, db.selectFrom('sensors').select(['siteId', 'formerPlaces']), keys, serials));
+
 /** The linked sensors that have one of these keys or serials. */
-export const sensorsCalled = (db, callers) => sensors.all(calledBy(db, sensors.select(db), callers));
+export const sensorsCalled = (db, { keyHashes, serialKeys }) => wholeRowsCalled(db, keyHashes, serialKeys);
 
 /** The sites on which those sensors are, or have been. */
-export async function sitesOfSensorsCalled(db, callers) {
-  const rows = await calledBy(db, db.selectFrom('sensors').select(['siteId', 'formerPlaces']), callers).execute();
+export async function sitesOfSensorsCalled(db, { keyHashes, serialKeys }) {
+  const rows = await placesCalled(db, keyHashes, serialKeys);
   return rows.flatMap(({ siteId, formerPlaces }) => [siteId, ...JSON.parse(formerPlaces).map((place) => place.siteId)]);
 }
 

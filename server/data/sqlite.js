@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
-import { generate, objectText } from './rowFunctions.js';
+import { objectMaker } from './rowFunctions.js';
 import { acquire, createWriteLock, release } from './writeLock.js';
 
 const CACHED_STATEMENTS = 500;
@@ -17,10 +17,7 @@ function rowReader(statement) {
     .raw()
     .columns()
     .map(({ name }) => name);
-  const toObject = generate(
-    'values',
-    objectText(keys, (key, index) => `values[${index}]`),
-  );
+  const toObject = objectMaker(keys);
   return (parameters) => ({ rows: statement.all(parameters).map(toObject) });
 }
 

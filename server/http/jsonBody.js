@@ -4,26 +4,35 @@ import { createAllowance } from './allowance.js';
 
 // The fullest sync or sensor message has about 30,000 values.
 const MAX_VALUES = 200_000;
+// Copying a value to the writer thread goes one call deeper for each level.
+const MAX_DEPTH = 200;
 const LARGE_BODY_BYTES = MB;
 const LARGE_BYTES_PER_SENDER = 32 * MB;
 
-const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, OPEN_OBJECT] = Buffer.from('"\\,[{');
+const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('"\\,[{]}');
 
 /**
  * Parsing costs by the value and not by the byte: 16 MB of `[[[[` or `[{},{},` takes seconds and most of a gigabyte.
  * So the brackets and commas outside strings are counted first. Returns the function that takes each chunk.
  */
 function createValueCounter() {
-  let [values, inString, escaped] = [0, false, false];
+  let state = { values: 0, depth: 0, inString: false, escaped: false };
   return (chunk) => {
+    let { values, depth, inString, escaped } = state;
     for (let index = 0; index < chunk.length; index++) {
       const byte = chunk[index];
       if (escaped) escaped = false;
       else if (byte === QUOTE) inString = !inString;
       else if (inString) escaped = byte === BACKSLASH;
-      else if (byte === COMMA || byte === OPEN_LIST || byte === OPEN_OBJECT) values++;
+      else if (byte === COMMA) values++;
+      else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
+      else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
+        values++;
+        if (++depth > MAX_DEPTH) throw tooLarge(`The JSON holds values more than ${MAX_DEPTH} levels deep`);
+      }
     }
     if (values > MAX_VALUES) throw tooLarge(`The JSON holds more than ${MAX_VALUES.toLocaleString('en')} values`);
+    state = { values, depth, inString, escaped };
   };
 }
 

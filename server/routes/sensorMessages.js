@@ -6,7 +6,6 @@ import { badInput, tooLarge } from '../errors.js';
 import { anyone } from '../http/access.js';
 import { asRefusal, sendError } from '../http/errorReplies.js';
 import { senderReader, unknownKey } from '../services/sensors/callers.js';
-import { createIntake } from '../services/sensors/intake.js';
 import { chirpstack, thingsStack } from '../services/sensors/webhooks.js';
 
 // Room for the most measurements that a message may hold, however they are spaced.
@@ -39,7 +38,7 @@ function measurementsOf({ serial, batteryPct, signalDbm, ack, measurements, ...r
 }
 
 export function register(http, app) {
-  const submit = createIntake(app);
+  const submit = (message, size) => app.writer.run('takeInMessage', message, size);
   const senderOf = senderReader(app.config);
   const receive = (request, fields, size) => submit({ ...senderOf(keysIn(request)), ...fields }, size);
 

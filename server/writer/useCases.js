@@ -12,6 +12,7 @@ export { importBatch } from '../services/imports/write.js';
 export { forgetUserOnSite } from '../services/purge/forgetUser.js';
 export { purge } from '../services/purge/purge.js';
 export { continueRecalibrating, summariseGauges } from '../services/readings/record.js';
+export { takeInMessage } from '../services/sensors/intake.js';
 export { continueResettling } from '../services/sensors/resettle.js';
 export { rollUp } from '../services/series/rollUp.js';
 export { pushAndPull } from '../services/sync/synchronise.js';

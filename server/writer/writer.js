@@ -1,6 +1,9 @@
 import { Worker } from 'node:worker_threads';
 import { errorFrom } from '../errors.js';
 
+// Far more than any write needs. Under a limit of this size V8 collects early, where it would let the heap quadruple.
+const HEAP = { maxOldGenerationSizeMb: 1000 };
+
 /**
  * The request thread's side of the writer thread. `run(name, ...args)` hands over one of useCases.js, and resolves when
  * it has committed. Meanwhile this thread goes on answering. The thread loads its code at once, and `start()` then
@@ -8,7 +11,7 @@ import { errorFrom } from '../errors.js';
  */
 export function createWriterThread(app) {
   // Nothing listens for its errors: a fault outside any use case ends the process, as one on this thread does.
-  const thread = new Worker(new URL('./thread.js', import.meta.url));
+  const thread = new Worker(new URL('./thread.js', import.meta.url), { resourceLimits: HEAP });
   const calls = new Map();
   let lastId = 0;
   let started;

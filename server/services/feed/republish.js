@@ -1,4 +1,4 @@
-import { firstRowsInSpan, setDerivedSeqs } from '../../data/feed.js';
+import { firstRowsOfGauge, setDerivedSeqs } from '../../data/feed.js';
 import { FEED_TABLES } from '../../data/feedTables.js';
 import { writeSites } from '../transaction.js';
 
@@ -6,7 +6,7 @@ const ROWS_PER_STEP = 2000;
 
 async function republishStep(transaction, step) {
   const table = FEED_TABLES[step.entity];
-  const rows = await firstRowsInSpan(transaction.db, { table, column: 'seq' }, step, ROWS_PER_STEP);
+  const rows = await firstRowsOfGauge(transaction.db, table, step, ROWS_PER_STEP);
   if (rows.length === ROWS_PER_STEP) transaction.schedule('republish', { ...step, after: rows.at(-1).seq });
   if (!step.derivedOnly) return transaction.save(table, rows);
   const counts = rows.map(({ id }) => [transaction.nextSeq(step.siteId), id]);

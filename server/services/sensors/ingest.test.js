@@ -6,7 +6,7 @@ import { createCaller } from '../../testing/client.js';
 import { allReadings, linkTestSensor, measurement } from '../../testing/sensors.js';
 import { startTestServer } from '../../testing/server.js';
 import { senderReader } from './callers.js';
-import { createIntake } from './intake.js';
+import { takeInMessage } from './intake.js';
 
 const START = Math.floor((Date.now() - 10 * DAY) / HOUR) * HOUR;
 let server, owner, weather;
@@ -157,8 +157,7 @@ test('a malformed or oversized message is refused whole, and the panel keeps the
 
 test('messages that arrive together share a commit, and one that fails leaves the others whole', async (t) => {
   const { gauge, key, serial } = await linkTestSensor(server, owner);
-  const submit = createIntake(server.app);
-  const deliver = (body) => submit({ ...senderReader({})(key), serial, body });
+  const deliver = (body) => takeInMessage(server.app, { ...senderReader({})(key), serial, body });
   const good = (minute) => deliver({ measurements: [measurement(START + minute * MINUTE, 1, { tempC: 5 })] });
 
   const transactions = t.mock.method(server.app.db, 'transaction');

@@ -1,21 +1,15 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { setImmediate as letMessagesIn } from 'node:timers/promises';
 import { ingest } from './ingest.js';
 
 // Bounds the time for which one batch holds its sites.
 const MESSAGES_PER_BATCH = 500;
-const MEASUREMENTS_PER_BATCH = 10_000;
-const MAX_GATHER_MS = 8;
-const MAX_ADMIT_MS = 25;
-// A connection is accepted in one turn, and read in the next.
-const QUIET_TURNS = 2;
-// With more measurements than this, a message's own rows cost more than its commit.
-const LIGHT_MESSAGE = 100;
+const MEASUREMENTS_PER_BATCH = 5000;
 
-/** Gives `submit(message, measurementCount)`, which resolves after the commit. Messages that arrive during one commit share the next. */
-export function createIntake(app) {
+const intakes = new WeakMap();
+
+function createIntake(app) {
   const waiting = [];
-  let running = false;
-  let onArrival = null;
+  let running = 0;
 
   function takeBatch() {
     let [count, measurements] = [0, 0];
@@ -40,45 +34,25 @@ export function createIntake(app) {
     }
   }
 
-  /** Resolves once `count` messages are waiting, or after `patienceMs`. */
-  async function gather(count, patienceMs) {
-    if (waiting.length >= count) return;
-    await new Promise((resolve) => {
-      const timer = setTimeout(resolve, patienceMs);
-      onArrival = () => waiting.length >= count && resolve(clearTimeout(timer));
-    });
-    onArrival = null;
-  }
-
-  /** Node accepts one new connection per turn of its loop, so a queue of them needs turns in which nothing commits. */
-  async function admitBacklog() {
-    const deadline = performance.now() + MAX_ADMIT_MS;
-    for (let quietTurns = 0; quietTurns < QUIET_TURNS && performance.now() < deadline;) {
-      const before = waiting.length;
-      await letRequestsIn();
-      quietTurns = waiting.length > before ? 0 : quietTurns + 1;
-    }
-  }
-
   async function run() {
-    running = true;
+    running++;
+    await letMessagesIn();
     while (waiting.length > 0) {
-      await admitBacklog();
-      const batch = takeBatch();
-      const [answered, startedAt] = [batch.length, performance.now()];
-      const isLight = batch.every(({ size }) => size <= LIGHT_MESSAGE);
-      await commit(batch);
-      // A commit costs much the same for few messages as for many, and busy senders come straight back with their
-      // next. Without this pause they split into two crowds that take turns, at twice the commits.
-      if (isLight) await gather(answered + waiting.length, Math.min(performance.now() - startedAt, MAX_GATHER_MS));
+      await commit(takeBatch());
+      await letMessagesIn();
     }
-    running = false;
+    running--;
   }
 
-  return (message, size = 1) =>
+  return (message, size) =>
     new Promise((resolve, reject) => {
       waiting.push({ message, size, resolve, reject });
-      onArrival?.();
-      if (!running) run();
+      if (running < (+process.env.LANES || 1)) run();
     });
+}
+
+/** Gives a message's reply after its commit. Messages that arrive during one commit share the next. */
+export function takeInMessage(app, message, measurementCount = 1) {
+  if (!intakes.has(app)) intakes.set(app, createIntake(app));
+  return intakes.get(app)(message, measurementCount);
 }

@@ -37,15 +37,15 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
   const valueProblem = valueError(gauge, value);
   if (valueProblem) return outOfRange(givenValue, value, valueProblem);
 
-  const tempC = plausibleTemperature(givenTemp);
-  const humidityPct = plausibleHumidity(givenHumidity);
+  const plausible = { tempC: plausibleTemperature(givenTemp), humidityPct: plausibleHumidity(givenHumidity) };
+  const { tempC, tempOrigin, humidityPct, humidityOrigin } = withOrigins(gauge, plausible, 'sensor');
   const reading = readings.build({
     id: loggedId(sensor.id, takenAt),
     gaugeId,
     takenAt,
     value,
     asRead,
-    ...withOrigins(gauge, { tempC, humidityPct }, 'sensor'),
+    tempC, tempOrigin, humidityPct, humidityOrigin,
     source: 'sensor',
     approval,
   });

@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { distinct } from '../../../domain/collections.js';
 import { baseOfUser, basesOfUser, cursorBases } from '../../data/cursorBases.js';
+import { feedHeadsOf } from '../../data/members.js';
 import { badInput } from '../../errors.js';
 import { holdUser } from '../access.js';
+import { hashSecret } from '../secrets.js';
 import { transact } from '../transaction.js';
 
 // A cursor holds the server's epoch and a position for each site, `{siteId, role, lanes}`: the caller's role there, and
@@ -13,16 +15,28 @@ import { transact } from '../transaction.js';
 //
 // With 200 sites the first is 10 kB. So the second may name a base, a list of positions that the server keeps, and holds
 // only the positions that differ from it, each by its index in that list.
+//
+// A sync that finds nothing new adds `#<seal>`, a digest of the heads of all the user's sites. While the seal holds,
+// there is still nothing new, and the sites need not be gone through.
 
 const POSITION = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}|\d{1,9})\.([a-z]+)\.(\d{1,15})\.(\d{1,15})$/;
 const CURSOR = /^([0-9a-f-]{36})(?:~(\d{1,4}):([\w-]*))?(?:~(.+))?$/;
 
+const SEAL_LENGTH = 11;
 const LONGEST_DIFFERENCE = 160;
 // A reply can be lost, so a device may still be at one of its earlier bases.
 const BASES_PER_DEVICE = 3;
 const BASES_PER_USER = 100;
 
 const NO_BASE = { id: '', positions: [] };
+
+export const unsealed = (cursor) => cursor.split('#')[0];
+
+/** The cursor with the seal that it would have if it were up to date now. Ask before reading the feed. */
+export async function sealed(db, { userId, protocol, epoch }, cursor) {
+  const state = [unsealed(cursor), userId, protocol, epoch, await feedHeadsOf(db, userId)];
+  return `${unsealed(cursor)}#${hashSecret(state.join()).slice(0, SEAL_LENGTH)}`;
+}
 
 export function saveBase(app, base, idInUse) {
   return transact(app, async (transaction) => {
@@ -44,7 +58,7 @@ export function saveBase(app, base, idInUse) {
 export async function readCursor(db, { userId, protocol, epoch }, cursor) {
   const none = { positions: new Map(), base: NO_BASE };
   if (!cursor) return none;
-  const [, itsEpoch, itsProtocol = 1, baseId, rest] = CURSOR.exec(cursor) ?? [];
+  const [, itsEpoch, itsProtocol = 1, baseId, rest] = CURSOR.exec(unsealed(cursor)) ?? [];
   const entries = rest?.split('~').map((entry) => POSITION.exec(entry)) ?? [];
   if (!itsEpoch || entries.includes(null)) {
     throw badInput('The cursor is not one that this server gave. Send null to start again.');

@@ -36,6 +36,31 @@ test('with many sites the cursor stays short, survives lost replies, and leaves 
   assert.deepEqual(await basesOfUser(server.app.db, owner.user.id), []);
 });
 
+test('an idle device keeps one sealed cursor, and still hears of an edit, a new site and a lost one', async () => {
+  const owner = await ownerOfSites(8);
+  const [first, second] = idsOf(owner.all('site'));
+  const colleague = await server.addMember(first);
+  let { cursor } = await ask(colleague, {});
+  const news = async (act) => {
+    ({ cursor } = await ask(colleague, { cursor }));
+    const idle = await ask(colleague, { cursor });
+    assert.match(cursor, /#/);
+    assert.deepEqual([idle.records, idle.more, idle.cursor], [[], false, cursor]);
+    await act();
+    const reply = await ask(colleague, { cursor });
+    ({ cursor } = reply);
+    return reply.records.filter(({ entity }) => entity === 'site').map(({ id, name, deleted }) => [id, deleted ?? name]);
+  };
+  assert.deepEqual(await news(() => owner.edit('site', first, { name: 'Mill' })), [[first, 'Mill']]);
+  const { token } = (await owner.post(`/sites/${second}/invites`, {})).body;
+  assert.deepEqual(await news(() => colleague.post(`/invites/${token}/accept`)), [[second, SAMPLE_SITE.name]]);
+  assert.deepEqual(await news(() => owner.delete(`/sites/${first}/members/${colleague.user.id}`)), [[first, true]]);
+
+  await owner.edit('site', second, { name: 'Barn' });
+  const unread = await ask(colleague, { cursor, limit: 0 });
+  assert.deepEqual(idsOf((await ask(colleague, { cursor: unread.cursor })).records), [second]);
+});
+
 test("another user's cursor tells nothing of their sites", async () => {
   const { cursor } = await ask(await ownerOfSites(5), {});
   assert.deepEqual((await ask(await server.signUp(), { cursor })).records, []);

@@ -4,35 +4,49 @@ import { PROTOCOL } from '../../../domain/sync/versions.js';
 import { toIso } from '../../../domain/time.js';
 import { readFact } from '../../data/facts.js';
 import { createFairQueue } from '../../fairQueue.js';
-import { readCursor, writeCursor } from './cursor.js';
+import { readCursor, sealed, unsealed, writeCursor } from './cursor.js';
 import { pullRecords } from './pull.js';
 import { pushChanges } from './push.js';
 
+async function exchange(app, caller, request) {
+  const known = await readCursor(app.db, caller, request.cursor);
+  // A device that names an old epoch has not heard of the restore, and must first send again what came before these.
+  const missedRestore = request.epoch != null && request.epoch !== caller.epoch;
+  const { results, ...pushed } = missedRestore ? { results: [] } : await pushChanges(app, caller.userId, request);
+  const { positions, ...page } = await pullRecords(app, caller, known.positions, pushed);
+  return {
+    results,
+    ...page,
+    ...(known.forgotten && { siteIds: positions.map(({ siteId }) => siteId) }),
+    cursor: await writeCursor(app, caller, known.base, positions),
+  };
+}
+
+/** Most syncs bring nothing and find nothing. A sealed cursor shows that with one query, at any number of sites. */
+async function exchangeUnlessIdle(app, caller, request) {
+  if (request.changes.length > 0 || !request.cursor || caller.protocol === 1) return exchange(app, caller, request);
+  const cursor = await sealed(app.db, caller, request.cursor);
+  if (cursor === request.cursor) return { results: [], records: [], more: false, remaining: 0, cursor };
+  const outcome = await exchange(app, caller, request);
+  return !outcome.more && outcome.cursor === unsealed(cursor) ? { ...outcome, cursor } : outcome;
+}
+
 /** Gives the reply as JSON, which passes between threads far faster than its objects would. */
 export async function pushAndPull(app, userId, request) {
-  const epoch = await readFact(app.db, 'epoch');
   const caller = {
     userId,
-    epoch,
+    epoch: await readFact(app.db, 'epoch'),
     deviceId: request.deviceId,
     compact: request.compact,
     protocol: Math.min(request.protocol, PROTOCOL),
     limit: Math.min(request.limit, MAX_PAGE_SIZE),
   };
-  const known = await readCursor(app.db, caller, request.cursor);
-  // A device that names an old epoch has not heard of the restore, and must first send again what came before these.
-  const missedRestore = request.epoch != null && request.epoch !== epoch;
-  const { results, ...pushed } = missedRestore ? { results: [] } : await pushChanges(app, userId, request);
-  const { records, positions, more, remaining } = await pullRecords(app, caller, known.positions, pushed);
+  const { records, ...outcome } = await exchangeUnlessIdle(app, caller, request);
   return JSON.stringify({
     protocol: PROTOCOL,
-    results,
+    ...outcome,
     ...(caller.compact ? { tables: toTables(records, request.changes) } : { records }),
-    ...(known.forgotten && { siteIds: positions.map(({ siteId }) => siteId) }),
-    more,
-    remaining,
-    cursor: await writeCursor(app, caller, known.base, positions),
-    epoch,
+    epoch: caller.epoch,
     serverTime: toIso(app.now()),
   });
 }
