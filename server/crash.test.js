@@ -8,7 +8,7 @@ import { createStorage } from './testing/server.js';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 
-test(`killed ${KILLS} times under load, the server loses and doubles no reading, photo or alert`, async (t) => {
+test(`killed ${KILLS} times under load, the server loses and doubles no reading, photo, alert or other record`, async (t) => {
   const storage = await createStorage();
   let server = await startServerProcess(storage.env);
   t.after(() => server.stop().then(storage.remove));

@@ -5,7 +5,7 @@ import { createAllowance } from './allowance.js';
 // The fullest sync or sensor message has about 30,000 values.
 const MAX_VALUES = 200_000;
 // Copying a value to the writer thread goes one call deeper for each level.
-const MAX_DEPTH = 200;
+const MAX_DEPTH = 600;
 const LARGE_BODY_BYTES = MB;
 const LARGE_BYTES_PER_SENDER = 32 * MB;
 
