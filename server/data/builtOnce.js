@@ -26,7 +26,7 @@ export function builtOnce(build, decode) {
     if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, ...placeholders).compile());
     const query = byDialect.get(dialect);
     const parameters = query.parameters.map((value) => (value instanceof Placeholder ? value.read(args) : value));
-    const { rows } = await db.executeQuery({ ...query, parameters });
+    const { rows } = await db.executeQuery({ sql: query.sql, query: query.query, queryId: query.queryId, parameters });
     return decode ? rows.map(decode) : rows;
   };
 }

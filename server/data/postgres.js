@@ -22,16 +22,37 @@ const RESET = INDEXES_ONLY.map(([name]) => `reset ${name}`).join('; ');
 
 const PREPARED_STATEMENTS = 500;
 
+// The statements of `writeRows` and `updateRows`, which give nothing back.
+const WRITES_ROWS = /json_populate_recordset/;
+
 class PlanningClient extends pg.Client {
   #names = new Map();
   #indexesOnly = false;
   #inTransaction = false;
+  #failure = null;
 
-  /** Each switch is a round trip, so a transaction switches once at most, and stays so until it ends. */
+  /**
+   * In a transaction, a statement whose result nobody needs costs no round trip: the next follows without waiting. If it
+   * fails, the next that is waited for throws its error, the commit at the latest.
+   */
+  async #sendAhead(query) {
+    if (!this.#inTransaction) return super.query(query);
+    super.query(query).catch((error) => (this.#failure ??= error));
+    return { rows: [] };
+  }
+
+  async #send(query) {
+    const [{ value, reason }] = await Promise.allSettled([super.query(query)]);
+    if (query === 'rollback') this.#failure = null;
+    if (this.#failure ?? reason) throw this.#failure ?? reason;
+    return value;
+  }
+
+  /** A transaction switches once at most, and stays so until it ends. */
   async #switchPlanner(text) {
     const wanted = SEARCHES_READINGS.test(text) || (this.#inTransaction && this.#indexesOnly);
     if (wanted !== this.#indexesOnly) {
-      await super.query(wanted ? setFor(this.#inTransaction ? 'local' : 'session') : RESET);
+      await this.#sendAhead(wanted ? setFor(this.#inTransaction ? 'local' : 'session') : RESET);
       this.#indexesOnly = wanted;
     }
     if (/^(begin|start transaction)/.test(text)) this.#inTransaction = true;
@@ -40,14 +61,15 @@ class PlanningClient extends pg.Client {
 
   async query(text, values) {
     await this.#switchPlanner(text);
-    if (!values?.length) return super.query(text);
+    if (!values?.length) return this.#send(text);
     if (!this.#names.has(text) && this.#names.size < PREPARED_STATEMENTS) this.#names.set(text, `q${this.#names.size}`);
-    return super.query({ name: this.#names.get(text), text, values });
+    const query = { name: this.#names.get(text), text, values };
+    return WRITES_ROWS.test(text) ? this.#sendAhead(query) : this.#send(query);
   }
 }
 
 export function postgresDialect(connectionString, onError) {
-  const pool = new pg.Pool({ connectionString, types, Client: PlanningClient, connectionTimeoutMillis: 30_000 });
+  const pool = new pg.Pool({ connectionString, types, Client: PlanningClient, pipeline: true, connectionTimeoutMillis: 30_000 });
   pool.on('error', onError);
   // A connection that breaks while lent out fails its query, and would also throw from its event emitter.
   pool.on('connect', (client) => client.on('error', onError));

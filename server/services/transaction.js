@@ -15,6 +15,7 @@ class Transaction {
   #changedSites = new Map();
   #published = new Map();
   #jobs = new Map();
+  #version = randomUUID();
   #endedStreams = new Set();
 
   constructor(app, db) {
@@ -87,7 +88,7 @@ class Transaction {
   schedule(kind, payload, { key = randomUUID(), delay = 0, account } = {}) {
     const id = `${kind}:${key}`;
     const dueAt = Math.min(this.now + delay, this.#jobs.get(id)?.dueAt ?? Infinity);
-    this.#jobs.set(id, { id, kind, payload, dueAt, account });
+    this.#jobs.set(id, { id, kind, payload, dueAt, account, version: this.#version });
   }
 
   /** Closes the user's event streams, after a last event for `siteId` if given. They reopen only with valid access. */
@@ -98,8 +99,7 @@ class Transaction {
   async beforeCommit() {
     const heads = [...this.#changedSites.keys()].map((siteId) => [siteId, this.#heads.get(siteId)]);
     await saveHeads(this.db, heads);
-    const version = randomUUID();
-    const jobs = [...this.#jobs.keys()].sort().map((id) => ({ ...this.#jobs.get(id), version }));
+    const jobs = [...this.#jobs.keys()].sort().map((id) => this.#jobs.get(id));
     const [lockedSiteId] = this.#heads.keys();
     const siteOf = ({ payload }) => payload.siteId ?? lockedSiteId;
     const unassigned = jobs.filter((job) => !job.account && siteOf(job));

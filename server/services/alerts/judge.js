@@ -59,7 +59,7 @@ export async function judgeReadings(transaction, outcomes, { latestOnly = false,
       const [applied, applies] = [appliesTo(rule, was ?? gauge), appliesTo(rule, gauge)];
       const reviewLatest = latestOnly || recomputed || corrected || applied !== applies;
       if (applied || applies)
-        writes.push({ ...outcome, rule, ruleStep: ruleSteps.get(rule.id), latestOnly, reviewLatest });
+        writes.push({ rule, ruleStep: ruleSteps.get(rule.id), latestOnly, reviewLatest, ...outcome });
     }
   }
   for (const [index, ledger] of (await openLedgers(db, writes)).entries()) writes[index].ledger = ledger;

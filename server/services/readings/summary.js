@@ -30,8 +30,12 @@ function tally(gauge, reading, sign) {
 }
 
 const NOT_KEPT = new Set(['siteId', 'gaugeId', 'seq', 'clocks', 'changeId', 'createdAt']);
-const copyForGauge = (reading) =>
-  Object.fromEntries(Object.entries(reading).filter(([name, value]) => value != null && !NOT_KEPT.has(name)));
+
+function copyForGauge(reading) {
+  const copy = {};
+  for (const name in reading) if (reading[name] != null && !NOT_KEPT.has(name)) copy[name] = reading[name];
+  return copy;
+}
 
 /** The gauge's two latest readings, or null if the change between them stands. Readings that only add on cost no query. */
 async function newestTwo(db, { gauge, was, changes, repair }) {
