@@ -1,7 +1,6 @@
 import { CompiledQuery, sql, SqliteAdapter } from 'kysely';
 import { converted } from './builtOnce.js';
-import { generate, objectMaker, objectText } from './rowFunctions.js';
-import { RowBatch } from './sqlite.js';
+import { objectMaker, RowBatch } from './sqlite.js';
 
 // The few things that SQLite and PostgreSQL spell differently. Each keeps its SQL text the same for any number of
 // values, so that statements are reused and no limit on parameters is met.
@@ -66,12 +65,13 @@ async function runOnRows(db, columns, rows, { sqlite, postgres }) {
     await db.executeQuery(CompiledQuery.raw(sqlite, [new RowBatch(rows)]));
     return;
   }
-  const objects = rows.map(
-    generate(
-      'values',
-      objectText(columns, (name, index) => `values[${index}] ?? undefined`),
-    ),
-  );
+  const objects = rows.map((values) => {
+    const object = {};
+    for (let index = 0; index < columns.length; index++) {
+      if (values[index] !== null) object[columns[index]] = values[index];
+    }
+    return object;
+  });
   await db.executeQuery(CompiledQuery.raw(postgres, [JSON.stringify(objects)]));
 }
 

@@ -31,14 +31,22 @@ export function rowsInSpans(db, { table, column }, spans) {
 }
 
 const startOfSpan = (db, { table, column }, { siteId, after, upTo }, limit) =>
-  db.selectFrom(table.name).where('siteId', '=', siteId).where(column, '>', after).where(column, '<=', upTo).orderBy(column).limit(limit);
+  db
+    .selectFrom(table.name)
+    .where('siteId', '=', siteId)
+    .where(column, '>', after)
+    .where(column, '<=', upTo)
+    .orderBy(column)
+    .limit(limit);
 
 // What only a write needs of a row.
 const NEVER_SENT = ['clocks', 'changeId', 'deletedBy'];
 
 /** The first rows of one span, with only the columns that their records need. */
 export async function firstRowsInSpan(db, source, span, limit) {
-  const columns = Object.keys({ ...source.table.columns, [source.column]: true }).filter((name) => !NEVER_SENT.includes(name));
+  const columns = Object.keys({ ...source.table.columns, [source.column]: true }).filter(
+    (name) => !NEVER_SENT.includes(name),
+  );
   return (await manyRows(db, startOfSpan(db, source, span, limit).select(columns), columns)).map(source.table.decode);
 }
 

@@ -69,7 +69,13 @@ class PlanningClient extends pg.Client {
 }
 
 export function postgresDialect(connectionString, onError) {
-  const pool = new pg.Pool({ connectionString, types, Client: PlanningClient, pipeline: true, connectionTimeoutMillis: 30_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    Client: PlanningClient,
+    pipeline: true,
+    connectionTimeoutMillis: 30_000,
+  });
   pool.on('error', onError);
   // A connection that breaks while lent out fails its query, and would also throw from its event emitter.
   pool.on('connect', (client) => client.on('error', onError));

@@ -101,8 +101,13 @@ const calledBy = (db, query, keyHashes, serialKeys) =>
     .where((is) => is.or([isAnyOf(db, 'keyHash', keyHashes), isAnyOf(db, 'serialKey', serialKeys)]))
     .where('deletedAt', 'is', null);
 
-const wholeRowsCalled = builtOnce((db, keys, serials) => calledBy(db, sensors.select(db), keys, serials), sensors.decode);
-const placesCalled = builtOnce((db, keys, serials) => calledBy(db, db.selectFrom('sensors').select(['siteId', 'formerPlaces']), keys, serials));
+const wholeRowsCalled = builtOnce(
+  (db, keys, serials) => calledBy(db, sensors.select(db), keys, serials),
+  sensors.decode,
+);
+const placesCalled = builtOnce((db, keys, serials) =>
+  calledBy(db, db.selectFrom('sensors').select(['siteId', 'formerPlaces']), keys, serials),
+);
 
 /** The linked sensors that have one of these keys or serials. */
 export const sensorsCalled = (db, { keyHashes, serialKeys }) => wholeRowsCalled(db, keyHashes, serialKeys);

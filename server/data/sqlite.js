@@ -1,6 +1,5 @@
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
-import { objectMaker } from './rowFunctions.js';
 import { acquire, createWriteLock, release } from './writeLock.js';
 
 const CACHED_STATEMENTS = 500;
@@ -12,12 +11,19 @@ export class RowBatch {
   }
 }
 
+/** Gives the function that makes an object of a list of values. With one fixed shape, it is twice as fast as the binding. */
+export function objectMaker(keys) {
+  const template = Object.fromEntries(keys.map((key) => [key, null]));
+  return (values) => {
+    const row = { ...template };
+    for (let index = 0; index < keys.length; index++) if (values[index] !== null) row[keys[index]] = values[index];
+    return row;
+  };
+}
+
 function rowReader(statement) {
-  const keys = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const toObject = objectMaker(keys);
+  const toObject = objectMaker(statement.columns().map(({ name }) => name));
+  statement.raw();
   return (parameters) => ({ rows: statement.all(parameters).map(toObject) });
 }
 

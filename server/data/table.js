@@ -1,15 +1,6 @@
 import { toIso } from '../../domain/time.js';
 import { builtOnce } from './builtOnce.js';
 import { isAnyOf, updateRows, writeRows } from './dialect.js';
-import { generate, objectText } from './rowFunctions.js';
-
-// What becomes of each kind of value on its way to the database, back from it, and to a client. Others stay as they are.
-const TO_STORED = {
-  flag: (value) => (value == null ? null : Number(value)),
-  json: (value) => (value == null ? null : JSON.stringify(value)),
-};
-const FROM_STORED = { flag: Boolean, json: (text) => (text == null ? text : JSON.parse(text)) };
-const TO_WIRE = { time: toIso };
 
 /** Every table that a query file has defined. */
 export const DEFINED_TABLES = [];
@@ -19,33 +10,36 @@ export const DEFINED_TABLES = [];
  * (epoch milliseconds), `flag` (0 or 1), `json` (text) or `user` (an account's id, which is taken off a site when the
  * account is deleted). The `hidden` ones never go to a client, and `toWire` adds `labels` to every record.
  */
-export function defineTable(name, columns, { hidden = [], labels = {} } = {}) {
+export function defineTable(name, columns, { hidden = [], labels } = {}) {
   const names = Object.keys(columns);
   const ofKind = (kind) => names.filter((column) => columns[column] === kind);
-  const times = ofKind('time');
+  const [flags, documents, times] = ['flag', 'json', 'time'].map(ofKind);
   const shown = names.filter((column) => !hidden.includes(column));
+  const blank = Object.fromEntries(names.map((column) => [column, null]));
+  // A copy of a whole shape is filled several times faster than an empty object.
+  const blankRecord = Object.fromEntries([...Object.entries(labels ?? {}), ...shown.map((column) => [column, null])]);
 
-  const valueText = (column, ways) => (ways[columns[column]] ? `${columns[column]}(row.${column})` : `row.${column}`);
-  const decodings = [...ofKind('flag'), ...ofKind('json')].map((one) => `row.${one} = ${valueText(one, FROM_STORED)}`);
-  const decode = generate('row', [...decodings, 'row'].join(), FROM_STORED);
-  const wireText = (key) => (key in labels ? JSON.stringify(labels[key]) : valueText(key, TO_WIRE));
-
-  const encoders = {};
-  function encode(rows, used) {
-    const text = () => `[${used.map((column) => `${valueText(column, TO_STORED)} ?? null`)}]`;
-    return rows.length === 0 ? rows : rows.map((encoders[used] ??= generate('row', text(), TO_STORED)));
+  function encodeValue(value, kind) {
+    if (value == null) return null;
+    if (kind === 'json') return JSON.stringify(value);
+    return kind === 'flag' ? Number(value) : value;
   }
 
-  // Columns that no row fills are left out, which halves the cost of a sensor's narrow readings.
-  const filledIn = generate(
-    'rows',
-    objectText(names, (column) => `rows.some((row) => row.${column} != null)`),
-  );
-  async function insert(db, rows) {
-    if (rows.length === 0) return;
-    const filled = filledIn(rows);
-    const used = names.filter((column) => filled[column]);
-    await writeRows(db, name, used, encode(rows, used));
+  function decode(row) {
+    for (const column of flags) row[column] = Boolean(row[column]);
+    for (const column of documents) if (row[column] != null) row[column] = JSON.parse(row[column]);
+    return row;
+  }
+
+  function encode(rows, used) {
+    const kinds = used.map((column) => columns[column]);
+    return rows.map((row) => used.map((column, index) => encodeValue(row[column], kinds[index])));
+  }
+
+  function insert(db, rows) {
+    // Columns that no row fills are left out, which halves the cost of a sensor's narrow readings.
+    const used = names.filter((column) => rows.some((row) => row[column] != null));
+    return writeRows(db, name, used, encode(rows, used));
   }
 
   const select = (db) => db.selectFrom(name).selectAll(name);
@@ -69,10 +63,7 @@ export function defineTable(name, columns, { hidden = [], labels = {} } = {}) {
     first,
     whereAny,
     /** A whole row, with null for whatever is not given. */
-    build: generate(
-      'given',
-      objectText(names, (column) => `given.${column} ?? null`),
-    ),
+    build: (fields) => Object.assign({ ...blank }, fields),
     byId: async (db, id) => (await withId(db, id))[0] ?? null,
     byIds: (db, ids) => whereAny(db, 'id', ids),
     insert,
@@ -88,7 +79,11 @@ export function defineTable(name, columns, { hidden = [], labels = {} } = {}) {
       for (const column of times) if (typeof fields[column] === 'string') fields[column] = Date.parse(fields[column]);
       return fields;
     },
-    toWire: generate('row', objectText([...Object.keys(labels), ...shown], wireText), TO_WIRE),
+    toWire(row) {
+      const record = { ...blankRecord };
+      for (const column of shown) record[column] = columns[column] === 'time' ? toIso(row[column]) : row[column];
+      return record;
+    },
   };
   DEFINED_TABLES.push(table);
   return table;

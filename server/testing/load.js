@@ -62,7 +62,11 @@ export async function startLoad(urlNow, owner) {
 
   async function phone() {
     for (let index = 0; running; index++) {
-      const id = await create('reading', { gaugeId: typedGauge.id, value: valueAt(index), takenAt: toIso(timeAt(index)) });
+      const id = await create('reading', {
+        gaugeId: typedGauge.id,
+        value: valueAt(index),
+        takenAt: toIso(timeAt(index)),
+      });
       acknowledged.readings.push(id);
       acknowledged.photos.push(await create('photo', { readingId: id }));
     }
@@ -106,7 +110,12 @@ export async function startLoad(urlNow, owner) {
     assert.deepEqual(sorted(inField('alert'), 'readingId'), sorted(crossings, 'id'));
     const others = MADE_BY_USERS.flatMap((entity) => reader.all(entity)).filter(isAtDesk);
     assert.deepEqual(sorted(others, 'id'), [...acknowledged.others].sort());
-    return { readings: typed.length + measured.length, photos: acknowledged.photos.length, alerts: crossings.length, others: others.length };
+    return {
+      readings: typed.length + measured.length,
+      photos: acknowledged.photos.length,
+      alerts: crossings.length,
+      others: others.length,
+    };
   }
 
   return { acknowledged, finish };

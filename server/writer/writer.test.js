@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY } from '../../domain/time.js';
 import { acquire, release } from '../data/writeLock.js';
 import { Refusal } from '../errors.js';

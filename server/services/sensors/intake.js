@@ -4,6 +4,9 @@ import { ingest } from './ingest.js';
 // Bounds the time for which one batch holds its sites.
 const MESSAGES_PER_BATCH = 500;
 const MEASUREMENTS_PER_BATCH = 5000;
+// A large message gains little by sharing a commit, and PostgreSQL can store it while it stores another site's.
+const LARGE_MESSAGE = 500;
+const BATCHES_AT_ONCE = 3;
 
 const intakes = new WeakMap();
 
@@ -47,7 +50,7 @@ function createIntake(app) {
   return (message, size) =>
     new Promise((resolve, reject) => {
       waiting.push({ message, size, resolve, reject });
-      if (running < (+process.env.LANES || 1)) run();
+      if (running < (size >= LARGE_MESSAGE ? BATCHES_AT_ONCE : 1)) run();
     });
 }
 

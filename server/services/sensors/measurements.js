@@ -45,7 +45,10 @@ export function readMeasurement(sensor, measurement, gaugeFor, now) {
     takenAt,
     value,
     asRead,
-    tempC, tempOrigin, humidityPct, humidityOrigin,
+    tempC,
+    tempOrigin,
+    humidityPct,
+    humidityOrigin,
     source: 'sensor',
     approval,
   });

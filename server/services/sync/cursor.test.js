@@ -49,7 +49,9 @@ test('an idle device keeps one sealed cursor, and still hears of an edit, a new 
     await act();
     const reply = await ask(colleague, { cursor });
     ({ cursor } = reply);
-    return reply.records.filter(({ entity }) => entity === 'site').map(({ id, name, deleted }) => [id, deleted ?? name]);
+    return reply.records
+      .filter(({ entity }) => entity === 'site')
+      .map(({ id, name, deleted }) => [id, deleted ?? name]);
   };
   assert.deepEqual(await news(() => owner.edit('site', first, { name: 'Mill' })), [[first, 'Mill']]);
   const { token } = (await owner.post(`/sites/${second}/invites`, {})).body;
