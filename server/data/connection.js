@@ -5,7 +5,6 @@ import { fileURLToPath } from 'node:url';
 import { Kysely, Migrator, sql } from 'kysely';
 import { isCertificateError, isDiskFull, OperatorError } from '../errors.js';
 import { importFolder } from '../importFolder.js';
-import { postgresDialect } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
 export const sqliteFile = (dataDir) => path.join(dataDir, 'hairline.db');
@@ -37,6 +36,7 @@ function adviceOn(error) {
 
 async function connect({ databaseUrl, dataDir, writeLock }, log) {
   if (databaseUrl) {
+    const { postgresDialect } = await import('./postgres.js');
     const onError = (error) => log.warn({ err: error }, 'a database connection broke');
     return new Kysely({ dialect: postgresDialect(databaseUrl, onError) });
   }

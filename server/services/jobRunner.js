@@ -1,6 +1,6 @@
 import { setImmediate as letRequestsIn, setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '../../domain/time.js';
-import { addJobs, claimJob, finishJob, holdJobs, kindsWithDueJobs, releaseJob } from '../data/jobs.js';
+import { addJobs, holdJobs, kindsWithDueJobs } from '../data/jobs.js';
 
 const POLL_MS = 500;
 // A process that dies loses its jobs to another after this long. A live one keeps extending its hold.
@@ -27,20 +27,21 @@ export function createJobRunner(app, kinds) {
 
   async function runJob(job) {
     const { run, every, retryDelays } = kinds[job.kind];
+    const release = (failures, dueAt) => app.writer.run('releaseJob', job.id, { failures, dueAt });
     try {
       const againAt = (await run(app, job.payload))?.againAt;
-      if (againAt) return releaseJob(db, job.id, { failures: 0, dueAt: againAt });
+      if (againAt) return release(0, againAt);
     } catch (error) {
       const delay = retryDelays ? retryDelays[job.failures] : backOff(job.failures);
       log.warn({ err: error, kind: job.kind, retryInMs: delay ?? null }, 'due work failed');
-      if (delay !== undefined) return releaseJob(db, job.id, { failures: job.failures + 1, dueAt: app.now() + delay });
+      if (delay !== undefined) return release(job.failures + 1, app.now() + delay);
     }
-    return every ? releaseJob(db, job.id, { failures: 0, dueAt: app.now() + every }) : finishJob(db, job);
+    return every ? release(0, app.now() + every) : app.writer.run('finishJob', job);
   }
 
   async function claimInTurn(kind) {
     const claim = (afterAccount) =>
-      claimJob(db, kind, { afterAccount, now: app.now(), heldUntil: app.now() + HOLD_MS });
+      app.writer.run('claimJob', kind, { afterAccount, now: app.now(), heldUntil: app.now() + HOLD_MS });
     const last = lastAccount.get(kind);
     const job = (last && (await claim(last))) ?? (await claim(''));
     lastAccount.set(kind, job?.account);

@@ -3,6 +3,7 @@
 // has `db`, `config`, `now`, `log` and `weather`, and no mailer, photo store or workers.
 //
 // Any other write is short, and runs where it is called.
+import * as jobs from '../data/jobs.js';
 
 export { storeLevels } from '../services/alerts/judge.js';
 export { storeVerdict } from '../services/analysis.js';
@@ -16,4 +17,9 @@ export { takeInMessage } from '../services/sensors/intake.js';
 export { continueResettling } from '../services/sensors/resettle.js';
 export { rollUp } from '../services/series/rollUp.js';
 export { pushAndPull } from '../services/sync/synchronise.js';
+export { storeWeather } from '../services/weather/fill.js';
 export { continueRedoing } from '../services/weather/redo.js';
+
+export const claimJob = ({ db }, ...args) => jobs.claimJob(db, ...args);
+export const releaseJob = ({ db }, ...args) => jobs.releaseJob(db, ...args);
+export const finishJob = ({ db }, job) => jobs.finishJob(db, job);

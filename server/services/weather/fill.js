@@ -62,6 +62,9 @@ async function writeWeather(transaction, asked, ids, found, replace) {
   await recordReadings(transaction, indexById([current.gauge]), changes, { latestOnly });
 }
 
+export const storeWeather = (app, asked, ...answer) =>
+  writeSites(app, [asked.gauge.siteId], (transaction) => writeWeather(transaction, asked, ...answer));
+
 /**
  * Gives the weather to a gauge's readings in the span around `time`, with at most one call. Weather that is to be
  * replaced stays until there is an answer for its hour, so a source that no longer reaches that far erases nothing.
@@ -76,9 +79,7 @@ async function fillSpan(app, age, job) {
     const times = distinct(page, 'takenAt');
     const found = await weatherAt(app, asked.position, times, askOnce);
     unanswered += times.filter((time) => !found.has(app.weather.hourOf(time))).length;
-    await writeSites(app, [asked.gauge.siteId], (transaction) =>
-      writeWeather(transaction, asked, distinct(page, 'id'), found, job.replace),
-    );
+    await app.writer.run('storeWeather', asked, distinct(page, 'id'), found, job.replace);
   }
   if (unanswered > 0) throw new Error(`The weather source gave no temperature for ${unanswered} readings`);
 }
