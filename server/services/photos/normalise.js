@@ -16,6 +16,8 @@ const HEIC_MEMORY_CAP = `--wasm-max-mem-pages=${(576 * MB) / 65_536}`;
 const headerInTurn = createFairQueue({ capacity: 1 });
 const decodeInTurn = createFairQueue({ capacity: DECODING_BYTES });
 const LEAST_WEIGHT = DECODING_BYTES / 3 + 1;
+// Besides its pixels, a photo takes about this many times its file's size, as read and as encoded again.
+const FILE_COPIES = 5;
 
 async function heicAsJpeg(path, { hasAlpha }) {
   const args = [HEIC_MEMORY_CAP, HEIC_DECODER, path, hasAlpha ? 4 : 3, LONGEST_SIDE];
@@ -23,10 +25,11 @@ async function heicAsJpeg(path, { hasAlpha }) {
   return (await promisify(execFile)(process.execPath, args, options)).stdout;
 }
 
-async function decode({ path, sender }, convert, sharp) {
+async function decode({ path, size = 0, sender }, convert, sharp) {
   if (!(await startsLikePhoto(path))) throw new Error('not a photo format');
   const metadata = await headerInTurn({ sender }, () => sharp(path, { limitInputPixels: false }).metadata());
-  return decodeInTurn({ sender, weight: Math.max(bytesToDecode(metadata), LEAST_WEIGHT) }, async () => {
+  const bytes = Math.min(bytesToDecode(metadata) + FILE_COPIES * size, DECODING_BYTES);
+  return decodeInTurn({ sender, weight: Math.max(bytes, LEAST_WEIGHT) }, async () => {
     const input = isHeic(metadata) ? await heicAsJpeg(path, metadata) : path;
     const source = sharp(input, { autoOrient: true, failOn: 'truncated' }).timeout({ seconds: TIME_LIMIT_SECONDS });
     return convert(source, sharp);
