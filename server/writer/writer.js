@@ -14,7 +14,7 @@ export function createWriterThread(app) {
   const thread = new Worker(new URL('./thread.js', import.meta.url), { resourceLimits: HEAP });
   const calls = new Map();
   let lastId = 0;
-  let started;
+  let started, stopped;
 
   thread.on('message', ({ committed, id, result, error }) => {
     if (committed) return app.onCommit(committed);
@@ -24,8 +24,15 @@ export function createWriterThread(app) {
     else resolve(result);
   });
 
+  // A request that was cut off at shutdown may still have work under way, or ask for more.
+  thread.on('exit', () => {
+    stopped = new Error('The writer has stopped');
+    for (const { reject } of calls.values()) reject(stopped);
+  });
+
   const call = (name, ...args) =>
     new Promise((resolve, reject) => {
+      if (stopped) throw stopped;
       thread.postMessage({ id: ++lastId, name, args, clockAhead: -Date.now() + app.now() });
       calls.set(lastId, { resolve, reject });
     });
