@@ -34,11 +34,14 @@ const CHECKS = {
   browser: () => ensureChromium() && nodeTests(BROWSER_TESTS, { atOnce: Math.ceil(os.availableParallelism() / 2) }),
 };
 
+// A sample of `server`, for running after each edit.
+const PARTS = { ...CHECKS, quick: () => nodeTests(['domain', 'server/services/sync'].flatMap(testsIn)) };
+
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
 const failed = chosen.filter((name) => {
   console.log(`\n=== ${name} ===`);
-  if (!(name in CHECKS)) throw new Error(`Choose from ${Object.keys(CHECKS).join(', ')}`);
-  return !CHECKS[name]();
+  if (!(name in PARTS)) throw new Error(`Choose from ${Object.keys(PARTS).join(', ')}`);
+  return !PARTS[name]();
 });
 console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : `\nAll passed: ${chosen.join(', ')}`);
 process.exitCode = failed.length > 0 ? 1 : 0;
