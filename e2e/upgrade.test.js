@@ -27,6 +27,8 @@ for (const format of (await fs.readdir(FIXTURES)).filter((entry) => entry.starts
       },
     });
 
+    await server.runJobs();
+
     const page = await browser.newPage({ viewport: PHONE, serviceWorkers: 'block' });
     await page.addInitScript(`{ const { now } = Date; Date.now = () => now() + ${shift}; }`);
     await page.goto(`${ORIGIN}/health`);
@@ -44,7 +46,11 @@ for (const format of (await fs.readdir(FIXTURES)).filter((entry) => entry.starts
     const owner = createDevice(server.url, body, server.now);
     await eventually(() => owner.sync().then(() => owner.all('photo').length === 2));
     const sent = owner.all('reading').find(({ comment }) => comment === 'Not sent yet');
-    assert.deepEqual([sent.value, Date.parse(sent.takenAt) < at, owner.all('alert').length], [1.2, true, 1]);
+    assert.deepEqual([sent.value, Date.parse(sent.takenAt) < at], [1.2, true]);
+    // Format 1 kept a deleted first reading as the baseline, with a false alert, and a sensor's offset on the sensor.
+    const [mistyped, logged] = ['Mistyped', 'Logged'].map((name) => owner.all('gauge').find(({ label }) => label === name));
+    assert.deepEqual([mistyped.baseline.value, logged.zero, logged.latest.asRead], [1.34, 78, 78.5]);
+    assert.deepEqual(owner.all('alert').flatMap(({ value, withdrawnAt }) => (withdrawnAt ? [] : value)), [1.2]);
     for (const { id } of owner.all('photo')) assert.equal((await owner.get(`/photos/${id}`)).status, 200);
 
     await press(page, 'Add reading');

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { toIso } from '../../../domain/time.js';
 import { useDialog } from '../Modal/useFeedback.js';
 
 /** Moves a camera read from the route into the reading form, once. A form has one frame, the one that shows its value. */
@@ -10,7 +11,7 @@ export function useCameraPrefill(form) {
 
   async function replaceFrame(photo) {
     const { photos, addPhoto, removePhoto } = form.draft;
-    await addPhoto({ ...photo, frame: true });
+    await addPhoto({ ...photo, takenAt: toIso(Date.now()), frame: true });
     for (const earlier of photos.filter(({ frame }) => frame)) await removePhoto(earlier);
   }
 
