@@ -5,7 +5,19 @@ import { workbook } from '../server/testing/imports.js';
 import { eventually } from '../server/testing/process.js';
 import { contributionLink, sendAsGuest } from '../server/testing/sharing.js';
 import { startApp } from './support/app.js';
-import { attach, choose, download, fill, goOffline, goOnline, press, screenshot, see, seeNo, select } from './support/page.js';
+import {
+  attach,
+  choose,
+  download,
+  fill,
+  goOffline,
+  goOnline,
+  press,
+  screenshot,
+  see,
+  seeNo,
+  select,
+} from './support/page.js';
 
 const app = await startApp();
 after(() => app.close());
@@ -16,7 +28,11 @@ const SMALL_PHONE = { width: 320, height: 640 };
 test('a caliper’s history is imported, continued offline and by a guest, and exported as read', async () => {
   const owner = await app.server.signUp();
   const site = await owner.createSite();
-  const rows = [['Date', 'Mur extérieur\n(mm)'], [new Date('2024-03-03'), 91.3], [new Date('2024-09-15'), 89.8]];
+  const rows = [
+    ['Date', 'Mur extérieur\n(mm)'],
+    [new Date('2024-03-03'), 91.3],
+    [new Date('2024-09-15'), 89.8],
+  ];
   const buffer = await workbook({ Feuil1: rows });
   const page = await app.open(owner, { path: `sites/${site.id}/import`, viewport: SMALL_PHONE });
   await attach(page, 'Choose a file', { name: 'house.xlsx', mimeType: 'application/octet-stream', buffer });
@@ -47,7 +63,10 @@ test('a caliper’s history is imported, continued offline and by a guest, and e
   await choose(page, 'CSV');
   const exported = csvRows((await download(page, 'Export')).bytes);
   const asRead = Object.keys(exported[0]).find((heading) => heading.startsWith('As read'));
-  assert.deepEqual(exported.slice(-2).map((row) => row[asRead]), ['89.8', '89.9']);
+  assert.deepEqual(
+    exported.slice(-2).map((row) => row[asRead]),
+    ['89.8', '89.9'],
+  );
 });
 
 test('three studs that are set up and read offline give the same opening and shear on phone and server', async () => {

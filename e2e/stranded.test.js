@@ -58,7 +58,7 @@ async function workOnDeletedSite() {
 
 test('work on a site that was deleted meanwhile is saved by restoring the site', async () => {
   const { page, site, arrivesOn } = await workOnDeletedSite();
-  await screenshot(page, 'stranded-gauge');
+  await screenshot(page, 'stranded-gauge', { height: 900 });
   await press(page, 'Restore the site');
   await arrivesOn(site);
 });

@@ -48,9 +48,14 @@ for (const format of (await fs.readdir(FIXTURES)).filter((entry) => entry.starts
     const sent = owner.all('reading').find(({ comment }) => comment === 'Not sent yet');
     assert.deepEqual([sent.value, Date.parse(sent.takenAt) < at], [1.2, true]);
     // Format 1 kept a deleted first reading as the baseline, with a false alert, and a sensor's offset on the sensor.
-    const [mistyped, logged] = ['Mistyped', 'Logged'].map((name) => owner.all('gauge').find(({ label }) => label === name));
+    const [mistyped, logged] = ['Mistyped', 'Logged'].map((name) =>
+      owner.all('gauge').find(({ label }) => label === name),
+    );
     assert.deepEqual([mistyped.baseline.value, logged.zero, logged.latest.asRead], [1.34, 78, 78.5]);
-    assert.deepEqual(owner.all('alert').flatMap(({ value, withdrawnAt }) => (withdrawnAt ? [] : value)), [1.2]);
+    assert.deepEqual(
+      owner.all('alert').flatMap(({ value, withdrawnAt }) => (withdrawnAt ? [] : value)),
+      [1.2],
+    );
     for (const { id } of owner.all('photo')) assert.equal((await owner.get(`/photos/${id}`)).status, 200);
 
     await press(page, 'Add reading');

@@ -53,6 +53,16 @@ test('a correction of something that its author then deletes is not held up', as
   assert.deepEqual(phone.state.queue, []);
 });
 
+test('a site that is closed meanwhile takes a correction, and nothing on it is called deleted', async (t) => {
+  const { owner, phone, siteId, gaugeId, readingId, onServer } = await syncedReading(t);
+  await phone.save('reading', { gaugeId, comment: 'Damp' }, readingId);
+  await fillIn(phone, `reading:${gaugeId}:new`, { value: 1 });
+  await owner.edit('site', siteId, { status: 'closed' });
+  await phone.sync();
+  assert.deepEqual([phone.state.queue, (await onServer())[0].comment], [[], 'Damp']);
+  assert.equal((await strandedDrafts(phone.account))[0].missing, 'open site');
+});
+
 test('a refused reading is listed as it now stands, with its time and photo', async (t) => {
   const { owner, phone, gaugeId } = await openScene(server, t);
   const id = await phone.save('reading', { gaugeId, value: 7 }, undefined, [phone.takePhoto(jpeg)]);

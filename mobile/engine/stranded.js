@@ -1,4 +1,5 @@
 import { distinct } from '../../domain/collections.js';
+import { isClosed } from '../../domain/sites.js';
 import { ENTITIES } from '../../domain/sync/entities.js';
 import { AppError } from '../api/errors.js';
 import { selectMissingAncestor } from '../context/store/selectors/queue.js';
@@ -15,7 +16,7 @@ const isMadeByPeople = ({ parent, writers }) => !parent || writers.create.length
 /**
  * The server answers "applied" to an edit of something deleted, and keeps none of it. So once the feed has caught up,
  * an acknowledged edit whose record is gone is turned into a refused one. It gets a new id, so that it acts if the
- * record is restored.
+ * record is restored. A closed site's records have gone from the phone only.
  */
 export async function refuseLostEdits(account, queue) {
   const deletions = queue.filter(({ action }) => action === 'delete');
@@ -24,6 +25,7 @@ export async function refuseLostEdits(account, queue) {
       entry.state === 'sent' &&
       entry.action === 'edit' &&
       !entry.replayed &&
+      !isClosed(account.getState().records.entities.site?.[entry.siteId]) &&
       isMadeByPeople(ENTITIES[entry.entity]) &&
       !deletions.some(({ recordId }) => isUnder(entry, recordId)),
   );

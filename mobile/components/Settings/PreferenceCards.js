@@ -33,7 +33,9 @@ export function UnitsCard() {
           onChange={(unit) => setChoices({ [stored]: unit }).catch(showFailure)}
         />
       ))}
-      <Text variant="caption">For what you see and type on this device. Exports and share pages stay metric.</Text>
+      <Text variant="caption">
+        For what you see and type on this device. Exports, links and reports use each site’s units.
+      </Text>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { errorsOf, FieldError } from '../../../domain/schemas/fieldError.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { useRestore } from '../../hooks/Sync/useRestore.js';
-import { formatAgo } from '../../utils/format.js';
+import { formatAgo, plural } from '../../utils/format.js';
 import { PhotoStrip } from '../Photo/PhotoStrip.js';
 import { Banner, Button, Card, Chip, Inline, ListItem, Row } from '../ui/index.js';
 import { typedFieldsOf } from './changeFields.js';
@@ -38,6 +38,7 @@ const DISCARD = {
 };
 
 function refusalOf({ missing, error }, mayRestore, unit) {
+  if (missing === 'open site') return 'Its site has been closed. Reopen the site to carry on.';
   if (missing === 'site' && !mayRestore) return 'Its site has been deleted, or is no longer shared with you.';
   if (missing) return `Its ${missing} has been deleted.${mayRestore ? '' : ' The site’s owner can restore it.'}`;
   const coded = Object.values(errorsOf(error)).find((each) => each instanceof FieldError);
@@ -53,7 +54,9 @@ export function StuckCard({ item, question, actions, onDiscard }) {
   const { confirm } = useDialog();
   const restore = useRestore(item);
   const offered = [restore && { title: `Restore the ${item.missing}`, onPress: restore }, ...actions].filter(Boolean);
-  const held = Object.entries(item.held ?? {}).map(([noun, count]) => `${noun} × ${count}`);
+  const held = Object.entries(item.held ?? {}).map(([noun, count]) =>
+    plural(count, noun, `${noun.replace(/y$/, 'ie')}s`),
+  );
   return (
     <Card title={item.title}>
       <Banner tone={question ? 'warning' : 'danger'} message={question ?? refusalOf(item, restore !== null, unit)} />

@@ -1,4 +1,5 @@
 import { figureAsRead } from '../../../domain/calibration.js';
+import { AXIS_NAMES, LAYOUTS } from '../../../domain/points.js';
 import { DateField, DecimalField, TextField } from '../Form/index.js';
 import { formatDateTime } from '../../utils/format.js';
 
@@ -19,6 +20,9 @@ const TYPED_FIELDS = {
   firstValue: figure('Initial reading', ofGauge),
   closing: figure('Closing reading', ofGauge),
   opening: figure('Opening reading', ofGauge),
+  ...Object.fromEntries(
+    Object.values(LAYOUTS).flatMap(({ axes }) => axes.map((axis) => [axis, figure(AXIS_NAMES[axis], ofGauge)])),
+  ),
   tempC: figure('Temperature', () => 'C'),
   humidityPct: figure('Humidity', () => 'pctRH'),
   takenAt: () => ({ label: 'Taken at', Control: DateField, props: { withTime: true }, format: formatDateTime }),

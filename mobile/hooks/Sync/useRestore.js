@@ -10,6 +10,9 @@ export function useRestore(item) {
   const { mayManage } = useActor(item.siteId);
   // The phone cannot tell a deleted site from one that its user was taken off.
   const { data } = useServerQuery(item.missing === 'site' ? '/sites/deleted' : null, { cache: false });
-  const may = item.missing === 'site' ? data?.sites.some(({ id }) => id === item.siteId) : item.missing && mayManage;
+  const may =
+    item.missing === 'site'
+      ? data?.sites.some(({ id }) => id === item.siteId)
+      : ['gauge', 'reading'].includes(item.missing) && mayManage;
   return may ? () => restoreMissing(account, item).then(() => syncRound(account)) : null;
 }

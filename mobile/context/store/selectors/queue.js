@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '../../../../domain/collections.js';
+import { isClosed } from '../../../../domain/sites.js';
 import { ENTITIES } from '../../../../domain/sync/entities.js';
 import { toIso } from '../../../../domain/time.js';
 import { blockedEntries, creates, isRefused, isStuck, isUnsent, isUpload } from '../../../engine/queue/entries.js';
@@ -15,13 +16,17 @@ function titleOf({ entity, label }) {
 
 const selectQueue = ({ queue }) => queue;
 
-/** A function that says which of a `siteId` and `gaugeId` has gone from this phone: 'site', 'gauge' or null. */
+/**
+ * A function that says which of a `siteId` and `gaugeId` has gone from this phone: 'site', 'gauge' or null.
+ * A closed site's gauges have gone from the phone only, which it gives as 'open site'.
+ */
 export const selectMissingAncestor = createSelector(
   [(state) => selectRecords(state, 'site'), (state) => selectRecords(state, 'gauge')],
   (sites, gauges) =>
     ({ siteId, gaugeId }) => {
       if (!sites.has(siteId)) return 'site';
-      return gaugeId && !gauges.has(gaugeId) ? 'gauge' : null;
+      if (!gaugeId || gauges.has(gaugeId)) return null;
+      return isClosed(sites.get(siteId)) ? 'open site' : 'gauge';
     },
 );
 
