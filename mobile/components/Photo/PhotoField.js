@@ -19,8 +19,7 @@ export function PhotoField({ photos, onAdd, onRemove, mayRemove, error }) {
     for (const photo of await pick(room)) await onAdd(photo);
   }
   const add = (pick) => (form ? form.waitFor(pickAndAdd(pick)) : pickAndAdd(pick));
-  const [resume] = useAction(add);
-  const { take, choose } = useResumablePicker(resume);
+  const { take, choose } = useResumablePicker(add, { ready: form?.draft?.ready });
   return (
     <Field label={`Photos (${photos.length} of ${MAX_PHOTOS_PER_READING})`} error={error}>
       <PhotoStrip photos={photos} onRemove={onRemove} mayRemove={mayRemove}>

@@ -12,8 +12,8 @@ import { usePhotoPicker } from './usePhotoPicker.js';
 
 const usePickUnderWay = () => usePreference('pickUnderWay', null);
 
-/** As `usePhotoPicker`. After a kill, `onResume` gets a function like `choose`, which gives the photos set aside. */
-export function useResumablePicker(onResume) {
+/** As `usePhotoPicker`. After a kill, and once `ready`, `onResume` gets a `choose` that gives the photos set aside. */
+export function useResumablePicker(onResume, { ready = true }) {
   const navigation = useNavigation();
   const { resumedPick } = useRoute().params ?? {};
   const [, setPickUnderWay] = usePickUnderWay();
@@ -28,8 +28,8 @@ export function useResumablePicker(onResume) {
   });
   const resume = useEffectEvent(addSetAside);
   useEffect(() => {
-    if (resumedPick?.result) resume();
-  }, [resumedPick]);
+    if (ready && resumedPick?.result) resume();
+  }, [ready, resumedPick]);
 
   async function resumably(pick, takenAt) {
     const routes = navigation.getState().routes.map(({ name, params }) => ({ name, params }));
