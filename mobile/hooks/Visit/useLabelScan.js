@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { readLabel } from '../../../domain/labels.js';
 import { isReadByHand } from '../../../domain/stops.js';
 import { isUnderWay } from '../../../domain/visits.js';
-import { selectActor, selectGroup, selectRecord } from '../../context/store/selectors/records.js';
+import { selectActor, selectGroup, selectRecord, selectRecords } from '../../context/store/selectors/records.js';
 import { buzzSaved } from '../../utils/haptics.js';
 import { prepareScanner } from '../../utils/prepareScanner.js';
 import { readingRoute } from '../Reading/useRound.js';
 import { useClock } from '../Sync/useClock.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
 import { useTask } from '../ui/useTask.js';
+
+/** Someone with one gauge has no use for a scanner. */
+export const useMayHaveLabels = () => useSelector((state) => selectRecords(state, 'gauge').size > 1);
 
 /** The `stop` that a scanned text stands for and its `gauges`, or the `problem`. Nothing is asked of the server. */
 function lookUp(state, text) {
