@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, toIso } from './time.js';
-import { isOfVisit, isUnderWay, joinVisits, whySkipped } from './visits.js';
+import { isOfVisit, isUnderWay, joinVisits, timesAtFinish, whySkipped } from './visits.js';
 
 const at = (hours) => toIso(Date.UTC(2026, 5, 1) + hours * HOUR);
 const part = (id, from, to, more) => ({
@@ -40,4 +40,16 @@ test('a reading is of the visit that it names, or of the one during which it was
     [isOf(10, { visitId: 'c' }), isOf(11.5), isOf(8), isOf(10, { source: 'guest' })].filter(Boolean),
     [],
   );
+});
+
+test('a part ends now, with its last reading if it was left open, or at the dates of its paper sheet', () => {
+  function finished(readAt, now) {
+    const readings = readAt.map((hours) => ({ takenAt: at(hours) }));
+    return timesAtFinish(part('a', 9), readings, Date.parse(at(now)));
+  }
+  assert.deepEqual(finished([9.2, 9.5], 10), { endedAt: at(10) });
+  assert.deepEqual(finished([-48, 9.5], 10), { endedAt: at(10) });
+  assert.deepEqual(finished([9.2, 9.5], 500), { endedAt: at(9.5) });
+  assert.deepEqual(finished([], 500), { endedAt: at(9) });
+  assert.deepEqual(finished([-47, -48], 10), { startedAt: at(-48), endedAt: at(-47) });
 });

@@ -57,7 +57,8 @@ test('30 gauges take 30 values, 30 presses and 4 other actions, offline, with a 
   await on.press(page, 'Finish visit');
   await on.see(page, 'Make a report');
   await on.press(page, 'Done');
-  await on.see(page, 'Start a visit');
+  await on.see(page, 'New site');
+  await on.seeNo(page, 'Resume visit');
 
   await on.goOnline(page);
   const { visits, readings } = await synced(page, owner);

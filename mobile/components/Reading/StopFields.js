@@ -29,9 +29,9 @@ function useCaret(stopId, refusals) {
 
 /**
  * All the fields of a `useStopForm`. Enter goes to the next figure, and after the last it saves. The first field stays
- * mounted from one stop to the next, so that a phone's keyboard stays up for a whole visit.
+ * mounted from one stop to the next, so that a phone's keyboard stays up for a whole visit. Children follow the figures.
  */
-export function StopFields({ stop, entry }) {
+export function StopFields({ stop, entry, children }) {
   const { form, gauges } = entry;
   const names = Object.keys(gauges);
   const refusals = names.map((name) => form.field(name).focusRequest);
@@ -56,6 +56,7 @@ export function StopFields({ stop, entry }) {
       <TypedLimits stop={stop} entry={entry} />
       {stop.layout === 'three-stud' && <StudResults point={stop} form={form} />}
       <EntryTime form={form} />
+      {children}
       <DetailFields
         entry={entry}
         gauge={gauges[names[0]]}

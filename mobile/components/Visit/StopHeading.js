@@ -6,9 +6,8 @@ import { formatDate } from '../../utils/format.js';
 import { PhotoTile, Whereabouts } from '../Plan/Whereabouts.js';
 import { Beside, ProgressBar, Stack, Text } from '../ui/index.js';
 
-/** How far the visit has come, which stop this is, and how to find it. */
+/** How far the visit has come, and which stop this is. */
 export const StopHeading = memo(function StopHeading({ stop, stops, next }) {
-  const photographed = useCountedReadings(gaugesAt(stop)[0].id).find(({ photos }) => photos.length > 0);
   const place = <Text variant="label" tone="secondary">{`${stops.indexOf(stop) + 1} of ${stops.length}`}</Text>;
   return (
     <Stack gap="sm">
@@ -23,15 +22,16 @@ export const StopHeading = memo(function StopHeading({ stop, stops, next }) {
           {[stop.zone, next ? `Next: ${next.label}` : 'Last stop'].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Whereabouts of={stop}>
-        {photographed && (
-          <PhotoTile
-            title={formatDate(photographed.takenAt)}
-            label="Open the last photo"
-            photo={photographed.photos.at(-1)}
-          />
-        )}
-      </Whereabouts>
     </Stack>
+  );
+});
+
+/** How to find a stop, with the last photo that was taken there. */
+export const StopPictures = memo(function StopPictures({ stop }) {
+  const last = useCountedReadings(gaugesAt(stop)[0].id).find(({ photos }) => photos.length > 0);
+  return (
+    <Whereabouts of={stop}>
+      {last && <PhotoTile title={formatDate(last.takenAt)} label="Open the last photo" photo={last.photos.at(-1)} />}
+    </Whereabouts>
   );
 });

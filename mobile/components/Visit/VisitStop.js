@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
 import { nextDue } from '../../../domain/stops.js';
 import { useCameraPrefill } from '../../hooks/Camera/useCameraPrefill.js';
+import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useSavedNotice } from '../../hooks/Reading/useSavedNotice.js';
 import { useStopForm } from '../../hooks/Reading/useStopForm.js';
 import { useVisitActions } from '../../hooks/Visit/useVisitActions.js';
@@ -11,14 +13,26 @@ import { StopFields } from '../Reading/StopFields.js';
 import { Banner, Button, IconButton, Inline, Screen } from '../ui/index.js';
 import { LateNotice } from './LateNotice.js';
 import { SkipSheet } from './SkipSheet.js';
-import { StopHeading } from './StopHeading.js';
+import { StopHeading, StopPictures } from './StopHeading.js';
 import { StopReadings } from './StopReadings.js';
+
+/** On a screen shorter than this, pictures above the value would push it under the keyboard. */
+const ROOMY_HEIGHT = 760;
+
+const DROP_ENTRIES = {
+  title: 'Drop what you entered?',
+  message: 'The reading that this stop already has will stand.',
+  confirmTitle: 'Drop it',
+  cancelTitle: 'Keep editing',
+  destructive: true,
+};
 
 /** The stop that a `useWalk` is at: where it is, its form or what was read there, and the ways on. */
 export function VisitStop({ part, stops, walk, onEnd }) {
   const { stop, cameFrom, carry, goTo } = walk;
   const { skip } = useVisitActions(part.siteId);
   const saySaved = useSavedNotice();
+  const { confirm } = useDialog();
   const scroller = useRef(null);
   const [{ stopId, doing }, setActivity] = useState({ stopId: stop.id });
   const setDoing = (next) => setActivity({ stopId: stop.id, doing: next });
@@ -41,6 +55,11 @@ export function VisitStop({ part, stops, walk, onEnd }) {
     goOn();
     await form.draft.clear();
   }
+  async function keepEarlier() {
+    if (form.dirty && !(await confirm(DROP_ENTRIES))) return;
+    goOn();
+    await form.draft.clear();
+  }
 
   if (stopId !== stop.id) {
     setDoing();
@@ -50,6 +69,8 @@ export function VisitStop({ part, stops, walk, onEnd }) {
 
   const isRead = stop.state === 'read';
   const hasForm = !isRead || form.dirty || doing === 'again';
+  // The window would shrink as the keyboard opens, and the screen does not.
+  const picturesFirst = !hasForm || Dimensions.get('screen').height >= ROOMY_HEIGHT;
   const footer = (
     <>
       {form.message ? <Banner tone="danger" message={form.message} /> : null}
@@ -62,7 +83,7 @@ export function VisitStop({ part, stops, walk, onEnd }) {
         />
         {!isRead && <Button variant="secondary" title="Skip" onPress={() => setDoing('skip')} />}
         {isRead && hasForm && (
-          <Button variant="secondary" title="Cancel" onPress={() => form.draft.clear().then(goOn)} />
+          <Button variant="secondary" title="Cancel" onPress={keepEarlier} />
         )}
         {!hasForm && <Button variant="secondary" title="Read again" onPress={() => setDoing('again')} />}
         <Button
@@ -81,13 +102,14 @@ export function VisitStop({ part, stops, walk, onEnd }) {
         <LimitNotices stop={cameFrom} action={{ title: 'Look again', onPress: () => void goTo(cameFrom.id) }} />
       )}
       <StopHeading stop={stop} stops={stops} next={next} />
+      {picturesFirst && <StopPictures stop={stop} />}
       {stop.state === 'skipped' && (
         <Banner tone="neutral" icon="play-skip-forward" title="Skipped" message={stop.reason} />
       )}
       {isRead && <StopReadings stop={stop} />}
       {hasForm && (
         <FormBody form={form}>
-          <StopFields stop={stop} entry={entry} />
+          <StopFields stop={stop} entry={entry}>{!picturesFirst && <StopPictures stop={stop} />}</StopFields>
           <Inline>{stop.entity === 'gauge' && <CameraReadButton gauge={stop} from="Visit" />}</Inline>
         </FormBody>
       )}

@@ -95,6 +95,6 @@ function Stops({ site, visit, part, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  views: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+  views: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
   row: { paddingVertical: SPACE.xs },
 });

@@ -114,6 +114,7 @@ test('a colleague’s readings and skips are passed over, and one that arrives l
   await see('Read by Ann');
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('0.8');
   await press('Cancel');
+  await press('Drop it');
   await readAt('4 of 4', { Value: '1' });
   await press('Finish visit');
   await see('under way');
