@@ -121,6 +121,7 @@ test('a paper sheet keeps its date for every gauge and for the visit, with a gau
   await on.press(page, 'All stops');
   await on.press(page, 'Add gauge');
   await on.fill(page, { Label: 'Porch' });
+  await on.select(page, 'Instrument', /^G1$/);
   await on.press(page, 'Save');
   await atStop(page, 3, 3);
   await on.see(page, 'Dated 6 May 2024');
