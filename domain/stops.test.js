@@ -9,7 +9,10 @@ test('the walk takes stops with no order last, and comes round again for those t
     { id: 'hall', order: 2, state: 'due' },
     { id: 'porch', order: 0, state: 'skipped' },
   ]);
-  assert.deepEqual(stops.map(({ id }) => id), ['porch', 'hall', 'new']);
+  assert.deepEqual(
+    stops.map(({ id }) => id),
+    ['porch', 'hall', 'new'],
+  );
   assert.equal(nextDue(stops, { id: 'new' }).id, 'hall');
   assert.equal(nextDue(stops.slice(0, 2), { id: 'hall' }), undefined);
 });
@@ -22,7 +25,10 @@ test('three studs give the opening and shear that limits judge, before the serve
   const moved = { ab: 0, ac: 2, bc: Math.hypot(50, 39.5) - 62.5 };
   const entries = Object.values(gauges).map((gauge) => ({ gauge, reading: { takenAt, value: moved[gauge.axis] } }));
   const results = withResults(point, entries).slice(3);
-  assert.deepEqual(results.map(({ gauge, reading }) => `${gauge.axis} ${Math.round(reading.value * 1000)}`), ['opening 2000', 'shear 0']);
+  assert.deepEqual(
+    results.map(({ gauge, reading }) => `${gauge.axis} ${Math.round(reading.value * 1000)}`),
+    ['opening 2000', 'shear 0'],
+  );
   assert.equal(withResults(point, entries.slice(1)).length, 2);
 });
 

@@ -10,7 +10,6 @@ import {
   choose,
   field,
   fill,
-  goBack,
   goOffline,
   goOnline,
   photoFile,

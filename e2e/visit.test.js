@@ -66,8 +66,11 @@ test('30 gauges take 30 values, 30 presses and 4 other actions, offline, with a 
   assert.ok(endedAt);
   assert.deepEqual(skipped, [{ gaugeId: gauges[8].id, reason: 'No access' }]);
   const figuresAt = (gauge) =>
-    readings.filter(({ gaugeId }) => gaugeId === gauge.id).map((one) => [one.value, one.tempC, one.tempOrigin, one.visitId]);
-  const expected = ({ indoor }, index) => (index === 8 ? [] : [[Number(`1.${index + 11}`), indoor ? 18 : 6, 'typed', id]]);
+    readings
+      .filter(({ gaugeId }) => gaugeId === gauge.id)
+      .map((one) => [one.value, one.tempC, one.tempOrigin, one.visitId]);
+  const expected = ({ indoor }, index) =>
+    index === 8 ? [] : [[Number(`1.${index + 11}`), indoor ? 18 : 6, 'typed', id]];
   assert.deepEqual(gauges.map(figuresAt), gauges.map(expected));
 });
 
@@ -84,7 +87,10 @@ test('two people who each start offline share one visit once synced, and read no
   await on.press(bob, 'All stops');
   await on.choose(bob, 'Plan');
   await on.press(bob, /^Pier 3/);
-  for (const [page, first] of new Map([[ann, 1], [bob, 3]])) {
+  for (const [page, first] of new Map([
+    [ann, 1],
+    [bob, 3],
+  ])) {
     await atStop(page, first, 5);
     await enter(page, '1.1');
     await atStop(page, first + 1, 5);
@@ -107,7 +113,10 @@ test('two people who each start offline share one visit once synced, and read no
 
   const { visits, readings } = await synced(ann, owner);
   assert.equal(readings.length, 3);
-  assert.deepEqual(visits.map(({ skipped }) => skipped.map(({ reason }) => reason)), [['Damaged', 'Wasps']]);
+  assert.deepEqual(
+    visits.map(({ skipped }) => skipped.map(({ reason }) => reason)),
+    [['Damaged', 'Wasps']],
+  );
 });
 
 test('a paper sheet keeps its date for every gauge and for the visit, with a gauge added on the way', async () => {

@@ -25,7 +25,11 @@ export async function createVisitedSite(owner, { count, readings = 1 }) {
       pin: { planId: plan.id, x: 0.1 + 0.16 * (index % 6), y: 0.1 + (0.8 * index) / count },
     }),
     ...Array.from({ length: readings }, (_, week) =>
-      owner.change('reading', randomUUID(), { gaugeId, value: 1, takenAt: toIso(Date.now() - (readings - week) * 7 * DAY) }),
+      owner.change('reading', randomUUID(), {
+        gaugeId,
+        value: 1,
+        takenAt: toIso(Date.now() - (readings - week) * 7 * DAY),
+      }),
     ),
   ]);
   while (changes.length > 0) await owner.sync(changes.splice(0, MAX_CHANGES_PER_SYNC));

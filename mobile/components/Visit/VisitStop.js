@@ -82,9 +82,7 @@ export function VisitStop({ part, stops, walk, onEnd }) {
           onPress={() => void goTo(previous.id)}
         />
         {!isRead && <Button variant="secondary" title="Skip" onPress={() => setDoing('skip')} />}
-        {isRead && hasForm && (
-          <Button variant="secondary" title="Cancel" onPress={keepEarlier} />
-        )}
+        {isRead && hasForm && <Button variant="secondary" title="Cancel" onPress={keepEarlier} />}
         {!hasForm && <Button variant="secondary" title="Read again" onPress={() => setDoing('again')} />}
         <Button
           grow
@@ -109,7 +107,9 @@ export function VisitStop({ part, stops, walk, onEnd }) {
       {isRead && <StopReadings stop={stop} />}
       {hasForm && (
         <FormBody form={form}>
-          <StopFields stop={stop} entry={entry}>{!picturesFirst && <StopPictures stop={stop} />}</StopFields>
+          <StopFields stop={stop} entry={entry}>
+            {!picturesFirst && <StopPictures stop={stop} />}
+          </StopFields>
           <Inline>{stop.entity === 'gauge' && <CameraReadButton gauge={stop} from="Visit" />}</Inline>
         </FormBody>
       )}

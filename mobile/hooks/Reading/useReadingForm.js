@@ -91,7 +91,8 @@ export function useReadingForm({ gauges, approve, zeroesItself, visitId, carry, 
     if (approve && !(await approve(draft.values, timeOfEntry(draft.values, clock)))) return;
     await saveMany(writes.filter(Boolean), { whole: true });
     onSaved(readings);
-    await draft.clear();
+    // Not awaited: on a visit this form is already the next stop's, and must not ignore its Enter.
+    draft.clear();
   }
 
   const initial = { ...Object.fromEntries(names.map((name) => [name, null])), ...startingValues(BLANK_DETAILS, found) };
