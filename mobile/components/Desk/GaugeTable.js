@@ -47,7 +47,7 @@ function LatestCell({ row: gauge }) {
 
 const LEVEL = {
   title: 'Level',
-  width: 124,
+  width: 148,
   sortKey: ({ level }) => (level ? levelRank(level) : null),
   Cell: ({ row }) =>
     row.status === 'archived' ? <Chip icon="archive-outline" label="Archived" /> : <LevelChip level={row.level} />,

@@ -32,14 +32,14 @@ const HALF_TURN = 180;
 const COLUMNS = [
   {
     title: 'Level',
-    width: 140,
+    width: 148,
     sortKey: ({ level }) => (level ? levelRank(level) : null),
     Cell: ({ row }) => <LevelChip level={row.level} />,
   },
   textColumn('Reference', 'reference', { width: 100 }),
   {
     title: 'Site',
-    width: 170,
+    width: 160,
     grow: 3,
     opens: true,
     sortKey: ({ name }) => name,
