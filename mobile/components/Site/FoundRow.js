@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { ReadingFigures } from '../Reading/ReadingFigures.js';
 import { SummaryCard } from '../ui/index.js';
 import { AttentionChips } from './AttentionChips.js';
@@ -8,17 +9,20 @@ export const routeToFound = ({ entity, id }) =>
   entity === 'site' ? ['Site', { siteId: id }] : ['Gauge', { gaugeId: id }];
 
 /** A site, or a gauge of `useGaugeFinder`. */
-export function FoundRow({ found }) {
+export const FoundRow = ({ found }) => (found.entity === 'site' ? <SiteRow site={found} /> : <FoundGauge found={found} />);
+
+function FoundGauge({ found }) {
   const navigation = useNavigation();
-  if (found.entity === 'site') return <SiteRow site={found} />;
+  const gauge = useGauge(found.id);
+  if (!gauge) return null;
   return (
     <SummaryCard
-      title={found.label}
+      title={gauge.label}
       caption={found.siteName}
-      figures={found.latest && <ReadingFigures gauge={found} reading={found.latest} />}
+      figures={gauge.latest && <ReadingFigures gauge={gauge} reading={gauge.latest} />}
       onPress={() => navigation.navigate(...routeToFound(found))}
     >
-      <AttentionChips record={found} />
+      <AttentionChips record={gauge} />
     </SummaryCard>
   );
 }

@@ -1,13 +1,12 @@
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
-import { selectGauge } from '../../context/store/selectors/gauges.js';
 import { selectRecord, selectRecords } from '../../context/store/selectors/records.js';
 import { byText } from '../../context/store/selectors/sites.js';
 import { matcher } from '../../utils/search.js';
 import { siteText } from '../../utils/siteWords.js';
 
 /**
- * Gives `find(query)`: the gauges of any site, each with its `siteName`. Words may name the site too, as in "mill
+ * Gives `find(query)`: the gauges of any site, as `{id, label, siteName}`. Words may name the site too, as in "mill
  * cellar", but one must be the gauge's own, or a site's name would list all its gauges.
  */
 export function useGaugeFinder() {
@@ -23,7 +22,7 @@ export function useGaugeFinder() {
         return own.includes(true) && own.every((isOwn, index) => isOwn || inSite.get(siteId)[index]);
       });
       return found
-        .map(({ id, siteId }) => ({ ...selectGauge(state, id), siteName: sites.get(siteId).name }))
+        .map(({ entity, id, label, siteId }) => ({ entity, id, label, siteName: sites.get(siteId).name }))
         .sort((a, b) => byText('siteName')(a, b) || byText('label')(a, b));
     },
     [store],
