@@ -7,7 +7,7 @@ import { measurement } from '../server/testing/sensors.js';
 import { contributionLink, sendAsGuest, succeeds } from '../server/testing/sharing.js';
 import { axeViolations, largeTextFaults, untilDrawn } from './support/accessibility.js';
 import { DESKTOP, startApp } from './support/app.js';
-import { field } from './support/page.js';
+import { button, field } from './support/page.js';
 
 const app = await startApp();
 afterEach(() => app.closePages());
@@ -108,6 +108,7 @@ test('the screens that are laid out by width pass axe in the other colours too',
 
 test('a dropdown works from the keyboard', async () => {
   const page = await app.open(owner, { path: `sites/${gauge.siteId}/gauge-form` });
+  await button(page, 'More settings').press('Enter');
   await field(page, 'Material').press('Enter');
   await page.locator('[tabindex="0"]', { hasText: 'Aluminium' }).last().press('Enter');
   await page.locator('input[value="23"]').waitFor();

@@ -101,6 +101,7 @@ test('at a desk, sites are sorted, filtered and opened by keyboard, and one sear
   await chartOf('Quay façade').waitFor();
   await page.getByRole('tab', { name: 'Settings' }).press('Enter');
   await on.field(page, 'Weekly mail').press('Space');
+  assert.deepEqual(await axeViolations(page), []);
   await eventually(async () => (await admin.get('/account')).body.user.weeklyMail);
 });
 

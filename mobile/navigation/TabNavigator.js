@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { CrashBoundary } from '../components/ui/CrashBoundary.js';
 import { Icon } from '../components/ui/index.js';
 import { useIsDesk } from '../hooks/Desk/useIsDesk.js';
@@ -7,6 +8,9 @@ import { useTabBadges } from '../hooks/Desk/useTabBadges.js';
 import { useReturnToPick } from '../hooks/Photo/useResumablePicker.js';
 import { FONT, TYPE, useColors } from '../styles/theme.js';
 import { TABS } from './tabs.js';
+
+// In a browser, the other tabs would otherwise lie under the open one, within reach of the keyboard.
+enableScreens();
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;

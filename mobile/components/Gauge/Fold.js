@@ -9,15 +9,15 @@ export function Fold({ title, summary, needed, children }) {
   if (needed && !open) setOpen(true);
   return (
     <Stack gap="lg">
-      <Touchable aria-label={title} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
-        <View style={styles.texts}>
-          <Text variant="strong" tone="accent">
+      <View>
+        <Touchable aria-label={title} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
+          <Text variant="strong" tone="accent" style={styles.title}>
             {title}
           </Text>
-          {summary && !open ? <Text variant="caption">{summary}</Text> : null}
-        </View>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} />
-      </Touchable>
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} />
+        </Touchable>
+        {summary && !open ? <Text variant="caption">{summary}</Text> : null}
+      </View>
       {open && children}
     </Stack>
   );
@@ -25,5 +25,5 @@ export function Fold({ title, summary, needed, children }) {
 
 const styles = StyleSheet.create({
   head: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  texts: { flex: 1 },
+  title: { flex: 1 },
 });

@@ -9,7 +9,8 @@ export const routeToFound = ({ entity, id }) =>
   entity === 'site' ? ['Site', { siteId: id }] : ['Gauge', { gaugeId: id }];
 
 /** A site, or a gauge of `useGaugeFinder`. */
-export const FoundRow = ({ found }) => (found.entity === 'site' ? <SiteRow site={found} /> : <FoundGauge found={found} />);
+export const FoundRow = ({ found }) =>
+  found.entity === 'site' ? <SiteRow site={found} /> : <FoundGauge found={found} />;
 
 function FoundGauge({ found }) {
   const navigation = useNavigation();

@@ -30,8 +30,8 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
     boxShadow: SHADOW.card,
   },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  title: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm, rowGap: SPACE.md },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   // A full-size touch target that does not make the title's line taller.
   action: { marginVertical: -SPACE.md, flexDirection: 'row', alignItems: 'center' },
 }));
