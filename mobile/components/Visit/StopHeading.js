@@ -31,7 +31,13 @@ export const StopPictures = memo(function StopPictures({ stop }) {
   const last = useCountedReadings(gaugesAt(stop)[0].id).find(({ photos }) => photos.length > 0);
   return (
     <Whereabouts of={stop}>
-      {last && <PhotoTile title={formatDate(last.takenAt)} label="Open the last photo" photo={last.photos.at(-1)} />}
+      {last && (
+        <PhotoTile
+          title={formatDate(last.takenAt)}
+          label={`Open the last photo, of ${formatDate(last.takenAt)}`}
+          photo={last.photos.at(-1)}
+        />
+      )}
     </Whereabouts>
   );
 });

@@ -31,7 +31,7 @@ function WalkingOrder({ siteId }) {
         {stops.map((stop, index) => (
           <Card
             key={stop.id}
-            label={`${index + 1}. ${stop.label}`}
+            label={[`${index + 1}. ${stop.label}`, zoneOf(stop)].filter(Boolean).join(', ')}
             onPress={() => tap(stop)}
             style={[styles.row, stop === held && styles.held]}
           >
