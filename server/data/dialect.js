@@ -101,10 +101,14 @@ export async function updateRows(db, table, columns, rows) {
   });
 }
 
+/** Several columns as one value: the JSON text of their list. */
+export const jsonListOf = (db, columns) =>
+  sql.raw(isSqlite(db) ? `json_array(${quoted(columns)})` : `json_build_array(${quoted(columns)})::text`);
+
 /** The rows of a query that selects these columns. Thousands leave SQLite faster as one JSON text than value by value. */
 export async function manyRows(db, query, columns) {
   if (!isSqlite(db)) return query.execute();
-  const asJson = sql`select json_group_array(json_array(${sql.raw(quoted(columns))})) as json from ${query}`;
+  const asJson = sql`select json_group_array(${jsonListOf(db, columns)}) as json from ${query}`;
   const [{ json }] = (await asJson.execute(db)).rows;
   return JSON.parse(json).map(objectMaker(columns));
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { groupBy } from '../../domain/collections.js';
 import { byTakenAt } from '../../domain/time.js';
 import { builtOnce } from './builtOnce.js';
-import { tableOf } from './dialect.js';
+import { jsonListOf, tableOf } from './dialect.js';
 import { defineFeedTable } from './table.js';
 
 export const readings = defineFeedTable('reading', 'readings', {
@@ -62,33 +62,30 @@ export function exportPage(db, gaugeId, page) {
   return pageQuery(counted(db.selectFrom('readings').select(columns)), gaugeId, page).execute();
 }
 
+// Subqueries alone, each in the key's order: given a join or a sort, PostgreSQL may go through all of a gauge's readings.
 const nearestToTargets = builtOnce((db, targets) => {
-  const nearestTimes = (comparison, direction) =>
-    db.selectFrom(tableOf(db, 'target', { gaugeId: 'uuid', at: 'bigint' }, targets)).select((query) => [
-      'gaugeId',
-      counted(query.selectFrom('readings').select('takenAt'))
-        .whereRef('readings.gaugeId', '=', 'target.gaugeId')
-        .whereRef('takenAt', comparison, 'target.at')
-        .orderBy('takenAt', direction)
-        // SQLite would plan the statement anew each time if its limit were a parameter.
-        .limit(sql.lit(1))
-        .as('takenAt'),
-    ]);
-  const nearest = nearestTimes('<=', 'desc').union(nearestTimes('>', 'asc')).as('nearest');
-  return counted(db.selectFrom(nearest).crossJoin('readings'))
-    .select(['id', 'readings.gaugeId', 'readings.takenAt', 'value', 'asRead'])
-    .whereRef('readings.gaugeId', '=', 'nearest.gaugeId')
-    .whereRef('readings.takenAt', '=', 'nearest.takenAt');
+  // SQLite would plan the statement anew each time if its limit were a parameter.
+  const one = counted(db.selectFrom('readings')).whereRef('readings.gaugeId', '=', 'target.gaugeId').limit(sql.lit(1));
+  const nextTime = one.select('takenAt').whereRef('takenAt', '>', 'target.at').orderBy('takenAt');
+  const lastUpTo = (time) =>
+    one
+      .select(jsonListOf(db, ['id', 'takenAt', 'value', 'asRead']).as('reading'))
+      .where('takenAt', '<=', time)
+      .orderBy('takenAt', 'desc')
+      .orderBy('id', 'desc');
+  return db
+    .selectFrom(tableOf(db, 'target', { gaugeId: 'uuid', at: 'bigint' }, targets))
+    .select(['gaugeId', lastUpTo(sql.ref('target.at')).as('before'), lastUpTo(nextTime).as('after')]);
 });
 
-/**
- * The approved readings just before and just after each `{gaugeId, at}`, by gauge and in time order. Of several taken
- * at one time, only the last counts.
- */
+/** The approved readings just before and just after each `{gaugeId, at}`, by gauge and in time order. */
 export async function readingsAround(db, targets) {
-  const found = targets.length > 0 ? await nearestToTargets(db, targets) : [];
-  const byGauge = groupBy(found, ({ gaugeId }) => gaugeId);
-  const isLastOfItsTime = ({ takenAt }, index, sorted) => takenAt !== sorted[index + 1]?.takenAt;
-  for (const [gaugeId, rows] of byGauge) byGauge.set(gaugeId, rows.sort(byTakenAt).filter(isLastOfItsTime));
-  return byGauge;
+  const found = new Map();
+  for (const { gaugeId, before, after } of targets.length > 0 ? await nearestToTargets(db, targets) : []) {
+    for (const json of [before, after].filter(Boolean)) {
+      const [id, takenAt, value, asRead] = JSON.parse(json);
+      found.set(id, { id, gaugeId, takenAt, value, asRead });
+    }
+  }
+  return groupBy([...found.values()].sort(byTakenAt), ({ gaugeId }) => gaugeId);
 }
