@@ -3,7 +3,7 @@ import { tidy } from '../numbers.js';
 import { DAY, YEAR, toMs } from '../time.js';
 import { thinned } from './days.js';
 import { VERDICT_LIMITS } from './limits.js';
-import { LEVEL, regress, studentT95, varianceOf } from './regression.js';
+import { LEVEL, mean, regress, roughness, studentT95, varianceOf } from './regression.js';
 import { EVEN_CYCLE } from './seasons.js';
 
 const STEP = 14 * DAY;
@@ -25,7 +25,10 @@ export function expectedBand(allDays, model, { drift, episode }, resolution) {
   const waves = seasons.calendar.length > 0 ? seasons.calendar : EVEN_CYCLE;
   const terms = [LEVEL, ...waves];
   const usual = regress(days, terms, (day) => day.value - trendOn(day));
-  const scatter = Math.max(model.readingError, Math.sqrt(usual.squaredError / usual.freedom));
+  // Years that differ are added below, season by season, and so are taken out of the scatter.
+  const unseasonal = usual.squaredError / usual.freedom - mean(days.map((day) => model.variationOn(day) ** 2));
+  const residuals = days.map((day) => day.value - trendOn(day) - usual.predict(day));
+  const scatter = Math.max(model.readingError, roughness(residuals), Math.sqrt(Math.max(unseasonal, 0)));
   const isMoving = episode?.to === latest.at;
   const paceUnderWay = isMoving ? (episode.size * YEAR) / Math.max(episode.to - episode.from, 3 * STEP) : null;
 

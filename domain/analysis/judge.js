@@ -13,8 +13,11 @@ const LOST_IN_SWING = 0.42;
 const BACK_AGAIN = 0.05;
 const BEYOND_SWING = 0.4;
 
+/** Fewer may be one step and a flicker. */
+const DIVISIONS_OF_DRIFT = 2.5;
+
 /** A step's date is picked from many, so it fits a long record this much better than a drift by chance, in deviance. */
-const STEP_LEAD = 3;
+const STEP_LEAD = 6;
 
 /** After one year, a very dry season may pass for a drift of this share of the swing. After these, for none. */
 const DRY_SEASON = { share: 1.2, years: 2.2 };
@@ -116,7 +119,7 @@ function judgeDrift({ varyingSwing, readingError }, drift, { limits, resolution 
   const pace = Math.abs(perYear);
   // Years that differ are in the margin already, and would count twice as scatter.
   const scatter = varyingSwing > 0 ? readingError : fit.scatter;
-  const standsClear = pace * years >= Math.max(CLEAR_OF_SCATTER * scatter, 1.5 * resolution);
+  const standsClear = pace * years >= Math.max(CLEAR_OF_SCATTER * scatter, DIVISIONS_OF_DRIFT * resolution);
   // A drift moves every season. If one end of the swing has stayed put, it may be the swing that changed.
   // Once the season of rest is known and has been seen twice, the others need only lean the same way.
   const hasRestedTwice = years >= 2 && fit.cycle.kind !== null;

@@ -4,7 +4,7 @@ import { thinned } from './days.js';
 import { isLongEnough, spanOf } from './limits.js';
 import { createFitter } from './noise.js';
 import { createRamps } from './ramps.js';
-import { LEVEL, median, rangeOf, regress } from './regression.js';
+import { LEVEL, rangeOf, regress, roughness } from './regression.js';
 import { seasonAccounts } from './seasons.js';
 import { chooseRamps, chooseSeasons, isSteady, leadOfStep, withBendAt, withDriftSince } from './trend.js';
 
@@ -101,9 +101,3 @@ function isWobble(trend, swing) {
 }
 
 const residualsOf = (days, { trendOn, seasonOn }) => days.map((day) => day.value - trendOn(day) - seasonOn(day));
-
-/** The standard deviation of independent errors, from how far each residual typically is from the mean of its neighbours. */
-function roughness(residuals) {
-  const kinks = residuals.slice(2).map((next, i) => Math.abs(residuals[i + 1] - (residuals[i] + next) / 2));
-  return 1.21 * median(kinks);
-}

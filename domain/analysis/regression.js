@@ -100,3 +100,9 @@ export function least(items, scoreOf) {
 /** Student's t for a two-sided 95% interval, within 1% of the tables. */
 export const studentT95 = (freedom) =>
   [12.71, 4.3][freedom - 1] ?? 1.96 + 2.37 / freedom + 2.82 / freedom ** 2 + 3.4 / freedom ** 3;
+
+/** The standard deviation of independent errors, from how far each residual typically is from the mean of its neighbours. */
+export function roughness(residuals) {
+  const kinks = residuals.slice(2).map((next, i) => Math.abs(residuals[i + 1] - (residuals[i] + next) / 2));
+  return 1.21 * median(kinks);
+}

@@ -5,7 +5,7 @@ import { LEVEL, sumOf } from './regression.js';
 
 const TERM_COST = 3;
 /** A ramp's dates are picked from many, so chance alone would find one that helps a little. */
-const dateCost = (count) => 2 + 1.5 * Math.log(count);
+const dateCost = (count) => 2 * Math.log(count);
 const MOST_RAMPS = 4;
 
 export const isSteady = ({ dates }) => dates === 0;
