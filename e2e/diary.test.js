@@ -55,7 +55,7 @@ test('offline, the diary is drawn on a comparison, and only what is shared leave
   await press(page, 'Add entry');
   await fill(page, { 'What happened': 'Drain leak', Day: daysAgo(800) });
   await press(page, 'Save');
-  await see(page, 'Team only');
+  await see(page, /^Team only$/);
   await screenshot(page, 'diary');
 
   await page.goto(app.urlOf(`sites/${siteId}/compare`));

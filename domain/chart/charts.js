@@ -65,7 +65,7 @@ function pointsNear(points, buckets, period) {
 }
 
 const COLORS = ['rawSeries', 'pinkSeries', 'compensatedSeries', 'fittedSeries', 'humiditySeries', 'oliveSeries', 'ink'];
-const DASHES = [undefined, '8 3', '2 3', '8 3 2 3', '14 4'];
+const DASHES = [undefined, '8 3', '2 3', '8 3 2 3', '4 4'];
 
 /** Beyond this many, two lines would look alike. */
 export const MOST_COMPARED = COLORS.length * DASHES.length;

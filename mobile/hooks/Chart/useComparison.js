@@ -21,6 +21,7 @@ const DEFAULT_CHOICE = { group: ALL, gaugeIds: [], withTemperature: false, range
 const POINTS_IN_ALL = 1500;
 const FEW = 5;
 
+const distanceMoved = ({ latest }) => Math.abs(latest?.movement ?? 0);
 const sameLists = (a, b) => a.length === b.length && a.every((list, index) => shallowEqual(list, b[index]));
 
 /** Which of a site's gauges to compare. It starts from `zoneId` if given, and else as it was left on this device. */
@@ -38,6 +39,8 @@ export function useComparedGauges(siteId, zoneId) {
     group === CHOSEN
       ? candidates.filter(({ id }) => choice.gaugeIds.includes(id))
       : usual.filter((gauge) => group === ALL || gauge.zoneId === group);
+  // Among many, those that have moved most get the boldest lines, and are never the ones left out.
+  if (wanted.length > FEW) wanted.sort((a, b) => distanceMoved(b) - distanceMoved(a));
   function choose(changes) {
     setChoice({ ...choice, ...changes });
     store({ ...choice, ...changes }).catch(report);

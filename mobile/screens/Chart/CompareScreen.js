@@ -68,7 +68,8 @@ function Compare({ site, zoneId }) {
         )}
         {leftOut > 0 && (
           <Text variant="caption">
-            A chart holds {MOST_COMPARED} gauges, which leaves out {leftOut}. Choose a zone or some gauges.
+            A chart holds {MOST_COMPARED} gauges, which leaves out the {leftOut} that moved least. Choose a zone or some
+            gauges.
           </Text>
         )}
         <ChoiceField bare label="Date range" options={FIXED_RANGES} value={choice.range} onChange={chooseRange} />
