@@ -6,6 +6,9 @@ import { HeadingRow, TableRow } from './TableRows.js';
 const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 const STICKY = [0];
 
+// A sort then changes the text of the rows in view, and does not make them anew.
+const positionOf = (row, index) => String(index);
+
 /** Drops `optional` columns, the last first, until the rest fit. */
 function fitting(columns, width) {
   const spare = columns.findLast(({ optional }) => optional);
@@ -62,6 +65,7 @@ export function Table({ label, columns, rows, sort, onSort, chosenId, onPress, o
         <FlatList
           ref={list}
           data={rows}
+          keyExtractor={positionOf}
           ListHeaderComponent={<HeadingRow columns={shown} sort={sort} onSort={onSort} height={height} />}
           stickyHeaderIndices={STICKY}
           renderItem={({ item, index }) => (

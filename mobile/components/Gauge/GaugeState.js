@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 import { useGauge } from '../../hooks/Gauge/useGauges.js';
+import { useLoadedGauge } from '../../hooks/Reading/useReadings.js';
 import { GaugeAlerts } from '../Alerts/GaugeAlerts.js';
 import { ApprovalBanner } from '../Sharing/ApprovalBanner.js';
 import { Card, EmptyState } from '../ui/index.js';
@@ -10,7 +11,8 @@ import { LatestCard } from './LatestCard.js';
 /** The part of a gauge's screen that a new reading changes: the latest value at once, and the rest a moment later. */
 export function GaugeState({ gaugeId }) {
   const gauge = useGauge(gaugeId);
-  const deferred = useDeferredValue(gauge, null);
+  // The rest waits for the stored readings, so that it is drawn once.
+  const deferred = useDeferredValue(useLoadedGauge(gaugeId).loading ? null : gauge, null);
   if (!gauge) return null;
   return (
     <>

@@ -8,7 +8,7 @@ import { byTakenAt, toIso, toMs } from '../../../../domain/time.js';
 import { isUnsent } from '../../../engine/queue/entries.js';
 import { counts, selectDetailEntries, selectDetails } from './details.js';
 import { createMemo, NONE } from './memo.js';
-import { selectGroup, selectOpenAlertCount, selectRecord } from './records.js';
+import { selectGroup, selectOpenAlertCount, selectRecord, selectRecords, selectSiteEntries } from './records.js';
 
 const rememberGauge = createMemo();
 const rememberEdited = createMemo();
@@ -96,5 +96,8 @@ export function selectGauge(state, gaugeId) {
 
 export function selectGauges(state, siteId) {
   const gauges = selectGroup(state, 'gauge', siteId && 'siteId', siteId);
-  return rememberList(gauges, [state.records, state.queue], () => gauges.map(({ id }) => selectGauge(state, id)));
+  const entries = siteId ? selectSiteEntries(state, siteId) : state.queue;
+  // A gauge's stored readings matter only once something is queued on top of them.
+  const inputs = [selectRecords(state, 'alert'), entries, entries.length > 0 && state.records];
+  return rememberList(gauges, inputs, () => gauges.map(({ id }) => selectGauge(state, id)));
 }

@@ -3,7 +3,7 @@ import { gaugesOfPoint, hasAllAxes, isDerived, LAYOUTS, readingSets } from '../.
 import { withResults } from '../../../../domain/stops.js';
 import { selectGauge, selectGauges } from './gauges.js';
 import { createMemo } from './memo.js';
-import { selectGroup, selectRecord, selectSiteEntries } from './records.js';
+import { selectGroup, selectRecord } from './records.js';
 
 const rememberSiteLevel = createMemo();
 
@@ -47,10 +47,9 @@ export function selectSiteLevel(state, siteId, now) {
   const own = (entity) => selectGroup(state, entity, 'siteId', siteId);
   const rules = [...own('trigger'), ...own('threshold')];
   if (rules.length === 0) return null;
-  const entries = selectSiteEntries(state, siteId);
-  // A gauge's stored readings matter only once something is queued on top of them.
-  const inputs = [now, ...rules, ...own('gauge'), ...own('sensor'), ...entries, entries.length > 0 && state.records];
+  const gauges = selectGauges(state, siteId);
+  const inputs = [now, ...rules, ...gauges, ...own('sensor')];
   return rememberSiteLevel(selectRecord(state, 'site', siteId), inputs, () =>
-    worstLevel(selectGauges(state, siteId).map(({ id }) => selectGaugeLevel(state, id, now))),
+    worstLevel(gauges.map(({ id }) => selectGaugeLevel(state, id, now))),
   );
 }
