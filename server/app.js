@@ -31,8 +31,8 @@ export async function openApp(settings, { now = Date.now, writerThread = false }
     weather: config.weather ? createWeatherSource(config.weather, now) : null,
     workers: createWorkers(),
     cachedAnalysis: createAnalysisCache(db),
-    onCommit({ siteIds, endedStreams, hasDueJobs }) {
-      app.events.announce(siteIds, endedStreams);
+    onCommit({ siteIds, routine, endedStreams, hasDueJobs }) {
+      app.events.announce(siteIds, endedStreams, routine);
       if (hasDueJobs) app.jobs.wake();
     },
     async close() {

@@ -5,6 +5,7 @@ import { MINUTE } from '../../domain/time.js';
 import { createClient } from '../../mobile/api/client.js';
 import { refreshLogged } from '../../mobile/engine/loggedReadings.js';
 import { createLink } from '../../mobile/engine/sync/link.js';
+import { deferRoutineNews } from '../../mobile/engine/sync/loop.js';
 import { plainJpeg } from '../../server/testing/images.js';
 import { eventually } from '../../server/testing/process.js';
 import { linkTestSensor, measurement } from '../../server/testing/sensors.js';
@@ -141,4 +142,25 @@ test("a sensor's message costs an open gauge its new readings, and a late one it
   assert.deepEqual(await report([410, 420]), { limits: ['3'], shown: [4.2, 4.1, 3.99, 3.98], revision });
   const late = await report([405]);
   assert.deepEqual([late.shown, late.revision], [[4.2, 4.1, 4.05, 3.99], revision + 1]);
+});
+
+test("while sensors are out of sight their routine messages start no sync, and an alert's does", async (t) => {
+  const { phone, owner } = await openScene(server, t);
+  const { gauge, send } = await linkTestSensor(server, owner);
+  await owner.create('threshold', { gaugeId: gauge.id, series: 'raw', op: 'gt', value: 5, recipients: [] });
+  const report = (value, minutesAgo) =>
+    send({ measurements: [measurement(server.now() - minutesAgo * MINUTE, value)] });
+  const shows = (value) =>
+    eventually(() => phone.gauge(gauge.id)?.latest?.value === value && !phone.state.sync.syncing);
+  phone.engine.goLive({ connected: true, foreground: true });
+  await report(1, 4);
+  await shows(1);
+
+  const catchUp = deferRoutineNews(phone.account);
+  await report(6, 3);
+  await shows(6);
+  await report(7, 2);
+  await eventually(() => phone.account.routineNews.waiting);
+  catchUp();
+  await shows(7);
 });

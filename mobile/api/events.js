@@ -18,7 +18,7 @@ export function listenForEvents(client, { onOpen, onEvent }) {
     const options = { accept: 'text/event-stream', signal: connection.signal, timeout: SILENCE_LIMIT };
     const { read } = await client.open('/events', options);
     clearTimeout(timer);
-    const parser = createParser({ onEvent });
+    const parser = createParser({ onEvent: ({ data }) => onEvent(JSON.parse(data)) });
     const decoder = new TextDecoder();
     const openedAt = performance.now();
     onOpen();

@@ -27,6 +27,7 @@ export function createAccount({ platform, store, now, onExpired, onAlerts, onCha
   const account = {
     db,
     closed: false,
+    routineNews: null,
     token: null,
     anchor: null,
     rounds: 0,

@@ -6,7 +6,10 @@ import { authenticate } from '../services/accounts/sessions.js';
 const HEARTBEAT_MS = 25_000;
 
 export function register(http, app) {
-  const schema = { summary: 'Server-sent events, each {siteId}, meaning "sync now"' };
+  const schema = {
+    summary: 'Server-sent events, each {siteId}, meaning "sync now"',
+    description: 'One with `routine: true` tells only of sensors’ messages that raised no alert.',
+  };
   http.get('/events', { config: signedIn, schema, exposeHeadRoute: false }, (request, reply) => {
     const stream = new PassThrough({ highWaterMark: 1024 * 1024 });
     // A client that has stopped reading is dropped, and catches up when it reconnects.
@@ -19,7 +22,7 @@ export function register(http, app) {
       );
     const heartbeat = setInterval(beat, HEARTBEAT_MS);
     const unsubscribe = app.events.subscribe(request.userId, {
-      send: (siteId) => write(`data: ${JSON.stringify({ siteId })}\n\n`),
+      send: (siteId, routine) => write(`data: ${JSON.stringify({ siteId, ...(routine && { routine }) })}\n\n`),
       end: () => stream.end(),
     });
     stream.once('close', () => {

@@ -14,7 +14,7 @@ export async function openEvents({ db, config, log }) {
   let gathered = null;
   let flushing = Promise.resolve();
 
-  async function deliver({ siteIds, ended }) {
+  async function deliver({ siteIds, ended, routine }) {
     for (const { userId, siteId } of ended) {
       for (const stream of streamsByUser.get(userId) ?? []) {
         if (siteId) stream.send(siteId);
@@ -24,20 +24,20 @@ export async function openEvents({ db, config, log }) {
     if (streamsByUser.size === 0 || siteIds.length === 0) return;
     // Membership is read for every event, so that nobody hears of a site that they have left.
     for (const { userId, siteId } of await usersOnSites(db, [...streamsByUser.keys()], siteIds)) {
-      for (const stream of streamsByUser.get(userId) ?? []) stream.send(siteId);
+      for (const stream of streamsByUser.get(userId) ?? []) stream.send(siteId, routine);
     }
   }
 
-  async function tellOtherProcesses({ siteIds, ended }) {
+  async function tellOtherProcesses({ siteIds, ended, routine }) {
     for (let start = 0; start < Math.max(siteIds.length, ended.length); start += ITEMS_PER_NOTIFICATION) {
       const part = (items) => items.slice(start, start + ITEMS_PER_NOTIFICATION);
-      await notifyProcesses(db, { processId, siteIds: part(siteIds), ended: part(ended) });
+      await notifyProcesses(db, { processId, siteIds: part(siteIds), ended: part(ended), routine });
     }
   }
 
   function flush() {
     clearTimeout(gathered.timer);
-    const message = { siteIds: [...gathered.siteIds], ended: gathered.ended };
+    const message = { siteIds: [...gathered.siteIds], ended: gathered.ended, routine: gathered.routine };
     gathered = null;
     flushing = Promise.all([deliver(message), config.databaseUrl && tellOtherProcesses(message)]).catch(onError);
   }
@@ -57,13 +57,14 @@ export async function openEvents({ db, config, log }) {
 
   return {
     endStreams,
-    announce(siteIds, ended) {
+    announce(siteIds, ended, routine) {
       if (siteIds.length + ended.length === 0) return;
-      gathered ??= { siteIds: new Set(), ended: [], timer: setTimeout(flush, GATHER_MS) };
+      gathered ??= { siteIds: new Set(), ended: [], routine, timer: setTimeout(flush, GATHER_MS) };
+      gathered.routine &&= routine;
       for (const siteId of siteIds) gathered.siteIds.add(siteId);
       gathered.ended.push(...ended);
     },
-    /** `stream` has `send(siteId)` and `end()`. Returns the function that unsubscribes it. */
+    /** `stream` has `send(siteId, routine)` and `end()`. Returns the function that unsubscribes it. */
     subscribe(userId, stream) {
       const streams = streamsByUser.get(userId) ?? new Set();
       streamsByUser.set(userId, streams.add(stream));

@@ -108,9 +108,16 @@ class Transaction {
     await addJobs(this.db, jobs);
   }
 
+  /** Whether all that changed is a sensor's state and its gauge's latest figures, with no alert. */
+  #isRoutine() {
+    const entities = [...this.#published.keys()].map(({ entity }) => entity);
+    return entities.includes('sensor') && entities.every((entity) => entity === 'sensor' || entity === 'gauge');
+  }
+
   afterCommit() {
     this.app.onCommit({
       siteIds: [...this.#changedSites.keys()],
+      routine: this.#isRoutine(),
       endedStreams: [...this.#endedStreams],
       hasDueJobs: [...this.#jobs.values()].some(({ dueAt }) => dueAt <= this.now),
     });

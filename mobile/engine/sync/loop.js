@@ -62,6 +62,19 @@ function createRunner(task, retryDelay) {
 }
 
 /**
+ * Lets sensors' routine messages wait for the next sync, for a screen that does not show them: with many sensors, a call
+ * for each would keep a weak link busy. Alerts still come at once. The returned function ends that, and catches up.
+ */
+export function deferRoutineNews(account) {
+  const news = { waiting: false };
+  account.routineNews = news;
+  return () => {
+    account.routineNews = null;
+    if (news.waiting) account.requestSync();
+  };
+}
+
+/**
  * Decides when to sync: after a save, on an event, on reconnection, in the foreground, and with backoff on failure.
  * Files go up beside the changes, so that a reading never waits for a photo, nor a photo for a download.
  */
@@ -134,7 +147,10 @@ export function startSyncLoop(account, { onReconnect }) {
         reconnect();
         onReconnect();
       },
-      onEvent: () => changes.runIn(Math.max(0, lastRunAt + EVENT_INTERVAL - performance.now())),
+      onEvent({ routine }) {
+        if (routine && account.routineNews) account.routineNews.waiting = true;
+        else changes.runIn(Math.max(0, lastRunAt + EVENT_INTERVAL - performance.now()));
+      },
     });
   }
 

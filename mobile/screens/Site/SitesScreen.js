@@ -15,6 +15,7 @@ import { useIsDesk } from '../../hooks/Desk/useIsDesk.js';
 import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
 import { useGaugeFinder } from '../../hooks/Site/useGaugeFinder.js';
 import { useSiteFilter } from '../../hooks/Site/useSiteFilter.js';
+import { useDeferredSensorNews } from '../../hooks/Sync/useDeferredSensorNews.js';
 import { useSyncSummary } from '../../hooks/Sync/useSyncStatus.js';
 import { HAS_MOUSE, SPACE } from '../../styles/theme.js';
 import { siteText } from '../../utils/siteWords.js';
@@ -38,6 +39,8 @@ export function SitesScreen({ navigation }) {
   const [view, setView] = useState('list');
   // Fetched here, so that a site made later with no signal can still be given to the user's organisation.
   useOrganisations();
+  // Only the desk's table shows sensors' figures.
+  useDeferredSensorNews(!isDesk);
 
   useLayoutEffect(() => {
     const toggle = () => setView(view === 'list' ? 'map' : 'list');
