@@ -147,7 +147,7 @@ test('the walking order is taken from the last visit, and rearranged in two taps
     return [{ ...gauge, latest }, latest];
   };
   const read = [readAfter('A', 9), readAfter('B', 1), readAfter('D', 5)].flat();
-  const app = await open([visit, ...read, ...gaugesNamed('C')], 'WalkingOrder');
+  const app = await open([visit, ...read, aGauge({ label: 'C', createdAt: visit.startedAt })], 'WalkingOrder');
   await screen.findByRole('button', { name: 'As last visit', disabled: false });
   await press('As last visit');
   await press('3. D');
