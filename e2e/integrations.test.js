@@ -46,4 +46,3 @@ test('a two-axis tiltmeter is heard through a new integration, and linked to a p
     [-0.5, 7, -1.5, 7],
   ]);
 });
-

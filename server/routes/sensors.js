@@ -49,7 +49,6 @@ export function register(http, app) {
 
   const sensor = routesAt('/sensors/:id', engineerOf('sensor'));
   sensor('PATCH', '', "Change a sensor's fields, calibration or battery levels", changeSettings, settingsChangeSchema);
-  sensor('DELETE', '', 'Unlink a sensor; its gauge keeps the readings', unlinkSensor);
   sensor('GET', '/fields', 'The fields that its device has lately sent', heardFields);
   sensor('GET', '/kept', 'Count the kept measurements that its gauge lacks', describeKept, keptSchema);
   sensor('POST', '/kept', 'Add the kept measurements to its gauge', takeKept, keptSchema);
@@ -62,6 +61,7 @@ export function register(http, app) {
   sensor('GET', '/move', 'The times of its last move', describeMove);
   sensor('PATCH', '/move', 'Correct the times of its last move', correctMove, moveTimesSchema);
   sensor('POST', '/move/undo', 'Take back its last move', undoMove, undoSchema);
+  sensor('DELETE', '', 'Unlink a sensor; its gauge keeps the readings', unlinkSensor);
 
   const integration = routesAt('/integrations/:id', engineerOf('integration'));
   const oneDevice = z.object({ serial: serial.optional() });
