@@ -58,7 +58,7 @@ export const replacementOf = (gauge, { id }) =>
   gauge.replacements.find(({ closingId, openingId }) => id === closingId || id === openingId);
 
 /**
- * Re-dating one reading of a replacement moves all of it. Gives `{writes}` for the gauge and the other reading, and as
+ * Re-dating one reading of a replacement moves all of it. Gives `{writes}` for its readings and the gauge, and as
  * `crossed` any further reading that this would put on the other instrument.
  */
 export function redatedReplacement(gauge, readings, { id, takenAt }) {
@@ -69,10 +69,12 @@ export function redatedReplacement(gauge, readings, { id, takenAt }) {
   const [otherId, otherAt] =
     id === step.closingId ? [step.openingId, moved.at] : [step.closingId, toIso(closingTimeOf(moved))];
   const replacements = gauge.replacements.map((other) => (other === step ? moved : other));
-  const writes = [{ entity: 'gauge', id: gauge.id, fields: { replacements } }];
+  const writes = [{ entity: 'reading', id, fields: { gaugeId: gauge.id, takenAt } }];
   if (readings.some((reading) => reading.id === otherId)) {
     writes.push({ entity: 'reading', id: otherId, fields: { gaugeId: gauge.id, takenAt: otherAt } });
   }
+  // Last, since it dates the closing reading back if this turns out to repeat a colleague's replacement.
+  writes.push({ entity: 'gauge', id: gauge.id, fields: { replacements } });
   return {
     writes,
     crossed: readings.find((reading) => isAfterReplacement(step, reading) !== isAfterReplacement(moved, reading)),

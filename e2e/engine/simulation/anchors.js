@@ -64,9 +64,8 @@ export async function redateReplacement(world, phone) {
   const { openingId: id, at } = world.random.pick(gauge?.replacements ?? []) ?? {};
   if (!readings.some((reading) => reading.id === id)) return;
   const takenAt = toIso(toMs(at) + 5000);
-  const own = { entity: 'reading', id, fields: { gaugeId: gauge.id, takenAt } };
   const { writes } = redatedReplacement(gauge, readings, { id, takenAt });
-  await outcomeOf(phone, () => saveMany(phone.account, [...writes, own], { whole: true }));
+  await outcomeOf(phone, () => saveMany(phone.account, writes, { whole: true }));
 }
 
 export async function deleteStillReading(world, phone) {

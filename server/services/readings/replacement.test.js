@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { chosenBaseline } from '../../../domain/baseline.js';
 import { stepsOf } from '../../../domain/movement.js';
+import { redatedReplacement } from '../../../domain/replacementEntry.js';
 import { startTestServer } from '../../testing/server.js';
 import { onDay, readGauge } from './fixtures/readGauge.js';
 
@@ -69,6 +70,16 @@ test('one replacement entered on two devices counts once, whichever syncs first'
 test('a second replacement from a device that has not heard of the first keeps both', async () => {
   const { gauge } = await replacedGauge();
   await gauge.replace(20, 3, 15, { device: owner.another() });
+  await assertStill(gauge);
+});
+
+test('a repeated replacement that its device then re-dates still counts once', async () => {
+  const { gauge } = await replacedGauge();
+  const device = owner.another();
+  const step = await gauge.replace(12, 10, 3, { device });
+  const opening = { id: step.openingId, takenAt: onDay(13) };
+  const { writes } = redatedReplacement({ id: gauge.id, replacements: [step] }, [{ id: step.closingId }], opening);
+  await device.sync(writes.map(({ entity, id, fields }) => device.change(entity, id, fields)));
   await assertStill(gauge);
 });
 
