@@ -264,6 +264,11 @@ export const ENTITIES = {
     edit: [BY_MEMBERS, () => ({ note: 'Reworded' })],
     delete: [BY_ENGINEERS],
   },
+  diaryEntry: {
+    create: [BY_ENGINEERS, ({ diaryEntry }) => diaryEntry],
+    edit: [BY_ENGINEERS, () => ({ shared: false })],
+    delete: [BY_ENGINEERS],
+  },
   reading: {
     create: [BY_MEMBERS, ({ gauge }) => ({ gaugeId: gauge.id, value: 0.1 })],
     edit: [BY_ENGINEERS, () => ({ value: 3 })],
