@@ -26,4 +26,4 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
 // Jest draws no frames to pace updates by. The browser tests run with the real thing.
-jest.mock('../context/PacedUpdates.js', () => ({ PacedUpdates: ({ children }) => children }));
+jest.mock('../navigation/PacedScreen.js', () => ({ PacedScreen: ({ children }) => children }));
