@@ -1,6 +1,6 @@
 import { isBaselineChosen } from './baseline.js';
 import { baselineReading, isAfterReplacement } from './movement.js';
-import { toMs } from './time.js';
+import { byTakenAt, toMs } from './time.js';
 
 // A gauge's `replacements` are the times at which its instrument changed, oldest first:
 //   at                    readings from this time on were taken on the new instrument
@@ -15,18 +15,26 @@ export const replacementKey = ({ openingId, at }) => openingId ?? toMs(at);
 const byTime = (a, b) => toMs(a.at) - toMs(b.at);
 const isNearer = (value, one, other) => Math.abs(value - one) <= Math.abs(value - other);
 
+/** A chosen baseline outlives its reading, so it stands in for one where its instrument has no other left. */
+function withLoneBaseline(gauge, readings) {
+  if (gauge.replacements.length === 0 || !isBaselineChosen(gauge)) return readings;
+  const baseline = baselineReading(gauge);
+  const sharesInstrument = (reading) =>
+    gauge.replacements.every((step) => isAfterReplacement(step, reading) === isAfterReplacement(step, baseline));
+  return readings.some(sharesInstrument) ? readings : [...readings, baseline].sort(byTakenAt);
+}
+
 /**
  * The gauge's replacements with their values taken from approved `readings`, oldest first, that include those named by
  * a replacement and the nearest on either side of each.
  *
  * Where a closing or opening reading is missing, its neighbour stands in: with 10.0, then 3.0 deleted, then 3.1, the
  * step is from 10.0 to 3.1. Once all its own readings are deleted, a replacement counts only if the next reading looks
- * like the new instrument's, so that 10.5 in place of that 3.1 is half a millimetre of movement. A chosen
- * baseline outlives its reading, so it stands in where an instrument has no reading left.
+ * like the new instrument's, so that 10.5 in place of that 3.1 is half a millimetre of movement.
  */
-export function replacementsFrom(gauge, readings) {
+export function replacementsFrom(gauge, approved) {
   const { replacements } = gauge;
-  const chosen = isBaselineChosen(gauge) ? [baselineReading(gauge)] : [];
+  const readings = withLoneBaseline(gauge, approved);
   const find = (wanted) => wanted && readings.find(({ id }) => id === wanted);
   return replacements.map((step, index) => {
     const following = replacements[index + 1];
@@ -34,8 +42,8 @@ export function replacementsFrom(gauge, readings) {
     const isOnNew = (reading) =>
       isAfterReplacement(step, reading) && !(following && isAfterReplacement(following, reading));
     const [ownClosing, ownOpening] = [find(step.closingId), find(step.openingId)];
-    const closing = (ownClosing || readings.findLast(isOnOld) || chosen.find(isOnOld))?.value;
-    const opening = (ownOpening || readings.find(isOnNew) || chosen.find(isOnNew))?.value;
+    const closing = (ownClosing || readings.findLast(isOnOld))?.value;
+    const opening = (ownOpening || readings.find(isOnNew))?.value;
     const entered = step.entered ?? step.opening ?? null;
     const isWithdrawn =
       step.openingId && !step.before && !ownClosing && !ownOpening && !isNearer(opening, entered, closing);

@@ -148,7 +148,7 @@ export async function simulate(server, seed, options = {}) {
   try {
     await liveThrough(world, seed);
     await settle(world);
-    await checkWorld(world);
+    await checkWorld(world, () => settle(world));
     return world.tally;
   } finally {
     for (const phone of world.phones) phone.kill();
