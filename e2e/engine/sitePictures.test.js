@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { photoUri } from '../../mobile/engine/cache.js';
 import { keepSiteOffline } from '../../mobile/engine/offline.js';
-import { fetchPicturesAhead } from '../../mobile/engine/sitePictures.js';
+import { fetchLastPhotos, fetchPicturesAhead } from '../../mobile/engine/sitePictures.js';
 import { freeSpace } from '../../mobile/engine/space.js';
 import { formOf } from '../../server/testing/client.js';
 import { plainJpeg } from '../../server/testing/images.js';
@@ -43,6 +43,20 @@ test('plans and location photos come unasked, for the site last worked on first,
   await keepSiteOffline(phone.account, siteId);
   assert.deepEqual(await shownOffline(phone, older), [true, true]);
   assert.equal((await phone.account.db.cachedPhotos.list()).length, 5);
+});
+
+test('a visit brings each gauge’s last photo, and no earlier one', async (t) => {
+  const { owner, phone, gaugeId } = await openScene(server, t);
+  const ids = [];
+  for (const takenAt of ['2024-03-01T09:00:00Z', '2024-04-01T09:00:00Z']) {
+    const reading = await owner.createReading({ id: gaugeId }, { takenAt });
+    ids.push((await owner.uploadPhoto(reading, await plainJpeg())).body.id);
+  }
+  await phone.sync();
+  await phone.readings(gaugeId);
+
+  await fetchLastPhotos(phone.account, [gaugeId]);
+  assert.deepEqual(await shownOffline(phone, ids), [false, true]);
 });
 
 test('a download that was cut off carries on at the next sync, and nothing is fetched twice', async (t) => {

@@ -1,5 +1,6 @@
 import { fileIdOf } from '../../domain/sync/entities.js';
 import { toMs } from '../../domain/time.js';
+import { selectLastPhoto } from '../context/store/selectors/readings.js';
 import { selectGroup, selectRecords } from '../context/store/selectors/records.js';
 import { copyName, fetchCopy } from './cache.js';
 
@@ -35,6 +36,16 @@ async function openCopies(account) {
 export async function pictureDownloads(account, siteId) {
   const have = await openCopies(account);
   return picturesOf(account.getState(), siteId, { inFull: true }).map((picture) => () => have(picture));
+}
+
+/** Fetches the small picture that each of these gauges last had taken. Their readings must be loaded. */
+export async function fetchLastPhotos(account, gaugeIds) {
+  const have = await openCopies(account);
+  for (const gaugeId of gaugeIds) {
+    const state = account.getState();
+    const record = state.records.details[gaugeId]?.[selectLastPhoto(state, gaugeId)?.id];
+    if (record) await have({ record, thumb: true });
+  }
 }
 
 /** The open sites that are likeliest to be visited first: the user's own, then those last worked on. */

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { gaugesAt, isDue } from '../../../domain/stops.js';
-import { useCountedReadings } from '../../hooks/Reading/useReadings.js';
+import { useLastPhoto } from '../../hooks/Reading/useReadings.js';
 import { formatDate } from '../../utils/format.js';
 import { PhotoTile, Whereabouts } from '../Plan/Whereabouts.js';
 import { Beside, ProgressBar, Stack, Text } from '../ui/index.js';
@@ -28,14 +28,14 @@ export const StopHeading = memo(function StopHeading({ stop, stops, next }) {
 
 /** How to find a stop, with the last photo that was taken there. */
 export const StopPictures = memo(function StopPictures({ stop }) {
-  const last = useCountedReadings(gaugesAt(stop)[0].id).find(({ photos }) => photos.length > 0);
+  const last = useLastPhoto(gaugesAt(stop)[0].id);
   return (
     <Whereabouts of={stop}>
       {last && (
         <PhotoTile
           title={formatDate(last.takenAt)}
           label={`Open the last photo, of ${formatDate(last.takenAt)}`}
-          photo={last.photos.at(-1)}
+          photo={last}
         />
       )}
     </Whereabouts>

@@ -155,8 +155,10 @@ export function startSyncLoop(account, { onReconnect }) {
   }
 
   return {
-    // After the frame that shows the save.
-    request: () => changes.runIn(100),
+    request() {
+      // With no network, the retry that is already due will do. Otherwise, go after the frame that shows the save.
+      if (account.getState().sync.connected || changes.failures === 0) changes.runIn(100);
+    },
     reconnect,
     setLive,
     stop() {

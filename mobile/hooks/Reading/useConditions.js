@@ -13,18 +13,18 @@ const TIMEOUT = 10_000;
 /** Temperature and humidity at a gauge, at `time` or now, to fill the reading form. */
 export function useConditions(gaugeId, time, { enabled = true } = {}) {
   const account = useOpenAccount();
-  const isOnServer = useSelector((state) => !selectRecord(state, 'gauge', gaugeId)?.isNew);
+  const canAsk = useSelector((state) => state.sync.connected && !selectRecord(state, 'gauge', gaugeId)?.isNew);
   const load = useCallback(
     async () =>
       account.client().call('GET', `/gauges/${gaugeId}/conditions`, undefined, { params: { time }, timeout: TIMEOUT }),
     [account, gaugeId, time],
   );
-  const { data, error, running } = useTask(enabled && isOnServer ? load : null, useReconnections());
+  const { data, error, running } = useTask(enabled && canAsk ? load : null, useReconnections());
 
   if (data && (data.tempC !== null || data.humidityPct !== null)) return { ...data, status: 'ready' };
   if (running) return { ...UNKNOWN, status: 'loading' };
   return {
     ...UNKNOWN,
-    status: !isOnServer || ['offline', 'expired'].includes(error?.code) ? 'offline' : 'unavailable',
+    status: !canAsk || ['offline', 'expired'].includes(error?.code) ? 'offline' : 'unavailable',
   };
 }

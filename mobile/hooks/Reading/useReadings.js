@@ -3,7 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { loadOlderLogged, loadOneLogged, refreshLogged } from '../../engine/loggedReadings.js';
 import { loadGauges } from '../../engine/details.js';
 import { counts } from '../../context/store/selectors/details.js';
-import { selectReadings } from '../../context/store/selectors/readings.js';
+import { selectLastPhoto, selectReadings } from '../../context/store/selectors/readings.js';
 import { selectRecord } from '../../context/store/selectors/records.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
 import { useReconnections } from '../Sync/useOnline.js';
@@ -59,6 +59,8 @@ export function useCountedReadings(gaugeId) {
   const { readings } = useReadings(gaugeId);
   return useMemo(() => readings.filter(counts), [readings]);
 }
+
+export const useLastPhoto = (gaugeId) => useSelector((state) => selectLastPhoto(state, gaugeId));
 
 /** Gives a function that resolves with any gauge's readings on this phone. */
 export function useReadingsLookup() {

@@ -7,11 +7,13 @@ import { toMs } from '../../../domain/time.js';
 import { isUnderWay, whySkipped } from '../../../domain/visits.js';
 import { withDerived } from '../../context/store/selectors/gauges.js';
 import { selectChanges, selectVisitReadings, selectVisits } from '../../context/store/selectors/visits.js';
+import { fetchLastPhotos } from '../../engine/sitePictures.js';
 import { useRound } from '../Reading/useRound.js';
 import { useActor } from '../Sharing/useActor.js';
 import { useNames } from '../Sharing/useNames.js';
 import { useClock } from '../Sync/useClock.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
+import { useReconnections } from '../Sync/useOnline.js';
 import { useNow } from '../ui/useNow.js';
 import { useTask } from '../ui/useTask.js';
 import { loadSiteGauges } from './useVisitActions.js';
@@ -73,6 +75,16 @@ export function useVisitStops(visit) {
       .filter((stop) => stop.state !== 'due' || (isReadByHand(stop) && wasThere(visit, gaugesAt(stop)[0])));
   }, [visit, rows, zoneOf, gauges, readings]);
   return { stops, loaded: Boolean(data), error };
+}
+
+/** While there is a signal, as at the front door, brings the photos that the stops will show in the cellar. */
+export function useLastPhotosAhead(siteId) {
+  const account = useOpenAccount();
+  const fetchAll = useCallback(
+    async () => fetchLastPhotos(account, await loadSiteGauges(account, siteId)),
+    [account, siteId],
+  );
+  useTask(fetchAll, useReconnections());
 }
 
 /** The largest changes that a visit found, a few in each unit, as `{stopId, gauge, change, since}`. */

@@ -5,7 +5,7 @@ import { EmptyState, IconButton, Inline, Loading, Screen } from '../../component
 import { ScanButton } from '../../components/Visit/ScanButton.js';
 import { VisitButton } from '../../components/Visit/VisitButton.js';
 import { VisitStop } from '../../components/Visit/VisitStop.js';
-import { useOwnVisit, useVisitStops } from '../../hooks/Visit/useVisits.js';
+import { useLastPhotosAhead, useOwnVisit, useVisitStops } from '../../hooks/Visit/useVisits.js';
 import { useWalk } from '../../hooks/Visit/useWalk.js';
 
 export function VisitScreen({ navigation, route }) {
@@ -44,6 +44,7 @@ export function NoVisit({ siteId }) {
 
 function Round({ visit, part, navigation }) {
   const { stops: all } = useVisitStops(visit);
+  useLastPhotosAhead(visit.siteId);
   const stops = useMemo(() => all.filter(isReadByHand), [all]);
   const onEnd = () => navigation.navigate('VisitSummary', { visitId: part.id });
   if (stops.length > 0) return <Walk part={part} stops={stops} onEnd={onEnd} />;

@@ -1,7 +1,7 @@
 import { groupBy } from '../../../../domain/collections.js';
 import { photoDate } from '../../../../domain/photos.js';
 import { toMs } from '../../../../domain/time.js';
-import { selectDetails } from './details.js';
+import { counts, selectDetails } from './details.js';
 import { selectGauge, withDerived } from './gauges.js';
 import { createMemo, NONE } from './memo.js';
 import { selectRecord } from './records.js';
@@ -45,3 +45,8 @@ export function selectReadings(state, gaugeId) {
     });
   });
 }
+
+export const selectLastPhoto = (state, gaugeId) =>
+  selectReadings(state, gaugeId)
+    .find((reading) => counts(reading) && reading.photos.length > 0)
+    ?.photos.at(-1);
