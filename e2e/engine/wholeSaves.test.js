@@ -31,7 +31,7 @@ test('the server takes none of a whole save while it refuses a part, and other w
 
   await discardChange(phone.account, phone.lists.refused[0].id);
   await phone.sync();
-  assert.equal((await onServer()).length, 3);
+  assert.deepEqual([(await onServer()).length, phone.state.queue], [1, []], 'It is discarded as one, too');
 });
 
 test('a kill at any step of a whole save leaves all of it or none', async (t) => {
