@@ -4,9 +4,8 @@ import { DAY } from '../../domain/time.js';
 import { photoUri } from '../../mobile/engine/cache.js';
 import { plainJpeg } from '../../server/testing/images.js';
 import { startTestServer } from '../../server/testing/server.js';
-import { join, leave } from './support/membership.js';
+import { join, leave, openScene } from './support/scene.js';
 import { openPhone } from './support/phone.js';
-import { openScene } from './support/scene.js';
 
 const server = await startTestServer();
 after(() => server.close());

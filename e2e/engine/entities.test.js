@@ -10,7 +10,7 @@ import { plainJpeg } from '../../server/testing/images.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { everythingStored, storedPhotoFiles } from '../../server/testing/stored.js';
 import { openPhone } from './support/phone.js';
-import { backUp } from './support/restore.js';
+import { backUp } from './support/scene.js';
 
 let server;
 before(async () => (server = await startTestServer()));

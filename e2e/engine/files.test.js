@@ -8,8 +8,7 @@ import { startTestServer } from '../../server/testing/server.js';
 import { storedPhotoFiles } from '../../server/testing/stored.js';
 import { noAnswer } from './support/network.js';
 import { openPhone } from './support/phone.js';
-import { backUp } from './support/restore.js';
-import { openScene } from './support/scene.js';
+import { backUp, openScene } from './support/scene.js';
 
 let server;
 before(async () => (server = await startTestServer()));

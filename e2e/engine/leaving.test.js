@@ -9,8 +9,7 @@ import { eventually } from '../../server/testing/process.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { succeeds } from '../../server/testing/sharing.js';
 import { openPhone } from './support/phone.js';
-import { backUp } from './support/restore.js';
-import { openScene } from './support/scene.js';
+import { backUp, openScene } from './support/scene.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -6,8 +6,7 @@ import { freeSpace, measureSpace } from '../../mobile/engine/space.js';
 import { plainJpeg } from '../../server/testing/images.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { openPhone } from './support/phone.js';
-import { backUp } from './support/restore.js';
-import { openScene } from './support/scene.js';
+import { backUp, openScene } from './support/scene.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,9 +1,8 @@
 import { DAY, HOUR, MINUTE } from '../../../domain/time.js';
 import { membership } from '../../../server/data/members.js';
 import { sites } from '../../../server/data/sites.js';
-import { join, leave } from '../support/membership.js';
+import { backUp, join, leave } from '../support/scene.js';
 import { answer, jsonAnswer, noAnswer, portalPage } from '../support/network.js';
-import { backUp } from '../support/restore.js';
 
 // What goes wrong. Each function takes `(world, phone)`.
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { users } from '../../../server/data/users.js';
 import { PASSWORD } from '../../../server/testing/client.js';
-import { join } from '../support/membership.js';
+import { join } from '../support/scene.js';
 import { inProcess } from '../support/network.js';
 import { openPhone } from '../support/phone.js';
 import { WRONG_CLOCKS } from './faults.js';

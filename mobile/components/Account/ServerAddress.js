@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from '../../hooks/Form/useForm.js';
 import { useSession } from '../../hooks/Account/useSession.js';
 import { FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Button, ListItem } from '../ui/index.js';
 
 export function ServerAddress() {

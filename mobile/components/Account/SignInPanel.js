@@ -1,8 +1,8 @@
 import { useSignInForm } from '../../hooks/Account/useSignInForm.js';
-import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useServerConfig } from '../../hooks/Sync/useServer.js';
 import { ChoiceField, TextField } from '../Form/index.js';
 import { Banner, Button, Card, Stack, Text } from '../ui/index.js';
-import { MailNotice } from './MailNotice.js';
+import { MailNotice } from './MailNotices.js';
 import { ServerAddress } from './ServerAddress.js';
 
 const WAYS_IN = [

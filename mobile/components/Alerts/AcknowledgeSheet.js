@@ -4,7 +4,7 @@ import { useDraftForm } from '../../hooks/Form/useDraftForm.js';
 import { plural } from '../../utils/format.js';
 import { blankToNull } from '../../utils/records.js';
 import { FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Text } from '../ui/index.js';
 
 /** Acknowledges alerts of `useInbox` with one note, or changes the user's own note on one. */

@@ -1,6 +1,5 @@
 import { UNCONFIRMED_MAILS_A_DAY } from '../../../domain/limits.js';
-import { ConfirmEmailPrompt } from '../Account/ConfirmEmailPrompt.js';
-import { MailNotice } from '../Account/MailNotice.js';
+import { ConfirmEmailPrompt, MailNotice } from '../Account/MailNotices.js';
 
 const UNTIL_CONFIRMED = `Until you confirm your address, your sites mail other people at most ${UNCONFIRMED_MAILS_A_DAY} times a day. Further alerts wait.`;
 

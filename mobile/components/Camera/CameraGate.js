@@ -2,8 +2,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useWebApp } from '../../hooks/Device/useWebApp.js';
-import { Button, Loading, Screen } from '../ui/index.js';
-import { NoCamera } from './NoCamera.js';
+import { Button, EmptyState, Loading, Screen } from '../ui/index.js';
 
 const IN_BROWSER = Platform.OS === 'web';
 const HOW_TO_ALLOW = IN_BROWSER
@@ -45,4 +44,14 @@ export function CameraGate({ name, does, onManual, children }) {
     );
   }
   return children(() => setFailed(true));
+}
+
+/** Says why the camera cannot be used, and offers manual entry. `children` are buttons that may put it right. */
+export function NoCamera({ title, message, onManual, children }) {
+  return (
+    <Screen footer={<Button title="Enter manually" icon="keypad-outline" onPress={onManual} />}>
+      <EmptyState icon="videocam-off-outline" title={title} message={message} />
+      {children}
+    </Screen>
+  );
 }

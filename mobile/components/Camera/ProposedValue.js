@@ -1,4 +1,4 @@
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { formatAgo } from '../../utils/format.js';
 import { Card, Row, Text } from '../ui/index.js';
 import { MarkedScale } from './MarkedScale.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { plural } from '../../utils/format.js';
 import { Icon, Text } from '../ui/index.js';
 

@@ -4,7 +4,7 @@ import { continuousValue } from '../../../domain/movement.js';
 import { toMs } from '../../../domain/time.js';
 import { useSeries } from '../../hooks/Chart/useSeries.js';
 import { useSort } from '../../hooks/Desk/useSort.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { formatAgo } from '../../utils/format.js';
 import { LevelChip } from '../Alerts/LevelChip.js';
 import { TrendLine } from '../Chart/TrendLine.js';

@@ -3,7 +3,7 @@ import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { ChoiceField, DecimalField, FormFooter, SwitchField } from '../Form/index.js';
 import { MaterialFields } from '../Gauge/CompensationFields.js';
 import { INDOORS, ZoneFields } from '../Gauge/PlacementFields.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 
 const SETTINGS = [
   { value: 'zoneId', label: 'Zone' },

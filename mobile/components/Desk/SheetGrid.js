@@ -5,7 +5,7 @@ import { changeBetween } from '../../../domain/movement.js';
 import { isSurprising } from '../../../domain/plausibility.js';
 import { useIsDesk } from '../../hooks/Desk/useIsDesk.js';
 import { cellName, sharedTempName, SHEET_COLUMNS } from '../../hooks/Desk/usePaperSheet.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { HAS_MOUSE, SPACE, themed } from '../../styles/theme.js';
 import { DecimalField, TextField } from '../Form/index.js';

@@ -1,4 +1,4 @@
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { DecimalField, FieldPair } from '../Form/index.js';
 import { Stack, Text } from '../ui/index.js';
 

@@ -1,6 +1,6 @@
 import { figuresOf } from '../../../domain/calibration.js';
 import { closingTimeOf, replacementKey } from '../../../domain/replacement.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { useUndoReplacement } from '../../hooks/Gauge/useReplacementForm.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { formatDate } from '../../utils/format.js';

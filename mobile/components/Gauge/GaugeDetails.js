@@ -6,10 +6,9 @@ import { ThresholdsLink } from '../Alerts/ThresholdsLink.js';
 import { HistoryActions } from '../Analysis/HistoryActions.js';
 import { VerdictCard } from '../Analysis/VerdictCard.js';
 import { GaugeChart } from '../Chart/GaugeChart.js';
-import { ExportAction } from '../Export/ExportAction.js';
-import { SensorCard } from '../Sensor/SensorCard.js';
 import { PhotoTimelineLink } from '../Photo/PhotoTimelineLink.js';
 import { WhereaboutsCard } from '../Plan/WhereaboutsCard.js';
+import { SensorCard } from '../Sensor/SensorCard.js';
 import { Card, ListItem } from '../ui/index.js';
 import { RecentReadings } from './RecentReadings.js';
 
@@ -43,3 +42,15 @@ export const GaugeDetails = memo(function GaugeDetails({ gauge }) {
     </>
   );
 });
+
+export function ExportAction({ site, gauge }) {
+  const navigation = useNavigation();
+  return (
+    <ListItem
+      icon="share-outline"
+      title="Export"
+      subtitle="Excel, CSV, or ZIP with photos"
+      onPress={() => navigation.navigate('Export', { siteId: site.id, ...(gauge && { gaugeId: gauge.id }) })}
+    />
+  );
+}

@@ -4,7 +4,7 @@ import { GAUGE_TYPES } from '../../../domain/gauges.js';
 import { formatAgo } from '../../utils/format.js';
 import { VerdictChip } from '../Analysis/VerdictChip.js';
 import { ReadingFigures } from '../Reading/ReadingFigures.js';
-import { AttentionChips } from '../Site/AttentionChips.js';
+import { AttentionChips } from '../Site/SiteChips.js';
 import { SyncChip } from '../Sync/SyncChip.js';
 import { Chip, SummaryCard } from '../ui/index.js';
 

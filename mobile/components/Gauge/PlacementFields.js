@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useSite } from '../../hooks/Site/useSites.js';
-import { useZones } from '../../hooks/Site/useZones.js';
+import { useSite, useZones } from '../../hooks/Site/useSites.js';
 import { NEW_ZONE } from '../../utils/gaugeEntry.js';
 import { SelectField, SwitchField, TextField } from '../Form/index.js';
 import { DIRECTIONS } from '../Plan/WhereaboutsCard.js';

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { COLUMN_ROLES } from '../../../domain/schemas/imports.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { SPACE, themed, TOUCH } from '../../styles/theme.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Icon, ListItem, Text, Touchable } from '../ui/index.js';
 
 /** A table's first rows under each column's role. `onChange` gets the `roles` or `headerRows` that the user chose. */

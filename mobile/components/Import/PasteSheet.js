@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Button } from '../ui/index.js';
 
 export function PasteSheet({ onRead, onClose }) {

@@ -6,7 +6,7 @@ import { mappedSeries } from '../../../domain/schemas/imports.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { destinationOf, unitAfterMove, unitsFor } from '../../utils/importForm.js';
 import { ChoiceField, DecimalField, FormFooter, SelectField, SwitchField, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 
 const [NEW, NONE] = ['new', 'none'];
 const OTHER_UNIT = { value: null, label: 'Logger digits or another unit' };

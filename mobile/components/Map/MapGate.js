@@ -1,6 +1,5 @@
 import { Component, useEffect, useState } from 'react';
-import { useOnline } from '../../hooks/Sync/useOnline.js';
-import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useOnline, useServerConfig } from '../../hooks/Sync/useServer.js';
 import { Banner, Loading } from '../ui/index.js';
 import { hasMapbox, loadMapbox } from './loadMapbox.js';
 

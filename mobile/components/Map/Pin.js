@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIGHT } from '../../../domain/palette.js';
 import { mostUrgent } from '../../../domain/pins.js';
 import { RADIUS, SHADOW, SPACE, TOUCH, TYPE } from '../../styles/theme.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { ListItem, Text, Touchable } from '../ui/index.js';
 
 // Maps and plans are light in either scheme, so their pins keep the light colours.

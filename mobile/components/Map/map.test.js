@@ -2,13 +2,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules, Text } from 'react-native';
 import { StoreProvider } from '../../context/StoreProvider.js';
-import { useOnline } from '../../hooks/Sync/useOnline.js';
+import { useOnline } from '../../hooks/Sync/useServer.js';
 import { signedInEngine } from '../../testing/engine.js';
 import { FeedbackProvider } from '../Modal/FeedbackProvider.js';
 import { MapPicker } from './MapPicker.js';
 import { SitesMap } from './SitesMap.js';
 
-jest.mock('../../hooks/Sync/useOnline.js');
+jest.mock('../../hooks/Sync/useServer.js');
 
 const TOKEN = 'pk.test';
 const SITE = { entity: 'site', id: '00000000-0000-4000-8000-0000000000a1', name: 'Mill house', lat: 48.85, lng: 2.35 };

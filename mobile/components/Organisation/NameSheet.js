@@ -1,7 +1,7 @@
 import { organisationSchema } from '../../../domain/schemas/organisations.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 
 const check = checkWith(organisationSchema);
 

@@ -6,7 +6,7 @@ import { useKnownSecrets } from '../../hooks/Sharing/useKnownSecrets.js';
 import { plural } from '../../utils/format.js';
 import { matcher } from '../../utils/search.js';
 import { SelectField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { KnownSecretsSheet } from '../Sharing/KnownSecretsSheet.js';
 import { Invitations, PausedBanner, PersonRow, RoleChoice } from '../Sharing/People.js';
 import { Card, ListItem, SearchBox, Text } from '../ui/index.js';

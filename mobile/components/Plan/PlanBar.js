@@ -5,7 +5,7 @@ import { worstLevel } from '../../../domain/levels.js';
 import { SPACE, themed, TOUCH } from '../../styles/theme.js';
 import { plural } from '../../utils/format.js';
 import { LevelChip } from '../Alerts/LevelChip.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner, Icon, ListItem, Text, Touchable } from '../ui/index.js';
 
 /** Stands over a plan. Its name opens the site's plans, to choose one or, with `mayManage`, to add or edit one. */

@@ -4,7 +4,7 @@ import { useWhereabouts } from '../../hooks/Plan/useWhereabouts.js';
 import { useWhereaboutsForm } from '../../hooks/Plan/useWhereaboutsForm.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
 import { Field, FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Button, Card, Inline, ListItem } from '../ui/index.js';
 import { PhotoTile, Whereabouts } from './Whereabouts.js';
 

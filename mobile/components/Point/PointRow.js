@@ -4,7 +4,7 @@ import { latestMovement } from '../../hooks/Point/usePoints.js';
 import { formatAgo } from '../../utils/format.js';
 import { STUD_WARNINGS } from '../../utils/readingEntry.js';
 import { VerdictChip } from '../Analysis/VerdictChip.js';
-import { AttentionChips } from '../Site/AttentionChips.js';
+import { AttentionChips } from '../Site/SiteChips.js';
 import { SyncChip } from '../Sync/SyncChip.js';
 import { Chip, SummaryCard, Text } from '../ui/index.js';
 import { usePointFigures } from './PointFigures.js';

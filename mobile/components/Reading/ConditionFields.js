@@ -1,4 +1,4 @@
-import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useServerConfig } from '../../hooks/Sync/useServer.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { DecimalField, FieldPair } from '../Form/index.js';
 import { Stack, Text } from '../ui/index.js';

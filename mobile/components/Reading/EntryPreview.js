@@ -4,7 +4,7 @@ import { mayBecomeZero } from '../../../domain/figures.js';
 import { compensate } from '../../../domain/compensation.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
 import { movementOf, opensReplacement } from '../../../domain/movement.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { RADIUS, SPACE, themed } from '../../styles/theme.js';
 import { formatAgo } from '../../utils/format.js';
 import { whyUncompensated } from './ReadingFacts.js';

@@ -1,6 +1,6 @@
 import { isCalibrated } from '../../../domain/calibration.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { DecimalField } from '../Form/index.js';
 import { Stack } from '../ui/index.js';
 import { EntryPreview } from './EntryPreview.js';

@@ -2,7 +2,7 @@ import { figureAsRead } from '../../../domain/calibration.js';
 import { isReadByEye } from '../../../domain/figures.js';
 import { expansionPerDegree } from '../../../domain/compensation.js';
 import { GAUGE_TYPES } from '../../../domain/gauges.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { Row } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { Text } from '../ui/index.js';
 
 /** A reading's figure over its movement and any `change` since the reading before, for a row of a list. */

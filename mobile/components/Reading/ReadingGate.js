@@ -1,5 +1,5 @@
 import { useReading } from '../../hooks/Reading/useReadings.js';
-import { GaugeGate } from '../Gauge/GaugeGate.js';
+import { GaugeGate } from '../Sync/Gates.js';
 import { Missing } from '../Sync/Missing.js';
 import { EmptyState, Loading, Screen } from '../ui/index.js';
 

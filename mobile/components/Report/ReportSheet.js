@@ -3,7 +3,7 @@ import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useReportActions } from '../../hooks/Report/useReports.js';
 import { useNames } from '../../hooks/Sharing/useNames.js';
 import { formatBytes } from '../../utils/format.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner, Button, Inline, Loading, Row } from '../ui/index.js';
 import { ReportChips } from './ReportChips.js';
 

@@ -6,7 +6,7 @@ import { checkWith } from '../../hooks/Form/useForm.js';
 import { useClock } from '../../hooks/Sync/useClock.js';
 import { useSave } from '../../hooks/Sync/useSave.js';
 import { ChoiceField, FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 
 const KINDS = [
   { value: 'computed', label: 'The verdict' },

@@ -5,7 +5,7 @@ import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useOrganisations } from '../../hooks/Organisation/useOrganisations.js';
 import { useSave } from '../../hooks/Sync/useSave.js';
 import { ChoiceField, FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { BelongsToField } from '../Organisation/BelongsToField.js';
 
 const NETWORKS = Object.entries(SENSOR_PROTOCOLS).flatMap(([value, { name, webhook }]) =>

@@ -3,7 +3,7 @@ import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { useKeptMeasurements } from '../../hooks/Sensor/useKeptMeasurements.js';
 import { formatDateTime, plural } from '../../utils/format.js';
 import { DateField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner, Button, Text } from '../ui/index.js';
 
 const periodOf = ({ from, to }) =>

@@ -5,7 +5,7 @@ import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { forgetKey, useNewKey } from '../../hooks/Sensor/useNewKey.js';
 import { useSensor } from '../../hooks/Sensor/useSensors.js';
 import { exampleCall, exampleMessage, messageAddress } from '../../utils/sensorWording.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner, Button, Text } from '../ui/index.js';
 import { CopyBox } from './CopyBox.js';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { batteryStage, expectedMeasurements } from '../../../domain/sensors.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
-import { useOnline } from '../../hooks/Sync/useOnline.js';
+import { useOnline } from '../../hooks/Sync/useServer.js';
 import { formatCount, formatDate, formatDateTime } from '../../utils/format.js';
 import { formatBattery, formatContact, formatSignal } from '../../utils/sensorWording.js';
 import { Card, Chip, Row, Text } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useServerConfig } from '../../hooks/Sync/useServer.js';
 import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { TextField } from '../Form/index.js';
 import { Row } from '../ui/index.js';

@@ -4,7 +4,7 @@ import { profileSchema } from '../../../domain/schemas/accounts.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useSession } from '../../hooks/Account/useSession.js';
 import { FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Card, ListItem } from '../ui/index.js';
 
 export function AccountCard() {

@@ -1,6 +1,6 @@
 import { ALERT_TITLES } from '../../../domain/alerts.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
-import { useNotificationChoices } from '../../hooks/Alerts/useNotificationChoices.js';
+import { useNotificationChoices } from '../../hooks/Alerts/usePush.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { wantsNotification } from '../../utils/notificationChoices.js';
 import { NotificationPermission } from '../Alerts/NotificationPermission.js';

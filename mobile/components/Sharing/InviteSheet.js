@@ -4,11 +4,11 @@ import { INVITE_DAYS } from '../../../domain/links.js';
 import { staffInviteSchema } from '../../../domain/schemas/organisations.js';
 import { useSession } from '../../hooks/Account/useSession.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
-import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useServerConfig } from '../../hooks/Sync/useServer.js';
 import { blankToNull } from '../../utils/records.js';
 import { roleOptions, whatRoleGrants } from '../../utils/roleWords.js';
 import { ChoiceField, FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner, Button, Text } from '../ui/index.js';
 import { LinkAddress } from './LinkAddress.js';
 

@@ -4,7 +4,7 @@ import { useLinks } from '../../hooks/Sharing/useLinks.js';
 import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { useCopy } from '../../hooks/ui/useCopy.js';
 import { plural } from '../../utils/format.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { KeySheet } from '../Sensor/KeySheet.js';
 import { Banner, Button, Chip, ListItem, Text } from '../ui/index.js';
 import { LINK_KINDS, linkTitle } from './LinkDetails.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { useLinks } from '../../hooks/Sharing/useLinks.js';
 import { formatDate, plural } from '../../utils/format.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner, Button, Card, Chip, ListItem, Text } from '../ui/index.js';
 import { LINK_KINDS, LinkDetails, linkTitle } from './LinkDetails.js';
 import { NewLinkSheet } from './NewLinkSheet.js';

@@ -1,6 +1,6 @@
 import { OUTSIDER_ROLES } from '../../../domain/roles.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { ListItem, Text } from '../ui/index.js';
 import { RoleChoice } from './People.js';
 

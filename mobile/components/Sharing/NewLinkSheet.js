@@ -5,7 +5,7 @@ import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useLinks } from '../../hooks/Sharing/useLinks.js';
 import { ChoiceField, FormFooter, SelectField, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { LINK_KINDS, LinkDetails, linkTitle } from './LinkDetails.js';
 
 const KINDS = Object.entries(LINK_KINDS).map(([value, { name }]) => ({ value, label: name }));

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useReadingHistory } from '../../hooks/Sharing/useReadingHistory.js';
+import { useReadingHistory } from '../../hooks/Sharing/useSiteLog.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { formatDateTime } from '../../utils/format.js';
 import { describeEdit } from '../../utils/historyWords.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { ReadingFigures } from '../Reading/ReadingFigures.js';
 import { SummaryCard } from '../ui/index.js';
-import { AttentionChips } from './AttentionChips.js';
+import { AttentionChips } from './SiteChips.js';
 import { SiteRow } from './SiteRow.js';
 
 export const routeToFound = ({ entity, id }) =>

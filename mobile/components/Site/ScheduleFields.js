@@ -1,4 +1,4 @@
-import { useAssignees } from '../../hooks/Site/useAssignees.js';
+import { useAssignees } from '../../hooks/Site/useSchedule.js';
 import { DecimalField, SelectField } from '../Form/index.js';
 
 /** Sets a form's `visitEveryDays` and `assigneeId`. A `site` that is new or has one person needs no assignee. */

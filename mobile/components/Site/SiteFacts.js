@@ -1,9 +1,8 @@
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
-import { useAssignees } from '../../hooks/Site/useAssignees.js';
-import { useSchedule } from '../../hooks/Site/useSchedule.js';
+import { useAssignees, useSchedule } from '../../hooks/Site/useSchedule.js';
 import { siteCaption } from '../../utils/siteWords.js';
 import { Banner, Chip, Inline, Text, Touchable } from '../ui/index.js';
-import { DueChip } from './DueChip.js';
+import { DueChip } from './SiteChips.js';
 
 /** Whatever has been filled in about the job: whose it is, when it is due, and how to get in. */
 export function SiteFacts({ site }) {

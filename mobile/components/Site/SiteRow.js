@@ -5,8 +5,7 @@ import { formatAgo, plural } from '../../utils/format.js';
 import { siteCaption } from '../../utils/siteWords.js';
 import { SyncChip } from '../Sync/SyncChip.js';
 import { Chip, SummaryCard } from '../ui/index.js';
-import { AttentionChips } from './AttentionChips.js';
-import { DueChip } from './DueChip.js';
+import { AttentionChips, DueChip } from './SiteChips.js';
 
 export const SiteRow = memo(function SiteRow({ site }) {
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { levelRank, LEVELS } from '../../../domain/levels.js';
 import { describeDue, isThisWeek } from '../../../domain/schedule.js';
 import { useSort } from '../../hooks/Desk/useSort.js';
-import { useSiteOverviews } from '../../hooks/Site/useSiteOverviews.js';
+import { useSiteOverviews } from '../../hooks/Site/useSites.js';
 import { formatAgo } from '../../utils/format.js';
 import { matcher } from '../../utils/search.js';
 import { siteText } from '../../utils/siteWords.js';
@@ -12,7 +12,7 @@ import { LevelChip } from '../Alerts/LevelChip.js';
 import { CellText, MovementCell, NameCell } from '../Desk/Cells.js';
 import { Table } from '../Desk/Table.js';
 import { EmptyState, Inline, SearchBox } from '../ui/index.js';
-import { DueChip } from './DueChip.js';
+import { DueChip } from './SiteChips.js';
 
 const textColumn = (title, field, size) => ({
   title,

@@ -1,6 +1,6 @@
-import { useWeeklyMail } from '../../hooks/Site/useWeeklyMail.js';
+import { useWeeklyMail } from '../../hooks/Site/useSchedule.js';
 import { useAction } from '../../hooks/ui/useAction.js';
-import { MailNotice } from '../Account/MailNotice.js';
+import { MailNotice } from '../Account/MailNotices.js';
 import { SwitchField } from '../Form/index.js';
 import { Card } from '../ui/index.js';
 

@@ -3,10 +3,10 @@ import { checkFields } from '../../../domain/schemas/records.js';
 import { useForm } from '../../hooks/Form/useForm.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useSave } from '../../hooks/Sync/useSave.js';
-import { useZones } from '../../hooks/Site/useZones.js';
+import { useZones } from '../../hooks/Site/useSites.js';
 import { plural } from '../../utils/format.js';
 import { FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Button, Card, ListItem } from '../ui/index.js';
 
 /** Renames or deletes a site's zones. They are made in the gauge form. */

@@ -3,7 +3,7 @@ import { useForm } from '../../hooks/Form/useForm.js';
 import { useGauge } from '../../hooks/Gauge/useGauges.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { DateField, FormFooter } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner } from '../ui/index.js';
 import { typedFieldsOf } from './changeFields.js';
 

@@ -2,7 +2,7 @@ import { useForm } from '../../hooks/Form/useForm.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useOpenSites } from '../../hooks/Site/useSites.js';
 import { FormFooter, SelectField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 
 // Where stranded work goes instead. `onMove(id)` is given the choice.
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { skipReason } from '../../../domain/schemas/visits.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { FormFooter, TextField } from '../Form/index.js';
-import { Sheet } from '../Modal/index.js';
+import { Sheet } from '../Modal/Sheet.js';
 import { Banner, ListItem } from '../ui/index.js';
 
 const REASONS = {

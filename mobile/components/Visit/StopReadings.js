@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { mayEdit } from '../../../domain/permissions.js';
 import { AXIS_NAMES } from '../../../domain/points.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
 import { useWho } from '../../hooks/Visit/useVisits.js';
 import { formatDateTime } from '../../utils/format.js';

@@ -11,7 +11,7 @@ import { FormBody } from '../Form/FormScreen.js';
 import { LimitNotices } from '../Reading/LimitNotices.js';
 import { StopFields } from '../Reading/StopFields.js';
 import { Banner, Button, IconButton, Inline, Screen } from '../ui/index.js';
-import { LateNotice } from './LateNotice.js';
+import { LateNotice } from './VisitNotices.js';
 import { SkipSheet } from './SkipSheet.js';
 import { StopHeading, StopPictures } from './StopHeading.js';
 import { StopReadings } from './StopReadings.js';

@@ -6,7 +6,7 @@ import { selectRules } from '../../context/store/selectors/levels.js';
 import { useGauges } from '../Gauge/useGauges.js';
 import { usePreference } from '../Settings/usePreference.js';
 import { useUnits } from '../Settings/useUnits.js';
-import { useZones } from '../Site/useZones.js';
+import { useZones } from '../Site/useSites.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
 import { useChartPeriod } from './useChartSettings.js';
 import { useSeriesOfEach } from './useSeries.js';

@@ -9,7 +9,7 @@ import { selectGauge } from '../../context/store/selectors/gauges.js';
 import { NONE } from '../../context/store/selectors/memo.js';
 import { selectReadings } from '../../context/store/selectors/readings.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
-import { useReconnections } from '../Sync/useOnline.js';
+import { useReconnections } from '../Sync/useServer.js';
 import { useHistoryRevision } from '../Sync/useRevision.js';
 import { useTask } from '../ui/useTask.js';
 

@@ -6,7 +6,7 @@ import { NEW_ZONE } from '../../utils/gaugeEntry.js';
 import { useForm } from '../Form/useForm.js';
 import { useGaugeQuestions } from '../Gauge/useGaugeQuestions.js';
 import { useDialog, useToast } from '../Modal/useFeedback.js';
-import { useZones } from '../Site/useZones.js';
+import { useZones } from '../Site/useSites.js';
 import { useSave } from '../Sync/useSave.js';
 
 const BLANK = {

@@ -23,7 +23,7 @@ import { useDialog } from '../Modal/useFeedback.js';
 import { useEntryQuestions } from '../Reading/useEntryQuestions.js';
 import { typedStampOf, useTimedForm } from '../Reading/useTimedForm.js';
 import { useSensorLink } from '../Sensor/useSensorLink.js';
-import { useZones } from '../Site/useZones.js';
+import { useZones } from '../Site/useSites.js';
 import { useClock } from '../Sync/useClock.js';
 import { useSave } from '../Sync/useSave.js';
 import { useGaugeQuestions } from './useGaugeQuestions.js';

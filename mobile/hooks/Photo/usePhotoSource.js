@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { photoUri } from '../../engine/cache.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
-import { useReconnections } from '../Sync/useOnline.js';
+import { useReconnections } from '../Sync/useServer.js';
 import { useTask } from '../ui/useTask.js';
 
 export function usePhotoSource(photoId, { thumb = false } = {}) {

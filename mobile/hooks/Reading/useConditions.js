@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRecord } from '../../context/store/selectors/records.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
-import { useReconnections } from '../Sync/useOnline.js';
+import { useReconnections } from '../Sync/useServer.js';
 import { useTask } from '../ui/useTask.js';
 
 const UNKNOWN = { tempC: null, humidityPct: null, origin: null };

@@ -6,7 +6,7 @@ import { counts } from '../../context/store/selectors/details.js';
 import { selectLastPhoto, selectReadings } from '../../context/store/selectors/readings.js';
 import { selectRecord } from '../../context/store/selectors/records.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
-import { useReconnections } from '../Sync/useOnline.js';
+import { useReconnections } from '../Sync/useServer.js';
 import { usePacedRevision } from '../Sync/useRevision.js';
 import { useTask } from '../ui/useTask.js';
 

@@ -3,7 +3,7 @@ import { inWalkingOrder, isReadByHand } from '../../../domain/stops.js';
 import { byText } from '../../context/store/selectors/sites.js';
 import { useGauges } from '../Gauge/useGauges.js';
 import { usePoints } from '../Point/usePoints.js';
-import { useZones } from '../Site/useZones.js';
+import { useZones } from '../Site/useSites.js';
 
 /** The screen and params for reading a gauge or a point. */
 export const readingRoute = ({ entity, id }) =>

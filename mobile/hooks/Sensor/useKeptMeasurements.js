@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
-import { useReconnections } from '../Sync/useOnline.js';
-import { useServer } from '../Sync/useServer.js';
+import { useReconnections, useServer } from '../Sync/useServer.js';
 import { useTask } from '../ui/useTask.js';
 
 const sumOf = (replies, name) => replies.reduce((sum, reply) => sum + reply[name], 0);

@@ -5,7 +5,7 @@ import { proposeOtherFields } from '../../../domain/sensorFields.js';
 import { channelValues, checkSettings, intervalsOf, keyFor, proposedChannel } from '../../utils/sensorEntry.js';
 import { checkWith, useForm } from '../Form/useForm.js';
 import { useGauges } from '../Gauge/useGauges.js';
-import { useServerConfig } from '../Sync/useServerConfig.js';
+import { useServerConfig } from '../Sync/useServer.js';
 import { useHeardDevices } from './useIntegrations.js';
 import { useSensorLink } from './useSensorLink.js';
 

@@ -6,9 +6,8 @@ import { describeResettling } from '../../utils/sensorWording.js';
 import { checkWith, useForm } from '../Form/useForm.js';
 import { useDialog } from '../Modal/useFeedback.js';
 import { useClock } from '../Sync/useClock.js';
-import { useReconnections } from '../Sync/useOnline.js';
+import { useReconnections, useServer } from '../Sync/useServer.js';
 import { useSave } from '../Sync/useSave.js';
-import { useServer } from '../Sync/useServer.js';
 import { useTask } from '../ui/useTask.js';
 
 export const [NEW_GAUGE, STAYS] = ['new', 'stays'];

@@ -55,3 +55,10 @@ export function useDeleted(siteId) {
   }
   return { ...log, restore };
 }
+
+/** The server's history of a reading, oldest first. One that it has not received yet has none. */
+export function useReadingHistory({ id, gaugeId, isNew }) {
+  const refreshKey = useRevision({ gaugeId });
+  const { data, ...query } = useServerQuery(isNew ? null : `/readings/${id}/history`, { refreshKey });
+  return { ...query, history: data?.history ?? [] };
+}

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { cacheSlot } from '../../engine/cache.js';
 import { useOpenAccount } from './useEngine.js';
-import { useReconnections } from './useOnline.js';
+import { useReconnections } from './useServer.js';
 import { useTask } from '../ui/useTask.js';
 
 const underWay = new Map();

@@ -13,7 +13,7 @@ import { useActor } from '../Sharing/useActor.js';
 import { useNames } from '../Sharing/useNames.js';
 import { useClock } from '../Sync/useClock.js';
 import { useOpenAccount } from '../Sync/useEngine.js';
-import { useReconnections } from '../Sync/useOnline.js';
+import { useReconnections } from '../Sync/useServer.js';
 import { useNow } from '../ui/useNow.js';
 import { useTask } from '../ui/useTask.js';
 import { loadSiteGauges } from './useVisitActions.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { magicCodeSchema } from '../../../domain/schemas/accounts.js';
-import { MailNotice } from '../../components/Account/MailNotice.js';
+import { MailNotice } from '../../components/Account/MailNotices.js';
 import { SignInPanel } from '../../components/Account/SignInPanel.js';
 import { FormFooter, TextField } from '../../components/Form/index.js';
 import { Banner, Button, Card, EmptyState, Screen, Text } from '../../components/ui/index.js';

@@ -1,6 +1,6 @@
 import { RuleFields } from '../../components/Alerts/RuleFields.js';
 import { FormScreen } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { Missing } from '../../components/Sync/Missing.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
 import { useRuleForm } from '../../hooks/Alerts/useRuleForm.js';

@@ -1,7 +1,7 @@
 import { AlertMailNotice } from '../../components/Alerts/AlertMailNotice.js';
 import { NotificationPermission } from '../../components/Alerts/NotificationPermission.js';
 import { RuleCard } from '../../components/Alerts/RuleCard.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { Button, EmptyState, Row, Screen, Text } from '../../components/ui/index.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
 import { useAudience, useRules } from '../../hooks/Alerts/useRules.js';

@@ -4,14 +4,14 @@ import { coversGauge } from '../../../domain/levels.js';
 import { seriesOfType } from '../../../domain/thresholds.js';
 import { RuleFields } from '../../components/Alerts/RuleFields.js';
 import { ChoiceField, FormScreen, SelectField } from '../../components/Form/index.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Missing } from '../../components/Sync/Missing.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
 import { useRuleForm } from '../../hooks/Alerts/useRuleForm.js';
 import { useTriggers } from '../../hooks/Alerts/useRules.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
-import { useZones } from '../../hooks/Site/useZones.js';
+import { useZones } from '../../hooks/Site/useSites.js';
 import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { plural } from '../../utils/format.js';
 

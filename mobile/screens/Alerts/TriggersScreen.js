@@ -5,13 +5,13 @@ import { coversGauge } from '../../../domain/levels.js';
 import { judgeLatest } from '../../../domain/thresholds.js';
 import { AlertMailNotice } from '../../components/Alerts/AlertMailNotice.js';
 import { RuleCard } from '../../components/Alerts/RuleCard.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Button, EmptyState, Row, Screen, Text } from '../../components/ui/index.js';
 import { useAudience, useTriggers } from '../../hooks/Alerts/useRules.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
-import { useZones } from '../../hooks/Site/useZones.js';
+import { useZones } from '../../hooks/Site/useSites.js';
 import { plural } from '../../utils/format.js';
 
 export function TriggersScreen({ navigation, route }) {

@@ -3,7 +3,7 @@ import { hasVerdict } from '../../../domain/analysis/limits.js';
 import { gaugeChart, temperatureChart } from '../../../domain/chart/charts.js';
 import { VerdictSummary } from '../../components/Analysis/VerdictSummary.js';
 import { Chart } from '../../components/Chart/Chart.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { Card, EmptyState, Screen, Text } from '../../components/ui/index.js';
 import { useAnalysis } from '../../hooks/Analysis/useAnalysis.js';
 import { useSeries } from '../../hooks/Chart/useSeries.js';

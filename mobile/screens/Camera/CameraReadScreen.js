@@ -1,9 +1,8 @@
 import { supportsCameraRead } from '../../../domain/gauges.js';
-import { CameraGate } from '../../components/Camera/CameraGate.js';
+import { CameraGate, NoCamera } from '../../components/Camera/CameraGate.js';
 import { FrameReview } from '../../components/Camera/FrameReview.js';
 import { LiveCamera } from '../../components/Camera/LiveCamera.js';
-import { NoCamera } from '../../components/Camera/NoCamera.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { useCameraRead } from '../../hooks/Camera/useCameraRead.js';
 
 export function CameraReadScreen({ navigation, route }) {

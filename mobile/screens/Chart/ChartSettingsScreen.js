@@ -10,7 +10,7 @@ import {
   FormScreen,
   SwitchField,
 } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { Card, Text } from '../../components/ui/index.js';
 import { useChartSettings } from '../../hooks/Chart/useChartSettings.js';
 import { useAnalysis } from '../../hooks/Analysis/useAnalysis.js';

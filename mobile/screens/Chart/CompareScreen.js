@@ -3,7 +3,7 @@ import { MOST_COMPARED } from '../../../domain/chart/charts.js';
 import { Chart } from '../../components/Chart/Chart.js';
 import { GaugePicker } from '../../components/Chart/GaugePicker.js';
 import { ChoiceField, SelectField, SwitchField } from '../../components/Form/index.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Banner, Button, Card, EmptyState, Loading, Screen, Text } from '../../components/ui/index.js';
 import { ALL, CHOSEN, useComparedGauges, useComparisonChart } from '../../hooks/Chart/useComparison.js';
 import { RANGES } from '../../utils/chartSettings.js';

@@ -4,7 +4,7 @@ import { GAUGE_TYPES, MATERIALS } from '../../../domain/gauges.js';
 import { CellText } from '../../components/Desk/Cells.js';
 import { GaugesEditSheet } from '../../components/Desk/GaugesEditSheet.js';
 import { Table } from '../../components/Desk/Table.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Button, EmptyState, Icon, Inline, Screen, SearchBox, Stack } from '../../components/ui/index.js';
 import { useRound } from '../../hooks/Reading/useRound.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SheetGrid } from '../../components/Desk/SheetGrid.js';
 import { DateField, DecimalField, FormScreen } from '../../components/Form/index.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { EmptyState, Inline, Screen, Text } from '../../components/ui/index.js';
 import { sharedTempName, usePaperSheet } from '../../hooks/Desk/usePaperSheet.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';

@@ -1,5 +1,5 @@
 import { DateField, FormScreen, SwitchField, TextField } from '../../components/Form/index.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Missing } from '../../components/Sync/Missing.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
 import { Button } from '../../components/ui/index.js';

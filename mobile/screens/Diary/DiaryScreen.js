@@ -1,5 +1,5 @@
 import { DEVICE_DATES, formatPeriod } from '../../../domain/dates.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { SyncChip } from '../../components/Sync/SyncChip.js';
 import { Card, Chip, EmptyState, Fab, Inline, List, Screen, Text } from '../../components/ui/index.js';
 import { useDiary } from '../../hooks/Diary/useDiary.js';

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { EXPORT_FORMATS, TABLE_SERIES } from '../../../domain/exportFiles.js';
 import { siteZone } from '../../../domain/sites.js';
 import { ChoiceField, DateField } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { GaugeGate, SiteGate } from '../../components/Sync/Gates.js';
 import { Banner, Button, Card, EmptyState, Screen, Text } from '../../components/ui/index.js';
 import { useExport } from '../../hooks/Export/useExport.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { useForm } from '../../hooks/Form/useForm.js';
-import { useOnline } from '../../hooks/Sync/useOnline.js';
+import { useOnline } from '../../hooks/Sync/useServer.js';
 import { formatBytes, plural } from '../../utils/format.js';
 
 const FORMATS = Object.entries(EXPORT_FORMATS).map(([value, { name }]) => ({ value, label: name }));

@@ -6,7 +6,7 @@ import {
   SwitchField,
   TextField,
 } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { zoneOptions } from '../../components/Gauge/PlacementFields.js';
 import { Banner, Text } from '../../components/ui/index.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
@@ -14,7 +14,7 @@ import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useRecords } from '../../hooks/Sync/useRecords.js';
 import { useSave } from '../../hooks/Sync/useSave.js';
-import { useZones } from '../../hooks/Site/useZones.js';
+import { useZones } from '../../hooks/Site/useSites.js';
 import { goHome } from '../../navigation/goHome.js';
 import { plural } from '../../utils/format.js';
 import { copiesOf, labelsOf, nextInSeries, patternSchema } from '../../utils/gaugePattern.js';

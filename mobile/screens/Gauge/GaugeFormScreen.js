@@ -4,15 +4,14 @@ import { DecimalField, FieldPair, FormScreen, TextField } from '../../components
 import { CalibrationFields } from '../../components/Gauge/CalibrationFields.js';
 import { CompensationFields } from '../../components/Gauge/CompensationFields.js';
 import { Fold } from '../../components/Gauge/Fold.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate, SiteGate } from '../../components/Sync/Gates.js';
 import { InstrumentChoice, InstrumentFields } from '../../components/Gauge/InstrumentFields.js';
 import { PlacementFields } from '../../components/Gauge/PlacementFields.js';
 import { RetireGauge } from '../../components/Gauge/RetireGauge.js';
 import { StudDiagram } from '../../components/Point/StudDiagram.js';
 import { EntryTime } from '../../components/Reading/EntryTime.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
 import { Card, Text } from '../../components/ui/index.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { useGaugeForm } from '../../hooks/Gauge/useGaugeForm.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';
 import { useRecord } from '../../hooks/Sync/useRecords.js';

@@ -3,10 +3,10 @@ import { DateField, DecimalField, FormScreen, SwitchField, TextField } from '../
 import { CalibrationFields, useCalibrationSummary } from '../../components/Gauge/CalibrationFields.js';
 import { EarlierReplacements } from '../../components/Gauge/EarlierReplacements.js';
 import { Fold } from '../../components/Gauge/Fold.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { EntryTime } from '../../components/Reading/EntryTime.js';
 import { Stack, Text } from '../../components/ui/index.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { useReplacementForm } from '../../hooks/Gauge/useReplacementForm.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';

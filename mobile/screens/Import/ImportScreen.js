@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate, SiteGate } from '../../components/Sync/Gates.js';
 import { ImportList } from '../../components/Import/ImportList.js';
 import { ImportProgress } from '../../components/Import/ImportProgress.js';
 import { ImportSteps } from '../../components/Import/ImportSteps.js';
 import { PasteSheet } from '../../components/Import/PasteSheet.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
 import { Banner, Button, Card, Inline, Screen, Text } from '../../components/ui/index.js';
 import { useImports } from '../../hooks/Import/useImports.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
-import { useOnline } from '../../hooks/Sync/useOnline.js';
+import { useOnline } from '../../hooks/Sync/useServer.js';
 import { plural } from '../../utils/format.js';
 
 export function ImportScreen({ navigation, route }) {

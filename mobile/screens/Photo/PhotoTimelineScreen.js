@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChoiceField } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { PhotoImage } from '../../components/Photo/PhotoImage.js';
 import { PhotoViewer } from '../../components/Photo/PhotoViewer.js';
 import { PhotoComparison, valueOfPhoto } from '../../components/Photo/PhotoComparison.js';

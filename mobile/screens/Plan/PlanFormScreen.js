@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { LIGHT } from '../../../domain/palette.js';
 import { DecimalField, Field, FormScreen, TextField } from '../../components/Form/index.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Missing } from '../../components/Sync/Missing.js';
 import { Banner, Button, Inline } from '../../components/ui/index.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';

@@ -2,7 +2,7 @@ import { SelectField } from '../../components/Form/index.js';
 import { PlanBar } from '../../components/Plan/PlanBar.js';
 import { PlanView } from '../../components/Plan/PlanView.js';
 import { SitePlans } from '../../components/Plan/SitePlans.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Button, Inline, Screen } from '../../components/ui/index.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { NEW_GAUGE, usePinPlacing } from '../../hooks/Plan/usePinPlacing.js';

@@ -1,5 +1,5 @@
 import { SitePlans } from '../../components/Plan/SitePlans.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Screen } from '../../components/ui/index.js';
 
 export function PlansScreen({ route }) {

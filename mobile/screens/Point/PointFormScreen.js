@@ -10,13 +10,12 @@ import {
 import { LAYOUT_OPTIONS } from '../../components/Gauge/InstrumentFields.js';
 import { INDOORS, zoneOptions } from '../../components/Gauge/PlacementFields.js';
 import { ArchiveItem } from '../../components/Gauge/RetireGauge.js';
-import { PointGate } from '../../components/Point/PointGate.js';
+import { PointGate, SiteGate } from '../../components/Sync/Gates.js';
 import { StudDiagram } from '../../components/Point/StudDiagram.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
 import { Card, ListItem, Row, Text } from '../../components/ui/index.js';
 import { useDialog } from '../../hooks/Modal/useFeedback.js';
 import { directionField, SIGNS, usePointForm } from '../../hooks/Point/usePointForm.js';
-import { useZones } from '../../hooks/Site/useZones.js';
+import { useZones } from '../../hooks/Site/useSites.js';
 import { goHome } from '../../navigation/goHome.js';
 
 const EXAMPLES = {

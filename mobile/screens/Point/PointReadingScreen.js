@@ -1,4 +1,4 @@
-import { PointGate } from '../../components/Point/PointGate.js';
+import { PointGate } from '../../components/Sync/Gates.js';
 import { AddReading } from '../../components/Reading/AddReading.js';
 import { EmptyState, Screen } from '../../components/ui/index.js';
 

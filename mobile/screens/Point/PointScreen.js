@@ -6,7 +6,7 @@ import { VerdictChip } from '../../components/Analysis/VerdictChip.js';
 import { Heading } from '../../components/Gauge/Heading.js';
 import { PhotoTimelineLink } from '../../components/Photo/PhotoTimelineLink.js';
 import { WhereaboutsCard } from '../../components/Plan/WhereaboutsCard.js';
-import { PointGate } from '../../components/Point/PointGate.js';
+import { PointGate } from '../../components/Sync/Gates.js';
 import { PointMovement } from '../../components/Point/PointMovement.js';
 import { ApprovalBanner } from '../../components/Sharing/ApprovalBanner.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';

@@ -1,5 +1,5 @@
 import { FormScreen } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { AddReading } from '../../components/Reading/AddReading.js';
 import { DeleteReading } from '../../components/Reading/DeleteReading.js';
 import { DetailFields } from '../../components/Reading/DetailFields.js';

@@ -15,7 +15,7 @@ import { Banner, Card, Row, Screen, Text } from '../../components/ui/index.js';
 import { useActor } from '../../hooks/Sharing/useActor.js';
 import { useHeader } from '../../navigation/useHeader.js';
 import { useNames } from '../../hooks/Sharing/useNames.js';
-import { useFigures } from '../../hooks/Gauge/useFigures.js';
+import { useFigures } from '../../hooks/Gauge/useGauges.js';
 import { formatDateTime } from '../../utils/format.js';
 
 const NOT_COUNTED = 'It is left out of charts, alerts, exports and share links.';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EARLIEST_TIME, toMs } from '../../../domain/time.js';
 import { DateField } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { ReadingRow } from '../../components/Reading/ReadingRow.js';
 import { Banner, EmptyState, List, Loading, Screen } from '../../components/ui/index.js';
 import { useHeader } from '../../navigation/useHeader.js';

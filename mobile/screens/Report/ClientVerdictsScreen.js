@@ -3,7 +3,7 @@ import { hasVerdict } from '../../../domain/analysis/limits.js';
 import { isStud } from '../../../domain/points.js';
 import { VerdictLabel } from '../../components/Analysis/VerdictChip.js';
 import { VerdictChoiceSheet } from '../../components/Report/VerdictChoiceSheet.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Chip, EmptyState, List, Screen, SummaryCard, Text } from '../../components/ui/index.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { formatDate } from '../../utils/format.js';

@@ -3,11 +3,11 @@ import { PAPERS } from '../../../domain/schemas/reports.js';
 import { ChoiceField, FormScreen, SwitchField, TextField } from '../../components/Form/index.js';
 import { PeriodFields } from '../../components/Report/PeriodFields.js';
 import { ReportPreview } from '../../components/Report/ReportPreview.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Banner, Button, Card, ListItem } from '../../components/ui/index.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';
 import { useReportForm } from '../../hooks/Report/useReportForm.js';
-import { useOnline } from '../../hooks/Sync/useOnline.js';
+import { useOnline } from '../../hooks/Sync/useServer.js';
 
 const PAPER_OPTIONS = Object.entries(PAPERS).map(([value, label]) => ({ value, label }));
 

@@ -3,7 +3,7 @@ import { reportPeriod } from '../../../domain/reports.js';
 import { siteZone } from '../../../domain/sites.js';
 import { ReportChips } from '../../components/Report/ReportChips.js';
 import { ReportSheet } from '../../components/Report/ReportSheet.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Button, EmptyState, List, Screen, SummaryCard } from '../../components/ui/index.js';
 import { useReports } from '../../hooks/Report/useReports.js';
 

@@ -3,7 +3,7 @@ import { intervalsSchema } from '../../../domain/schemas/sensors.js';
 import { SENSOR_PROTOCOLS, usesWebhook } from '../../../domain/sensors.js';
 import { FormScreen } from '../../components/Form/index.js';
 import { IntervalFields } from '../../components/Sensor/IntervalFields.js';
-import { SensorGate } from '../../components/Sensor/SensorGate.js';
+import { SensorGate } from '../../components/Sync/Gates.js';
 import { Banner } from '../../components/ui/index.js';
 import { checkWith, useForm } from '../../hooks/Form/useForm.js';
 import { useSensorActions } from '../../hooks/Sensor/useSensorActions.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SENSOR_PROTOCOLS } from '../../../domain/sensors.js';
 import { ChoiceField, FormScreen, SelectField, TextField } from '../../components/Form/index.js';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { summaryOf } from '../../components/Sensor/DeviceRow.js';
 import { IntervalFields } from '../../components/Sensor/IntervalFields.js';
 import { SERIAL_INPUT } from '../../components/Sensor/SerialField.js';
@@ -10,7 +10,7 @@ import { Banner, Button, Card } from '../../components/ui/index.js';
 import { useIntegrations } from '../../hooks/Sensor/useIntegrations.js';
 import { NETWORK, OWN_KEY, useSensorLinkForm } from '../../hooks/Sensor/useSensorLinkForm.js';
 import { useRecords } from '../../hooks/Sync/useRecords.js';
-import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
+import { useServerConfig } from '../../hooks/Sync/useServer.js';
 
 export function SensorLinkScreen({ route }) {
   const { gaugeId, ...start } = route.params;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FormScreen } from '../../components/Form/index.js';
 import { MoveTimes } from '../../components/Sensor/MoveTimes.js';
-import { SensorGate } from '../../components/Sensor/SensorGate.js';
+import { SensorGate } from '../../components/Sync/Gates.js';
 import { Button, EmptyState, Loading } from '../../components/ui/index.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { useLastMove, useMoveCorrection } from '../../hooks/Sensor/useSensorMove.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen, SelectField, TextField } from '../../components/Form/index.js';
 import { MoveTimes } from '../../components/Sensor/MoveTimes.js';
-import { SensorGate } from '../../components/Sensor/SensorGate.js';
+import { SensorGate } from '../../components/Sync/Gates.js';
 import { Banner } from '../../components/ui/index.js';
 import { useRules } from '../../hooks/Alerts/useRules.js';
 import { useGauges } from '../../hooks/Gauge/useGauges.js';

@@ -5,7 +5,7 @@ import { KeySheet } from '../../components/Sensor/KeySheet.js';
 import { LiveCard } from '../../components/Sensor/LiveCard.js';
 import { ManageCard } from '../../components/Sensor/ManageCard.js';
 import { RefusalsCard } from '../../components/Sensor/RefusalsCard.js';
-import { SensorGate } from '../../components/Sensor/SensorGate.js';
+import { SensorGate } from '../../components/Sync/Gates.js';
 import { SubscriptionCard } from '../../components/Sensor/SubscriptionCard.js';
 import { Banner, Card, ListItem, Screen } from '../../components/ui/index.js';
 import { healthOf } from '../../hooks/Sensor/useSensors.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { usesWebhook } from '../../../domain/sensors.js';
 import { FormScreen } from '../../components/Form/index.js';
-import { SensorGate } from '../../components/Sensor/SensorGate.js';
+import { SensorGate } from '../../components/Sync/Gates.js';
 import { ChannelFields, OtherFields } from '../../components/Sensor/SettingsFields.js';
 import { Missing } from '../../components/Sync/Missing.js';
 import { Loading } from '../../components/ui/index.js';

@@ -1,6 +1,6 @@
 import { LogList } from '../../components/Sharing/LogList.js';
 import { LogRow } from '../../components/Sharing/LogRow.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { useNames } from '../../hooks/Sharing/useNames.js';
 import { useActivity } from '../../hooks/Sharing/useSiteLog.js';
 import { useUnits } from '../../hooks/Settings/useUnits.js';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { GaugeGate } from '../../components/Gauge/GaugeGate.js';
+import { GaugeGate } from '../../components/Sync/Gates.js';
 import { PhotoStrip } from '../../components/Photo/PhotoStrip.js';
 import { ApprovalButtons } from '../../components/Sharing/ApprovalButtons.js';
 import { Card, EmptyState, List, Loading, Row, Screen, Text } from '../../components/ui/index.js';

@@ -1,6 +1,6 @@
 import { RETENTION_DAYS } from '../../../domain/limits.js';
 import { LogList } from '../../components/Sharing/LogList.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Button, Card, Text } from '../../components/ui/index.js';
 import { useToast } from '../../hooks/Modal/useFeedback.js';
 import { useNames } from '../../hooks/Sharing/useNames.js';

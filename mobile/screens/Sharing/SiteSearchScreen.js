@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { LogList } from '../../components/Sharing/LogList.js';
 import { LogRow } from '../../components/Sharing/LogRow.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Chip, Inline, SearchBox } from '../../components/ui/index.js';
 import { useNames } from '../../hooks/Sharing/useNames.js';
 import { useSiteSearch } from '../../hooks/Sharing/useSiteLog.js';

@@ -4,7 +4,7 @@ import { Fold } from '../../components/Gauge/Fold.js';
 import { BelongsToField } from '../../components/Organisation/BelongsToField.js';
 import { PositionFields } from '../../components/Site/PositionFields.js';
 import { ScheduleFields } from '../../components/Site/ScheduleFields.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { ZonesCard } from '../../components/Site/ZonesCard.js';
 import { Button, Card } from '../../components/ui/index.js';
 import { useDraftForm } from '../../hooks/Form/useDraftForm.js';

@@ -11,7 +11,7 @@ import { NoGauges } from '../../components/Site/NoGauges.js';
 import { SiteActions } from '../../components/Site/SiteActions.js';
 import { ClosedBanner, CloseSiteCard } from '../../components/Site/SiteClosing.js';
 import { SiteFacts } from '../../components/Site/SiteFacts.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { SiteTools } from '../../components/Site/SiteTools.js';
 import { RefusalBanner } from '../../components/Sync/RefusalBanner.js';
 import { List, Screen, Stack } from '../../components/ui/index.js';

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ConfirmEmailPrompt } from '../../components/Account/ConfirmEmailPrompt.js';
+import { ConfirmEmailPrompt } from '../../components/Account/MailNotices.js';
 import { BrowserNotices } from '../../components/Device/BrowserNotices.js';
 import { InstallBanner } from '../../components/Device/Install.js';
 import { ChoiceField } from '../../components/Form/index.js';

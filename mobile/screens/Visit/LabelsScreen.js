@@ -1,6 +1,6 @@
 import { LABEL_SHEETS } from '../../../domain/labels.js';
 import { ChoiceField, FormScreen } from '../../components/Form/index.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Banner, Card, Text } from '../../components/ui/index.js';
 import { useRound } from '../../hooks/Reading/useRound.js';
 import { useLabelSheet } from '../../hooks/Visit/useLabelSheet.js';

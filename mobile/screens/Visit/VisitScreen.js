@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { isReadByHand } from '../../../domain/stops.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { EmptyState, IconButton, Inline, Loading, Screen } from '../../components/ui/index.js';
 import { ScanButton } from '../../components/Visit/ScanButton.js';
 import { VisitButton } from '../../components/Visit/VisitButton.js';

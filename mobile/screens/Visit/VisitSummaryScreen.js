@@ -3,16 +3,15 @@ import { TextField } from '../../components/Form/index.js';
 import { Figure } from '../../components/Reading/ReadingFigures.js';
 import { Missing } from '../../components/Sync/Missing.js';
 import { Banner, Button, Card, Inline, Loading, Screen, Text } from '../../components/ui/index.js';
-import { UnsentNotice } from '../../components/Visit/UnsentNotice.js';
+import { UnsentNotice, VisitState } from '../../components/Visit/VisitNotices.js';
 import { ChangesCard, CrossingsCard, StopsCard } from '../../components/Visit/VisitFindings.js';
-import { VisitState } from '../../components/Visit/VisitState.js';
 import { useSite } from '../../hooks/Site/useSites.js';
 import { useRecord } from '../../hooks/Sync/useRecords.js';
 import { useVisits, useVisitStops, useWho } from '../../hooks/Visit/useVisits.js';
 import { useVisitSummary } from '../../hooks/Visit/useVisitSummary.js';
 import { useHeader } from '../../navigation/useHeader.js';
 import { formatDate } from '../../utils/format.js';
-import { visitHours } from '../../utils/visitWords.js';
+import { visitHours } from '../../utils/siteWords.js';
 
 /** What a visit found and left out, both before leaving and afterwards. `visitId` is that of any of its parts. */
 export function VisitSummaryScreen({ navigation, route }) {

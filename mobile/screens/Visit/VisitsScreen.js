@@ -1,10 +1,10 @@
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { EmptyState, List, Screen, SummaryCard, Text } from '../../components/ui/index.js';
 import { VisitButton } from '../../components/Visit/VisitButton.js';
-import { VisitState } from '../../components/Visit/VisitState.js';
+import { VisitState } from '../../components/Visit/VisitNotices.js';
 import { useVisits, useWho } from '../../hooks/Visit/useVisits.js';
 import { formatDate } from '../../utils/format.js';
-import { visitHours } from '../../utils/visitWords.js';
+import { visitHours } from '../../utils/siteWords.js';
 
 export function VisitsScreen({ navigation, route }) {
   return <SiteGate siteId={route.params.siteId}>{(site) => <Visits site={site} navigation={navigation} />}</SiteGate>;

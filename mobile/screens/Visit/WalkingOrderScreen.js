@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { inOrderRead } from '../../../domain/stops.js';
 import { FormScreen } from '../../components/Form/index.js';
-import { SiteGate } from '../../components/Site/SiteGate.js';
+import { SiteGate } from '../../components/Sync/Gates.js';
 import { Button, Card, Icon, Inline, Stack, Text } from '../../components/ui/index.js';
 import { useVisits, useVisitStops } from '../../hooks/Visit/useVisits.js';
 import { useWalkingOrder } from '../../hooks/Visit/useWalkingOrder.js';

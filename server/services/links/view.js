@@ -7,7 +7,7 @@ import { readingsPage } from '../../data/readings.js';
 import { reportsOnLink } from '../../data/reports.js';
 import { annotatedPage, countedPhotos } from '../../data/sharedReadings.js';
 import { gaugeLabels } from '../../data/siteLog.js';
-import { cutPage, placeOfKey } from '../readings/paging.js';
+import { cutPage, placeOfKey } from '../readings/list.js';
 import { chartSeries } from '../series/chart.js';
 import { gaugeEntries, sharedReading, siteSummary } from '../summary/siteSummary.js';
 import { requireSharedGauge } from './access.js';

@@ -1,3 +1,4 @@
+import { describeDue, isLate, isThisWeek } from '../../../domain/schedule.js';
 import { plural } from '../../utils/format.js';
 import { CurrentLevel } from '../Alerts/LevelChip.js';
 import { Chip } from '../ui/index.js';
@@ -12,4 +13,10 @@ export function AttentionChips({ record }) {
       {pendingCount > 0 && <Chip tone="warning" icon="hourglass-outline" label={`${pendingCount} to approve`} />}
     </>
   );
+}
+
+export function DueChip({ nextVisit }) {
+  if (!nextVisit) return null;
+  const tone = isLate(nextVisit) ? 'warning' : isThisWeek(nextVisit) ? 'accent' : 'neutral';
+  return <Chip tone={tone} icon="calendar-outline" label={describeDue(nextVisit)} />;
 }

@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useServerConfig } from '../../hooks/Sync/useServerConfig.js';
 import { useSession } from '../../hooks/Account/useSession.js';
+import { useServerConfig } from '../../hooks/Sync/useServer.js';
 import { Banner } from '../ui/index.js';
+
+/** Says that this server sends no mail, if so, and what follows from that. */
+export function MailNotice({ so }) {
+  const { known, mail } = useServerConfig();
+  if (!known || mail) return null;
+  return (
+    <Banner tone="warning" title="No mail goes out" message={`This server has no mail service (SMTP) set. ${so}`} />
+  );
+}
 
 export function ConfirmEmailPrompt({ message = 'Confirm your e-mail address to secure your account.' }) {
   const navigation = useNavigation();

@@ -1,3 +1,0 @@
-import { shallowEqual, useSelector } from 'react-redux';
-
-export const useServerConfig = () => useSelector(({ session }) => session.config, shallowEqual);

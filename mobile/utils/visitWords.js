@@ -1,9 +1,0 @@
-import { formatClock, formatDate, formatDateTime } from './format.js';
-
-/** "09:00 to 10:15", with the date of the end if that is another day. */
-export function visitHours({ startedAt, endedAt }) {
-  const start = formatClock(startedAt);
-  if (!endedAt) return `From ${start}`;
-  const end = formatDate(endedAt) === formatDate(startedAt) ? formatClock(endedAt) : formatDateTime(endedAt);
-  return end === start ? start : `${start} to ${end}`;
-}
