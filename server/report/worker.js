@@ -22,6 +22,9 @@ async function write(contents) {
   return { pdf, coded: [...coded] };
 }
 
+/** Calling it has a thread load this module. */
+export function load() {}
+
 export const reportPdf = async (contents) => (await write(contents)).pdf;
 
 /**

@@ -6,16 +6,20 @@ import { transact, writeSites } from '../transaction.js';
 import { contentsOf } from './contents.js';
 import { planReport } from './issue.js';
 
-const WRITER = new URL('../../report/worker.js', import.meta.url);
+const WORKER = new URL('../../report/worker.js', import.meta.url);
 
 /** Its author is waiting, and had better be told than find a report made the next day. */
 const GIVE_UP_AFTER = MINUTE;
 
 const inWorker = (app, site, name, input) =>
-  app.workers.run('documents', WRITER, name, input, { sender: accountOf(site) });
+  app.workers.run('documents', WORKER, name, input, { sender: accountOf(site) });
+
+/** A new thread takes as long to load as a site takes to read, so the two go together. */
+const gather = async (app, site, report) =>
+  (await Promise.all([contentsOf(app, site, report), inWorker(app, site, 'load')]))[0];
 
 async function storePdf(app, site, report) {
-  const contents = await contentsOf(app, site, report);
+  const contents = await gather(app, site, report);
   const pdf = await inWorker(app, site, 'reportPdf', contents);
   const storageKey = `${randomUUID()}.pdf`;
   // If the row never comes to name the file, this removes it.
@@ -44,6 +48,6 @@ export async function makeReport(app, { reportId }) {
 /** Pictures of some pages of the report that these fields would issue. Nothing is stored, and no number is used. */
 export async function previewReport(app, userId, site, { firstPage, ...fields }) {
   const nextAfter = await planReport(app, userId, site, fields);
-  const contents = await contentsOf(app, site, nextAfter(await lastReport(app.db, site.id)));
+  const contents = await gather(app, site, nextAfter(await lastReport(app.db, site.id)));
   return inWorker(app, site, 'reportPreview', { contents, firstPage });
 }
