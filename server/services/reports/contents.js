@@ -62,10 +62,13 @@ const sharedBreach = ({ gaugeId, level, rule, value, message, action, takenAt, c
   ...{ acknowledged: Boolean(alert.acknowledgedBy), acknowledgedAt: alert.acknowledgedAt, note: alert.note },
 });
 
+const analysisAsAt = (app, stored, to) =>
+  stored.latest.takenAt <= to ? app.cachedAnalysis(stored) : analyseGauge(app.db, stored, { to });
+
 async function detailed(app, { gauge, stored, ...entry }, report, { fewGauges, mostRows }) {
   const { to, withPhotos, withReadings } = report;
   const isJudged = gauge.latest && hasVerdict(gauge) && !gauge.verdictChoice;
-  const analysis = isJudged ? await analyseGauge(app.db, stored, { to }) : null;
+  const analysis = isJudged ? await analysisAsAt(app, stored, to) : null;
   const points = fewGauges ? CHART_POINTS.few : CHART_POINTS.many;
   return {
     ...entry,
