@@ -109,9 +109,9 @@ dd {
   font-weight: 400;
 }
 
-/* Fixed, so that no label can push the figures out of view. */
-.table.overview {
-  table-layout: fixed;
+/* A long label wraps, and cannot push the figures out of view. Only very large text makes the table scroll. */
+.overview .label {
+  min-width: 6em;
 }
 .overview .figure-column {
   width: 5.9em;
