@@ -50,10 +50,7 @@ export const escapeXml = (text) =>
  * A chart that stands alone, for a picture or a report, as `{svg, width, height}`. `height` is that of the plot with its
  * axes: the `headings` above it and the legend below add to it.
  */
-export function chartSvg(
-  chart,
-  { width, height, dates, headings = [], margin = 0, fontFamily = 'sans-serif', footnotes = true },
-) {
+export function chartSvg(chart, { width, height, dates, headings = [], margin = 0 }) {
   const inner = width - 2 * margin;
   const layout = layOutChart(chart, { width: inner, height, dates });
   const { plot } = layout;
@@ -66,7 +63,7 @@ export function chartSvg(
 
   const top = headings.length * LINE_HEIGHT + (headings.length > 0 ? 6 : 0);
   const legend = flow(chart.lines, inner);
-  const notes = [layout.note, ...(footnotes ? layout.footnotes : [])].filter(Boolean);
+  const notes = [layout.note, ...layout.footnotes].filter(Boolean);
   const rows = (legend.at(-1)?.row ?? -1) + 1;
   const baselineOf = (row) => top + height + (row + 1) * LINE_HEIGHT - 4;
   const total = top + height + (rows + notes.length) * LINE_HEIGHT + 2 * margin;
@@ -93,7 +90,7 @@ export function chartSvg(
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${total}" viewBox="0 0 ${width} ${total}">` +
     `<defs><clipPath id="plot"><rect y="-1" width="${plot.width}" height="${plot.height + 2}"/></clipPath></defs>` +
     `<rect width="${width}" height="${total}" fill="${paint('card')}"/>` +
-    `<g font-family="${fontFamily}" font-size="${FONT_SIZE}">${moved(margin, margin, content.join(''))}</g></svg>`;
+    `<g font-family="sans-serif" font-size="${FONT_SIZE}">${moved(margin, margin, content.join(''))}</g></svg>`;
   return { svg, width, height: total };
 }
 

@@ -153,6 +153,10 @@ dd {
   padding: 0.5rem 0;
   border-top: 1px solid var(--divider);
 }
+.plan .tag text {
+  fill: var(--onFill);
+  text-anchor: middle;
+}
 .plan svg {
   display: block;
   width: 100%;

@@ -53,7 +53,7 @@ test('a link shows a plan only while it is the site’s and has a pin', async ()
   const statusOf = async ({ id }) => (await server.anonymous.get(`${url}/plans/${id}`)).status;
 
   const html = await open(url);
-  assert.match(html, new RegExp(`Front[^]*plans/${plan.id}[^]*<text[^>]*>&#60;b&#62;Gable`));
+  assert.match(html, new RegExp(`Front[^]*plans/${plan.id}[^]*<text[^>]*>&lt;b&gt;Gable`));
   assert.doesNotMatch(html, /Alarm panel|<b>/);
   assert.deepEqual(await Promise.all([plan, bare, foreign].map(statusOf)), [200, 404, 404]);
   await owner.remove('plan', plan.id);

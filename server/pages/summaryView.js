@@ -1,6 +1,8 @@
 import { formatPeriod } from '../../domain/dates.js';
+import { LIGHT } from '../../domain/palette.js';
 import { reportPeriod } from '../../domain/reports.js';
-import { pinKey, placePins } from '../summary/planPins.js';
+import { markSvg } from '../summary/levelMark.js';
+import { pinKey, placePins, TAG_FONT_SIZE } from '../summary/planPins.js';
 import { limitsInForce, overallState, REPLACED_NOTE, summaryRow, withSymbol } from '../summary/words.js';
 
 // A page runs no script, so pins are placed once for a phone and once for a desk.
@@ -11,9 +13,15 @@ function planView({ id, name, pins, ...picture }) {
     const scale = Math.min(box.width / picture.width, box.height / picture.height);
     const [width, height] = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
     const placed = placePins(pins, { width, height });
-    return { size, width, height, pins: placed.toReversed(), key: pinKey(placed) };
+    return {
+      size,
+      width,
+      height,
+      pins: placed.toReversed().map((pin) => ({ ...pin, mark: markSvg(pin.level) })),
+      key: pinKey(placed),
+    };
   });
-  return { id, name, frames };
+  return { id, name, frames, fontSize: TAG_FONT_SIZE, tagFill: LIGHT.ink };
 }
 
 /** A `siteSummary` and the reports on a link, for templates/overview.eta. */

@@ -1,12 +1,13 @@
 import { shorten } from '../../domain/exportFiles.js';
 import { LIGHT } from '../../domain/palette.js';
 import { localTo } from '../summary/words.js';
+import { readingsTables } from './appendix.js';
 import { gaugeCharts } from './charts.js';
 import { firstPage } from './firstPage.js';
 import { method } from './method.js';
 import { right, rule, STYLES, under } from './parts.js';
 import { photoPairs, planPictures } from './pictures.js';
-import { breachesTable, diaryTable, limitsTable, readingsTables, skipsTable } from './tables.js';
+import { breachesTable, diaryTable, limitsTable, skipsTable } from './tables.js';
 
 const PAPER_SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 const MARGINS = { side: 42, top: 40, bottom: 52 };

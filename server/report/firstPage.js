@@ -1,9 +1,8 @@
 import { LIGHT } from '../../domain/palette.js';
 import { pinState } from '../../domain/pins.js';
 import { reportPeriod } from '../../domain/reports.js';
-import { levelMark } from '../summary/levelMark.js';
 import { OWN_WORDS, overallState, REPLACED_NOTE, summaryRow } from '../summary/words.js';
-import { fittedIn, GUTTER, levelLabel, note, right, rule, table, tintOf } from './parts.js';
+import { fittedIn, GUTTER, levelLabel, mark, note, right, rule, table, tintOf } from './parts.js';
 
 // Page one stands alone: many readers go no further.
 
@@ -59,11 +58,11 @@ function stateBox(contents, page) {
     width: page.width - 64,
     stack: [{ text: headline, fontSize: 12, bold: true }, ...details.map((text) => ({ text, fontSize: 8 }))],
   };
-  const mark = level ? [{ svg: levelMark(level, 24), width: 24, marginTop: 1 }] : [];
+  const sign = level ? [{ ...mark(level, 24), marginTop: 1 }] : [];
   return {
     table: {
       widths: ['*'],
-      body: [[{ columns: [...mark, words], columnGap: 9, fillColor: tintOf(level), margin: [6, 5] }]],
+      body: [[{ columns: [...sign, words], columnGap: 9, fillColor: tintOf(level), margin: [6, 5] }]],
     },
     layout: {
       hLineWidth: () => 0,

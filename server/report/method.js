@@ -31,6 +31,9 @@ export function method({ entries, hasCodes }, { width, units, dates }) {
         (any(({ buckets }) => buckets.some(({ count }) => count > 1))
           ? ' Where readings are many, a chart shows their means, in a band from the lowest to the highest.'
           : ''),
+    Size:
+      any(({ isBrief }) => isBrief) &&
+      `Only the first ${entries.findIndex(({ isBrief }) => isBrief)} gauges of the table have a chart, photos and readings here.`,
     Levels:
       any(({ level }) => level) &&
       'A gauge’s level is the worst limit that its current reading passes, of the limits in force on the day of issue. ' +

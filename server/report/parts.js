@@ -1,6 +1,7 @@
 import { LEVELS } from '../../domain/levels.js';
 import { LIGHT } from '../../domain/palette.js';
-import { levelMark } from '../summary/levelMark.js';
+import { markPaths } from '../summary/levelMark.js';
+import { drawing } from './drawing.js';
 
 // The pieces that a report's sections are made of, as pdfmake nodes. Sizes are in points.
 
@@ -13,7 +14,7 @@ export const STYLES = {
 };
 
 export const GUTTER = 18;
-const CELL_PADDING = 3;
+export const CELL_PADDING = 3;
 
 // The palette's red tint is fainter than its amber one, and on paper it all but vanishes.
 const ON_PAPER = { ...LIGHT, dangerTint: '#fde4e4', danger: '#b71c1c' };
@@ -33,9 +34,15 @@ export function fittedIn(picture, width, height) {
   return { width: picture.width * scale, height: picture.height * scale };
 }
 
+export const mark = (level, size) =>
+  drawing({ width: size, height: size, scale: size / 22 }, (pen) => {
+    pen.moveBy(11, 11);
+    markPaths(level).forEach(pen.path);
+  });
+
 export function levelLabel(level, name) {
   const text = { text: name, color: colorOf(level), bold: level === 'red' || level === 'amber' };
-  return level ? { columns: [{ svg: levelMark(level, 8.5), width: 8.5, marginTop: 0.8 }, text], columnGap: 2.5 } : text;
+  return level ? { columns: [{ ...mark(level, 8.5), marginTop: 0.8 }, text], columnGap: 2.5 } : text;
 }
 
 const RULED = {
@@ -55,7 +62,9 @@ const RULED = {
 export function table(width, columns, rows) {
   const left = columns.reduce((rest, [, own]) => rest - (own ?? 0) - 2 * CELL_PADDING, width);
   const share = left / columns.filter(([, own]) => !own).length;
-  const headings = columns.map(([text, , alignment]) => ({ text, alignment, bold: true, color: LIGHT.secondary }));
+  const headings = columns.map(([text, , alignment]) =>
+    typeof text === 'string' ? { text, alignment, bold: true, color: LIGHT.secondary } : text,
+  );
   return {
     style: 'table',
     layout: RULED,

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { openSync } from 'fontkit';
 import pdfmake from 'pdfmake';
 import { LIGHT } from '../../domain/palette.js';
+import { fillDrawing } from './drawing.js';
 
 // Loading this takes time and memory, so only a worker of the `documents` pool imports it.
 
@@ -49,14 +50,22 @@ export function printable(value, onCoded) {
 }
 
 /** The PDF of a pdfmake document definition, in the app's typeface. It can reach no address and no other file. */
-export const renderPdf = ({ content, defaultStyle, info, ...definition }) =>
-  pdfmake
-    .createPdf({
+export async function renderPdf({ content, defaultStyle, info, ...definition }) {
+  const drawings = [];
+  const pdf = pdfmake.createPdf(
+    {
       version: '1.7',
       language: 'en',
       ...definition,
       content: printable(content),
       info: { creator: 'Hairline', ...info },
       defaultStyle: { font: FONT, color: LIGHT.ink, ...defaultStyle },
-    })
-    .getBuffer();
+      // This asks for no break. It is where pdfmake tells the place of each node.
+      pageBreakBefore: (node) => void (node.canvas?.[0].draw && drawings.push(node)),
+    },
+    { bufferPages: true },
+  );
+  const document = await pdf.getStream();
+  for (const placed of drawings) fillDrawing(document, FACES, placed);
+  return pdf.getBuffer();
+}

@@ -2,9 +2,8 @@ import { describeAlert } from '../../domain/alerts.js';
 import { formatPeriod } from '../../domain/dates.js';
 import { LEVELS } from '../../domain/levels.js';
 import { LIGHT } from '../../domain/palette.js';
-import { displayUnit } from '../../domain/units.js';
-import { countOf, limitsInForce, readingRows } from '../summary/words.js';
-import { levelLabel, note, right, table, under } from './parts.js';
+import { limitsInForce } from '../summary/words.js';
+import { levelLabel, note, table } from './parts.js';
 
 // The sections that are tables. Each gives no nodes if it has nothing to say.
 
@@ -16,7 +15,7 @@ const unlessEmpty = (width, columns, rows) => (rows.length > 0 ? [table(width, c
 export const limitsTable = (contents, page) =>
   unlessEmpty(
     page.width,
-    [['Level', 50], ['Applies to', 125], ['Limit', 135], ['Agreed action']],
+    [['Level', 42], ['Applies to', 110], ['Limit', 125], ['Agreed action']],
     limitsInForce(contents, page).map(({ level, levelName, covers, limit, action }) => [
       levelLabel(level, levelName),
       covers,
@@ -77,29 +76,3 @@ export function skipsTable(contents, { width, dates }) {
     ]),
   );
 }
-
-function readingsTable({ gauge, appendix: { readings, means } }, { width, units, dates }) {
-  const [{ symbol }, degrees] = [displayUnit(gauge.unit, units), displayUnit('C', units)];
-  const asReading = ({ at, mean, tempC, count }) => ({
-    ...{ takenAt: at, value: mean, tempC: tempC?.mean, source: 'sensor' },
-    comment: `Mean of ${countOf(count, 'reading')}`,
-  });
-  const rows = readingRows(gauge, readings ?? means.map(asReading), units).map((reading) => [
-    dates.formatDateTime(reading.takenAt),
-    ...[reading.figure, reading.movement, reading.compensated, reading.temperature].map((figure) => right(figure)),
-    { text: reading.comment ?? '', marginLeft: 8 },
-  ]);
-  if (rows.length === 0) return [];
-  const columns = [
-    ['Taken', 76],
-    [`Reading, ${symbol}`, 56, 'right'],
-    [`Movement, ${symbol}`, 64, 'right'],
-    [`Compensated, ${symbol}`, 76, 'right'],
-    [`Temp., ${degrees.symbol}`, 40, 'right'],
-    [''],
-  ];
-  return [under({ text: gauge.label, style: 'subheading', marginTop: 8 }, table(width, columns, rows))];
-}
-
-export const readingsTables = ({ entries, studs }, page) =>
-  [...entries, ...studs].filter(({ appendix }) => appendix).flatMap((entry) => readingsTable(entry, page));

@@ -11,17 +11,22 @@ const LOOKS = {
   none: { shape: DISC, sign: 'M0 0v0.01' },
 };
 
-/** The paths of a level's mark, in the colours of its pin. */
+/** The paths of a level's mark, as `{d, fill, stroke, width}`, in the colours of its pin. */
 export function markPaths(level) {
   const { shape, sign } = LOOKS[level ?? 'none'] ?? LOOKS.unknown;
   const { fill, ink } = pinState({ level });
-  const round = 'stroke-linecap="round" stroke-linejoin="round"';
-  return (
-    `<path d="${shape}" fill="${fill}" stroke="white" stroke-width="1.5" ${round}/>` +
-    `<path d="${sign}" fill="none" stroke="${ink}" stroke-width="2.4" ${round}/>`
-  );
+  return [
+    { d: shape, fill, stroke: 'white', width: 1.5 },
+    { d: sign, stroke: ink, width: 2.4 },
+  ];
 }
+
+const pathSvg = ({ d, fill = 'none', stroke, width }) =>
+  `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${width}"/>`;
+
+export const markSvg = (level) =>
+  `<g stroke-linecap="round" stroke-linejoin="round">${markPaths(level).map(pathSvg).join('')}</g>`;
 
 /** The mark as a picture `size` across. A word always stands beside it. */
 export const levelMark = (level, size) =>
-  `<svg class="mark-of-level" width="${size}" height="${size}" viewBox="-11 -11 22 22" aria-hidden="true">${markPaths(level)}</svg>`;
+  `<svg class="mark-of-level" width="${size}" height="${size}" viewBox="-11 -11 22 22" aria-hidden="true">${markSvg(level)}</svg>`;

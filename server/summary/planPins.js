@@ -1,16 +1,13 @@
 import { shorten } from '../../domain/exportFiles.js';
 import { levelRank } from '../../domain/levels.js';
-import { LIGHT } from '../../domain/palette.js';
-import { escapeXml } from '../../domain/chart/svg.js';
-import { markPaths } from './levelMark.js';
 
 const RADIUS = 10;
-const FONT_SIZE = 11;
+export const TAG_FONT_SIZE = 11;
 const TAG_HEIGHT = 15;
 const LONGEST_TAG = 22;
 
 const WIDE_LETTER = /[MWmw…\u2e80-\u{10ffff}]/u;
-const letterWidth = (letter) => (WIDE_LETTER.test(letter) ? FONT_SIZE : /\p{Lu}/u.test(letter) ? 7.8 : 6.2);
+const letterWidth = (letter) => (WIDE_LETTER.test(letter) ? TAG_FONT_SIZE : /\p{Lu}/u.test(letter) ? 7.8 : 6.2);
 const widthOf = (text) => [...text].reduce((sum, letter) => sum + letterWidth(letter), 8);
 const overlap = (a, b) =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
@@ -38,7 +35,7 @@ function withTags(pins, box, textOf) {
     placesFor(pin, text, box).find((place) => !taken.some((other) => overlap(place, other)));
   let numbered = 0;
   return pins.map((pin) => {
-    const named = roomFor(pin, shorten(textOf(pin), LONGEST_TAG));
+    const named = roomFor(pin, shorten(textOf(pin).replace(/\s+/g, ' '), LONGEST_TAG));
     const tag = named ?? roomFor(pin, `#${numbered + 1}`);
     if (tag) taken.push(tag);
     return { ...pin, tag, named: Boolean(named), number: tag && !named ? ++numbered : null };
@@ -48,7 +45,7 @@ function withTags(pins, box, textOf) {
 const codeOf = ({ label }) => /^\S*\d\S*/.exec(label)?.[0] ?? label;
 
 /**
- * A plan's pins in a box, worst first, each with the `svg` that draws it. No tag covers a pin or another tag. On a crowded
+ * A plan's pins in a box, worst first, each with its `tag`, as `{text, left, top, width, height}`. No tag covers a pin or another tag. On a crowded
  * plan "C10 parapet" becomes "C10", if such codes tell the pins apart. A pin with no room even so gets a `number`,
  * or nothing, and is named by `pinKey`.
  */
@@ -58,16 +55,8 @@ export function placePins(pins, box) {
     .sort((a, b) => levelRank(a.level) - levelRank(b.level) || a.x - b.x);
   const inFull = withTags(placed, box, ({ label }) => label);
   const isShortened = inFull.some(({ named }) => !named) && new Set(placed.map(codeOf)).size === placed.length;
-  return (isShortened ? withTags(placed, box, codeOf) : inFull).map((pin) => ({
-    ...pin,
-    svg: `<g transform="translate(${pin.x} ${pin.y})">${markPaths(pin.level)}</g>${pin.tag ? tagSvg(pin.tag) : ''}`,
-  }));
+  return isShortened ? withTags(placed, box, codeOf) : inFull;
 }
-
-const tagSvg = ({ text, left, top, width, height }) =>
-  `<rect x="${left.toFixed(1)}" y="${top}" width="${width.toFixed(1)}" height="${height}" rx="3" fill="${LIGHT.ink}"/>` +
-  `<text x="${(left + width / 2).toFixed(1)}" y="${top + FONT_SIZE + 0.5}" font-size="${FONT_SIZE}" text-anchor="middle" ` +
-  `fill="${LIGHT.onFill}">${escapeXml(text)}</text>`;
 
 /** What to write under a plan about the pins that have no label on it, or null. */
 export function pinKey(placed) {

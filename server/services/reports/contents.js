@@ -15,6 +15,8 @@ import { hasPart, visitsOf } from './period.js';
 
 /** Up to this many gauges, each has a chart and photos as wide as the page. */
 const FEW_GAUGES = 4;
+/** Beyond the worst so many, a gauge has only its line in the table. That bounds the memory that a report takes. */
+const MOST_IN_DETAIL = 400;
 const CHART_POINTS = { few: 300, many: 120 };
 
 /** The appendix shares these rows among the gauges. An export holds every reading. */
@@ -30,7 +32,14 @@ async function firstAndLatestPhotos(app, gauge, to, size) {
   if (!first) return [];
   const [latest] = await countedPhotos(app.db, gauge.id, { to, limit: 1 });
   const shown = latest.takenAt > first.takenAt ? [first, latest] : [first];
-  return Promise.all(shown.map(async (photo) => ({ takenAt: photo.takenAt, jpeg: await jpegOf(app, photo, size) })));
+  return Promise.all(
+    shown.map(async (photo) => ({
+      takenAt: photo.takenAt,
+      width: photo.width,
+      height: photo.height,
+      jpeg: await jpegOf(app, photo, size),
+    })),
+  );
 }
 
 /** `{readings}` of the period or, if they are more than `most`, `{means}` of them. */
@@ -65,14 +74,15 @@ const sharedBreach = ({ gaugeId, level, rule, value, message, action, takenAt, c
 const analysisAsAt = (app, stored, to) =>
   stored.latest.takenAt <= to ? app.cachedAnalysis(stored) : analyseGauge(app.db, stored, { to });
 
-async function detailed(app, { gauge, stored, ...entry }, report, { fewGauges, mostRows }) {
+async function detailed(app, { gauge, stored, ...entry }, report, { fewGauges, mostRows, isBrief }) {
   const { to, withPhotos, withReadings } = report;
   const isJudged = gauge.latest && hasVerdict(gauge) && !gauge.verdictChoice;
   const analysis = isJudged ? await analysisAsAt(app, stored, to) : null;
+  const judged = { ...entry, gauge: { ...gauge, verdict: analysis?.verdict } };
+  if (isBrief) return { ...judged, isBrief, buckets: [], photos: [] };
   const points = fewGauges ? CHART_POINTS.few : CHART_POINTS.many;
   return {
-    ...entry,
-    gauge: { ...gauge, verdict: analysis?.verdict },
+    ...judged,
     analysis,
     buckets: (await chartSeries(app, stored, { to, points })).buckets,
     photos: withPhotos ? await firstAndLatestPhotos(app, gauge, to, fewGauges ? 'full' : 'thumb') : [],
@@ -97,7 +107,7 @@ export async function contentsOf(app, site, report) {
     for (const entry of listed.filter(wasInUse)) {
       // SQLite answers without yielding, so other requests would wait for the whole report.
       await letRequestsIn();
-      all.push(await detailed(app, entry, report, { fewGauges, mostRows }));
+      all.push(await detailed(app, entry, report, { fewGauges, mostRows, isBrief: all.length >= MOST_IN_DETAIL }));
     }
     return all;
   }
