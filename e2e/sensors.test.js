@@ -36,8 +36,9 @@ const KEY = /^[\w-]{32}$/;
 /** The next call to `address` reaches the server, and its reply never arrives. */
 function loseReply(page, address, meanwhile) {
   async function drop(route) {
-    await route.fetch();
+    // In this order, or a live event could bring the news that the reply does not.
     await meanwhile?.();
+    await route.fetch();
     await route.abort();
   }
   return page.context().route(address, drop, { times: 1 });

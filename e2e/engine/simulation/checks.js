@@ -127,7 +127,7 @@ export async function checkWorld(world, settle) {
 }
 
 /** Id → record, of all that the server holds for this phone's user. None of the app's code has a part in it. */
-export async function serverView({ server }, phone) {
+async function serverView({ server }, phone) {
   const { body } = await phone.send({
     method: 'POST',
     url: `${server.url}/sync`,
@@ -137,6 +137,7 @@ export async function serverView({ server }, phone) {
   const { records, more } = JSON.parse(body);
   assert.equal(more, false);
   const live = new Set(records.filter(({ deleted }) => !deleted).map(({ id }) => id));
-  const stands = ({ id, gaugeId, readingId }) => [id, gaugeId, readingId].every((each) => !each || live.has(each));
+  const stands = (record) =>
+    ['id', ...ENTITIES[record.entity].ancestorFields].every((field) => live.has(record[field]));
   return new Map(records.filter(stands).map((record) => [record.id, record]));
 }
