@@ -8,7 +8,10 @@ import { FeedbackProvider } from '../Modal/FeedbackProvider.js';
 import { MapPicker } from './MapPicker.js';
 import { SitesMap } from './SitesMap.js';
 
-jest.mock('../../hooks/Sync/useServer.js');
+jest.mock('../../hooks/Sync/useServer.js', () => ({
+  ...jest.requireActual('../../hooks/Sync/useServer.js'),
+  useOnline: jest.fn(),
+}));
 
 const TOKEN = 'pk.test';
 const SITE = { entity: 'site', id: '00000000-0000-4000-8000-0000000000a1', name: 'Mill house', lat: 48.85, lng: 2.35 };

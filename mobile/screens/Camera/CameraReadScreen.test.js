@@ -22,7 +22,10 @@ jest.mock('expo-camera', () => {
   return { CameraView, useCameraPermissions: jest.fn() };
 });
 jest.mock('../../utils/downsizePhoto.js', () => ({ downsizePhoto: async (uri) => ({ uri }) }));
-jest.mock('../../hooks/Sync/useServer.js');
+jest.mock('../../hooks/Sync/useServer.js', () => ({
+  ...jest.requireActual('../../hooks/Sync/useServer.js'),
+  useServer: jest.fn(),
+}));
 
 const [siteId, gaugeId] = [1, 2].map((n) => `0000000${n}-0000-4000-8000-000000000000`);
 const records = [
