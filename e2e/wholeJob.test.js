@@ -23,6 +23,15 @@ async function signUp(page, name, email) {
   await on.press(page, 'Create account');
 }
 
+/** A chip on a phone, and an icon with that name in a table. */
+const seeState = (page, words) => page.getByText(words).or(page.getByLabel(words)).visible().first().waitFor();
+
+/** At a desk, a row only chooses the gauge that is shown beside the table. */
+async function openFirstPier(page) {
+  await on.press(page, /^Pier 1(\D|$)/);
+  if (page.viewportSize().width === DESKTOP.width) await on.press(page, 'Open Pier 1');
+}
+
 async function setUpSite({ page, look, emailOf }) {
   await look('sign-in');
   await signUp(page, 'Ada Engineer', emailOf('ada'));
@@ -75,10 +84,10 @@ async function readOffline({ page, look }) {
   await on.press(page, 'Done');
   await on.see(page, 'Start a visit');
   await page.reload();
-  await on.see(page, 'not synced');
+  await seeState(page, 'not synced');
   await look('site-offline');
   await on.goBack(page);
-  await on.see(page, 'not synced');
+  await seeState(page, 'not synced');
   await look('sites-offline');
   await on.openTab(page, 'Sync');
   await look('sync-offline');
@@ -103,7 +112,7 @@ async function inviteColleague({ page, look, open, emailOf }) {
   await look('invitation', colleague);
   await signUp(colleague, 'Max Colleague', emailOf('max'));
   await on.press(colleague, 'Join this site');
-  await on.press(colleague, /^Pier 1\D/);
+  await openFirstPier(colleague);
   await on.press(colleague, /compensated 1\.123 mm/);
   await on.fill(colleague, { 'Your reply': 'The mortar is soft here.' });
   await on.press(colleague, 'Send reply');
@@ -138,7 +147,8 @@ async function approveTenant(job) {
   await look('guest-sent', tenant);
 
   await on.choose(page, 'Gauges');
-  await on.press(page, /1 to approve/);
+  await seeState(page, '1 to approve');
+  await openFirstPier(page);
   await look('gauge-pending');
   await on.press(page, 'Review');
   await on.see(page, 'Tess Tenant');
@@ -191,7 +201,7 @@ async function shareAndExport(job) {
   await on.choose(page, 'People and links');
   const client = await open(await createLink(job, 'View link'));
   await look('people-and-links');
-  for (const value of ['1.80 mm', '1.22 mm', '2.345 mm']) await on.see(client, value);
+  for (const value of ['1.8 mm', '1.22 mm', '2.345 mm']) await on.see(client, value);
   const rows = await client.getByRole('table').first().getByRole('link').allTextContents();
   assert.deepEqual(rows, [...Array.from({ length: GAUGES }, (_, index) => `Pier ${index + 1}`), 'Tower']);
   await look('share-page', client);

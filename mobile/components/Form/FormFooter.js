@@ -13,7 +13,6 @@ export function FormFooter({ form, saveTitle = 'Save', onCancel, children }) {
         {onCancel && <Button variant="neutral" title="Cancel" onPress={onCancel} style={styles.button} />}
         <Button
           title={saveTitle}
-
           busy={form.busy}
           onPress={() => void form.submit()}
           style={styles.button}
@@ -25,6 +24,6 @@ export function FormFooter({ form, saveTitle = 'Save', onCancel, children }) {
 
 const styles = StyleSheet.create({
   footer: { gap: SPACE.sm },
-  buttons: { flexDirection: 'row', gap: SPACE.md },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  button: { flexGrow: 1, minWidth: '47%' },
 });

@@ -23,6 +23,6 @@ export function Beside({ aside, style, children }) {
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 'auto' },
   aside: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
 });
