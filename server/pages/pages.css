@@ -110,8 +110,9 @@ dd {
 }
 
 /* A long label wraps, and cannot push the figures out of view. Only very large text makes the table scroll. */
-.overview .label {
-  min-width: 6em;
+.overview .label a {
+  display: inline-block;
+  min-width: 5em;
 }
 .overview .figure-column {
   width: 5.9em;

@@ -11,12 +11,7 @@ export function FormFooter({ form, saveTitle = 'Save', onCancel, children }) {
       {children}
       <View style={styles.buttons}>
         {onCancel && <Button variant="neutral" title="Cancel" onPress={onCancel} style={styles.button} />}
-        <Button
-          title={saveTitle}
-          busy={form.busy}
-          onPress={() => void form.submit()}
-          style={styles.button}
-        />
+        <Button title={saveTitle} busy={form.busy} onPress={() => void form.submit()} style={styles.button} />
       </View>
     </View>
   );

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { indexById } from '../../../domain/collections.js';
 import { isLive } from '../../../domain/readings.js';
 import { newGaugeFields } from '../../../domain/schemas/imports.js';
@@ -9,7 +8,7 @@ import { gauges as gaugeTable } from '../../data/gauges.js';
 import { invalidFields } from '../../errors.js';
 import { compareWithStored } from './compare.js';
 import { runOnFile } from './uploadedFile.js';
-import { startWriting } from './write.js';
+import { onBatch, startWriting } from './write.js';
 
 const CHANGES_LISTED = 20;
 const COUNTS = ['imported', 'duplicates', 'deleted', 'kept', 'changed', 'corrected'];
@@ -84,11 +83,10 @@ async function importFound(app, upload, gauges, { gauges: found, ...report }) {
       outOfRange,
     };
     for (const path of batches) {
-      const batch = JSON.parse(await readFile(path, 'utf8'));
-      const { fresh, changed, deleted, kept } = await (writer
-        ? writer.write(gauge, batch)
-        : compareWithStored(app.db, gauge, batch));
-      result.imported += fresh.length;
+      const { imported, changed, deleted, kept } = await (writer
+        ? writer.write(gauge, path)
+        : onBatch(path, (batch) => compareWithStored(app.db, gauge, batch)));
+      result.imported += imported;
       result.deleted += deleted;
       result.kept += kept;
       result.changed += changed.length;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { isCalibrated } from '../../../domain/calibration.js';
 import { indexById } from '../../../domain/collections.js';
 import { toIso } from '../../../domain/time.js';
@@ -15,7 +16,7 @@ import { compareWithStored, figuresToStore } from './compare.js';
 
 const STATISTICS_AFTER_BATCHES = new Set([4, 16, 64, 256]);
 
-/** Makes the upload's new gauges and lists its imports. `write(gauge, batch)` then stores each batch, oldest first. */
+/** Makes the upload's new gauges and lists its imports. `write(gauge, path)` then stores each batch, oldest first. */
 export async function startWriting(app, upload, gaugesById, { found, ...report }) {
   const { userId, siteId, mapping } = upload;
   const uploadId = randomUUID();
@@ -41,8 +42,8 @@ export async function startWriting(app, upload, gaugesById, { found, ...report }
     filled.map((one, index) => [one.gaugeId, { ...one, importId: entries[index].id, correct: upload.correct }]),
   );
   let written = 0;
-  async function write(gauge, batch) {
-    const outcome = await app.writer.run('importBatch', author, gauge, batch, targets.get(gauge.id));
+  async function write(gauge, path) {
+    const outcome = await app.writer.run('importBatch', author, gauge, path, targets.get(gauge.id));
     if (STATISTICS_AFTER_BATCHES.has(++written)) await refreshReadingStatistics(app.db);
     return outcome;
   }
@@ -98,8 +99,14 @@ function newImport(app, { file, series }, gauge, { count, skippedCount, readAs }
   };
 }
 
-export const importBatch = (app, author, ...batch) =>
-  writeAs(app, author, (transaction) => writeBatch(transaction, ...batch));
+/** Gives `compare(batch)`'s outcome for the batch at `path`, with a count of those `imported` in place of the fresh ones. */
+export async function onBatch(path, compare) {
+  const { fresh, ...outcome } = await compare(JSON.parse(await readFile(path, 'utf8')));
+  return { ...outcome, imported: fresh.length };
+}
+
+export const importBatch = (app, author, gauge, path, target) =>
+  onBatch(path, (batch) => writeAs(app, author, (transaction) => writeBatch(transaction, gauge, batch, target)));
 
 async function writeBatch(transaction, gaugeAtStart, batch, { importId, calibration, to, correct }) {
   const { db } = transaction;
