@@ -34,7 +34,10 @@ function createPen(document, faces) {
   };
 }
 
-/** A node of this size in points, which `draw(pen)` fills in units of `scale` points. Its text must be `printable`. */
+/**
+ * A node of this size in points, which `draw(pen)` fills in units of `scale` points. Its text must be `printable`.
+ * It is drawn once, so it cannot be in a table's repeated header.
+ */
 export const drawing = ({ width, height, scale = 1 }, draw) => ({
   width,
   canvas: [{ type: 'rect', x: 0, y: 0, w: width, h: height, color: 'white', fillOpacity: 0, scale, draw }],
@@ -43,6 +46,11 @@ export const drawing = ({ width, height, scale = 1 }, draw) => ({
 /** Fills a `drawing`, as pdfmake reports it once it is placed, on a PDFKit document that still holds all its pages. */
 export function fillDrawing(document, faces, { canvas: [{ scale, draw }], startPosition: { pageNumber, left, top } }) {
   document.switchToPage(pageNumber - 1);
+  // A page keeps a buffer for each piece of content added, which for hundreds of charts takes hundreds of megabytes.
+  const operations = [];
+  document.addContent = (operation) => operations.push(operation) && document;
   draw(createPen(document.save().translate(left, top).scale(scale).lineJoin('round').undash().opacity(1), faces));
   document.restore();
+  delete document.addContent;
+  document.addContent(operations.join('\n'));
 }

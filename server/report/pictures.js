@@ -87,7 +87,7 @@ function pinnedPlan(plan, page) {
   ]);
   return {
     picture: [
-      { ...picture, alignment: 'center', margin: [0, 5] },
+      { ...picture, margin: [(page.width - size.width) / 2, 5, 0, 5] },
       { columns: legend, columnGap: 2.5 },
     ],
     key: pinKey(placed),
