@@ -55,6 +55,18 @@ export function importsOfSite(db, siteId, uploadId) {
   return imports.all(uploadId ? query.where('uploadId', '=', uploadId) : query);
 }
 
+/** Whether an import into the site has yet to finish, and any has moved on since that time. */
+export async function isImporting(db, siteId, since) {
+  const any = (...condition) =>
+    imports.first(
+      imports
+        .select(db)
+        .where('siteId', '=', siteId)
+        .where(...condition),
+    );
+  return Boolean((await any('status', '=', 'running')) && (await any('updatedAt', '>', since)));
+}
+
 export const importsOf = (db, gaugeId) =>
   imports.all(imports.select(db).where('gaugeId', '=', gaugeId).orderBy('createdAt', 'desc'));
 

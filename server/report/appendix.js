@@ -19,7 +19,11 @@ const mayWrap = ({ comment }) => comment?.length > LONGEST_ON_A_LINE || Boolean(
 const HEADING_WIDTHS = [40, ...FIGURE_ENDS.map((end, index) => end - (FIGURE_ENDS[index - 1] ?? 40))];
 
 const headingLine = (texts) => ({
-  columns: texts.map((text, index) => ({ text, width: HEADING_WIDTHS[index], alignment: index > 0 ? 'right' : 'left' })),
+  columns: texts.map((text, index) => ({
+    text,
+    width: HEADING_WIDTHS[index],
+    alignment: index > 0 ? 'right' : 'left',
+  })),
   columnGap: 0,
   bold: true,
   color: LIGHT.secondary,

@@ -3,6 +3,7 @@ import { VERDICT_LIMITS, hasVerdict } from '../../domain/analysis/limits.js';
 import { DAY, HOUR } from '../../domain/time.js';
 import { gauges } from '../data/gauges.js';
 import { badInput } from '../errors.js';
+import { afterImport } from './series/rollUp.js';
 import { cutAtReplacements } from './series/spans.js';
 import { totalsIn } from './series/totals.js';
 import { writeSites } from './transaction.js';
@@ -55,6 +56,8 @@ export function scheduleVerdict(transaction, { gauge, was, changes, recomputed }
 export async function storeVerdict(app, { gaugeId }) {
   const gauge = await gauges.byId(app.db, gaugeId);
   if (!gauge) return;
+  const later = gauge.denseCount > 0 && (await afterImport(app, gauge.siteId));
+  if (later) return later;
   const verdict = hasVerdict(gauge) && gauge.latest ? (await analyseGauge(app.db, gauge)).verdict : null;
   if (verdict === gauge.verdict) return;
   await writeSites(app, [gauge.siteId], async (transaction) => {

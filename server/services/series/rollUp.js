@@ -1,5 +1,6 @@
 import { createSlots } from '../../../domain/totals.js';
 import { gauges, setStale } from '../../data/gauges.js';
+import { isImporting } from '../../data/imports.js';
 import { pointsPage } from '../../data/readings.js';
 import { replaceRollups, rollupsIn } from '../../data/rollups.js';
 import { writeSites } from '../transaction.js';
@@ -41,6 +42,14 @@ async function rollUpStep(transaction, { gaugeId, siteId }) {
   if (spans.length > 0) transaction.schedule('rollUp', { gaugeId, siteId }, { key: gaugeId });
 }
 
+const IMPORT_PAUSE = 3000;
+
+/** Someone is waiting for an import, so due work that shares its thread gives this `{againAt}` until it is over. */
+export async function afterImport({ db, now }, siteId) {
+  return (await isImporting(db, siteId, now() - IMPORT_PAUSE)) ? { againAt: now() + IMPORT_PAUSE } : null;
+}
+
 /** Rebuilds a gauge's stale rollups, one short transaction at a time. */
-export const rollUp = (app, target) =>
+export const rollUp = async (app, target) =>
+  (await afterImport(app, target.siteId)) ??
   writeSites(app, [target.siteId], (transaction) => rollUpStep(transaction, target));
