@@ -125,7 +125,8 @@ test('a sensor’s change is over the period, its appendix holds means, and its 
     value: Math.floor(hour / 24) / 100,
   }));
   await sensor.send({ measurements });
-  const { all } = await report(siteId, { from: '2024-01-11', to: '2024-03-01', withReadings: true });
+  const { all, pages } = await report(siteId, { from: '2024-01-11', to: '2024-03-01', withReadings: true });
+  for (const page of pages.filter((text) => text.includes('Mean of'))) says(page, 'Compensated, mm');
   says(all, 'Logger 1 Mar 2024 mm 0.00 0.09 0.60 +0.51 +0.60 Green', 'Mean of');
   says((await report(siteId, { to: '2024-05-01' })).pages[0], 'Sensor silent: 1 gauge is not reporting');
 });

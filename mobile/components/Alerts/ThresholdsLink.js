@@ -25,6 +25,7 @@ export function ThresholdsLink({ gauge }) {
         title="Thresholds"
         subtitle={summaryOf(rules, unit)}
         right={<CurrentLevel of={gauge} />}
+        room={180}
         onPress={() => navigation.navigate('Thresholds', { gaugeId: gauge.id })}
       />
     </Card>

@@ -7,13 +7,13 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A line of a menu or of a short list, inside a card or a sheet. With `onPress` it ends in a chevron. */
-export function ListItem({ icon, title, subtitle, tone, right, onPress, chevron = Boolean(onPress) }) {
+export function ListItem({ icon, title, subtitle, tone, right, room, onPress, chevron = Boolean(onPress) }) {
   const [press] = useAction(onPress);
   const Frame = onPress ? Touchable : View;
   return (
     <Frame style={styles.item} {...(onPress && { onPress: press })}>
       {icon ? <Icon name={icon} tone={tone} /> : null}
-      <Beside aside={right} style={styles.texts}>
+      <Beside aside={right} room={room} style={styles.texts}>
         <Text variant="strong" tone={tone}>
           {title}
         </Text>

@@ -10,11 +10,11 @@ export function Inline({ gap = 'sm', style, ...props }) {
   return <View style={[styles.inline, { gap: SPACE[gap] }, style]} {...props} />;
 }
 
-/** Texts, with an `aside` at their right that drops below them where large text leaves no room. */
-export function Beside({ aside, style, children }) {
+/** Texts, with an `aside` at their right that drops below them where large text leaves them less than `room`. */
+export function Beside({ aside, room = 140, style, children }) {
   return (
     <View style={[styles.beside, style]}>
-      <View style={styles.texts}>{children}</View>
+      <View style={[styles.texts, { flexBasis: room }]}>{children}</View>
       {aside ? <View style={styles.aside}>{aside}</View> : null}
     </View>
   );
@@ -23,6 +23,6 @@ export function Beside({ aside, style, children }) {
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 'auto' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   aside: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
 });
