@@ -23,10 +23,11 @@ const inWriter = (name) => (app, payload) => app.writer.run(name, payload);
 /**
  * Each kind of due work. `run(app, payload)` must be safe to repeat, and may give `{againAt}` to run again then. A kind
  * may also have `every` (it recurs), `retryDelays` (else it is retried for ever), `urgent` (other kinds stand back for
- * it), `concurrency` and `onStart(app)`. The names are stored with waiting jobs.
+ * it), `concurrency`, `onePerAccount` (an account with one running is passed over) and `onStart(app)`.
+ * The names are stored with waiting jobs.
  */
 export const JOB_KINDS = {
-  alertMail: { run: sendAlertMail, urgent: true, concurrency: 4 },
+  alertMail: { run: sendAlertMail, urgent: true, concurrency: 4, onePerAccount: true },
   // Someone is waiting for this mail, and will ask again long before an hour has passed.
   proofMail: {
     run: sendMailedCode,

@@ -48,11 +48,14 @@ export async function kindsWithDueJobs(db, kinds, now) {
 }
 
 /**
- * Takes the longest-waiting job of the next account, in the order of their ids, after `afterAccount`. No other process
- * gets it before `heldUntil`.
+ * Takes the longest-waiting job of the next account, in the order of their ids, after `afterAccount` and not among
+ * the `busyAccounts`. No other process gets it before `heldUntil`.
  */
-export async function claimJob(db, kind, { afterAccount, now, heldUntil }) {
-  const waiting = dueJobs(db, now).where('kind', '=', kind).where('account', '>', afterAccount);
+export async function claimJob(db, kind, { afterAccount, busyAccounts = [], now, heldUntil }) {
+  const waiting = dueJobs(db, now)
+    .where('kind', '=', kind)
+    .where('account', '>', afterAccount)
+    .$if(busyAccounts.length > 0, (query) => query.where('account', 'not in', busyAccounts));
   const next = locking(db, waiting.orderBy('account').orderBy('dueAt').limit(1), { skipLocked: true });
   const job = await db.updateTable('jobs').set({ heldUntil }).where('id', '=', next).returningAll().executeTakeFirst();
   return job && { ...job, payload: JSON.parse(job.payload) };

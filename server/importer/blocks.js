@@ -60,7 +60,9 @@ function isStray({ dates, count, above, timeIndex, start }) {
 
 /** The usual case, and the only one that has to be fast: the next line, with a time where the others have theirs. */
 const continues = (block, { line, cells }) =>
-  block?.timeIndex !== undefined && line === block.to + 1 && (cells[block.timeIndex] === block.last.cells[block.timeIndex] || splitTime(cells[block.timeIndex]));
+  block?.timeIndex !== undefined &&
+  line === block.to + 1 &&
+  (cells[block.timeIndex] === block.last.cells[block.timeIndex] || splitTime(cells[block.timeIndex]));
 
 /** The block that a row belongs to: the current one, a new one, or none if it holds no readings. */
 function blockOf(row, block, between) {

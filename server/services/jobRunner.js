@@ -17,7 +17,7 @@ const backOff = (failures) => Math.min(2000 * 2 ** failures, 30 * MINUTE);
 export function createJobRunner(app, kinds) {
   const { db, log } = app;
   const lanes = new Map(Object.keys(kinds).map((kind) => [kind, new Set()]));
-  const held = new Set();
+  const held = new Map();
   const lastAccount = new Map();
   const headStarts = new Set();
   let timers = [];
@@ -40,8 +40,10 @@ export function createJobRunner(app, kinds) {
   }
 
   async function claimInTurn(kind) {
+    const running = kinds[kind].onePerAccount ? [...held.values()].filter((job) => job.kind === kind) : [];
+    const busyAccounts = running.map(({ account }) => account);
     const claim = (afterAccount) =>
-      app.writer.run('claimJob', kind, { afterAccount, now: app.now(), heldUntil: app.now() + HOLD_MS });
+      app.writer.run('claimJob', kind, { afterAccount, busyAccounts, now: app.now(), heldUntil: app.now() + HOLD_MS });
     const last = lastAccount.get(kind);
     const job = (last && (await claim(last))) ?? (await claim(''));
     lastAccount.set(kind, job?.account);
@@ -60,7 +62,7 @@ export function createJobRunner(app, kinds) {
       if (!urgent) await Promise.all(headStarts);
       const job = await claimInTurn(kind);
       if (!job) return;
-      held.add(job.id);
+      held.set(job.id, job);
       const running = runJob(job)
         .catch(onError)
         .finally(() => held.delete(job.id));
@@ -95,7 +97,7 @@ export function createJobRunner(app, kinds) {
       .finally(() => (looking = null));
   }
 
-  const extendHolds = () => held.size > 0 && holdJobs(db, [...held], app.now() + HOLD_MS).catch(onError);
+  const extendHolds = () => held.size > 0 && holdJobs(db, [...held.keys()], app.now() + HOLD_MS).catch(onError);
 
   return {
     wake,
