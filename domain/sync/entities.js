@@ -25,6 +25,7 @@ const AUTHOR_OR_ENGINEER = ['author', 'engineer'];
  * - `references`: fields that name another record of the same site, as `zoneId` or `pin.planId`. The field is cleared
  *   when that record is deleted.
  * - `goesWith`: one of its `references` that is never cleared. The record is deleted with the one that it names.
+ * - `standsWithout`: one of its `references` that is also cleared if the server has no such record, as after a restore.
  * - `mentions`: ids in lists, as `skipped.gaugeId`. A change waits for those records, and the ids are never cleared.
  * - `redundant`: by field, whether these fields say the same without it, so that an older server may drop it.
  * - `initial`: what a new record holds in fields that the server owns.
@@ -185,6 +186,7 @@ export const ENTITIES = defineEntities({
     storage: 'gauge',
     schema: READING_SCHEMA,
     references: { visitId: 'visit' },
+    standsWithout: 'visitId',
     redundant: { unit: () => true, asRead: ({ asRead, value }) => asRead === value },
     writers: { create: ['member'], edit: AUTHOR_OR_ENGINEER, delete: AUTHOR_OR_ENGINEER },
     erased: {

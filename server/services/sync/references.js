@@ -15,8 +15,10 @@ export function checkReferences(batch, entity, siteId, fields) {
   for (const { field, target, idsIn } of ENTITIES[entity].references) {
     for (const id of idsIn(fields)) {
       const named = batch.get(target, id);
-      if (named?.siteId !== siteId) throw invalidFields({ [field]: `Not a ${ENTITIES[target].noun} of this site` });
-      if (named.deletedAt === null) continue;
+      const isDispensable = !named && field === ENTITIES[entity].standsWithout;
+      if (!isDispensable && named?.siteId !== siteId)
+        throw invalidFields({ [field]: `Not a ${ENTITIES[target].noun} of this site` });
+      if (named?.deletedAt === null) continue;
       if (field === ENTITIES[entity].goesWith)
         throw invalidFields({ [field]: `This ${ENTITIES[target].noun} was deleted` });
       fields[field] = null;

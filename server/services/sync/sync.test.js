@@ -182,3 +182,9 @@ test('more than 1,000 changes, or a made-up cursor, is refused whole', async () 
   assert.equal((await owner.post('/sync', { deviceId: owner.deviceId, changes })).status, 413);
   assert.equal((await owner.post('/sync', { deviceId: owner.deviceId, cursor: 'anything' })).status, 400);
 });
+
+test('a reading whose visit never reached the server is kept, without it', async () => {
+  const owner = await server.signUp();
+  const reading = await owner.createReading(await owner.createGauge(), { value: 1.5, visitId: randomUUID() });
+  assert.deepEqual([reading.value, reading.visitId], [1.5, null]);
+});
