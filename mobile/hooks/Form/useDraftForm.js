@@ -3,9 +3,6 @@ import { pick } from '../../utils/records.js';
 import { useDraft } from './useDraft.js';
 import { useForm } from './useForm.js';
 
-/** A draft holds only what the user has changed, so it starts empty. */
-export const UNTOUCHED = {};
-
 /**
  * The fields in which the record has moved on since the draft was left. Someone types 0.90 over 0.95 and goes back, and
  * a colleague then corrects it to 0.96: the form opens on 0.96, and offers the 0.90.

@@ -9,7 +9,8 @@ export const referencesTo = (target) =>
 
 /**
  * Refuses fields that name a record of another site. One that names a deleted record is cleared in place: a gauge put
- * in a zone that a colleague has since deleted is kept, with no zone.
+ * in a zone that a colleague has since deleted is kept, with no zone. A reference that an entity `standsWithout` is
+ * also cleared if the server has no such record.
  */
 export function checkReferences(batch, entity, siteId, fields) {
   for (const { field, target, idsIn } of ENTITIES[entity].references) {
